@@ -1,0 +1,4 @@
+# Imported with Django so that @shared_task binds to this Celery application.
+from config.celery import app as celery_app
+
+__all__ = ["celery_app"]

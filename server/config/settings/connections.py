@@ -1,0 +1,24 @@
+"""Builders for the settings that depend on DATABASE_URL and REDIS_URL."""
+
+from typing import Any
+
+import environ
+
+
+def build_database_settings(database_url: str, *, pool_size: int) -> dict[str, Any]:
+    """A pool_size of 0 disables pooling, which prefork Celery workers require."""
+    database: dict[str, Any] = environ.Env.db_url_config(database_url)
+    database["CONN_HEALTH_CHECKS"] = True
+    if pool_size:
+        database.setdefault("OPTIONS", {})["pool"] = {"min_size": 1, "max_size": pool_size}
+    return database
+
+
+def build_cache_settings(redis_url: str) -> dict[str, Any]:
+    return {"default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": redis_url}}
+
+
+def build_channel_layer_settings(redis_url: str) -> dict[str, Any]:
+    # socket_timeout must exceed the layer's 5 s blocking read, or idle WebSockets disconnect.
+    host = {"address": redis_url, "socket_timeout": 15, "max_connections": 10_000}
+    return {"default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}}

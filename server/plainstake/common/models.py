@@ -1,0 +1,16 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+# Options of a DecimalField that holds money, a price, a quantity or a weight.
+MAX_DIGITS = 28
+DECIMAL_PLACES = 10
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        abstract = True

@@ -1,0 +1,55 @@
+from collections.abc import Mapping
+from decimal import Decimal
+from typing import Any, TypeVar
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+from rest_framework_dataclasses.serializers import DataclassSerializer
+
+from plainstake.common.models import DECIMAL_PLACES
+
+MAX_NAME_LENGTH = 80
+MAX_INPUT_AMOUNT = Decimal(10**12)
+
+DataclassT = TypeVar("DataclassT")
+
+
+@extend_schema_field({"type": "string", "format": "decimal"})
+class DecimalOutputField(serializers.Field[Decimal, Any, str, Any]):
+    """A Decimal as a plain string: no exponent, no trailing zeros, at most DECIMAL_PLACES decimals."""
+
+    def __init__(self, *, max_digits: int | None = None, decimal_places: int | None = None, **options: Any) -> None:
+        super().__init__(**options)
+
+    def to_representation(self, value: Decimal) -> str:
+        return f"{value:z.{DECIMAL_PLACES}f}".rstrip("0").rstrip(".")
+
+
+class DecimalInputField(serializers.DecimalField):
+    def __init__(self, *, decimal_places: int = 6, **options: Any) -> None:
+        options.setdefault("max_value", MAX_INPUT_AMOUNT)
+        super().__init__(max_digits=None, decimal_places=decimal_places, **options)
+
+
+class OutputSerializer(DataclassSerializer[DataclassT]):  # type: ignore[type-var]
+    """Serializes Meta.dataclass. Every field is required in the schema, also where the dataclass has a default."""
+
+    serializer_field_mapping = {**DataclassSerializer.serializer_field_mapping, Decimal: DecimalOutputField}
+
+    @property
+    def serializer_dataclass_field(self) -> type["OutputSerializer[Any]"]:
+        return OutputSerializer
+
+    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        fields = super().get_fields()
+        for field in fields.values():
+            field.required = True
+            field.default = serializers.empty
+        return fields
+
+
+def validate_input(serializer_class: type[serializers.Serializer[Any]], data: Mapping[str, Any]) -> dict[str, Any]:
+    """Return the validated fields of request.data or request.query_params, or raise a 400."""
+    serializer = serializer_class(data=data)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,42 @@
+from pathlib import Path
+
+import pytest
+from django.core.cache import cache
+from hypothesis import settings as hypothesis_settings
+from rest_framework.test import APIClient
+from rest_framework_simplejwt.tokens import AccessToken
+
+from tests.users.factories import UserFactory
+
+pytest_plugins = [f"tests.fixtures.{path.stem}" for path in (Path(__file__).parent / "fixtures").glob("[!_]*.py")]
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def clear_cache():
+    cache.clear()
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def create_api_client():
+    def create(user):
+        return APIClient(headers={"Authorization": f"Bearer {AccessToken.for_user(user)}"})
+
+    return create
+
+
+@pytest.fixture
+def api_client(create_api_client, user):
+    return create_api_client(user)
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return APIClient()
