@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.notifications.views import PushTokenView
+
+urlpatterns = [path("push-tokens", PushTokenView.as_view())]

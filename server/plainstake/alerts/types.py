@@ -1,0 +1,70 @@
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from typing import Literal
+from uuid import UUID
+
+AlertKind = Literal["price_below", "price_above", "pct_move", "recap"]
+AlertStatus = Literal["active", "paused", "triggered"]
+ConfirmationReason = Literal[
+    "not_understood",
+    "missing_symbol",
+    "uncertain_symbol",
+    "missing_threshold",
+    "missing_direction",
+    "multiple_conditions",
+    "one_way_percent",
+    "multi_day_percent",
+    "relative_price",
+    "foreign_currency",
+    "unsupported_condition",
+    "missing_day",
+    "missing_time",
+    "unsupported_schedule",
+]
+
+
+@dataclass(frozen=True)
+class AlertDraft:
+    """What the parser understood. It is saved without asking the user only if needs_confirmation is False."""
+
+    needs_confirmation: bool
+    reason: ConfirmationReason | None
+    kind: AlertKind | None
+    symbol: str | None
+    # A price in the instrument's currency, or percentage points for pct_move.
+    threshold: Decimal | None
+    schedule: str | None
+    # The parts of schedule, which are also set where only one of them was understood.
+    schedule_days: str | None
+    schedule_time: str | None
+    source_text: str
+
+
+@dataclass(frozen=True)
+class AlertSummary:
+    id: UUID
+    kind: AlertKind
+    status: AlertStatus
+    symbol: str | None
+    name: str | None
+    currency: str | None
+    threshold: Decimal | None
+    schedule: str | None
+    price: Decimal | None
+    # The move from the previous close, as a fraction.
+    day_change: Decimal | None
+    # The further move, as an unsigned fraction, that reaches threshold. Zero once the condition is met.
+    distance: Decimal | None
+    is_condition_met: bool
+    next_recap_at: datetime | None
+    last_fired_at: datetime | None
+    source_text: str
+    created_at: datetime
+
+
+@dataclass(frozen=True)
+class AlertTextResult:
+    outcome: Literal["created", "needs_confirmation", "limit_reached"]
+    draft: AlertDraft
+    alert: AlertSummary | None

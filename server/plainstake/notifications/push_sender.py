@@ -1,0 +1,43 @@
+"""The interface to a push service. The PUSH_SENDER setting names the implementation."""
+
+from dataclasses import dataclass
+from typing import Literal, Protocol
+from uuid import UUID
+
+from plainstake.common.providers import load_provider
+
+DevicePlatform = Literal["ios", "android"]
+
+
+class PushDeliveryError(Exception):
+    """The service did not accept the call. A later attempt can succeed."""
+
+
+class PushTokenExpiredError(Exception):
+    """The token no longer identifies a device. No later attempt can succeed."""
+
+
+@dataclass(frozen=True)
+class PushMessage:
+    # The same on every attempt. Send it as the collapse key, so that a repeated delivery replaces the first.
+    id: UUID
+    user_id: UUID
+    token: str
+    platform: DevicePlatform
+    title: str
+    body: str
+    # A plainstake:// URL. The app reads it from the "link" key of the notification's data.
+    link: str
+
+
+class PushSender(Protocol):
+    def register_token(self, *, user_id: UUID, token: str, platform: DevicePlatform) -> None:
+        """Associate an APNs or FCM device token with user_id, replacing any earlier user. Raises PushDeliveryError."""
+
+    def send_notification(self, message: PushMessage) -> None:
+        """Deliver message to one device. Raises PushDeliveryError or PushTokenExpiredError."""
+
+
+def get_push_sender() -> PushSender:
+    push_sender: PushSender = load_provider("PUSH_SENDER")
+    return push_sender

@@ -1,0 +1,70 @@
+import json
+from collections.abc import Sequence
+from math import ceil
+from typing import NamedTuple
+from uuid import UUID
+
+from django.db import connection, transaction
+from django.utils import timezone
+
+from plainstake.common.errors import ServiceUnavailableError
+from plainstake.notifications.models import PushToken
+from plainstake.notifications.push_sender import DevicePlatform, PushDeliveryError, get_push_sender
+from plainstake.notifications.tasks import send_pending_notifications
+
+MAX_TOKENS_PER_USER = 10
+NOTIFICATIONS_PER_DELIVERY_TASK = 100
+MAX_DELIVERY_TASK_COUNT = 16
+
+# FOR KEY SHARE skips a token that a concurrent sign-out deletes, instead of failing the caller's transaction.
+INSERT_NOTIFICATIONS_SQL = """
+    INSERT INTO notifications_pendingnotification
+        (id, created_at, push_token_id, title, body, link, attempt_count, next_attempt_at)
+    SELECT gen_random_uuid(), %(now)s, push_token.id, request.title, request.body, request.link, 0, %(now)s
+    FROM json_to_recordset(%(requests)s) AS request (user_id uuid, title text, body text, link text)
+    JOIN notifications_pushtoken AS push_token USING (user_id)
+    FOR KEY SHARE OF push_token
+"""
+
+
+class NotificationRequest(NamedTuple):
+    """title and body appear on the lock screen, so they must not contain balances."""
+
+    user_id: UUID
+    title: str
+    body: str
+    link: str
+
+
+def register_push_token(*, user_id: UUID, token: str, platform: DevicePlatform) -> None:
+    with transaction.atomic():
+        # Deleting the previous user's row also deletes their undelivered notifications for this device.
+        PushToken.objects.filter(token=token).exclude(user_id=user_id).delete()
+        PushToken.objects.update_or_create(
+            token=token, defaults={"user_id": user_id, "platform": platform, "created_at": timezone.now()}
+        )
+        oldest_tokens = PushToken.objects.filter(user_id=user_id).order_by("-created_at")[MAX_TOKENS_PER_USER:]
+        PushToken.objects.filter(id__in=oldest_tokens.values("id")).delete()
+    try:
+        get_push_sender().register_token(user_id=user_id, token=token, platform=platform)
+    except PushDeliveryError as error:
+        raise ServiceUnavailableError("push_unavailable", "The push service did not register the token.") from error
+
+
+def remove_push_token(*, user_id: UUID, token: str) -> None:
+    PushToken.objects.filter(user_id=user_id, token=token).delete()
+
+
+def queue_notification(*, user_id: UUID, title: str, body: str, link: str) -> None:
+    queue_notifications([NotificationRequest(user_id, title, body, link)])
+
+
+def queue_notifications(requests: Sequence[NotificationRequest]) -> None:
+    """Store each request for every device of its user in the caller's transaction, and start delivery on commit."""
+    requests_json = json.dumps([request._asdict() for request in requests], default=str)
+    with connection.cursor() as cursor:
+        cursor.execute(INSERT_NOTIFICATIONS_SQL, {"now": timezone.now(), "requests": requests_json})
+        task_count = min(ceil(cursor.rowcount / NOTIFICATIONS_PER_DELIVERY_TASK), MAX_DELIVERY_TASK_COUNT)
+    for _ in range(task_count):
+        # robust: if Redis is unreachable, the scheduled run of the same task delivers the stored rows.
+        transaction.on_commit(send_pending_notifications.delay, robust=True)
