@@ -4,8 +4,8 @@ import pytest
 from django.core.cache import cache
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
-from rest_framework_simplejwt.tokens import AccessToken
 
+from plainstake.users.sessions import create_session
 from tests.users.factories import UserFactory
 
 pytest_plugins = [f"tests.fixtures.{path.stem}" for path in (Path(__file__).parent / "fixtures").glob("[!_]*.py")]
@@ -27,7 +27,7 @@ def user(db):
 @pytest.fixture
 def create_api_client():
     def create(user):
-        return APIClient(headers={"Authorization": f"Bearer {AccessToken.for_user(user)}"})
+        return APIClient(headers={"Authorization": f"Bearer {create_session(user).access}"})
 
     return create
 

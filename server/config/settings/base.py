@@ -16,7 +16,6 @@ INSTALLED_APPS = [
     "django.contrib.contenttypes",
     "django.contrib.postgres",
     "rest_framework",
-    "rest_framework_simplejwt.token_blacklist",
     "drf_spectacular",
     "drf_standardized_errors",
     "plainstake.users",
@@ -45,23 +44,22 @@ AUTH_USER_MODEL = "users.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False
-DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
 EMAIL_TIMEOUT = 10
 
 REST_FRAMEWORK: dict[str, Any] = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["plainstake.users.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": [
         "rest_framework.permissions.IsAuthenticated",
         "plainstake.users.permissions.HasAcceptedDisclaimer",
     ],
-    "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
+    "DEFAULT_PARSER_CLASSES": ["plainstake.common.parsers.BoundedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_PAGINATION_CLASS": "plainstake.common.pagination.CreatedAtCursorPagination",
     "DEFAULT_SCHEMA_CLASS": "plainstake.common.schema.ApiSchema",
     # A view opts in by setting throttle_scope to one of the rates below.
     "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.ScopedRateThrottle"],
     "DEFAULT_THROTTLE_RATES": {
-        "code_by_email": "5/min",
+        "code_by_email": "10/hour",
         "code_by_ip": "60/hour",
         "sign_in": "30/min",
         "broker_login": "30/min",
@@ -74,7 +72,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
-DRF_STANDARDIZED_ERRORS = {"ENABLE_IN_DEBUG_FOR_UNHANDLED_EXCEPTIONS": True}
+DRF_STANDARDIZED_ERRORS = {"EXCEPTION_HANDLER_CLASS": "plainstake.common.exception_handling.ApiExceptionHandler"}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Plainstake API",
     "VERSION": "1.0.0",
@@ -96,6 +94,7 @@ CELERY_TASK_ROUTES = {"plainstake.assistant.tasks.answer_question": {"queue": "a
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
+APP_SCHEME = "plainstake"
 MINIMUM_APP_VERSION: str = env.str("MINIMUM_APP_VERSION", default="1.0.0")
 APPLE_CLIENT_IDS: list[str] = env.list("APPLE_CLIENT_IDS", default=[])
 GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])

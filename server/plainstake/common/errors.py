@@ -21,6 +21,10 @@ class ConflictError(ApiError):
     status_code = status.HTTP_409_CONFLICT
 
 
+class RequestTooLargeError(ApiError):
+    status_code = status.HTTP_413_REQUEST_ENTITY_TOO_LARGE
+
+
 class ServiceUnavailableError(ApiError):
     status_code = status.HTTP_503_SERVICE_UNAVAILABLE
 

@@ -17,3 +17,40 @@ class User(BaseModel, AbstractBaseUser):
     objects = BaseUserManager["User"]()
 
     USERNAME_FIELD = "email"
+
+
+class Session(BaseModel):
+    """One signed-in device. Deleting the row ends its access and refresh tokens."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
+    refresh_token_id = models.CharField(max_length=32, help_text="The jti of the only valid refresh token.")
+    expires_at = models.DateTimeField()
+
+
+class EmailCode(BaseModel):
+    """A one-time code: for sign-in when user is null, otherwise for changing that user's address to email."""
+
+    email = models.EmailField()
+    user = models.ForeignKey(User, on_delete=models.CASCADE, null=True, related_name="+")
+    code_hash = models.CharField(max_length=64)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["email", "user"], nulls_distinct=False, name="one_code_per_email_and_user")
+        ]
+
+
+class IdentityProvider(models.TextChoices):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class ExternalIdentity(BaseModel):
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="external_identities")
+    provider = models.CharField(max_length=16, choices=IdentityProvider)
+    subject = models.CharField(max_length=255)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["provider", "subject"], name="one_identity_per_subject")]

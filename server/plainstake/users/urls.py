@@ -1,3 +1,13 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.users import views
+
+urlpatterns = [
+    path("config", views.AppConfigView.as_view()),
+    path("auth/code", views.SignInCodeView.as_view()),
+    path("auth/verify", views.CodeVerificationView.as_view()),
+    path("auth/apple", views.AppleSignInView.as_view()),
+    path("auth/apple/callback", views.redirect_apple_callback),
+    path("auth/google", views.GoogleSignInView.as_view()),
+    path("auth/refresh", views.SessionRefreshView.as_view()),
+]

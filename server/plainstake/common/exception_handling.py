@@ -1,0 +1,22 @@
+from django.db import OperationalError
+from django.http import HttpRequest, JsonResponse
+from drf_standardized_errors.handler import ExceptionHandler
+from kombu.exceptions import OperationalError as TaskQueueError
+from redis import RedisError
+
+from plainstake.common.errors import ServiceUnavailableError
+
+
+class ApiExceptionHandler(ExceptionHandler):
+    """Reports a PostgreSQL or Redis outage as 503, which clients may retry."""
+
+    def convert_known_exceptions(self, exc: Exception) -> Exception:
+        if isinstance(exc, OperationalError | RedisError | TaskQueueError):
+            return ServiceUnavailableError("service_unavailable", "A backing service is unavailable; retry later.")
+        return super().convert_known_exceptions(exc)
+
+
+def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+    """Gives unmatched URLs the same error format as the API's views."""
+    error = {"code": "not_found", "detail": "Not found.", "attr": None}
+    return JsonResponse({"type": "client_error", "errors": [error]}, status=404)

@@ -1,0 +1,81 @@
+"""Verification of Apple and Google ID tokens."""
+
+import hashlib
+import time
+from dataclasses import dataclass
+from functools import cache
+from typing import Any
+
+import jwt
+from django.conf import settings
+from django.core.cache import cache as shared_cache
+from django.utils.crypto import constant_time_compare
+
+from plainstake.common.errors import BadRequestError, ServiceUnavailableError
+from plainstake.users.models import IdentityProvider
+
+KEY_SET_TIMEOUT_SECONDS = 5
+CLOCK_SKEW_SECONDS = 30
+
+
+@dataclass(frozen=True)
+class IdentityProviderConfig:
+    key_set_url: str
+    issuers: list[str]
+    client_ids: list[str]
+
+
+@dataclass(frozen=True)
+class VerifiedIdentity:
+    provider: IdentityProvider
+    subject: str
+    verified_email: str | None
+
+
+def get_provider_config(provider: IdentityProvider) -> IdentityProviderConfig:
+    if provider == IdentityProvider.APPLE:
+        return IdentityProviderConfig(
+            settings.APPLE_KEY_SET_URL, ["https://appleid.apple.com"], settings.APPLE_CLIENT_IDS
+        )
+    return IdentityProviderConfig(
+        settings.GOOGLE_KEY_SET_URL, ["https://accounts.google.com", "accounts.google.com"], settings.GOOGLE_CLIENT_IDS
+    )
+
+
+def verify_identity_token(*, provider: IdentityProvider, id_token: str, nonce: str) -> VerifiedIdentity:
+    """The token's nonce claim must be the SHA-256 of nonce, so an intercepted token alone is useless."""
+    claims = _decode_claims(provider, id_token)
+    nonce_hash = hashlib.sha256(nonce.encode()).hexdigest()
+    if not constant_time_compare(claims["nonce"], nonce_hash):
+        raise BadRequestError("identity_token_invalid", "The nonce claim is not the SHA-256 of nonce.")
+    remaining_seconds = int(claims["exp"] - time.time()) + CLOCK_SKEW_SECONDS
+    if not shared_cache.add(f"identity_nonce:{nonce_hash}", True, remaining_seconds):
+        raise BadRequestError("identity_token_invalid", "The nonce was already used.")
+    # Apple sends email_verified as either a boolean or a string.
+    is_email_verified = claims.get("email_verified") in (True, "true") and "email" in claims
+    return VerifiedIdentity(provider, claims["sub"], claims["email"].lower() if is_email_verified else None)
+
+
+def _decode_claims(provider: IdentityProvider, id_token: str) -> dict[str, Any]:
+    config = get_provider_config(provider)
+    if not config.client_ids:
+        raise BadRequestError("identity_provider_disabled", f"No client id is configured for {provider}.")
+    try:
+        return jwt.decode(
+            id_token,
+            _get_key_set_client(config.key_set_url).get_signing_key_from_jwt(id_token),
+            algorithms=["RS256"],
+            audience=config.client_ids,
+            issuer=config.issuers,
+            leeway=CLOCK_SKEW_SECONDS,
+            options={"require": ["exp", "sub", "nonce"]},
+        )
+    except jwt.PyJWKClientConnectionError as error:
+        raise ServiceUnavailableError("identity_provider_unavailable", f"Cannot fetch {provider}'s keys.") from error
+    except jwt.PyJWTError as error:
+        raise BadRequestError("identity_token_invalid", "id_token failed verification.") from error
+
+
+@cache
+def _get_key_set_client(key_set_url: str) -> jwt.PyJWKClient:
+    return jwt.PyJWKClient(key_set_url, timeout=KEY_SET_TIMEOUT_SECONDS)

@@ -1,0 +1,56 @@
+from django.db import IntegrityError, transaction
+from django.utils import timezone
+
+from plainstake.common.errors import BadRequestError, InvalidFieldError
+from plainstake.users.email_codes import consume_email_code, create_email_code
+from plainstake.users.emails import send_code_email
+from plainstake.users.identity_tokens import VerifiedIdentity
+from plainstake.users.models import ExternalIdentity, User
+from plainstake.users.sessions import SessionTokens, create_session
+from plainstake.users.tasks import notify_previous_email
+
+
+def request_sign_in_code(*, email: str) -> None:
+    send_code_email(email=email, code=create_email_code(email=email, user=None), purpose="sign in")
+
+
+def sign_in_with_code(*, email: str, code: str) -> SessionTokens:
+    consume_email_code(email=email, user=None, code=code)
+    user, _ = User.objects.get_or_create(email=email)
+    return create_session(user)
+
+
+@transaction.atomic
+def sign_in_with_identity(identity: VerifiedIdentity) -> SessionTokens:
+    lookup = {"provider": identity.provider, "subject": identity.subject}
+    if known_identity := ExternalIdentity.objects.filter(**lookup).first():
+        return create_session(known_identity.user)
+    if identity.verified_email is None:
+        raise BadRequestError("identity_email_unverified", "A first sign-in requires a verified email claim.")
+    user, _ = User.objects.get_or_create(email=identity.verified_email)
+    ExternalIdentity.objects.get_or_create(**lookup, defaults={"user": user})
+    return create_session(user)
+
+
+def accept_disclaimer(user: User) -> None:
+    if user.disclaimer_accepted_at is None:
+        user.disclaimer_accepted_at = timezone.now()
+        user.save(update_fields=["disclaimer_accepted_at"])
+
+
+def request_email_change(*, user: User, email: str) -> None:
+    """Does not check whether email is in use: that is revealed only to its owner, on confirmation."""
+    if email == user.email:
+        raise InvalidFieldError("email", "email_unchanged", "email equals the current address.")
+    send_code_email(email=email, code=create_email_code(email=email, user=user), purpose="confirm your new address")
+
+
+def confirm_email_change(*, user: User, email: str, code: str) -> None:
+    consume_email_code(email=email, user=user, code=code)
+    try:
+        with transaction.atomic():
+            User.objects.filter(id=user.id).update(email=email)
+            notify_previous_email.delay_on_commit(user.email)
+    except IntegrityError as error:
+        raise InvalidFieldError("email", "email_in_use", "email belongs to another user.") from error
+    user.email = email
