@@ -1,0 +1,32 @@
+"""Due dates of recurring plans."""
+
+from datetime import date
+from enum import StrEnum
+
+from dateutil.relativedelta import MO, relativedelta, weekday
+
+LAST_BUSINESS_WEEKDAY = 5
+
+
+class Frequency(StrEnum):
+    WEEKLY = "weekly"
+    MONTHLY = "monthly"
+
+
+MAX_DAY_BY_FREQUENCY = {Frequency.WEEKLY: 7, Frequency.MONTHLY: 31}
+
+
+def calculate_due_date(frequency: Frequency, day: int, earliest_date: date) -> date:
+    """Return the first due date on or after earliest_date.
+
+    day is an ISO weekday (1 is Monday) or a day of the month. A month shorter than day uses its last day.
+    """
+    if frequency == Frequency.WEEKLY:
+        return earliest_date + relativedelta(weekday=weekday(day - 1))
+    due_date = earliest_date + relativedelta(day=day)
+    return due_date if due_date >= earliest_date else earliest_date + relativedelta(months=1, day=day)
+
+
+def estimate_run_date(due_date: date) -> date:
+    """Move a weekend date to Monday. Market holidays are not known in advance, and delay a run further."""
+    return due_date if due_date.isoweekday() <= LAST_BUSINESS_WEEKDAY else due_date + relativedelta(weekday=MO)
