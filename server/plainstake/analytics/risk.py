@@ -1,0 +1,47 @@
+"""Risk statistics from daily total returns. NaN marks a day without a return."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+import numpy as np
+
+from plainstake.analytics.total_returns import ReturnSeries, calculate_growth
+
+TRADING_DAYS_PER_YEAR = 252
+MINIMUM_RETURN_COUNT = 60
+MARKET_FALL = 0.2
+
+
+@dataclass(frozen=True)
+class RiskStatistics:
+    """volatility is annualized, and max_drawdown is zero or negative. Each is None below MINIMUM_RETURN_COUNT."""
+
+    volatility: float | None
+    beta: float | None
+    max_drawdown: float | None
+    return_count: int
+
+
+def calculate_risk_statistics(daily_returns: ReturnSeries, benchmark_returns: ReturnSeries) -> RiskStatistics:
+    is_known = ~np.isnan(daily_returns)
+    daily_returns, benchmark_returns = daily_returns[is_known], benchmark_returns[is_known]
+    if len(daily_returns) < MINIMUM_RETURN_COUNT:
+        return RiskStatistics(volatility=None, beta=None, max_drawdown=None, return_count=len(daily_returns))
+
+    (variance, covariance), (_, benchmark_variance) = np.cov(daily_returns, benchmark_returns)
+    growth = calculate_growth(daily_returns)
+    return RiskStatistics(
+        volatility=float(np.sqrt(variance * TRADING_DAYS_PER_YEAR)),
+        beta=float(covariance / benchmark_variance) if benchmark_variance > 0 else None,
+        max_drawdown=float(np.min(growth / np.maximum.accumulate(growth)) - 1),
+        return_count=len(daily_returns),
+    )
+
+
+def combine_daily_returns(weights: Mapping[str, float], daily_returns: Mapping[str, ReturnSeries]) -> ReturnSeries:
+    """Return the daily returns of a portfolio held at constant weights, which must not be empty.
+
+    A symbol adds nothing on a day without its own return. A day on which no symbol has one stays NaN.
+    """
+    weighted_returns = np.array([weight * daily_returns[symbol] for symbol, weight in weights.items()])
+    return np.where(np.isnan(weighted_returns).all(axis=0), np.nan, np.nansum(weighted_returns, axis=0))
