@@ -1,20 +1,32 @@
 """Probes for a load balancer or process manager."""
 
+from collections.abc import Callable
+
 from django.core.cache import cache
 from django.db import OperationalError, connection
-from django.http import HttpRequest, JsonResponse
+from django.http import HttpRequest, HttpResponse, JsonResponse
 from redis import RedisError
 
 
-def check_liveness(request: HttpRequest) -> JsonResponse:
-    return JsonResponse({"status": "ok"})
+class HealthCheckMiddleware:
+    """Answers before the host check and the HTTPS redirect, because probes call an instance by its IP address."""
+
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        if request.path not in ("/health", "/ready"):
+            return self.get_response(request)
+        if request.path == "/ready" and not _are_services_reachable():
+            return JsonResponse({"status": "unavailable"}, status=503)
+        return JsonResponse({"status": "ok"})
 
 
-def check_readiness(request: HttpRequest) -> JsonResponse:
+def _are_services_reachable() -> bool:
     try:
         with connection.cursor() as cursor:
             cursor.execute("SELECT 1")
         cache.get("readiness")
     except (OperationalError, RedisError):
-        return JsonResponse({"status": "unavailable"}, status=503)
-    return JsonResponse({"status": "ok"})
+        return False
+    return True

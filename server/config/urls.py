@@ -1,12 +1,8 @@
 from django.urls import include, path
 
-from config.health import check_liveness, check_readiness
-
 handler404 = "plainstake.common.exception_handling.render_not_found"
 
 urlpatterns = [
-    path("health", check_liveness),
-    path("ready", check_readiness),
     path("", include("plainstake.users.urls")),
     path("", include("plainstake.market_data.urls")),
     path("", include("plainstake.notifications.urls")),

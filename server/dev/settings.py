@@ -31,6 +31,9 @@ PUSH_SENDER = "dev.fakes.push_sender.FakePushSender"
 EMAIL_BACKEND = "dev.fakes.email_backend.FakeEmailBackend"
 DEFAULT_FROM_EMAIL = "Plainstake <sign-in@plainstake.example>"
 
+APPLE_CLIENT_IDS = GOOGLE_CLIENT_IDS = ["plainstake-development"]
+APPLE_KEY_SET_URL = GOOGLE_KEY_SET_URL = f"{API_URL}/dev/identity-keys"
+
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,

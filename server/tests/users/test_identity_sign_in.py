@@ -1,0 +1,126 @@
+import hashlib
+import json
+import threading
+import time
+from http.server import BaseHTTPRequestHandler, HTTPServer
+
+import jwt
+import pytest
+from cryptography.hazmat.primitives.asymmetric import rsa
+from jwt.algorithms import RSAAlgorithm
+
+from plainstake.users.models import User
+from tests.responses import get_error
+
+PROVIDER_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+UNKNOWN_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+ISSUERS = {"apple": "https://appleid.apple.com", "google": "https://accounts.google.com"}
+
+
+class KeySetHandler(BaseHTTPRequestHandler):
+    def do_GET(self):
+        self.send_response(200 if self.path == "/keys" else 500)
+        self.end_headers()
+        key = {**RSAAlgorithm.to_jwk(PROVIDER_KEY.public_key(), as_dict=True), "kid": "test", "use": "sig"}
+        self.wfile.write(json.dumps({"keys": [key]}).encode())
+
+
+@pytest.fixture(scope="module")
+def key_server_url():
+    with HTTPServer(("127.0.0.1", 0), KeySetHandler) as server:
+        threading.Thread(target=server.serve_forever).start()
+        yield f"http://127.0.0.1:{server.server_port}"
+        server.shutdown()
+
+
+@pytest.fixture(params=["apple", "google"])
+def sign_in(request, anonymous_client, settings, key_server_url):
+    settings.APPLE_KEY_SET_URL = settings.GOOGLE_KEY_SET_URL = f"{key_server_url}/keys"
+    settings.APPLE_CLIENT_IDS = settings.GOOGLE_CLIENT_IDS = ["client"]
+
+    def post_token(*, raw_nonce="nonce", key=PROVIDER_KEY, **claim_overrides):
+        claims = {
+            "iss": ISSUERS[request.param],
+            "aud": "client",
+            "exp": time.time() + 600,
+            "sub": "subject",
+            "email": "new@example.com",
+            "email_verified": True,
+            "nonce": hashlib.sha256(raw_nonce.encode()).hexdigest(),
+            **claim_overrides,
+        }
+        id_token = jwt.encode(claims, key, "RS256", headers={"kid": "test"})
+        return anonymous_client.post(f"/auth/{request.param}", {"id_token": id_token, "nonce": raw_nonce})
+
+    return post_token
+
+
+def test_valid_token_creates_user(sign_in):
+    assert sign_in().status_code == 200
+    assert User.objects.get().email == "new@example.com"
+
+
+def test_verified_email_links_existing_user(sign_in, user):
+    sign_in(email=user.email.upper(), email_verified="true")
+
+    assert user.sessions.count() == 1
+
+
+@pytest.mark.parametrize("email_verified", [False, "false", None])
+def test_unverified_email_does_not_link_existing_user(sign_in, user, email_verified):
+    assert get_error(sign_in(email=user.email, email_verified=email_verified)) == (400, "identity_email_unverified")
+
+
+def test_known_subject_signs_in_after_its_email_changed(sign_in):
+    sign_in()
+    sign_in(raw_nonce="second", email="changed@example.com")
+
+    assert User.objects.get().sessions.count() == 2
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [{"key": UNKNOWN_KEY}, {"iss": "https://example.com"}, {"aud": "other"}, {"exp": 1}, {"nonce": "other"}],
+    ids=["signature", "issuer", "audience", "expiry", "nonce"],
+)
+def test_invalid_token_is_refused(sign_in, overrides):
+    assert get_error(sign_in(**overrides)) == (400, "identity_token_invalid")
+    assert not User.objects.exists()
+
+
+def test_token_is_single_use(sign_in):
+    sign_in()
+
+    assert get_error(sign_in()) == (400, "identity_token_invalid")
+
+
+def test_malformed_token_is_refused(anonymous_client):
+    response = anonymous_client.post("/auth/google", {"id_token": "malformed", "nonce": "nonce"})
+
+    assert get_error(response) == (400, "identity_token_invalid")
+
+
+def test_provider_without_client_id_is_refused(sign_in, settings):
+    settings.APPLE_CLIENT_IDS = settings.GOOGLE_CLIENT_IDS = []
+
+    assert get_error(sign_in()) == (400, "identity_provider_disabled")
+
+
+def test_key_set_outage_is_reported(sign_in, settings, key_server_url):
+    settings.APPLE_KEY_SET_URL = settings.GOOGLE_KEY_SET_URL = f"{key_server_url}/failing"
+
+    assert get_error(sign_in()) == (503, "identity_provider_unavailable")
+
+
+def test_config_enables_only_configured_providers(anonymous_client, settings):
+    settings.APPLE_CLIENT_IDS = []
+
+    config = anonymous_client.get("/config").json()
+
+    assert (config["is_apple_enabled"], config["is_google_enabled"]) == (False, True)
+
+
+def test_apple_callback_redirects_to_app(client):
+    response = client.post("/auth/apple/callback", {"id_token": "a.b.c", "state": "x&y", "user": "{}"})
+
+    assert response["Location"] == "plainstake://auth/apple?id_token=a.b.c&state=x%26y"

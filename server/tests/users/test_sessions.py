@@ -1,0 +1,60 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from django.utils import timezone
+
+from plainstake.users.sessions import create_session
+from tests.responses import get_error
+
+
+@pytest.fixture
+def tokens(user):
+    return create_session(user)
+
+
+@pytest.fixture
+def refresh_session(anonymous_client):
+    return lambda refresh_token: anonymous_client.post("/auth/refresh", {"refresh": refresh_token})
+
+
+@pytest.fixture
+def get_current_user(anonymous_client):
+    return lambda access_token: anonymous_client.get("/me", headers={"Authorization": f"Bearer {access_token}"})
+
+
+def test_refresh_returns_working_access_token(tokens, refresh_session, get_current_user):
+    assert get_current_user(refresh_session(tokens.refresh).json()["access"]).status_code == 200
+
+
+def test_rotated_refresh_token_can_be_refreshed(tokens, refresh_session):
+    assert refresh_session(refresh_session(tokens.refresh).json()["refresh"]).status_code == 200
+
+
+def test_refresh_token_is_single_use(tokens, refresh_session):
+    refresh_session(tokens.refresh)
+
+    assert get_error(refresh_session(tokens.refresh)) == (401, "session_invalid")
+
+
+def test_access_token_expires_after_fifteen_minutes(tokens, get_current_user):
+    with time_machine.travel(timezone.now() + timedelta(minutes=16)):
+        assert get_error(get_current_user(tokens.access)) == (401, "session_invalid")
+
+
+def test_refresh_token_is_not_an_access_token(tokens, get_current_user):
+    assert get_current_user(tokens.refresh).status_code == 401
+
+
+def test_access_token_is_not_a_refresh_token(tokens, refresh_session):
+    assert refresh_session(tokens.access).status_code == 401
+
+
+def test_malformed_refresh_token_is_refused(refresh_session):
+    assert get_error(refresh_session("not.a.token")) == (401, "session_invalid")
+
+
+def test_refresh_token_of_deleted_user_is_refused(user, tokens, refresh_session):
+    user.delete()
+
+    assert refresh_session(tokens.refresh).status_code == 401
