@@ -39,7 +39,8 @@ def create_identity_token(request: HttpRequest) -> JsonResponse:
         "email_verified": True,
         "nonce": body["nonce"],
     }
-    return JsonResponse({"id_token": jwt.encode(claims, SIGNING_KEY, "RS256", headers={"kid": KEY_ID})})
+    id_token = jwt.encode(claims, jwt.Key.load(SIGNING_KEY, "RS256"), "RS256", headers={"kid": KEY_ID})
+    return JsonResponse({"id_token": id_token})
 
 
 urlpatterns = [path("dev/identity-keys", get_key_set), path("dev/identity-tokens", create_identity_token)]

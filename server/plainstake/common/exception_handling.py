@@ -1,10 +1,16 @@
+import logging
+
 from django.db import OperationalError
 from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.handler import ExceptionHandler
 from kombu.exceptions import OperationalError as TaskQueueError
 from redis import RedisError
+from rest_framework.exceptions import APIException
+from rest_framework.response import Response
 
 from plainstake.common.errors import ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
 
 
 class ApiExceptionHandler(ExceptionHandler):
@@ -14,6 +20,12 @@ class ApiExceptionHandler(ExceptionHandler):
         if isinstance(exc, OperationalError | RedisError | TaskQueueError):
             return ServiceUnavailableError("service_unavailable", "A backing service is unavailable; retry later.")
         return super().convert_known_exceptions(exc)
+
+    def report_exception(self, exc: APIException, response: Response) -> None:
+        if isinstance(exc, ServiceUnavailableError):
+            logger.warning("Request failed with code %s", exc.get_codes(), exc_info=self.exc)
+        else:
+            super().report_exception(exc, response)
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
