@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from plainstake.assistant.consumers import AnswerConsumer
+
+websocket_urlpatterns = [path("socket", AnswerConsumer.as_asgi())]  # type: ignore[arg-type]

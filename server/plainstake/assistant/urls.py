@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.assistant import views
+
+urlpatterns = [
+    path("conversations", views.ConversationListView.as_view()),
+    path("conversations/<uuid:conversation_id>", views.ConversationDetailView.as_view()),
+    path("conversations/<uuid:conversation_id>/messages", views.MessageListView.as_view()),
+    path("conversations/<uuid:conversation_id>/messages/<uuid:message_id>", views.MessageDetailView.as_view()),
+    path("conversations/<uuid:conversation_id>/messages/<uuid:message_id>/retry", views.MessageRetryView.as_view()),
+]

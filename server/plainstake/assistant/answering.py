@@ -1,0 +1,50 @@
+"""The worker's side of a question."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from django.utils import timezone
+
+from plainstake.assistant.answer_storage import complete_answer, fail_answer, save_partial_answer, update_message
+from plainstake.assistant.interface import AssistantTimeoutError, Question, get_assistant
+from plainstake.assistant.models import UNFINISHED_STATUSES, AnswerErrorCode, Message, MessageStatus
+from plainstake.assistant.selectors import list_earlier_turns
+
+STALL_TIMEOUT = timedelta(seconds=45)
+
+logger = logging.getLogger(__name__)
+
+
+def generate_answer(message_id: UUID) -> None:
+    """Answer a pending message. Of several concurrent calls, only the one that claims it does any work."""
+    pending_messages = Message.objects.filter(id=message_id, status=MessageStatus.PENDING)
+    message = pending_messages.select_related("question", "conversation__user").first()
+    if message is None or not update_message(message, status=MessageStatus.STREAMING):
+        return
+    try:
+        _stream_answer(message)
+    except AssistantTimeoutError:
+        fail_answer(message, AnswerErrorCode.TIMEOUT)
+    except Exception:
+        logger.exception("Answering message %s failed.", message_id)
+        fail_answer(message, AnswerErrorCode.ASSISTANT_ERROR)
+
+
+def fail_answers_without_progress() -> None:
+    """Fail the answers whose task was lost or whose worker died."""
+    stalled_messages = Message.objects.filter(
+        status__in=UNFINISHED_STATUSES, updated_at__lt=timezone.now() - STALL_TIMEOUT
+    )
+    for message in stalled_messages.select_related("conversation"):
+        fail_answer(message, AnswerErrorCode.TIMEOUT)
+
+
+def _stream_answer(message: Message) -> None:
+    assert message.question is not None
+    earlier_turns = list_earlier_turns(message)
+    question = Question(message.question.id, message.conversation.user, message.question.text, earlier_turns)
+    for answer in get_assistant().stream_answer(question):
+        if not save_partial_answer(message, answer):
+            return
+    complete_answer(message, answer)

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from pydantic import TypeAdapter
+
+from plainstake.assistant.analyses.requests import AnalysisRequest
+from plainstake.assistant.answer import DISCLAIMER
+from plainstake.assistant.interface import EarlierTurn
+from plainstake.assistant.models import Conversation, Message, MessageRole, MessageStatus
+from plainstake.users.models import User
+
+MAX_EARLIER_TURN_COUNT = 4
+REQUEST_ADAPTER: TypeAdapter[AnalysisRequest | None] = TypeAdapter(AnalysisRequest | None)
+
+
+def list_conversations(user: User) -> QuerySet[Conversation]:
+    """Conversations with no message are left out."""
+    return user.conversations.filter(last_message_at__isnull=False)
+
+
+def get_conversation(user: User, conversation_id: UUID) -> Conversation:
+    return get_object_or_404(user.conversations, id=conversation_id)
+
+
+def get_message(user: User, conversation_id: UUID, message_id: UUID) -> Message:
+    return get_object_or_404(Message, id=message_id, conversation_id=conversation_id, conversation__user=user)
+
+
+def list_earlier_turns(answer: Message) -> list[EarlierTurn]:
+    """Return the latest complete turns before answer, oldest first."""
+    earlier_answers = answer.conversation.messages.filter(
+        role=MessageRole.ASSISTANT, status=MessageStatus.COMPLETE, created_at__lt=answer.created_at
+    )
+    rows = earlier_answers.order_by("-created_at").values_list("question__text", "text", "last_request")
+    return [
+        EarlierTurn(
+            question_text or "", text.removesuffix(DISCLAIMER).strip(), REQUEST_ADAPTER.validate_python(request)
+        )
+        for question_text, text, request in reversed(rows[:MAX_EARLIER_TURN_COUNT])
+    ]

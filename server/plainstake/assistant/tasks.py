@@ -1,0 +1,27 @@
+from typing import Any
+from uuid import UUID
+
+from celery import shared_task
+from celery.signals import worker_init
+
+from plainstake.assistant.answering import fail_answers_without_progress, generate_answer
+from plainstake.assistant.interface import get_assistant
+
+ANSWER_QUEUE = "answers"
+
+
+@shared_task
+def answer_question(message_id: str) -> None:
+    generate_answer(UUID(message_id))
+
+
+@shared_task
+def fail_stalled_answers() -> None:
+    fail_answers_without_progress()
+
+
+@worker_init.connect
+def warm_up_assistant(sender: Any, **kwargs: Any) -> None:
+    """Runs before a prefork worker forks, so that its processes share one trained classifier."""
+    if ANSWER_QUEUE in sender.app.amqp.queues.consume_from:
+        get_assistant().warm_up()
