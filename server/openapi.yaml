@@ -173,6 +173,285 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /conversations:
+    get:
+      operationId: listConversations
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createConversation
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateConversationRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversation_id}:
+    get:
+      operationId: getConversation
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Conversation'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteConversation
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversation_id}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: askQuestion
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AskQuestionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversation_id}/messages/{message_id}:
+    get:
+      operationId: getMessage
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /conversations/{conversation_id}/messages/{message_id}/retry:
+    post:
+      operationId: retryAnswer
+      parameters:
+      - in: path
+        name: conversation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /push-tokens:
     post:
       operationId: registerPushToken
@@ -203,6 +482,336 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AlertCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        alert_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - price_below
+          - price_above
+          - pct_move
+          - recap
+          type: string
+          x-spec-enum-id: 18c50bc7fd5e8b66
+        symbol:
+          type: string
+          nullable: true
+        threshold:
+          type: string
+          format: decimal
+          nullable: true
+        currency:
+          type: string
+          nullable: true
+        schedule:
+          type: string
+          nullable: true
+      required:
+      - alert_id
+      - currency
+      - kind
+      - schedule
+      - symbol
+      - threshold
+    AnalystRangeCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        currency:
+          type: string
+        price:
+          type: string
+          format: decimal
+          nullable: true
+        target_low:
+          type: string
+          format: decimal
+          nullable: true
+        target_mean:
+          type: string
+          format: decimal
+          nullable: true
+        target_high:
+          type: string
+          format: decimal
+          nullable: true
+        rating:
+          type: string
+          nullable: true
+        source:
+          type: string
+        as_of_date:
+          type: string
+          format: date
+      required:
+      - as_of_date
+      - currency
+      - price
+      - rating
+      - source
+      - symbol
+      - target_high
+      - target_low
+      - target_mean
+    AnswerAction:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - connect_broker
+          - reconnect_broker
+          - enable_trading
+          - prepare_order
+          - open_holding
+          - open_research
+          - open_basket
+          - open_ideas
+          - open_goals
+          - open_alert_form
+          type: string
+          x-spec-enum-id: 1edc15c866231c02
+        label:
+          type: string
+        symbol:
+          type: string
+          nullable: true
+        side:
+          enum:
+          - buy
+          - sell
+          - null
+          type: string
+          x-spec-enum-id: ea8bf887c1c910cf
+          nullable: true
+        quantity:
+          type: string
+          format: decimal
+          nullable: true
+        account_id:
+          type: string
+          format: uuid
+          nullable: true
+        connection_id:
+          type: string
+          format: uuid
+          nullable: true
+        basket_id:
+          type: string
+          format: uuid
+          nullable: true
+        alert_draft:
+          allOf:
+          - $ref: '#/components/schemas/AnswerAlertDraft'
+          nullable: true
+      required:
+      - account_id
+      - alert_draft
+      - basket_id
+      - connection_id
+      - kind
+      - label
+      - quantity
+      - side
+      - symbol
+    AnswerAlertDraft:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - price_below
+          - price_above
+          - pct_move
+          - recap
+          - null
+          type: string
+          x-spec-enum-id: 18c50bc7fd5e8b66
+          nullable: true
+        symbol:
+          type: string
+          nullable: true
+        threshold:
+          type: string
+          format: decimal
+          nullable: true
+        schedule:
+          type: string
+          nullable: true
+        source_text:
+          type: string
+      required:
+      - kind
+      - schedule
+      - source_text
+      - symbol
+      - threshold
+    AnswerCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        chart:
+          allOf:
+          - $ref: '#/components/schemas/ChartCard'
+          nullable: true
+        contributions:
+          allOf:
+          - $ref: '#/components/schemas/ContributionsCard'
+          nullable: true
+        weights:
+          allOf:
+          - $ref: '#/components/schemas/WeightsCard'
+          nullable: true
+        analyst_range:
+          allOf:
+          - $ref: '#/components/schemas/AnalystRangeCard'
+          nullable: true
+        alert:
+          allOf:
+          - $ref: '#/components/schemas/AlertCard'
+          nullable: true
+        list:
+          allOf:
+          - $ref: '#/components/schemas/ListCard'
+          nullable: true
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/ProgressCard'
+          nullable: true
+      required:
+      - alert
+      - analyst_range
+      - chart
+      - contributions
+      - list
+      - progress
+      - weights
+    AnswerOption:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        action:
+          enum:
+          - keep
+          - trim
+          - add
+          - exit
+          type: string
+          x-spec-enum-id: bc001eca6cb1d5ec
+        symbol:
+          type: string
+        title:
+          type: string
+        badge:
+          type: string
+        summary:
+          type: string
+        reasoning:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        cash_change:
+          type: string
+          format: decimal
+        weight_after:
+          type: string
+          format: decimal
+        realized_gain:
+          type: string
+          format: decimal
+          nullable: true
+        order_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerAction'
+      required:
+      - action
+      - badge
+      - cash_change
+      - currency
+      - order_actions
+      - quantity
+      - realized_gain
+      - reasoning
+      - summary
+      - symbol
+      - title
+      - weight_after
+    AnswerSection:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        sentences:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerSentence'
+        card:
+          allOf:
+          - $ref: '#/components/schemas/AnswerCard'
+          nullable: true
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerOption'
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerAction'
+      required:
+      - actions
+      - card
+      - options
+      - sentences
+    AnswerSentence:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        text:
+          type: string
+        source_numbers:
+          type: array
+          items:
+            type: integer
+      required:
+      - source_numbers
+      - text
+    AnswerSource:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        title:
+          type: string
+        publisher:
+          type: string
+        date:
+          type: string
+          format: date
+        url:
+          type: string
+          nullable: true
+      required:
+      - date
+      - publisher
+      - title
+      - url
     AppConfig:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -218,6 +827,127 @@ components:
       - is_apple_enabled
       - is_google_enabled
       - minimum_app_version
+    AskQuestionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The question's id. A retry with the same id stores nothing.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
+    ChartCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        subject_label:
+          type: string
+        subject_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChartCardPoint'
+      required:
+      - benchmark_return
+      - points
+      - subject_label
+      - subject_return
+    ChartCardPoint:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        date:
+          type: string
+          format: date
+        subject_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+      required:
+      - benchmark_return
+      - date
+      - subject_return
+    ContributionsCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContributionsCardRow'
+      required:
+      - currency
+      - rows
+    ContributionsCardRow:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        label:
+          type: string
+        symbol:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+      required:
+      - amount
+      - label
+      - symbol
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        preview:
+          type: string
+          readOnly: true
+          description: The first sentence of the latest answer.
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        last_message_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null while the conversation has no message.
+      required:
+      - created_at
+      - id
+      - last_message_at
+      - preview
+      - title
+    CreateConversationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing.
     EmailCodeRequest:
       type: object
       properties:
@@ -287,6 +1017,239 @@ components:
       required:
       - id_token
       - nonce
+    ListCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        title:
+          type: string
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListCardRow'
+      required:
+      - rows
+      - title
+    ListCardRow:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+        detail:
+          type: string
+        tone:
+          enum:
+          - neutral
+          - gain
+          - loss
+          type: string
+          x-spec-enum-id: 5246a95b0edd4c8a
+        symbol:
+          type: string
+          nullable: true
+      required:
+      - detail
+      - label
+      - symbol
+      - tone
+      - value
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+          x-spec-enum-id: 2e2e12641bb6632e
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - streaming
+          - complete
+          - failed
+          type: string
+          x-spec-enum-id: c3600c7fdb302406
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+          description: Increases with every change.
+        text:
+          type: string
+          readOnly: true
+          description: Plain text. A complete answer ends with the disclaimer.
+        symbols:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        period:
+          type: string
+          readOnly: true
+          nullable: true
+        follow_ups:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        conversation_id:
+          type: string
+          format: uuid
+        question_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a question and for a recap.
+        error_code:
+          enum:
+          - timeout
+          - assistant_error
+          - null
+          type: string
+          x-spec-enum-id: ce40857562497a98
+          nullable: true
+        intent:
+          enum:
+          - portfolio_summary
+          - performance
+          - concentration
+          - risk
+          - daily_movers
+          - weekly_changes
+          - holding_position
+          - holding_options
+          - analyst_view
+          - ticker_research
+          - earnings
+          - dividends
+          - goal_progress
+          - basket_status
+          - activity_history
+          - definition
+          - create_alert
+          - trade_request
+          - unsupported
+          - clarification
+          - null
+          type: string
+          x-spec-enum-id: 094de0174ff2335b
+          nullable: true
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerSection'
+          readOnly: true
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerOption'
+          readOnly: true
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReasoningStep'
+          readOnly: true
+        reasoning:
+          type: string
+          description: The steps as plain text, one a line.
+          readOnly: true
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerSource'
+          readOnly: true
+        disclaimer:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - conversation_id
+      - created_at
+      - disclaimer
+      - error_code
+      - follow_ups
+      - id
+      - intent
+      - options
+      - period
+      - question_id
+      - reasoning
+      - revision
+      - role
+      - sections
+      - sources
+      - status
+      - steps
+      - symbols
+      - text
+    PaginatedConversationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        next:
+          type: string
+          nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+    ProgressCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProgressCardRow'
+      required:
+      - rows
+    ProgressCardRow:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        label:
+          type: string
+        detail:
+          type: string
+        progress:
+          type: string
+          format: decimal
+      required:
+      - detail
+      - label
+      - progress
     PushTokenRequest:
       type: object
       properties:
@@ -304,6 +1267,18 @@ components:
       required:
       - platform
       - token
+    ReasoningStep:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        title:
+          type: string
+        detail:
+          type: string
+      required:
+      - detail
+      - title
     RefreshTokenRequest:
       type: object
       properties:
@@ -324,6 +1299,88 @@ components:
       required:
       - access
       - refresh
+    SocketAuthentication:
+      type: object
+      description: The first frame that the client sends on /socket.
+      properties:
+        type:
+          enum:
+          - authenticate
+          type: string
+          x-spec-enum-id: 2df79ccf365de462
+        access_token:
+          type: string
+      required:
+      - access_token
+      - type
+    SocketMessageEvent:
+      type: object
+      description: An answer changed. The event carries the whole message; the one
+        with the highest revision is current.
+      properties:
+        type:
+          enum:
+          - message
+          type: string
+          x-spec-enum-id: f8c937fa2876a791
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - conversation
+      - message
+      - type
+    SocketReadyEvent:
+      type: object
+      description: The socket is authenticated, and every later change is delivered.
+      properties:
+        type:
+          enum:
+          - ready
+          type: string
+          x-spec-enum-id: d28c4d24a671a61e
+      required:
+      - type
+    WeightsCard:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        title:
+          type: string
+        limit:
+          type: string
+          format: decimal
+          nullable: true
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeightsCardRow'
+      required:
+      - limit
+      - rows
+      - title
+    WeightsCardRow:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        label:
+          type: string
+        symbol:
+          type: string
+          nullable: true
+        weight:
+          type: string
+          format: decimal
+        is_above_limit:
+          type: boolean
+      required:
+      - is_above_limit
+      - label
+      - symbol
+      - weight
   securitySchemes:
     tokenAuth:
       type: http
