@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface ErrorStateProps {
+  message?: string;
+  icon?: IconName;
+  onRetry?: () => void;
+  className?: string;
+}
+
+export function ErrorState(props: ErrorStateProps): ReactElement {
+  const { message, icon = 'alert-circle-outline', onRetry, className } = props;
+  const { t } = useTranslation();
+  return (
+    <View className={twMerge('items-center gap-3 rounded-card bg-card px-4 py-6', className)}>
+      <IconTile icon={icon} tint="gray" />
+      <Text tone="secondary" role="alert" className="text-center">
+        {message ?? t('states.failed')}
+      </Text>
+      {onRetry && (
+        <Button variant="secondary" label={t('actions.tryAgain')} onPress={onRetry} className="min-h-[44px] px-6" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+import type { InputProps } from './Input';
+import { TextField } from './TextField';
+
+interface SearchFieldProps extends InputProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder: string;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const clearButton = (
+    <IconButton
+      icon="close"
+      variant="muted"
+      label={t('actions.clear')}
+      onPress={() => props.onChangeText('')}
+      className="-mr-2.5"
+    />
+  );
+  return (
+    <TextField
+      label={props.placeholder}
+      isLabelHidden
+      icon="magnify"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      trailing={props.value !== '' && clearButton}
+      {...props}
+    />
+  );
+}

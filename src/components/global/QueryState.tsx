@@ -1,0 +1,73 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorState } from '@/components/base/ErrorState';
+
+import { Banner } from './Banner';
+
+export const SLOW_REQUEST_TIMEOUT_MS = 15_000;
+
+/** The part of a TanStack Query result that QueryState reads. */
+interface Query<Data> {
+  data: Data | undefined;
+  isError: boolean;
+  isPaused: boolean;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+interface QueryStateProps<Data> {
+  query: Query<Data>;
+  skeleton: ReactNode;
+  errorMessage?: string;
+  children: (data: Data) => ReactNode;
+}
+
+function LoadingState({ onRetry, children }: { onRetry: () => void; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (isSlow) return undefined;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isSlow]);
+
+  const retryRequest = () => {
+    setIsSlow(false);
+    onRetry();
+  };
+
+  return (
+    <View className="gap-3">
+      {isSlow && (
+        <Banner
+          icon="timer-sand"
+          message={t('states.slow')}
+          action={{ label: t('actions.tryAgain'), onPress: retryRequest }}
+        />
+      )}
+      <View accessible aria-busy aria-label={t('states.loading')} className="gap-3">
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** Renders a query's data whenever there is any, so that a refresh or a failed refetch never blanks it. */
+export function QueryState<Data>({ query, skeleton, errorMessage, children }: QueryStateProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  if (query.data !== undefined) return children(query.data);
+
+  // refetch() joins a first request that is still in flight, so that request is cancelled beforehand.
+  const restartRequest = async () => {
+    await queryClient.cancelQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
+    await queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
+  };
+
+  if (query.isPaused) return <ErrorState icon="cloud-off-outline" message={t('states.offlineWithoutData')} />;
+  if (query.isError && !query.isFetching) return <ErrorState message={errorMessage} onRetry={() => query.refetch()} />;
+  return <LoadingState onRetry={() => void restartRequest()}>{skeleton}</LoadingState>;
+}
