@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.brokers import views
+
+urlpatterns = [
+    path("brokers", views.BrokerListView.as_view()),
+    path("broker-logins", views.BrokerLoginView.as_view()),
+    path("accounts", views.AccountListView.as_view()),
+    path("connections", views.ConnectionListView.as_view()),
+]

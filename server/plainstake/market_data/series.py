@@ -1,0 +1,49 @@
+"""Reads and writes daily series, which are stored as one SeriesYear row per key and year."""
+
+from bisect import bisect_left
+from collections import defaultdict
+from collections.abc import Iterable, Mapping
+from datetime import date
+from itertools import groupby
+
+from plainstake.market_data.interface import DailyValues
+from plainstake.market_data.models import SeriesKind, SeriesYear
+
+BENCHMARK_KEY = "SPX"
+WRITE_BATCH_SIZE = 500
+
+
+def read_series(kind: SeriesKind, keys: Iterable[str], start_date: date | None = None) -> dict[str, DailyValues]:
+    start_date = start_date or date.min
+    rows = SeriesYear.objects.filter(kind=kind, key__in=keys, year__gte=start_date.year).order_by("year")
+    series_by_key: dict[str, DailyValues] = defaultdict(dict)
+    for key, dates, amounts in rows.values_list("key", "dates", "amounts"):
+        start_index = bisect_left(dates, start_date)
+        series_by_key[key].update(zip(dates[start_index:], amounts[start_index:], strict=True))
+    return {key: series for key, series in series_by_key.items() if series}
+
+
+def merge_series(kind: SeriesKind, series_by_key: Mapping[str, DailyValues]) -> None:
+    """Add the values to the stored series. A stored date that series_by_key lacks keeps its value."""
+    updates = {key: series for key, series in series_by_key.items() if series}
+    if not updates:
+        return
+    first_year = min(min(series) for series in updates.values()).year
+    stored_series = read_series(kind, updates, date(first_year, 1, 1))
+    rows = []
+    for key, series in sorted(updates.items()):
+        stored_values = stored_series.get(key, {})
+        changed_years = {day.year for day, amount in series.items() if stored_values.get(day) != amount}
+        merged_values = stored_values | series
+        for year, days in groupby(sorted(merged_values), key=lambda day: day.year):
+            if year in changed_years:
+                dates = list(days)
+                amounts = [merged_values[day] for day in dates]
+                rows.append(SeriesYear(kind=kind, key=key, year=year, dates=dates, amounts=amounts))
+    SeriesYear.objects.bulk_create(
+        rows,
+        batch_size=WRITE_BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["kind", "key", "year"],
+        update_fields=["dates", "amounts"],
+    )

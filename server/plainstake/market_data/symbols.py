@@ -1,0 +1,9 @@
+import re
+
+MAX_SYMBOL_LENGTH = 64
+SHARE_CLASS_PATTERN = re.compile(r"^([A-Z]{1,5})[-/ ]([A-Z])$")
+
+
+def normalize_symbol(text: str) -> str:
+    """Return the canonical spelling of a symbol: "$brk-b", "BRK/B" and "BRK B" are all "BRK.B"."""
+    return SHARE_CLASS_PATTERN.sub(r"\1.\2", text.strip().removeprefix("$").upper())

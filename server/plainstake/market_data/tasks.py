@@ -1,0 +1,26 @@
+from celery import shared_task
+
+from plainstake.market_data import services
+from plainstake.market_data.selectors import get_market_status
+
+
+@shared_task
+def refresh_quotes() -> None:
+    """Refresh the tracked symbols' quotes while the market is open."""
+    previous_status = get_market_status()
+    services.refresh_market_status()
+    status = get_market_status()
+    symbols = services.list_tracked_symbols()
+    if status.trading_day != previous_status.trading_day:
+        # The day's splits must be stored before its first quotes.
+        services.refresh_instruments(symbols)
+    if status.is_open or status != previous_status:
+        services.refresh_quotes(symbols)
+
+
+@shared_task
+def refresh_market_data() -> None:
+    services.refresh_shared_data()
+    symbols = services.list_tracked_symbols()
+    services.refresh_instruments(symbols)
+    services.refresh_quotes(symbols)
