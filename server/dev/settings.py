@@ -21,6 +21,7 @@ DATABASES = {
     # A second connection to the same database, so that a caller's rollback cannot undo a fake provider's write.
     "fakes": build_database_settings(DATABASE_URL, pool_size=env.int("DATABASE_POOL_SIZE", default=10)),
 }
+DATABASE_ROUTERS = ["dev.routers.FakesRouter"]
 CACHES = build_cache_settings(REDIS_URL)
 CHANNEL_LAYERS = build_channel_layer_settings(REDIS_URL)
 CELERY_BROKER_URL = REDIS_URL

@@ -14,3 +14,4 @@ CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 
 DATABASES = {alias: build_database_settings(DATABASE_URL, pool_size=0) for alias in ("default", "fakes")}
+DATABASES["fakes"]["TEST"] = {"MIRROR": "default"}

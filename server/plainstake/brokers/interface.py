@@ -151,6 +151,7 @@ class BrokerActivity:
     amount: Decimal
     symbol: str | None = None
     quantity: Decimal = Decimal(0)
+    multiplier: Decimal = Decimal(1)
     description: str = ""
 
 

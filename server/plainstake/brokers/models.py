@@ -23,6 +23,8 @@ class BrokerConnection(BaseModel):
     status = models.TextField(choices=ConnectionStatus, default=ConnectionStatus.ACTIVE)
     encrypted_token = models.TextField()
     last_sync_at = models.DateTimeField(null=True)
+    next_sync_at = models.DateTimeField(default=timezone.now, db_index=True)
+    has_sync_failed = models.BooleanField(default=False)
 
     @property
     def can_trade(self) -> bool:
@@ -67,6 +69,7 @@ class Activity(BaseModel):
     type = models.TextField(choices=ActivityType)
     symbol = models.TextField(default="")
     quantity = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES, default=0)
+    multiplier = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES, default=1)
     amount = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES)
     description = models.TextField(default="")
 
