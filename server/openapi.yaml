@@ -3,6 +3,32 @@ info:
   title: Plainstake API
   version: 1.0.0
 paths:
+  /accounts:
+    get:
+      operationId: listAccounts
+      tags:
+      - accounts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedAccountList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/apple:
     post:
       operationId: signInWithApple
@@ -149,6 +175,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /broker-logins:
+    post:
+      operationId: startBrokerLogin
+      tags:
+      - broker-logins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartBrokerLoginRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HostedLogin'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /brokers:
+    get:
+      operationId: listBrokers
+      tags:
+      - brokers
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrokerList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /config:
     get:
       operationId: getAppConfig
@@ -160,6 +244,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AppConfig'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /connections:
+    get:
+      operationId: listConnections
+      tags:
+      - connections
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedConnectionList'
           description: ''
         4XX:
           description: Error
@@ -840,6 +950,35 @@ components:
           maxLength: 2000
       required:
       - text
+    Broker:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        supports_trading:
+          type: boolean
+        supports_fractional_shares:
+          type: boolean
+      required:
+      - id
+      - name
+      - supports_fractional_shares
+      - supports_trading
+    BrokerList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Broker'
+      required:
+      - results
     ChartCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -1004,6 +1143,18 @@ components:
       required:
       - errors
       - type
+    HostedLogin:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        login_url:
+          type: string
+        redirect_url:
+          type: string
+      required:
+      - login_url
+      - redirect_url
     IdentityTokenRequest:
       type: object
       properties:
@@ -1017,6 +1168,136 @@ components:
       required:
       - id_token
       - nonce
+    LinkedAccount:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        connection_id:
+          type: string
+          format: uuid
+        broker_id:
+          type: string
+        broker_name:
+          type: string
+        name:
+          type: string
+        type:
+          type: string
+        is_taxable:
+          type: boolean
+        currency:
+          type: string
+        cash_balance:
+          type: string
+          format: decimal
+        mode:
+          enum:
+          - read_only
+          - trading
+          type: string
+          x-spec-enum-id: 3a301fdebe2156ce
+        connection_status:
+          enum:
+          - active
+          - needs_reauth
+          - revoked
+          type: string
+          x-spec-enum-id: 8ca8e6ecb72e7f79
+        can_trade:
+          type: boolean
+        supports_trading:
+          type: boolean
+        supports_fractional_shares:
+          type: boolean
+      required:
+      - broker_id
+      - broker_name
+      - can_trade
+      - cash_balance
+      - connection_id
+      - connection_status
+      - currency
+      - id
+      - is_taxable
+      - mode
+      - name
+      - supports_fractional_shares
+      - supports_trading
+      - type
+    LinkedAccountList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedAccount'
+      required:
+      - results
+    LinkedConnection:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        broker_id:
+          type: string
+        broker_name:
+          type: string
+        mode:
+          enum:
+          - read_only
+          - trading
+          type: string
+          x-spec-enum-id: 3a301fdebe2156ce
+        status:
+          enum:
+          - active
+          - needs_reauth
+          - revoked
+          type: string
+          x-spec-enum-id: 8ca8e6ecb72e7f79
+        supports_trading:
+          type: boolean
+        last_sync_at:
+          type: string
+          format: date-time
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedAccount'
+      required:
+      - accounts
+      - broker_id
+      - broker_name
+      - created_at
+      - id
+      - last_sync_at
+      - mode
+      - status
+      - supports_trading
+    LinkedConnectionList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LinkedConnection'
+      required:
+      - results
     ListCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -1342,6 +1623,26 @@ components:
           x-spec-enum-id: d28c4d24a671a61e
       required:
       - type
+    StartBrokerLoginRequest:
+      type: object
+      properties:
+        broker_id:
+          type: string
+          minLength: 1
+          maxLength: 80
+        mode:
+          enum:
+          - read_only
+          - trading
+          type: string
+          x-spec-enum-id: 9c7920402c274092
+          default: read_only
+        connection_id:
+          type: string
+          format: uuid
+          description: Set to repair or upgrade that connection.
+      required:
+      - broker_id
     WeightsCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
