@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../types';
+
+export type AlertsParamList = {
+  AlertForm: { alertId?: string; symbol?: string } | undefined;
+};
+
+export const alertsRoutes: FeatureRoutes<AlertsParamList> = {};

@@ -1,0 +1,7 @@
+import type { FeatureRoutes } from '../types';
+
+export type AskParamList = {
+  Thread: { conversationId?: string; question?: string } | undefined;
+};
+
+export const askRoutes: FeatureRoutes<AskParamList> = {};

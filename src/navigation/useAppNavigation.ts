@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+
+import type { RootStackParamList } from './types';
+
+export function useAppNavigation() {
+  return useNavigation<StackNavigationProp<RootStackParamList>>();
+}

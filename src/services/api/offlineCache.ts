@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query, QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+// Android cannot read an AsyncStorage value above 2 MB.
+const MAX_SERIALIZED_LENGTH = 1_500_000;
+
+function shouldDehydrateQuery({ state, meta }: Query): boolean {
+  return state.data !== undefined && meta?.isPersisted !== false;
+}
+
+/** Serializes the most recently updated queries that fit in MAX_SERIALIZED_LENGTH. */
+export function serializeCache(cache: PersistedClient): string {
+  let length = 0;
+  const queries = cache.clientState.queries
+    // The error of a failed refetch holds the request, and so the access token.
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter((query) => (length += JSON.stringify(query).length) <= MAX_SERIALIZED_LENGTH);
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/** Persists the query cache of one session. */
+export class OfflineCache {
+  private readonly persister = createAsyncStoragePersister({ storage: AsyncStorage, serialize: serializeCache });
+  private unsubscribe?: () => void;
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly appVersion: string,
+  ) {}
+
+  /** Restores what the same session and app version stored, discards anything else, and starts saving. */
+  async open(sessionId: string): Promise<void> {
+    const options = {
+      queryClient: this.queryClient,
+      persister: this.persister,
+      buster: `${this.appVersion}:${sessionId}`,
+    };
+    // The library deletes an unreadable cache before it rejects, and the app then starts without one.
+    await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => {});
+    this.unsubscribe = persistQueryClientSubscribe({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
+  }
+
+  async clear(): Promise<void> {
+    // Cleared while still subscribed, so that a throttled write that is pending stores an empty cache.
+    this.queryClient.clear();
+    this.unsubscribe?.();
+    await this.persister.removeClient();
+  }
+}
