@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.user_lifecycle import views
+
+urlpatterns = [
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("me", views.CurrentUserView.as_view()),
+    path("me/disclaimer", views.DisclaimerView.as_view()),
+    path("me/email", views.EmailChangeView.as_view()),
+    path("me/email/confirm", views.EmailChangeConfirmationView.as_view()),
+    path("connections/<uuid:connection_id>", views.ConnectionView.as_view()),
+]

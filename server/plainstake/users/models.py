@@ -1,5 +1,9 @@
+from datetime import date
+from zoneinfo import ZoneInfo
+
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
+from django.utils import timezone
 
 from plainstake.common.models import BaseModel
 
@@ -17,6 +21,9 @@ class User(BaseModel, AbstractBaseUser):
     objects = BaseUserManager["User"]()
 
     USERNAME_FIELD = "email"
+
+    def get_local_date(self) -> date:
+        return timezone.localdate(timezone=ZoneInfo(self.time_zone))
 
 
 class Session(BaseModel):

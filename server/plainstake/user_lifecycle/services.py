@@ -1,0 +1,39 @@
+from django.db import transaction
+
+from plainstake.brokers.services import remove_connection
+from plainstake.common.errors import InvalidFieldError
+from plainstake.market_data.selectors import get_latest_fx_rates
+from plainstake.notifications.services import remove_push_token
+from plainstake.users.models import EmailCode, User
+from plainstake.users.sessions import end_session, get_refresh_token_session
+
+
+def update_preferences(user: User, *, display_currency: str | None = None, time_zone: str | None = None) -> None:
+    if display_currency and display_currency not in get_latest_fx_rates():
+        raise InvalidFieldError(
+            "display_currency", "currency_unavailable", f"No exchange rate is stored for {display_currency}."
+        )
+    changes = {
+        name: value for name, value in [("display_currency", display_currency), ("time_zone", time_zone)] if value
+    }
+    User.objects.filter(id=user.id).update(**changes)
+    user.refresh_from_db()
+
+
+@transaction.atomic
+def sign_out(*, refresh: str, push_token: str | None = None) -> None:
+    session = get_refresh_token_session(refresh)
+    if push_token:
+        remove_push_token(user_id=session.user_id, token=push_token)
+    end_session(session)
+
+
+@transaction.atomic
+def delete_user(user: User) -> None:
+    """Every row that belongs to user cascades from it. Broker tokens are kept, detached, until they are revoked."""
+    for connection in user.connections.all():
+        remove_connection(connection)
+    for session in user.sessions.all():
+        end_session(session)
+    EmailCode.objects.filter(email=user.email).delete()
+    user.delete()
