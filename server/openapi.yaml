@@ -145,6 +145,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignOutRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/verify:
     post:
       operationId: verifySignInCode
@@ -271,6 +297,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/LinkedConnectionList'
           description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /connections/{connection_id}:
+    delete:
+      operationId: removeConnection
+      parameters:
+      - in: path
+        name: connection_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - connections
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: Error
           content:
@@ -549,6 +604,175 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me:
+    get:
+      operationId: getCurrentUser
+      description: Routes under /me are open before the disclaimer is accepted.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateCurrentUser
+      description: Routes under /me are open before the disclaimer is accepted.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPreferencesRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteCurrentUser
+      description: Routes under /me are open before the disclaimer is accepted.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/disclaimer:
+    post:
+      operationId: acceptDisclaimer
+      description: Routes under /me are open before the disclaimer is accepted.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/email:
+    post:
+      operationId: requestEmailChange
+      description: Routes under /me are open before the disclaimer is accepted.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me/email/confirm:
+    post:
+      operationId: confirmEmailChange
+      description: Routes under /me are open before the disclaimer is accepted.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
           description: ''
         4XX:
           description: Error
@@ -1087,6 +1311,33 @@ components:
           type: string
           format: uuid
           description: Generated by the client, so that a retry creates nothing.
+    CurrentUser:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        display_currency:
+          type: string
+        time_zone:
+          type: string
+        disclaimer_accepted_at:
+          type: string
+          format: date-time
+          nullable: true
+        has_connection:
+          type: boolean
+      required:
+      - disclaimer_accepted_at
+      - display_currency
+      - email
+      - has_connection
+      - id
+      - time_zone
     EmailCodeRequest:
       type: object
       properties:
@@ -1504,6 +1755,16 @@ components:
         next:
           type: string
           nullable: true
+    PatchedPreferencesRequest:
+      type: object
+      properties:
+        display_currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        time_zone:
+          type: string
+          minLength: 1
     ProgressCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -1579,6 +1840,18 @@ components:
           type: string
       required:
       - access
+      - refresh
+    SignOutRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+        push_token:
+          type: string
+          nullable: true
+          minLength: 1
+      required:
       - refresh
     SocketAuthentication:
       type: object
