@@ -68,3 +68,38 @@ class AlertTextResult:
     outcome: Literal["created", "needs_confirmation", "limit_reached"]
     draft: AlertDraft
     alert: AlertSummary | None
+
+
+@dataclass(frozen=True)
+class AlertDefinition:
+    """What an alert watches: symbol and threshold, or schedule for a recap."""
+
+    kind: AlertKind
+    symbol: str = ""
+    threshold: Decimal | None = None
+    schedule: str = ""
+
+
+@dataclass(frozen=True)
+class AlertTriggerSummary:
+    id: UUID
+    alert_id: UUID
+    kind: AlertKind
+    symbol: str | None
+    currency: str | None
+    threshold: Decimal | None
+    schedule: str | None
+    price: Decimal | None
+    # A fraction: the symbol's move from its previous close, or the portfolio's return in a recap.
+    change: Decimal | None
+    conversation_id: UUID | None
+    fired_at: datetime
+    # True for the latest trigger of an alert that has not been re-armed.
+    can_rearm: bool
+
+
+@dataclass(frozen=True)
+class AlertOverview:
+    alerts: list[AlertSummary]
+    triggers: list[AlertTriggerSummary]
+    active_limit: int

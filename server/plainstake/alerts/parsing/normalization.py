@@ -1,0 +1,81 @@
+"""Reduces the many spellings of a phrase to one, so that the grammars match few patterns."""
+
+import re
+import unicodedata
+
+from rapidfuzz.distance import OSA
+
+from plainstake.alerts.parsing.numbers import replace_number_names
+from plainstake.alerts.parsing.vocabulary import ABBREVIATIONS, KNOWN_WORDS, SPELLING_TARGETS
+
+# Stands for each mention of an instrument. It is a private-use character, which no word contains.
+SYMBOL_MARKER = "\ue000"
+MIN_CORRECTED_WORD_LENGTH = 4
+
+WORD_PATTERN = re.compile(rf"(?:\d|(?<!\w)\.)(?:[\d.,:]*\d)?(?:k\b)?|[^\W\d_]+|[¤€£¥₹₩₿{SYMBOL_MARKER}]")
+
+PUNCTUATION_REPLACEMENTS = (
+    (r"['’`]", ""),
+    (r"\b([ap])\.\s?m\b\.?", r"\1m"),
+    (r"(?<=\d)([ap])\.m\b\.?", r"\1m"),
+    (r"\bp/e\b", "pe"),
+    (r"\bm\s?[-–]\s?f\b", "weekdays"),
+    (r"\b(mon|monday)\s?[-–]\s?(?=fri)", "monday to "),
+    (r"±|\+\s?/?\s?[-−]|[-−]\s?/\s?\+", " either way "),
+    (r"(?<![\w.])[-−]\$?(?=\d)", " down by "),
+    (r"\+\$?(?=\d)(?<!\d\+)", " up by "),
+    (r"(?<=[\d%])\+", " or more "),
+    (r"[-=]+>|→", " "),
+    (r"<=|=<|[<≤]", " below "),
+    (r">=|[>≥]", " above "),
+    (r"%", " percent "),
+    (r"@", " at "),
+    (r"&", " and "),
+    (r"\bus\$", " "),
+    (r"\b(c|ca|a|au|nz|hk|s|r|mx)\$(?=\s?\d)", " ¤ "),
+)
+PHRASE_REPLACEMENTS = (
+    (r"\bper cent\b", "percent"),
+    (r"\b(\d+) and a half\b", r"\1.5"),
+    (r"\b(a )?half (a|of a|of 1) percent\b", "0.5 percent"),
+    (r"\b(\d+) point (\d+)\b", r"\1.\2"),
+    (r"\ba grand\b", "1k"),
+    (r"(?<=\d) (k|grand|thousand)\b", "k"),
+    (r"\b(more|less|lower|higher|greater) then\b", r"\1 than"),
+    (r"\bheads up\b", "alert"),
+    (r"\b(set|hit me|wake me|ping me|pings?|sign me) up\b", "alert"),
+    (r"\b(drop|shoot|send) me a (note|line|message|text)\b", "alert me"),
+    (r"\b(watch over|close eye|look out|keep me posted)\b", "watch"),
+    (r"\b(pulls?|pulling) back\b", "falls"),
+    (r"\b(sells|selling) off\b", "falls"),
+    (r"\b(as )?low as\b", "down to"),
+    (r"\b(as )?high as\b", "up to"),
+    (r"\bmore expensive\b|\bpricier\b", "higher"),
+    (r"\b(no matter|regardless of) (the |which )?(direction|way)\b", "either way"),
+    (r"\b(dont|do not) (forget to|let me miss it)\b", "alert"),
+    # A purpose clause says why the user wants the alert and does not change it.
+    (r"(?<=\S) (so (that )?i|because|cause|cuz|i (might|may|want to|wanna|plan to) (buy|sell|add|trim))\b\D*$", ""),
+)
+
+
+def normalize_text(text: str) -> str:
+    """Return lower-case words and numbers, separated by single spaces, with typos corrected."""
+    text = _apply_replacements(unicodedata.normalize("NFKC", text).lower(), PUNCTUATION_REPLACEMENTS)
+    text = " ".join(_correct_word(word) for word in WORD_PATTERN.findall(text))
+    return _apply_replacements(replace_number_names(text), PHRASE_REPLACEMENTS)
+
+
+def _apply_replacements(text: str, replacements: tuple[tuple[str, str], ...]) -> str:
+    for pattern, replacement in replacements:
+        text = re.sub(pattern, replacement, text)
+    return text
+
+
+def _correct_word(word: str) -> str:
+    if word in ABBREVIATIONS:
+        return ABBREVIATIONS[word]
+    if word in KNOWN_WORDS or len(word) < MIN_CORRECTED_WORD_LENGTH:
+        return word
+    candidates = [target for target in SPELLING_TARGETS if target[0] == word[0] and OSA.distance(word, target) == 1]
+    # "wekdays" is one edit from "weekdays" alone, but "weekdy" is one edit from both "weekday" and "weekly".
+    return min(candidates) if len({candidate.removesuffix("s") for candidate in candidates}) == 1 else word
