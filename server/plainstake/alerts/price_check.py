@@ -79,7 +79,8 @@ def adjust_thresholds_for_splits(trading_day: date) -> None:
         for split_date, ratio in actions.splits.items():
             if oldest_dates[symbol] < split_date <= trading_day:
                 level_alerts.filter(symbol=symbol, threshold_date__lt=split_date).update(
-                    threshold=Greatest(Round(F("threshold") / ratio, THRESHOLD_DECIMAL_PLACES), MIN_THRESHOLD), threshold_date=split_date
+                    threshold=Greatest(Round(F("threshold") / ratio, THRESHOLD_DECIMAL_PLACES), MIN_THRESHOLD),
+                    threshold_date=split_date,
                 )
 
 

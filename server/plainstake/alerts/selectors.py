@@ -69,7 +69,9 @@ def _list_recent_triggers(user: User) -> list[AlertTriggerSummary]:
     rearmable_triggers = set(
         user_triggers.filter(alert__status=Alert.Status.TRIGGERED).order_by("alert", "-created_at").distinct("alert")
     )
-    triggers = sorted({*recent_triggers, *rearmable_triggers}, key=lambda item: (item.created_at, item.id), reverse=True)
+    triggers = sorted(
+        {*recent_triggers, *rearmable_triggers}, key=lambda item: (item.created_at, item.id), reverse=True
+    )
     instruments = get_instruments({trigger.symbol for trigger in triggers})
     return [
         AlertTriggerSummary(

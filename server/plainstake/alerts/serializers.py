@@ -14,7 +14,13 @@ MAX_TEXT_LENGTH = 2000
 class AlertDefinitionSerializer(serializers.Serializer[Any]):
     kind = serializers.ChoiceField(choices=Alert.Kind.values)
     symbol = serializers.CharField(max_length=MAX_SYMBOL_LENGTH, required=False, allow_null=True)
-    threshold = DecimalInputField(decimal_places=THRESHOLD_DECIMAL_PLACES, min_value=MIN_THRESHOLD, max_value=MAX_THRESHOLD, required=False, allow_null=True)
+    threshold = DecimalInputField(
+        decimal_places=THRESHOLD_DECIMAL_PLACES,
+        min_value=MIN_THRESHOLD,
+        max_value=MAX_THRESHOLD,
+        required=False,
+        allow_null=True,
+    )
     schedule = serializers.RegexField(SCHEDULE_PATTERN, required=False, allow_null=True)
     source_text = serializers.CharField(max_length=MAX_TEXT_LENGTH, allow_blank=True, default="")
 

@@ -3,11 +3,28 @@
 import re
 from decimal import Decimal
 
-UNIT_NAMES = (
-    "one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen "
-    "eighteen nineteen"
-).split()
-TENS_NAMES = "twenty thirty forty fifty sixty seventy eighty ninety".split()
+UNIT_NAMES = [
+    "one",
+    "two",
+    "three",
+    "four",
+    "five",
+    "six",
+    "seven",
+    "eight",
+    "nine",
+    "ten",
+    "eleven",
+    "twelve",
+    "thirteen",
+    "fourteen",
+    "fifteen",
+    "sixteen",
+    "seventeen",
+    "eighteen",
+    "nineteen",
+]
+TENS_NAMES = ["twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety"]
 VALUE_BY_NAME = dict(zip(UNIT_NAMES, range(1, 20), strict=True)) | dict(
     zip(TENS_NAMES, range(20, 100, 10), strict=True)
 )

@@ -54,15 +54,20 @@ def parse_recap_schedule(text: str) -> RecapSchedule:
     reason: ConfirmationReason | None = None
     if other_words & vocabulary.TIME_ZONE_WORDS:
         time, reason = None, "missing_time"
-    elif len(days) > 1 or len(time_matches) > 1 or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS:
-        reason = "unsupported_schedule"
-    elif SINGLE_DATE_PATTERN.search(text) or ("weekly" in other_words and days[:1] in (["DAILY"], ["WEEKDAYS"])):
+    elif len(days) > 1 or len(time_matches) > 1 or _has_unsupported_recurrence(text, other_words):
         reason = "unsupported_schedule"
     elif not days:
         reason = "missing_day"
     elif time is None or other_words & {"quarter", "half", "past"}:
         reason = "missing_time"
     return RecapSchedule(days[0] if days else None, time, reason)
+
+
+def _has_unsupported_recurrence(text: str, other_words: set[str]) -> bool:
+    is_contradictory = "weekly" in other_words and _find_days(text) in (["DAILY"], ["WEEKDAYS"])
+    return bool(
+        is_contradictory or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS or SINGLE_DATE_PATTERN.search(text)
+    )
 
 
 def _find_days(text: str) -> list[str]:

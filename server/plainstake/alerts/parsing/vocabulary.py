@@ -15,8 +15,8 @@ BEYOND_WORDS = _split_words("past beyond pass passes passing")
 FALL_WORDS = _split_words("""
     drop drops dropping dropped fall falls falling fell dip dips dipping dipped sink sinks sinking slip slips slipping
     slide slides sliding tumble tumbles plunge plunges plummet plummets crash crashes tank tanks dive dives decline
-    declines decrease decreases slump slumps retreat retreats lose loses dump dumps crater craters sag sags down pullback
-    selloff collapses shed sheds
+    declines decrease decreases slump slumps retreat retreats lose loses dump dumps crater craters sag sags down
+    pullback selloff collapses shed sheds
 """)
 RISE_WORDS = _split_words("""
     rise rises rising rose climb climbs climbing climbed jump jumps jumping rally rallies surge surges soar soars spike
@@ -42,8 +42,8 @@ NEUTRAL_WORDS = _split_words("""
     sees there theres hey so within worth
 """)
 NOTIFY_WORDS = _split_words("""
-    alert alerts alarm notify notified notification ping tell text warn know lmk message buzz remind reminder heads shout
-    holler nudge flag watch email inform signal
+    alert alerts alarm notify notified notification ping tell text warn know lmk message buzz remind reminder heads
+    shout holler nudge flag watch email inform signal
 """)
 RECAP_WORDS = _split_words("""
     recap recaps summary summaries summarize summarise digest report update updates overview rundown briefing brief
@@ -71,9 +71,9 @@ MULTI_DAY_WORDS = _split_words("""
     min mins overnight weekend
 """)
 FOREIGN_CURRENCY_WORDS = _split_words("""
-    ¤ € £ ¥ ₹ ₩ ₿ eur euro euros gbp pound pounds quid pence sterling jpy yen cad canadian aud australian chf franc francs
-    inr rupee rupees rs cny rmb yuan mxn peso pesos brl reais sek nok dkk kr krona kronor kroner hkd sgd nzd krw won zar
-    rand pln zloty btc
+    ¤ € £ ¥ ₹ ₩ ₿ eur euro euros gbp pound pounds quid pence sterling jpy yen cad canadian aud australian chf franc
+    francs inr rupee rupees rs cny rmb yuan mxn peso pesos brl reais sek nok dkk kr krona kronor kroner hkd sgd nzd krw
+    won zar rand pln zloty btc
 """)
 
 DAY_CODE_BY_NAME = {
@@ -91,20 +91,20 @@ DAY_CODE_BY_NAME = {
     for name in names
 }
 UNSUPPORTED_SCHEDULE_WORDS = _split_words("""
-    month months monthly quarterly year yearly annually hourly hour hours biweekly fortnight fortnightly weeks days other
-    alternate second third last twice weekend weekends tomorrow tonight today but before after if
+    month months monthly quarterly year yearly annually hourly hour hours biweekly fortnight fortnightly weeks days
+    other alternate second third last twice weekend weekends tomorrow tonight today but before after if
 """)
 TIME_ZONE_WORDS = _split_words("""
-    et est edt ct cst cdt mt mst mdt pt pst pdt utc gmt bst cet cest ist jst aest eastern central mountain pacific london
-    york
+    et est edt ct cst cdt mt mst mdt pt pst pdt utc gmt bst cet cest ist jst aest eastern central mountain pacific
+    london york
 """)
 
 # A word one edit away from one of these, with the same first letter, is read as that word.
 SPELLING_TARGETS = _split_words("""
-    below under beneath lower above over higher exceeds drops falls dips sinks rises climbs goes gets moves swings changes
-    than percent dollars euros when alert notify price stock recap summary digest update report portfolio every daily
-    weekly monthly weekday weekdays morning afternoon evening night noon midnight monday tuesday wednesday thursday friday
-    saturday sunday either direction
+    below under beneath lower above over higher exceeds drops falls dips sinks rises climbs goes gets moves swings
+    changes than percent dollars euros when alert notify price stock recap summary digest update report portfolio every
+    daily weekly monthly weekday weekdays morning afternoon evening night noon midnight monday tuesday wednesday
+    thursday friday saturday sunday either direction
 """)
 # Ordinary words that are one edit away from a spelling target.
 CORRECTLY_SPELLED_WORDS = _split_words("""

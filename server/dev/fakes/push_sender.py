@@ -1,0 +1,40 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from dev.failures import Failure, is_failure_enabled
+from dev.models import FakePush, FakePushToken
+from plainstake.notifications.delivery import deliver_due_notifications
+from plainstake.notifications.models import PendingNotification
+from plainstake.notifications.push_sender import DevicePlatform, PushDeliveryError, PushMessage, PushTokenExpiredError
+
+# A token with this prefix behaves like that of a phone from which the app was removed.
+EXPIRED_TOKEN_PREFIX = "expired-"
+
+
+class FakePushSender:
+    """Records each delivery in FakePush."""
+
+    def register_token(self, *, user_id: UUID, token: str, platform: DevicePlatform) -> None:
+        _raise_if_failing()
+        FakePushToken.objects.update_or_create(token=token, defaults={"user_id": user_id})
+
+    def send_notification(self, message: PushMessage) -> None:
+        _raise_if_failing()
+        if message.token.startswith(EXPIRED_TOKEN_PREFIX):
+            raise PushTokenExpiredError(f"The token of message {message.id} has expired.")
+        FakePush.objects.create(
+            token=message.token, user_id=message.user_id, title=message.title, body=message.body, link=message.link
+        )
+
+
+def flush_notifications() -> None:
+    """Deliver what is due, then wait for the deliveries that a worker has in progress."""
+    deliver_due_notifications()
+    with transaction.atomic():
+        list(PendingNotification.objects.select_for_update().values_list("id"))
+
+
+def _raise_if_failing() -> None:
+    if is_failure_enabled(Failure.PUSH_FAILURE):
+        raise PushDeliveryError("The push_failure switch is on.")
