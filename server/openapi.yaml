@@ -29,6 +29,263 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /alerts:
+    get:
+      operationId: getAlertOverview
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertOverview'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createAlert
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertDefinitionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSummary'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/{alert_id}:
+    put:
+      operationId: updateAlert
+      parameters:
+      - in: path
+        name: alert_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertDefinitionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSummary'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteAlert
+      parameters:
+      - in: path
+        name: alert_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/{alert_id}/activate:
+    post:
+      operationId: activateAlert
+      description: Resumes a paused alert or re-arms a triggered one.
+      parameters:
+      - in: path
+        name: alert_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSummary'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/{alert_id}/pause:
+    post:
+      operationId: pauseAlert
+      parameters:
+      - in: path
+        name: alert_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSummary'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/from-text:
+    post:
+      operationId: createAlertFromText
+      description: Saves the alert unless the text needs confirmation.
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertTextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertTextResult'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /alerts/parse:
+    post:
+      operationId: parseAlertText
+      description: Saves nothing.
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertTextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertDraft'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/apple:
     post:
       operationId: signInWithApple
@@ -849,6 +1106,297 @@ components:
       - alert_id
       - currency
       - kind
+      - schedule
+      - symbol
+      - threshold
+    AlertDefinitionRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - price_below
+          - price_above
+          - pct_move
+          - recap
+          type: string
+          x-spec-enum-id: 18c50bc7fd5e8b66
+        symbol:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 64
+        threshold:
+          type: string
+          format: decimal
+          nullable: true
+        schedule:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^(MON|TUE|WED|THU|FRI|SAT|SUN|WEEKDAYS|DAILY) ([01][0-9]|2[0-3]):[0-5][0-9]$
+        source_text:
+          type: string
+          default: ''
+          maxLength: 2000
+      required:
+      - kind
+    AlertDraft:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        needs_confirmation:
+          type: boolean
+        reason:
+          enum:
+          - not_understood
+          - missing_symbol
+          - uncertain_symbol
+          - missing_threshold
+          - missing_direction
+          - multiple_conditions
+          - one_way_percent
+          - multi_day_percent
+          - relative_price
+          - foreign_currency
+          - unsupported_condition
+          - missing_day
+          - missing_time
+          - unsupported_schedule
+          - null
+          type: string
+          x-spec-enum-id: f00fb43c6f46830d
+          nullable: true
+        kind:
+          enum:
+          - price_below
+          - price_above
+          - pct_move
+          - recap
+          - null
+          type: string
+          x-spec-enum-id: 18c50bc7fd5e8b66
+          nullable: true
+        symbol:
+          type: string
+          nullable: true
+        threshold:
+          type: string
+          format: decimal
+          nullable: true
+        schedule:
+          type: string
+          nullable: true
+        schedule_days:
+          type: string
+          nullable: true
+        schedule_time:
+          type: string
+          nullable: true
+        source_text:
+          type: string
+      required:
+      - kind
+      - needs_confirmation
+      - reason
+      - schedule
+      - schedule_days
+      - schedule_time
+      - source_text
+      - symbol
+      - threshold
+    AlertOverview:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertSummary'
+        triggers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertTriggerSummary'
+        active_limit:
+          type: integer
+      required:
+      - active_limit
+      - alerts
+      - triggers
+    AlertSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - price_below
+          - price_above
+          - pct_move
+          - recap
+          type: string
+          x-spec-enum-id: 18c50bc7fd5e8b66
+        status:
+          enum:
+          - active
+          - paused
+          - triggered
+          type: string
+          x-spec-enum-id: f10ab4bc4856bf22
+        symbol:
+          type: string
+          nullable: true
+        name:
+          type: string
+          nullable: true
+        currency:
+          type: string
+          nullable: true
+        threshold:
+          type: string
+          format: decimal
+          nullable: true
+        schedule:
+          type: string
+          nullable: true
+        price:
+          type: string
+          format: decimal
+          nullable: true
+        day_change:
+          type: string
+          format: decimal
+          nullable: true
+        distance:
+          type: string
+          format: decimal
+          nullable: true
+        is_condition_met:
+          type: boolean
+        next_recap_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_fired_at:
+          type: string
+          format: date-time
+          nullable: true
+        source_text:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - currency
+      - day_change
+      - distance
+      - id
+      - is_condition_met
+      - kind
+      - last_fired_at
+      - name
+      - next_recap_at
+      - price
+      - schedule
+      - source_text
+      - status
+      - symbol
+      - threshold
+    AlertTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
+    AlertTextResult:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        outcome:
+          enum:
+          - created
+          - needs_confirmation
+          - limit_reached
+          type: string
+          x-spec-enum-id: 7ec350fda814f90b
+        draft:
+          $ref: '#/components/schemas/AlertDraft'
+        alert:
+          allOf:
+          - $ref: '#/components/schemas/AlertSummary'
+          nullable: true
+      required:
+      - alert
+      - draft
+      - outcome
+    AlertTriggerSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        alert_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - price_below
+          - price_above
+          - pct_move
+          - recap
+          type: string
+          x-spec-enum-id: 18c50bc7fd5e8b66
+        symbol:
+          type: string
+          nullable: true
+        currency:
+          type: string
+          nullable: true
+        threshold:
+          type: string
+          format: decimal
+          nullable: true
+        schedule:
+          type: string
+          nullable: true
+        price:
+          type: string
+          format: decimal
+          nullable: true
+        change:
+          type: string
+          format: decimal
+          nullable: true
+        conversation_id:
+          type: string
+          format: uuid
+          nullable: true
+        fired_at:
+          type: string
+          format: date-time
+        can_rearm:
+          type: boolean
+      required:
+      - alert_id
+      - can_rearm
+      - change
+      - conversation_id
+      - currency
+      - fired_at
+      - id
+      - kind
+      - price
       - schedule
       - symbol
       - threshold
