@@ -1,5 +1,6 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+
+import { onlineManager } from '@tanstack/react-query';
 
 const subscribeToOnlineStatus = (listener: () => void) => onlineManager.subscribe(listener);
 

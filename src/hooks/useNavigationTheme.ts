@@ -1,5 +1,6 @@
-import type { Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
+
+import type { Theme } from '@react-navigation/native';
 
 import { COLORS } from '@/constants/colors';
 import { FONT_FAMILIES } from '@/constants/typography';

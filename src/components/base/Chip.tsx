@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
@@ -33,7 +34,11 @@ export function Chip(props: ChipProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
   const pill = (
     <View
-      className={twMerge('flex-row items-center gap-1 rounded-full px-2.5 py-1', backgroundClass, !onPress && className)}
+      className={twMerge(
+        'flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        backgroundClass,
+        !onPress && className,
+      )}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text

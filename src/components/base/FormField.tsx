@@ -1,5 +1,6 @@
-import { useField } from 'formik';
 import type { ReactElement } from 'react';
+
+import { useField } from 'formik';
 
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,5 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
+
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 

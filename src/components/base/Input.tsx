@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+
 import { TextInput, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 

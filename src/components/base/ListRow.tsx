@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { type AccessibilityProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 

@@ -1,5 +1,6 @@
-import { Canvas, Circle, Group, Path, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+
+import { Canvas, Circle, Group, Path, RoundedRect } from '@shopify/react-native-skia';
 import { View } from 'react-native';
 
 import { LOGO_COLORS } from '@/constants/colors';

@@ -1,4 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode, isValidElement } from 'react';
+
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 

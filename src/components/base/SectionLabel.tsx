@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { twMerge } from 'tailwind-merge';
 
 import { Text } from './Text';

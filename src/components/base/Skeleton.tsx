@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
+
 import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';

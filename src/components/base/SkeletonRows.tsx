@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { View } from 'react-native';
 
 import { Card } from './Card';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { View, useWindowDimensions } from 'react-native';
 
 import { Text, type TextTone } from './Text';

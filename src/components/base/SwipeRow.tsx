@@ -1,4 +1,5 @@
 import { type ReactElement, cloneElement } from 'react';
+
 import { type AccessibilityProps, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { twMerge } from 'tailwind-merge';

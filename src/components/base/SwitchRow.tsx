@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Switch } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 

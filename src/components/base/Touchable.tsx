@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Pressable, type PressableProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 

@@ -1,5 +1,6 @@
-import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
+
+import { BlurView } from 'expo-blur';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { applyOpacity } from '@/constants/colors';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { ScreenFooter } from './ScreenFooter';

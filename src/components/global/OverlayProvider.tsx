@@ -1,5 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
+
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 
 import { ToastProvider } from './Toast';
 

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 

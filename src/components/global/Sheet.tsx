@@ -1,3 +1,5 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -5,7 +7,6 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

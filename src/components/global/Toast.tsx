@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, createContext, useContext, useEffect, useState } from 'react';
+
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';

@@ -1,5 +1,6 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext, useState } from 'react';
+
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
