@@ -4,7 +4,8 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from typing import Literal
-from uuid import UUID
+
+from plainstake.alerts.types import AlertTextResult
 
 
 @dataclass(frozen=True)
@@ -70,18 +71,6 @@ class AnalystRangeCard:
 
 
 @dataclass(frozen=True)
-class AlertCard:
-    """An alert that the question created."""
-
-    alert_id: UUID
-    kind: Literal["price_below", "price_above", "pct_move", "recap"]
-    symbol: str | None
-    threshold: Decimal | None
-    currency: str | None
-    schedule: str | None
-
-
-@dataclass(frozen=True)
 class ListCardRow:
     label: str
     value: str
@@ -118,6 +107,6 @@ class AnswerCard:
     contributions: ContributionsCard | None = None
     weights: WeightsCard | None = None
     analyst_range: AnalystRangeCard | None = None
-    alert: AlertCard | None = None
+    alert: AlertTextResult | None = None
     list: ListCard | None = None
     progress: ProgressCard | None = None

@@ -46,17 +46,6 @@ class AnswerSource:
     url: str | None = None
 
 
-@dataclass(frozen=True)
-class AnswerAlertDraft:
-    """The understood part of an ambiguous alert request, for the alert form."""
-
-    kind: Literal["price_below", "price_above", "pct_move", "recap"] | None
-    symbol: str | None
-    threshold: Decimal | None
-    schedule: str | None
-    source_text: str
-
-
 @dataclass(frozen=True, kw_only=True)
 class AnswerAction:
     """A button under the answer. The optional fields are the parameters of the screen that it opens."""
@@ -69,7 +58,6 @@ class AnswerAction:
     account_id: UUID | None = None
     connection_id: UUID | None = None
     basket_id: UUID | None = None
-    alert_draft: AnswerAlertDraft | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
