@@ -1073,42 +1073,6 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
-    AlertCard:
-      type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
-      properties:
-        alert_id:
-          type: string
-          format: uuid
-        kind:
-          enum:
-          - price_below
-          - price_above
-          - pct_move
-          - recap
-          type: string
-          x-spec-enum-id: 18c50bc7fd5e8b66
-        symbol:
-          type: string
-          nullable: true
-        threshold:
-          type: string
-          format: decimal
-          nullable: true
-        currency:
-          type: string
-          nullable: true
-        schedule:
-          type: string
-          nullable: true
-      required:
-      - alert_id
-      - currency
-      - kind
-      - schedule
-      - symbol
-      - threshold
     AlertDefinitionRequest:
       type: object
       properties:
@@ -1491,13 +1455,8 @@ components:
           type: string
           format: uuid
           nullable: true
-        alert_draft:
-          allOf:
-          - $ref: '#/components/schemas/AnswerAlertDraft'
-          nullable: true
       required:
       - account_id
-      - alert_draft
       - basket_id
       - connection_id
       - kind
@@ -1505,39 +1464,6 @@ components:
       - quantity
       - side
       - symbol
-    AnswerAlertDraft:
-      type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
-      properties:
-        kind:
-          enum:
-          - price_below
-          - price_above
-          - pct_move
-          - recap
-          - null
-          type: string
-          x-spec-enum-id: 18c50bc7fd5e8b66
-          nullable: true
-        symbol:
-          type: string
-          nullable: true
-        threshold:
-          type: string
-          format: decimal
-          nullable: true
-        schedule:
-          type: string
-          nullable: true
-        source_text:
-          type: string
-      required:
-      - kind
-      - schedule
-      - source_text
-      - symbol
-      - threshold
     AnswerCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -1561,7 +1487,7 @@ components:
           nullable: true
         alert:
           allOf:
-          - $ref: '#/components/schemas/AlertCard'
+          - $ref: '#/components/schemas/AlertTextResult'
           nullable: true
         list:
           allOf:
