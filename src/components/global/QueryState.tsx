@@ -11,11 +11,12 @@ import { Banner } from './Banner';
 export const SLOW_REQUEST_TIMEOUT_MS = 15_000;
 
 /** The part of a TanStack Query result that QueryState reads. */
-interface Query<Data> {
+export interface Query<Data> {
   data: Data | undefined;
   isError: boolean;
   isPaused: boolean;
   isFetching: boolean;
+  isPlaceholderData?: boolean;
   refetch: () => unknown;
 }
 
@@ -60,7 +61,8 @@ function LoadingState({ onRetry, children }: { onRetry: () => void; children: Re
 export function QueryState<Data>({ query, skeleton, errorMessage, children }: QueryStateProps<Data>): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  if (query.data !== undefined) return children(query.data);
+  // Placeholder data belongs to another request, and must not stand in for one that is paused offline.
+  if (query.data !== undefined && !(query.isPlaceholderData && query.isPaused)) return children(query.data);
 
   // refetch() joins a first request that is still in flight, so that request is cancelled beforehand.
   const restartRequest = async () => {
