@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+import '@/i18n';
+
+import { resetApiStubs, stubApi } from './api';
+import { buildAppConfig, buildCurrentUser } from './factories/auth';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  resetApiStubs();
+  stubApi('GET /config', buildAppConfig());
+  stubApi('GET /me', buildCurrentUser());
+  await AsyncStorage.clear();
+});
