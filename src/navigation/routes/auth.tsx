@@ -1,3 +1,7 @@
+import { CodeEntryScreen } from '@/screens/auth/CodeEntryScreen';
+import { DisclaimerScreen } from '@/screens/auth/DisclaimerScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+
 import type { FeatureRoutes } from '../types';
 
 export type AuthParamList = {
@@ -6,4 +10,11 @@ export type AuthParamList = {
   Disclaimer: undefined;
 };
 
-export const authRoutes: FeatureRoutes<AuthParamList> = {};
+export const signedOutRoutes: FeatureRoutes<AuthParamList> = {
+  Welcome: { component: WelcomeScreen },
+  CodeEntry: { component: CodeEntryScreen },
+};
+
+export const disclaimerRoutes: FeatureRoutes<AuthParamList> = {
+  Disclaimer: { component: DisclaimerScreen },
+};

@@ -1,0 +1,10 @@
+import { DevApp } from './DevApp';
+import { DEV_API_URL } from './apiUrl';
+import { browserServices } from './standIns/browserServices';
+
+// Playwright sets `apiUrl`, so that an exported preview works with a server on any port.
+const apiUrl = localStorage.getItem('apiUrl') ?? DEV_API_URL;
+
+export function BrowserApp() {
+  return <DevApp apiUrl={apiUrl} services={browserServices} />;
+}

@@ -1,0 +1,2 @@
+/** `npm run dev` sets EXPO_PUBLIC_API_URL. */
+export const DEV_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000';

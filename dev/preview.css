@@ -1,0 +1,6 @@
+/* Keeps the preview as narrow as a phone in a desktop browser. */
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  box-shadow: 0 0 0 1px rgb(128 128 128 / 25%);
+}

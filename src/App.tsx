@@ -1,0 +1,49 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+
+import { ErrorBoundary } from '@/components/global/ErrorBoundary';
+import { FONT_FILES } from '@/constants/fonts';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { createSession } from '@/services/api/createSession';
+import type { DeviceServices } from '@/services/device/types';
+
+import { AppProviders } from './AppProviders';
+
+void SplashScreen.preventAutoHideAsync();
+
+export interface AppProps {
+  apiUrl: string;
+  services: DeviceServices;
+  /** Rendered after the screens, inside every provider. */
+  children?: ReactNode;
+}
+
+export function App({ apiUrl, services, children }: AppProps) {
+  const [session] = useState(() => createSession(apiUrl, services));
+  const [isSessionRestored, setIsSessionRestored] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void session.restore().then(() => setIsSessionRestored(true));
+  }, [session]);
+
+  // The splash screen stays until the offline cache is restored, so that the first frame shows cached data.
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders services={services} session={session}>
+      <StatusBar style="auto" />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+      {children}
+    </AppProviders>
+  );
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/global/Screen';
+
+export function IdeasScreen() {
+  const { t } = useTranslation();
+  return <Screen variant="tab" title={t('tabs.Ideas')} />;
+}
