@@ -20,6 +20,10 @@ export async function createSampleSession(): Promise<{ access: string; refresh: 
   return (await getClient().post('/sessions', body)).data;
 }
 
-export async function createIdentityToken(provider: IdentityProviderName, nonce: string, email: string): Promise<string> {
+export async function createIdentityToken(
+  provider: IdentityProviderName,
+  nonce: string,
+  email: string,
+): Promise<string> {
   return (await getClient().post('/identity-tokens', { provider, nonce, email })).data.id_token;
 }

@@ -13,6 +13,7 @@ for (const platform of ['ios', 'android']) {
 
   if (!sources.includes('/src/App.tsx')) throw new Error(`The ${platform} source map does not list /src/App.tsx`);
   const developmentSources = sources.filter((source) => source.startsWith('/dev/'));
-  if (developmentSources.length > 0) throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
+  if (developmentSources.length > 0)
+    throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
   console.log(`The ${platform} bundle has ${sources.length} source files, none from dev/.`);
 }

@@ -11,7 +11,9 @@ import { OverlayProvider } from '@/components/global/OverlayProvider';
 import { SessionContext } from '@/hooks/auth/session';
 import { DeviceServicesContext } from '@/hooks/useDeviceServices';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
+
 import '@/i18n';
+
 import { linkingOptions } from '@/navigation/linkingOptions';
 import type { Session } from '@/services/api/session';
 import type { DeviceServices } from '@/services/device/types';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import '@/i18n';
 
@@ -8,6 +8,8 @@ import { resetApiStubs, stubApi } from './api';
 import { buildAppConfig, buildCurrentUser } from './factories/auth';
 
 configure({ asyncUtilTimeout: 10_000 });
+// TanStack Query notifies components from a timer, which is outside Testing Library's `act` scopes.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 
 beforeEach(async () => {
   onlineManager.setOnline(true);

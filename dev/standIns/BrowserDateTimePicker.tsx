@@ -9,8 +9,7 @@ export function BrowserDateTimePicker({ mode, value, minimumDate, onChange, acce
   const parts = { date: toIsoDate(value), time: value.toTimeString().slice(0, 5) };
 
   function changePart(text: string) {
-    const { date, time } = { ...parts, [mode]: text };
-    if (text) onChange(new Date(`${date}T${time}`));
+    if (text) onChange(new Date(mode === 'date' ? `${text}T${parts.time}` : `${parts.date}T${text}`));
   }
 
   return (

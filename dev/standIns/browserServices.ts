@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+
 import { system } from '@/services/device/system';
 import type { DeviceServices, Network, NotificationPermission, TokenStorage } from '@/services/device/types';
 

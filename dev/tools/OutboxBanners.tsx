@@ -70,7 +70,10 @@ export function OutboxBanners() {
       watchOutbox((banner) => {
         banner.onReceive?.();
         setBanners((shownBanners) => [banner, ...shownBanners]);
-        setTimeout(() => setBanners((shownBanners) => shownBanners.filter((other) => other !== banner)), BANNER_DURATION_MS);
+        setTimeout(
+          () => setBanners((shownBanners) => shownBanners.filter((other) => other !== banner)),
+          BANNER_DURATION_MS,
+        );
       }),
     [],
   );

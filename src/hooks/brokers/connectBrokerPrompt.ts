@@ -9,7 +9,9 @@ export function useConnectBrokerPrompt(): void {
   const navigation = useAppNavigation();
   const sessionState = useSessionState();
   const { data: user } = useMeQuery();
-  const [shouldPrompt] = useState(sessionState.status === 'signedIn' && sessionState.isNewSignIn && !user?.has_connection);
+  const [shouldPrompt] = useState(
+    sessionState.status === 'signedIn' && sessionState.isNewSignIn && !user?.has_connection,
+  );
 
   useEffect(() => {
     if (shouldPrompt) navigation.navigate('ConnectBroker');

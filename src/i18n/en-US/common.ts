@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Plainstake',
   benchmark: 'S&P 500',
+  tabs: { Portfolio: 'Portfolio', Ask: 'Ask', Ideas: 'Ideas', Alerts: 'Alerts', Settings: 'Settings' },
   actions: {
     back: 'Back',
     cancel: 'Cancel',

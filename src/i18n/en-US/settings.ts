@@ -35,7 +35,8 @@ export const settings = {
   },
   removal: {
     title: 'Remove {{broker}}?',
-    message: 'We’ll end our access and delete its holdings and history from Plainstake. Nothing changes at your broker.',
+    message:
+      'We’ll end our access and delete its holdings and history from Plainstake. Nothing changes at your broker.',
     affects: 'This affects',
     goal: 'This goal will stop counting these accounts',
     basket: 'This basket will lose its account',
