@@ -1,0 +1,93 @@
+"""An account's daily valuations: rebuilt backwards from the first sync, and carried forward between syncs."""
+
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date
+from itertools import pairwise
+
+from plainstake.analytics.balances import (
+    Balances,
+    Transaction,
+    apply_splits,
+    apply_transactions,
+    apply_unreported_trades,
+    find_overdrawn_symbols,
+    revert_day,
+)
+from plainstake.analytics.market_history import MarketHistory
+from plainstake.analytics.valuation import AccountClose, DailyValuation, calculate_daily_valuation, value_balances
+
+
+@dataclass(frozen=True)
+class AccountLedger:
+    """What is known of an account, by trading day. reports holds the balances of each day's last sync."""
+
+    reports: Mapping[date, Balances]
+    transactions: Mapping[date, Sequence[Transaction]]
+    market: MarketHistory
+
+
+def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence[date]) -> tuple[date, Balances]:
+    """Revert transactions from balances, held at the close of days[-1], to the earliest of days that reconciles.
+
+    Of the days on which the account was still empty, only the last is included.
+    """
+    market = ledger.market
+    first_priced_dates = market.first_priced_dates
+    first_rate_date = market.rates.get_first_date(market.account_currency) or date.max
+    # These are left out of today's value too, so they need no earlier price.
+    unvalued_symbols = balances.quantities.keys() - first_priced_dates.keys()
+
+    start = (days[-1], balances)
+    for day, previous_day in pairwise(reversed(days)):
+        previous_balances = revert_day(balances, ledger.transactions.get(day, ()), market.splits.get(day, {}))
+        is_priced = previous_day >= first_rate_date and all(
+            first_priced_dates.get(symbol, date.max) <= previous_day
+            for symbol in previous_balances.quantities.keys() - unvalued_symbols
+        )
+        if not is_priced or find_overdrawn_symbols(balances, previous_balances):
+            break
+        if not (_is_empty(balances) and _is_empty(previous_balances)):
+            start = (previous_day, previous_balances)
+        balances = previous_balances
+    return start
+
+
+def estimate_previous_balances(ledger: AccountLedger, balances: Balances, day: date) -> Balances:
+    """Return balances less the transactions of day, for a first day that has no history before it."""
+    previous_balances = revert_day(balances, ledger.transactions.get(day, ()), ledger.market.splits.get(day, {}))
+    overdrawn_symbols = find_overdrawn_symbols(balances, previous_balances)
+    quantities = {key: value for key, value in previous_balances.quantities.items() if key not in overdrawn_symbols}
+    return Balances(previous_balances.cash, quantities)
+
+
+def open_history(ledger: AccountLedger, balances: Balances, day: date) -> AccountClose:
+    return value_balances(balances, ledger.market.get_day_prices(day, balances.quantities, {}))
+
+
+def calculate_valuations(
+    ledger: AccountLedger, opening: AccountClose, days: Iterable[date]
+) -> Iterator[DailyValuation]:
+    """Yield the valuation of each of days, which are the trading days that follow opening.date."""
+    for day in days:
+        transactions = ledger.transactions.get(day, ())
+        opening_balances = apply_splits(opening.balances, ledger.market.splits.get(day, {}))
+        if day in ledger.reports:
+            balances = apply_unreported_trades(ledger.reports[day], opening_balances, transactions)
+        else:
+            balances = apply_transactions(opening_balances, transactions)
+        valuation = value_day(ledger, opening, balances, day)
+        opening = valuation.close
+        yield valuation
+
+
+def value_day(ledger: AccountLedger, opening: AccountClose, balances: Balances, day: date) -> DailyValuation:
+    transactions = ledger.transactions.get(day, ())
+    traded_symbols = (transaction.symbol for transaction in transactions if transaction.symbol and transaction.quantity)
+    symbols = {*opening.balances.quantities, *balances.quantities, *traded_symbols}
+    day_prices = ledger.market.get_day_prices(day, symbols, opening.prices)
+    return calculate_daily_valuation(opening, balances, transactions, day_prices)
+
+
+def _is_empty(balances: Balances) -> bool:
+    return not balances.quantities and not balances.cash

@@ -1,0 +1,103 @@
+"""Closes, splits and FX rates over a range of days, as one account sees them."""
+
+from bisect import bisect_right
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from functools import cached_property
+from math import prod
+
+from plainstake.analytics.currencies import BASE_CURRENCY
+from plainstake.analytics.valuation import DayPrices
+
+ONE = Decimal(1)
+
+SplitsByDay = Mapping[date, Mapping[str, Decimal]]
+
+
+@dataclass(frozen=True)
+class RateHistory:
+    """rates holds units per USD, by currency, as (date, rate) in ascending order."""
+
+    rates: Mapping[str, Sequence[tuple[date, Decimal]]]
+
+    def get_first_date(self, currency: str) -> date | None:
+        if currency == BASE_CURRENCY:
+            return date.min
+        return self.rates[currency][0][0] if currency in self.rates else None
+
+    def get_rate(self, currency: str, day: date) -> Decimal | None:
+        """Return the latest rate on or before day, or else the earliest one."""
+        if currency == BASE_CURRENCY:
+            return ONE
+        if currency not in self.rates:
+            return None
+        series = self.rates[currency]
+        return series[max(bisect_right(series, day, key=lambda item: item[0]) - 1, 0)][1]
+
+
+@dataclass(frozen=True)
+class MarketHistory:
+    """closes are unadjusted. currencies and multipliers hold only the exceptions to account_currency and to 1."""
+
+    account_currency: str
+    closes: Mapping[str, Mapping[date, Decimal]]
+    splits: SplitsByDay
+    rates: RateHistory
+    currencies: Mapping[str, str]
+    multipliers: Mapping[str, Decimal]
+
+    def get_day_prices(self, day: date, symbols: Iterable[str], previous_prices: Mapping[str, Decimal]) -> DayPrices:
+        """A symbol without a close on day keeps its previous price."""
+        splits = self.splits.get(day, {})
+        factors = self._get_factors(day)
+        prices = {}
+        for symbol in symbols:
+            if symbol not in factors:
+                continue
+            if price := self.closes[symbol].get(day):
+                prices[symbol] = price
+            elif symbol in previous_prices:
+                prices[symbol] = previous_prices[symbol] / splits.get(symbol, ONE)
+            elif price := self._find_earlier_close(symbol, day):
+                prices[symbol] = price
+        return DayPrices(day, prices, factors, splits)
+
+    @cached_property
+    def first_priced_dates(self) -> dict[str, date]:
+        """The first date on which each symbol has both a close and the rates that convert it."""
+        first_dates = {}
+        for symbol, closes in self.closes.items():
+            first_rate_date = self.rates.get_first_date(self.currencies.get(symbol, self.account_currency))
+            if closes and first_rate_date:
+                first_dates[symbol] = max(min(closes), first_rate_date)
+        return first_dates
+
+    @cached_property
+    def _domestic_factors(self) -> dict[str, Decimal]:
+        return {symbol: self.multipliers.get(symbol, ONE) for symbol in self.closes if symbol not in self.currencies}
+
+    def _get_factors(self, day: date) -> Mapping[str, Decimal]:
+        account_rate = self.rates.get_rate(self.account_currency, day)
+        if not self.currencies or not account_rate:
+            return self._domestic_factors
+        rates = {currency: self.rates.get_rate(currency, day) for currency in set(self.currencies.values())}
+        return self._domestic_factors | {
+            symbol: self.multipliers.get(symbol, ONE) * account_rate / rate
+            for symbol, currency in self.currencies.items()
+            if (rate := rates[currency]) and symbol in self.closes
+        }
+
+    def _find_earlier_close(self, symbol: str, day: date) -> Decimal | None:
+        close_date = max((close_date for close_date in self.closes[symbol] if close_date < day), default=None)
+        if close_date is None:
+            return None
+        return self.closes[symbol][close_date] / calculate_split_ratio(self.splits, symbol, close_date, day)
+
+
+def calculate_split_ratio(splits: SplitsByDay, symbol: str, from_date: date, to_date: date) -> Decimal:
+    """Return how many shares at the close of to_date correspond to one share at the close of from_date."""
+    return prod(
+        (ratios[symbol] for day, ratios in splits.items() if from_date < day <= to_date and symbol in ratios), start=ONE
+    )
