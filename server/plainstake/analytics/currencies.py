@@ -28,16 +28,25 @@ class CurrencyConverter:
         return self.convert(amount, source_currency)
 
 
+@dataclass(frozen=True)
+class RoundedParts:
+    """The sum of parts, plus other, is exactly total."""
+
+    total: Decimal
+    parts: dict[str, Decimal]
+    other: Decimal
+
+
 def round_to_cent(amount: Decimal) -> Decimal:
     return amount.quantize(CENT, ROUND_HALF_UP)
 
 
-def round_preserving_sum(amounts: Mapping[str, Decimal]) -> dict[str, Decimal]:
-    """Round each amount to the cent so that the results add up to the rounded sum (largest remainder method)."""
-    rounded = {key: round_to_cent(amount) for key, amount in amounts.items()}
-    difference = round_to_cent(sum(amounts.values(), Decimal(0))) - sum(rounded.values())
+def round_parts(total: Decimal, parts: Mapping[str, Decimal]) -> RoundedParts:
+    """Round to the cent by the largest remainder method, so that the rounded parts still add up."""
+    parts_total = round_to_cent(sum(parts.values(), Decimal(0)))
+    rounded = {key: round_to_cent(amount) for key, amount in parts.items()}
+    difference = parts_total - sum(rounded.values())
     step = CENT.copy_sign(difference)
-    keys = sorted(amounts, key=lambda key: (rounded[key] - amounts[key]) * step)
-    for key in keys[: int(difference / step)]:
+    for key in sorted(parts, key=lambda key: ((rounded[key] - parts[key]) * step, key))[: int(difference / step)]:
         rounded[key] += step
-    return rounded
+    return RoundedParts(round_to_cent(total), rounded, round_to_cent(total) - parts_total)

@@ -40,7 +40,7 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
 
     start = (days[-1], balances)
     for day, previous_day in pairwise(reversed(days)):
-        previous_balances = revert_day(balances, ledger.transactions.get(day, ()), market.splits.get(day, {}))
+        previous_balances = revert_day(balances, ledger.transactions.get(day, ()), market.splits_by_day.get(day, {}))
         is_priced = previous_day >= first_rate_date and all(
             first_priced_dates.get(symbol, date.max) <= previous_day
             for symbol in previous_balances.quantities.keys() - unvalued_symbols
@@ -55,7 +55,7 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
 
 def estimate_previous_balances(ledger: AccountLedger, balances: Balances, day: date) -> Balances:
     """Return balances less the transactions of day, for a first day that has no history before it."""
-    previous_balances = revert_day(balances, ledger.transactions.get(day, ()), ledger.market.splits.get(day, {}))
+    previous_balances = revert_day(balances, ledger.transactions.get(day, ()), ledger.market.splits_by_day.get(day, {}))
     overdrawn_symbols = find_overdrawn_symbols(balances, previous_balances)
     quantities = {key: value for key, value in previous_balances.quantities.items() if key not in overdrawn_symbols}
     return Balances(previous_balances.cash, quantities)
@@ -71,7 +71,7 @@ def calculate_valuations(
     """Yield the valuation of each of days, which are the trading days that follow opening.date."""
     for day in days:
         transactions = ledger.transactions.get(day, ())
-        opening_balances = apply_splits(opening.balances, ledger.market.splits.get(day, {}))
+        opening_balances = apply_splits(opening.balances, ledger.market.splits_by_day.get(day, {}))
         if day in ledger.reports:
             balances = apply_unreported_trades(ledger.reports[day], opening_balances, transactions)
         else:

@@ -13,8 +13,6 @@ from plainstake.analytics.valuation import DayPrices
 
 ONE = Decimal(1)
 
-SplitsByDay = Mapping[date, Mapping[str, Decimal]]
-
 
 @dataclass(frozen=True)
 class RateHistory:
@@ -39,18 +37,21 @@ class RateHistory:
 
 @dataclass(frozen=True)
 class MarketHistory:
-    """closes are unadjusted. currencies and multipliers hold only the exceptions to account_currency and to 1."""
+    """closes are unadjusted, with an entry for each of the account's symbols.
+
+    currencies and multipliers hold only the exceptions to account_currency and to 1.
+    """
 
     account_currency: str
     closes: Mapping[str, Mapping[date, Decimal]]
-    splits: SplitsByDay
+    splits: Mapping[str, Mapping[date, Decimal]]
     rates: RateHistory
     currencies: Mapping[str, str]
     multipliers: Mapping[str, Decimal]
 
     def get_day_prices(self, day: date, symbols: Iterable[str], previous_prices: Mapping[str, Decimal]) -> DayPrices:
         """A symbol without a close on day keeps its previous price."""
-        splits = self.splits.get(day, {})
+        splits = self.splits_by_day.get(day, {})
         factors = self._get_factors(day)
         prices = {}
         for symbol in symbols:
@@ -63,6 +64,14 @@ class MarketHistory:
             elif price := self._find_earlier_close(symbol, day):
                 prices[symbol] = price
         return DayPrices(day, prices, factors, splits)
+
+    @cached_property
+    def splits_by_day(self) -> dict[date, dict[str, Decimal]]:
+        splits_by_day: dict[date, dict[str, Decimal]] = {}
+        for symbol, splits in self.splits.items():
+            for day, ratio in splits.items():
+                splits_by_day.setdefault(day, {})[symbol] = ratio
+        return splits_by_day
 
     @cached_property
     def first_priced_dates(self) -> dict[str, date]:
@@ -93,11 +102,9 @@ class MarketHistory:
         close_date = max((close_date for close_date in self.closes[symbol] if close_date < day), default=None)
         if close_date is None:
             return None
-        return self.closes[symbol][close_date] / calculate_split_ratio(self.splits, symbol, close_date, day)
+        return self.closes[symbol][close_date] / calculate_split_ratio(self.splits.get(symbol, {}), close_date, day)
 
 
-def calculate_split_ratio(splits: SplitsByDay, symbol: str, from_date: date, to_date: date) -> Decimal:
-    """Return how many shares at the close of to_date correspond to one share at the close of from_date."""
-    return prod(
-        (ratios[symbol] for day, ratios in splits.items() if from_date < day <= to_date and symbol in ratios), start=ONE
-    )
+def calculate_split_ratio(splits: Mapping[date, Decimal], start_date: date, end_date: date) -> Decimal:
+    """Return how many shares on end_date one share held at the close of start_date has become."""
+    return prod((ratio for day, ratio in splits.items() if start_date < day <= end_date), start=ONE)

@@ -21,11 +21,3 @@ def split_move(
     market_return = beta * benchmark_return
     market_amount = round_to_cent(opening_value * Decimal(market_return))
     return MoveSplit(market_return, price_return - market_return, market_amount, amount - market_amount)
-
-
-def calculate_price_return(
-    opening_price: Decimal | None, closing_price: Decimal | None, split_ratio: Decimal
-) -> float | None:
-    if not opening_price or not closing_price:
-        return None
-    return float(closing_price * split_ratio / opening_price - 1)

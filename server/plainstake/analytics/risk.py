@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from decimal import Decimal
 
 import numpy as np
 
@@ -38,10 +39,18 @@ def calculate_risk_statistics(daily_returns: ReturnSeries, benchmark_returns: Re
     )
 
 
-def combine_daily_returns(weights: Mapping[str, float], daily_returns: Mapping[str, ReturnSeries]) -> ReturnSeries:
-    """Return the daily returns of a portfolio held at constant weights, which must not be empty.
+def combine_daily_returns(
+    weights: Mapping[str, float], daily_returns: Mapping[str, ReturnSeries], day_count: int
+) -> ReturnSeries:
+    """Return the daily returns of a portfolio held at constant weights.
 
     A symbol adds nothing on a day without its own return. A day on which no symbol has one stays NaN.
     """
-    weighted_returns = np.array([weight * daily_returns[symbol] for symbol, weight in weights.items()])
+    weighted_returns = np.reshape(
+        [weight * daily_returns[symbol] for symbol, weight in weights.items()], (len(weights), day_count)
+    )
     return np.where(np.isnan(weighted_returns).all(axis=0), np.nan, np.nansum(weighted_returns, axis=0))
+
+
+def estimate_market_fall_loss(total_value: Decimal, beta: float | None) -> Decimal | None:
+    return None if beta is None else total_value * Decimal(beta * MARKET_FALL)

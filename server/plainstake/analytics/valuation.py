@@ -5,6 +5,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from functools import cached_property
 
 from plainstake.analytics.balances import CORPORATE_ACTION_TYPE, INCOME_TYPES, TRADE_TYPES, Balances, Transaction
 
@@ -28,17 +29,18 @@ class DayPrices:
 class AccountClose:
     """An account at the close of a day. values has an entry for each held symbol that has a price.
 
-    total_gains and total_income accumulate by symbol, so the difference between two closes is a period's result.
+    total_gain, symbol_gains and symbol_income accumulate, so the difference between two closes is a period's result.
     """
 
     date: date
     balances: Balances
     prices: Mapping[str, Decimal]
     values: Mapping[str, Decimal]
-    total_gains: Mapping[str, Decimal] = field(default_factory=dict)
-    total_income: Mapping[str, Decimal] = field(default_factory=dict)
+    total_gain: Decimal = ZERO
+    symbol_gains: Mapping[str, Decimal] = field(default_factory=dict)
+    symbol_income: Mapping[str, Decimal] = field(default_factory=dict)
 
-    @property
+    @cached_property
     def value(self) -> Decimal:
         return sum(self.values.values(), self.balances.cash)
 
@@ -80,8 +82,11 @@ def calculate_daily_valuation(
         balances=balances,
         prices=day.prices,
         values=value_balances(balances, day).values,
-        total_gains=_add_amounts(opening.total_gains, gains.items()),
-        total_income=_add_amounts(opening.total_income, ((item.symbol, item.amount) for item in income if item.symbol)),
+        total_gain=opening.total_gain + gain,
+        symbol_gains=_add_amounts(opening.symbol_gains, gains.items()),
+        symbol_income=_add_amounts(
+            opening.symbol_income, ((item.symbol, item.amount) for item in income if item.symbol)
+        ),
     )
     value = close.value
     return DailyValuation(
@@ -98,13 +103,8 @@ def _calculate_holding_gains(opening: AccountClose, day: DayPrices) -> tuple[dic
     """Return the change in value of the opening positions: from prices, by symbol, and from FX rates."""
     gains = {}
     fx_gain = ZERO
-    quantities, opening_prices, prices, factors, splits = (
-        opening.balances.quantities,
-        opening.prices,
-        day.prices,
-        day.factors,
-        day.splits,
-    )
+    quantities, opening_prices = opening.balances.quantities, opening.prices
+    prices, factors, splits = day.prices, day.factors, day.splits
     for symbol, opening_value in opening.values.items():
         if symbol not in prices:
             continue

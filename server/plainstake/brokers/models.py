@@ -51,6 +51,7 @@ class Holding(BaseModel):
     name = models.TextField()
     asset_type = models.TextField(choices=AssetType)
     quantity = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES)
+    quantity_date = models.DateField(null=True, help_text="Trading day of quantity; later splits apply to it.")
     cost_basis = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES, null=True)
     last_price = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES, null=True)
     multiplier = models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES, default=1)

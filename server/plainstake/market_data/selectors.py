@@ -168,9 +168,15 @@ def get_prices(symbols: Iterable[str]) -> dict[str, InstrumentPrice]:
     return prices
 
 
-def get_daily_closes(symbols: Iterable[str], start_date: datetime.date | None = None) -> dict[str, DailyValues]:
+def get_daily_closes(
+    symbols: Iterable[str], start_date: datetime.date | None = None, end_date: datetime.date = datetime.date.max
+) -> dict[str, DailyValues]:
     """Return unadjusted closes."""
-    return read_series(SeriesKind.CLOSE, symbols, start_date)
+    return read_series(SeriesKind.CLOSE, symbols, start_date, end_date)
+
+
+def get_splits(symbols: Iterable[str]) -> dict[str, DailyValues]:
+    return read_series(SeriesKind.SPLIT, symbols)
 
 
 def get_corporate_actions(

@@ -1,6 +1,6 @@
 """Reads and writes daily series, which are stored as one SeriesYear row per key and year."""
 
-from bisect import bisect_left
+from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
 from datetime import date
@@ -13,13 +13,16 @@ BENCHMARK_KEY = "SPX"
 WRITE_BATCH_SIZE = 500
 
 
-def read_series(kind: SeriesKind, keys: Iterable[str], start_date: date | None = None) -> dict[str, DailyValues]:
+def read_series(
+    kind: SeriesKind, keys: Iterable[str], start_date: date | None = None, end_date: date = date.max
+) -> dict[str, DailyValues]:
     start_date = start_date or date.min
-    rows = SeriesYear.objects.filter(kind=kind, key__in=keys, year__gte=start_date.year).order_by("year")
+    years = (start_date.year, end_date.year)
+    rows = SeriesYear.objects.filter(kind=kind, key__in=keys, year__range=years).order_by("year")
     series_by_key: dict[str, DailyValues] = defaultdict(dict)
     for key, dates, amounts in rows.values_list("key", "dates", "amounts"):
-        start_index = bisect_left(dates, start_date)
-        series_by_key[key].update(zip(dates[start_index:], amounts[start_index:], strict=True))
+        in_range = slice(bisect_left(dates, start_date), bisect_right(dates, end_date))
+        series_by_key[key].update(zip(dates[in_range], amounts[in_range], strict=True))
     return {key: series for key, series in series_by_key.items() if series}
 
 

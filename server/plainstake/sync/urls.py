@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.sync import views
+
+urlpatterns = [
+    path("broker-logins/complete", views.BrokerLoginCompletionView.as_view()),
+    path("sync", views.SyncView.as_view()),
+]

@@ -50,7 +50,7 @@ def test_statistics_are_unknown_below_sixty_returns():
 def test_combined_return_is_unknown_only_where_no_symbol_has_one():
     daily_returns = {"AAA": np.array([np.nan, 0.1, 0.1]), "BBB": np.array([np.nan, np.nan, 0.2])}
 
-    combined_returns = combine_daily_returns({"AAA": 0.5, "BBB": 0.25}, daily_returns)
+    combined_returns = combine_daily_returns({"AAA": 0.5, "BBB": 0.25}, daily_returns, day_count=3)
 
     assert combined_returns.tolist() == pytest.approx([np.nan, 0.05, 0.1], nan_ok=True)
 

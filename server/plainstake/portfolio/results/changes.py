@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Literal
 
+from plainstake.brokers.interface import ActivityType
 from plainstake.portfolio.results.performance import PerformanceDetail
 
 WeekChangeKind = Literal[
@@ -118,7 +119,7 @@ class PortfolioActivity:
     """amount is the signed change in cash, and None where the account's currency has no rate."""
 
     date: datetime.date
-    type: str
+    type: ActivityType
     account_name: str
     symbol: str | None
     name: str | None

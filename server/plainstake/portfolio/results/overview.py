@@ -7,6 +7,10 @@ from typing import Literal
 from uuid import UUID
 
 from plainstake.analytics.concentration import Concentration
+from plainstake.brokers.models import ConnectionStatus
+from plainstake.market_data.interface import AssetType
+
+FUND_TYPES = (AssetType.ETF, AssetType.FUND)
 
 NoticeKind = Literal["missing_price", "stale_price", "missing_rate", "sync_failed"]
 
@@ -24,7 +28,7 @@ class PortfolioConnection:
     id: UUID
     broker_id: str
     broker_name: str
-    status: Literal["active", "needs_reauth", "revoked"]
+    status: ConnectionStatus
     last_sync_at: datetime | None
 
 
@@ -53,7 +57,7 @@ class Position:
 
     symbol: str
     name: str
-    asset_type: Literal["stock", "etf", "fund", "other"]
+    asset_type: AssetType
     sector: str | None
     quantity: Decimal
     multiplier: Decimal
@@ -70,7 +74,7 @@ class Position:
 
     @property
     def is_fund(self) -> bool:
-        return self.asset_type in ("etf", "fund")
+        return self.asset_type in FUND_TYPES
 
 
 @dataclass(frozen=True)
