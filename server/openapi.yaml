@@ -490,6 +490,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /broker-logins/complete:
+    post:
+      operationId: completeBrokerLogin
+      tags:
+      - broker-logins
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteBrokerLoginRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkedConnection'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /brokers:
     get:
       operationId: listBrokers
@@ -1043,6 +1075,337 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /portfolio:
+    get:
+      operationId: getPortfolio
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Portfolio'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/concentration:
+    get:
+      operationId: getConcentrationDetail
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConcentrationDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/holdings/{symbol}:
+    get:
+      operationId: getHolding
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      - in: path
+        name: symbol
+        schema:
+          type: string
+        required: true
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HoldingDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/holdings/{symbol}/performance:
+    get:
+      operationId: getHoldingPerformance
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      - in: query
+        name: first_date
+        schema:
+          type: string
+          format: date
+        description: Replaces period with the range from this date on.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - 1W
+          - 1M
+          - YTD
+          - 1Y
+          - ALL
+          type: string
+          x-spec-enum-id: a2bddefb8cc0793a
+          default: 1Y
+          minLength: 1
+      - in: path
+        name: symbol
+        schema:
+          type: string
+        required: true
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HoldingPerformance'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/movers:
+    get:
+      operationId: getDailyMovers
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyMovers'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/performance:
+    get:
+      operationId: getPerformance
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      - in: query
+        name: first_date
+        schema:
+          type: string
+          format: date
+        description: Replaces period with the range from this date on.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - 1W
+          - 1M
+          - YTD
+          - 1Y
+          - ALL
+          type: string
+          x-spec-enum-id: a2bddefb8cc0793a
+          default: 1Y
+          minLength: 1
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Performance'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/performance/detail:
+    get:
+      operationId: getPerformanceDetail
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      - in: query
+        name: first_date
+        schema:
+          type: string
+          format: date
+        description: Replaces period with the range from this date on.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - 1W
+          - 1M
+          - YTD
+          - 1Y
+          - ALL
+          type: string
+          x-spec-enum-id: a2bddefb8cc0793a
+          default: 1Y
+          minLength: 1
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PerformanceDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /portfolio/week:
+    get:
+      operationId: getWeekSummary
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        description: Limits every figure to one account.
+      tags:
+      - portfolio
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WeekSummary'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /push-tokens:
     post:
       operationId: registerPushToken
@@ -1071,8 +1434,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sync:
+    post:
+      operationId: syncConnections
+      description: Read every active connection now. A failure shows in the portfolio's
+        notices and connections.
+      tags:
+      - sync
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    AccountPosition:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        account_id:
+          type: string
+          format: uuid
+        account_name:
+          type: string
+        account_type:
+          type: string
+        broker_name:
+          type: string
+        can_trade:
+          type: boolean
+        quantity:
+          type: string
+          format: decimal
+        value:
+          type: string
+          format: decimal
+          nullable: true
+        cost_basis:
+          type: string
+          format: decimal
+          nullable: true
+        gain:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - account_id
+      - account_name
+      - account_type
+      - broker_name
+      - can_trade
+      - cost_basis
+      - gain
+      - quantity
+      - value
     AlertDefinitionRequest:
       type: object
       properties:
@@ -1364,6 +1792,33 @@ components:
       - schedule
       - symbol
       - threshold
+    AllocationSlice:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - sector
+          - funds
+          - unknown
+          - cash
+          type: string
+          x-spec-enum-id: f5c5b731c44d2a37
+        sector:
+          type: string
+          nullable: true
+        value:
+          type: string
+          format: decimal
+        weight:
+          type: string
+          format: decimal
+      required:
+      - kind
+      - sector
+      - value
+      - weight
     AnalystRangeCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -1717,6 +2172,179 @@ components:
       - benchmark_return
       - date
       - subject_return
+    CompanyExposure:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        sector:
+          type: string
+          nullable: true
+        value:
+          type: string
+          format: decimal
+        weight:
+          type: string
+          format: decimal
+        direct_value:
+          type: string
+          format: decimal
+        direct_weight:
+          type: string
+          format: decimal
+        funds:
+          type: array
+          items:
+            $ref: '#/components/schemas/FundExposure'
+      required:
+      - direct_value
+      - direct_weight
+      - funds
+      - name
+      - sector
+      - symbol
+      - value
+      - weight
+    CompleteBrokerLoginRequest:
+      type: object
+      properties:
+        callback_url:
+          type: string
+          minLength: 1
+          description: Where the hosted login ended.
+          maxLength: 8192
+      required:
+      - callback_url
+    Concentration:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        top_position:
+          allOf:
+          - $ref: '#/components/schemas/PositionWeight'
+          nullable: true
+        top_sector:
+          allOf:
+          - $ref: '#/components/schemas/AllocationSlice'
+          nullable: true
+        slices:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllocationSlice'
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConcentrationWarning'
+        position_limit:
+          type: string
+          format: decimal
+        sector_limit:
+          type: string
+          format: decimal
+      required:
+      - position_limit
+      - sector_limit
+      - slices
+      - top_position
+      - top_sector
+      - warnings
+    ConcentrationDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
+        total_value:
+          type: string
+          format: decimal
+        concentration:
+          $ref: '#/components/schemas/Concentration'
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PositionWeight'
+        look_through:
+          $ref: '#/components/schemas/LookThrough'
+        risk:
+          $ref: '#/components/schemas/PortfolioRisk'
+      required:
+      - concentration
+      - currency
+      - fx_rate_date
+      - look_through
+      - positions
+      - risk
+      - total_value
+    ConcentrationWarning:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - position
+          - sector
+          type: string
+          x-spec-enum-id: 7224ea6c2294c613
+        name:
+          type: string
+        weight:
+          type: string
+          format: decimal
+        limit:
+          type: string
+          format: decimal
+        is_fund:
+          type: boolean
+      required:
+      - is_fund
+      - kind
+      - limit
+      - name
+      - weight
+    Contribution:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        gain:
+          type: string
+          format: decimal
+        income:
+          type: string
+          format: decimal
+        opening_value:
+          type: string
+          format: decimal
+        closing_value:
+          type: string
+          format: decimal
+        price_return:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - closing_value
+      - gain
+      - income
+      - name
+      - opening_value
+      - price_return
+      - symbol
     ContributionsCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -1812,6 +2440,41 @@ components:
       - has_connection
       - id
       - time_zone
+    DailyMovers:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        trading_day:
+          type: string
+          format: date
+        day_change:
+          type: string
+          format: decimal
+        day_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+          nullable: true
+        movers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Mover'
+        other_amount:
+          type: string
+          format: decimal
+      required:
+      - benchmark_return
+      - currency
+      - day_change
+      - day_return
+      - movers
+      - other_amount
+      - trading_day
     EmailCodeRequest:
       type: object
       properties:
@@ -1868,6 +2531,107 @@ components:
       required:
       - errors
       - type
+    FundExposure:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        weight_in_fund:
+          type: string
+          format: decimal
+        value:
+          type: string
+          format: decimal
+        weight:
+          type: string
+          format: decimal
+      required:
+      - name
+      - symbol
+      - value
+      - weight
+      - weight_in_fund
+    HoldingDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
+        trading_day:
+          type: string
+          format: date
+        position:
+          $ref: '#/components/schemas/Position'
+        average_cost:
+          type: string
+          format: decimal
+          nullable: true
+        is_above_limit:
+          type: boolean
+        has_market_data:
+          type: boolean
+        can_trade:
+          type: boolean
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountPosition'
+      required:
+      - accounts
+      - average_cost
+      - can_trade
+      - currency
+      - fx_rate_date
+      - has_market_data
+      - is_above_limit
+      - position
+      - trading_day
+    HoldingPerformance:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        symbol:
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        is_partial_period:
+          type: boolean
+        contribution:
+          allOf:
+          - $ref: '#/components/schemas/Contribution'
+          nullable: true
+        total_return:
+          type: number
+          format: double
+          nullable: true
+        benchmark_return:
+          type: number
+          format: double
+      required:
+      - benchmark_return
+      - contribution
+      - currency
+      - end_date
+      - is_partial_period
+      - start_date
+      - symbol
+      - total_return
     HostedLogin:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2064,6 +2828,31 @@ components:
       - symbol
       - tone
       - value
+    LookThrough:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        companies:
+          type: array
+          items:
+            $ref: '#/components/schemas/CompanyExposure'
+        slices:
+          type: array
+          items:
+            $ref: '#/components/schemas/AllocationSlice'
+        uncovered_weight:
+          type: string
+          format: decimal
+        as_of:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - as_of
+      - companies
+      - slices
+      - uncovered_weight
     Message:
       type: object
       properties:
@@ -2203,6 +2992,124 @@ components:
       - steps
       - symbols
       - text
+    MoveEvent:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - news
+          - earnings
+          - ex_dividend
+          - split
+          type: string
+          x-spec-enum-id: 0b812338068daaba
+        date:
+          type: string
+          format: date
+        title:
+          type: string
+          nullable: true
+        publisher:
+          type: string
+          nullable: true
+        url:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - amount
+      - date
+      - kind
+      - publisher
+      - title
+      - url
+    MoveExplanation:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        beta:
+          type: number
+          format: double
+          nullable: true
+        market_return:
+          type: number
+          format: double
+          nullable: true
+        own_return:
+          type: number
+          format: double
+          nullable: true
+        market_amount:
+          type: string
+          format: decimal
+          nullable: true
+        own_amount:
+          type: string
+          format: decimal
+          nullable: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/MoveEvent'
+      required:
+      - beta
+      - events
+      - market_amount
+      - market_return
+      - own_amount
+      - own_return
+    Mover:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        quantity:
+          type: string
+          format: decimal
+        price:
+          type: string
+          format: decimal
+          nullable: true
+        price_change:
+          type: string
+          format: decimal
+          nullable: true
+        price_currency:
+          type: string
+        day_return:
+          type: number
+          format: double
+          nullable: true
+        is_traded_today:
+          type: boolean
+        explanation:
+          allOf:
+          - $ref: '#/components/schemas/MoveExplanation'
+          nullable: true
+      required:
+      - amount
+      - day_return
+      - explanation
+      - is_traded_today
+      - name
+      - price
+      - price_change
+      - price_currency
+      - quantity
+      - symbol
     PaginatedConversationList:
       type: object
       required:
@@ -2229,6 +3136,23 @@ components:
         next:
           type: string
           nullable: true
+    PartialAccount:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        start_date:
+          type: string
+          format: date
+      required:
+      - id
+      - name
+      - start_date
     PatchedPreferencesRequest:
       type: object
       properties:
@@ -2239,6 +3163,441 @@ components:
         time_zone:
           type: string
           minLength: 1
+    Performance:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        is_partial_period:
+          type: boolean
+        portfolio_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+        excess_return:
+          type: number
+          format: double
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/PerformancePoint'
+        partial_accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PartialAccount'
+        history_progress:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - benchmark_return
+      - end_date
+      - excess_return
+      - history_progress
+      - is_partial_period
+      - partial_accounts
+      - points
+      - portfolio_return
+      - start_date
+    PerformanceDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
+        performance:
+          $ref: '#/components/schemas/Performance'
+        opening_value:
+          type: string
+          format: decimal
+        gain:
+          type: string
+          format: decimal
+        net_flow:
+          type: string
+          format: decimal
+        closing_value:
+          type: string
+          format: decimal
+        benchmark_value:
+          type: string
+          format: decimal
+        contributions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contribution'
+        other_gain:
+          type: string
+          format: decimal
+      required:
+      - benchmark_value
+      - closing_value
+      - contributions
+      - currency
+      - fx_rate_date
+      - gain
+      - net_flow
+      - opening_value
+      - other_gain
+      - performance
+    PerformancePoint:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        date:
+          type: string
+          format: date
+        portfolio_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+      required:
+      - benchmark_return
+      - date
+      - portfolio_return
+    Portfolio:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        currency:
+          type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
+        trading_day:
+          type: string
+          format: date
+        is_market_open:
+          type: boolean
+        as_of:
+          type: string
+          format: date-time
+          nullable: true
+        prices_as_of:
+          type: string
+          format: date-time
+          nullable: true
+        total_value:
+          type: string
+          format: decimal
+        cash:
+          type: string
+          format: decimal
+        cash_weight:
+          type: string
+          format: decimal
+          nullable: true
+        day_change:
+          type: string
+          format: decimal
+        day_return:
+          type: number
+          format: double
+        holdings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+        concentration:
+          $ref: '#/components/schemas/Concentration'
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortfolioAccount'
+        connections:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortfolioConnection'
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortfolioNotice'
+        history_progress:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - accounts
+      - as_of
+      - cash
+      - cash_weight
+      - concentration
+      - connections
+      - currency
+      - day_change
+      - day_return
+      - fx_rate_date
+      - history_progress
+      - holdings
+      - is_market_open
+      - notices
+      - prices_as_of
+      - total_value
+      - trading_day
+    PortfolioAccount:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          type: string
+        connection_id:
+          type: string
+          format: uuid
+        broker_name:
+          type: string
+        account_currency:
+          type: string
+        can_trade:
+          type: boolean
+        value:
+          type: string
+          format: decimal
+          nullable: true
+        cash:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - account_currency
+      - broker_name
+      - can_trade
+      - cash
+      - connection_id
+      - id
+      - name
+      - type
+      - value
+    PortfolioConnection:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        broker_id:
+          type: string
+        broker_name:
+          type: string
+        status:
+          enum:
+          - active
+          - needs_reauth
+          - revoked
+          type: string
+          x-spec-enum-id: 8ca8e6ecb72e7f79
+        last_sync_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - broker_id
+      - broker_name
+      - id
+      - last_sync_at
+      - status
+    PortfolioNotice:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - missing_price
+          - stale_price
+          - missing_rate
+          - sync_failed
+          type: string
+          x-spec-enum-id: 7ff0663d6c1f5013
+        names:
+          type: array
+          items:
+            type: string
+      required:
+      - kind
+      - names
+    PortfolioRisk:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        start_date:
+          type: string
+          format: date
+        statistics:
+          $ref: '#/components/schemas/RiskStatistics'
+        benchmark_statistics:
+          $ref: '#/components/schemas/RiskStatistics'
+        market_fall:
+          type: number
+          format: double
+        market_fall_loss:
+          type: string
+          format: decimal
+          nullable: true
+        unmeasured_weight:
+          type: string
+          format: decimal
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PositionRisk'
+      required:
+      - benchmark_statistics
+      - market_fall
+      - market_fall_loss
+      - positions
+      - start_date
+      - statistics
+      - unmeasured_weight
+    Position:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        asset_type:
+          enum:
+          - stock
+          - etf
+          - fund
+          - other
+          type: string
+          x-spec-enum-id: c060860cb9313231
+        sector:
+          type: string
+          nullable: true
+        quantity:
+          type: string
+          format: decimal
+        multiplier:
+          type: string
+          format: decimal
+        price:
+          type: string
+          format: decimal
+          nullable: true
+        price_currency:
+          type: string
+        is_price_stale:
+          type: boolean
+        value:
+          type: string
+          format: decimal
+          nullable: true
+        weight:
+          type: string
+          format: decimal
+          nullable: true
+        cost_basis:
+          type: string
+          format: decimal
+          nullable: true
+        gain:
+          type: string
+          format: decimal
+          nullable: true
+        gain_return:
+          type: number
+          format: double
+          nullable: true
+        day_change:
+          type: string
+          format: decimal
+          nullable: true
+        day_return:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - asset_type
+      - cost_basis
+      - day_change
+      - day_return
+      - gain
+      - gain_return
+      - is_price_stale
+      - multiplier
+      - name
+      - price
+      - price_currency
+      - quantity
+      - sector
+      - symbol
+      - value
+      - weight
+    PositionRisk:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        weight:
+          type: string
+          format: decimal
+        statistics:
+          $ref: '#/components/schemas/RiskStatistics'
+      required:
+      - name
+      - statistics
+      - symbol
+      - weight
+    PositionWeight:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        is_fund:
+          type: boolean
+        sector:
+          type: string
+          nullable: true
+        value:
+          type: string
+          format: decimal
+        weight:
+          type: string
+          format: decimal
+      required:
+      - is_fund
+      - name
+      - sector
+      - symbol
+      - value
+      - weight
     ProgressCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2303,6 +3662,30 @@ components:
           minLength: 1
       required:
       - refresh
+    RiskStatistics:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        volatility:
+          type: number
+          format: double
+          nullable: true
+        beta:
+          type: number
+          format: double
+          nullable: true
+        max_drawdown:
+          type: number
+          format: double
+          nullable: true
+        return_count:
+          type: integer
+      required:
+      - beta
+      - max_drawdown
+      - return_count
+      - volatility
     SessionTokens:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2390,6 +3773,96 @@ components:
           description: Set to repair or upgrade that connection.
       required:
       - broker_id
+    WeekChange:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - price_move
+          - limit_crossed
+          - position_opened
+          - position_closed
+          - buy
+          - sell
+          - dividend
+          - deposit
+          - withdrawal
+          - transfer_in
+          - transfer_out
+          - weight_change
+          - earnings_due
+          type: string
+          x-spec-enum-id: 2f2519273c10666e
+        symbol:
+          type: string
+          nullable: true
+        name:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          nullable: true
+        account_name:
+          type: string
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          nullable: true
+        quantity:
+          type: string
+          format: decimal
+          nullable: true
+        price_return:
+          type: number
+          format: double
+          nullable: true
+        opening_weight:
+          type: string
+          format: decimal
+          nullable: true
+        closing_weight:
+          type: string
+          format: decimal
+          nullable: true
+        limit:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - account_name
+      - amount
+      - closing_weight
+      - date
+      - kind
+      - limit
+      - name
+      - opening_weight
+      - price_return
+      - quantity
+      - symbol
+    WeekSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        detail:
+          $ref: '#/components/schemas/PerformanceDetail'
+        highlights:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekChange'
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeekChange'
+      required:
+      - changes
+      - detail
+      - highlights
     WeightsCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
