@@ -47,7 +47,6 @@ class FakeLogin(BaseModel):
     state = models.TextField()
     redirect_url = models.TextField()
     existing_token = models.TextField(default="")
-    granted_mode = models.TextField(choices=ConnectionMode, default="")
 
 
 class FakeOrder(BaseModel):

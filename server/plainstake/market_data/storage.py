@@ -54,6 +54,10 @@ def get_major_unit(currency: str) -> tuple[str, int]:
     return currency, 1
 
 
+def get_short_name(listing: Listing) -> str:
+    return listing.short_name or LEGAL_SUFFIX_PATTERN.sub("", listing.name)
+
+
 def clean_price(price: Decimal | None, divisor: int) -> Decimal | None:
     return price / divisor if price is not None and price > 0 else None
 
@@ -84,7 +88,7 @@ def store_listings(listings: Sequence[Listing]) -> None:
             Instrument(
                 symbol=normalize_symbol(listing.symbol),
                 name=listing.name,
-                short_name=listing.short_name or LEGAL_SUFFIX_PATTERN.sub("", listing.name),
+                short_name=get_short_name(listing),
                 aliases=list(listing.aliases),
                 asset_type=listing.asset_type,
                 currency=currency,

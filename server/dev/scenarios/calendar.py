@@ -1,0 +1,58 @@
+"""The New York Stock Exchange's trading days."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from itertools import count, islice, takewhile
+
+import holidays
+from django.utils import timezone
+
+from plainstake.market_data.selectors import EXCHANGE_TIME_ZONE
+
+OPENING_TIME = time(9, 30)
+EXCHANGE_HOLIDAYS = holidays.financial_holidays("NYSE")
+TRADING_DAYS_PER_YEAR = 252
+TRADING_DAYS_PER_QUARTER = 63
+TRADING_DAYS_PER_MONTH = 21
+HISTORY_YEAR_COUNT = 5
+# The anchor date's index in Timeline.days.
+ANCHOR_INDEX = HISTORY_YEAR_COUNT * TRADING_DAYS_PER_YEAR
+
+
+@dataclass(frozen=True)
+class Timeline:
+    """days ends with the current trading day. future_days is the following quarter."""
+
+    days: list[date]
+    future_days: list[date]
+
+    def get_day_before_anchor(self, trading_day_count: int) -> date:
+        return self.days[ANCHOR_INDEX - trading_day_count]
+
+    def list_quarterly_days(self, offset: int) -> list[date]:
+        """Return a day per quarter, past and upcoming, one of which is offset trading days after the anchor."""
+        return (self.days + self.future_days)[offset % TRADING_DAYS_PER_QUARTER :: TRADING_DAYS_PER_QUARTER]
+
+
+def iterate_trading_days(first_day: date, step: int) -> Iterator[date]:
+    days = (first_day + timedelta(days=offset) for offset in count(0, step))
+    return (day for day in days if EXCHANGE_HOLIDAYS.is_working_day(day))
+
+
+def get_latest_trading_day() -> date:
+    now = timezone.localtime(timezone=EXCHANGE_TIME_ZONE)
+    last_opened_day = now.date() - timedelta(days=now.time() < OPENING_TIME)
+    return next(iterate_trading_days(last_opened_day, step=-1))
+
+
+def get_next_opening(trading_day: date) -> datetime:
+    next_day = next(iterate_trading_days(trading_day + timedelta(days=1), step=1))
+    return datetime.combine(next_day, OPENING_TIME, EXCHANGE_TIME_ZONE)
+
+
+def build_timeline(anchor_date: date, current_day: date) -> Timeline:
+    first_day = next(islice(iterate_trading_days(anchor_date, step=-1), ANCHOR_INDEX, None))
+    days = list(takewhile(lambda day: day <= current_day, iterate_trading_days(first_day, step=1)))
+    future_days = islice(iterate_trading_days(current_day + timedelta(days=1), step=1), TRADING_DAYS_PER_QUARTER)
+    return Timeline(days, list(future_days))
