@@ -48,7 +48,15 @@ def search_instruments(query: str, limit: int = DEFAULT_RESULT_LIMIT) -> list[In
     scores = {entry.symbol: score_spelled_match(entry, query_symbol, query_key, query_words) for entry in entries}
     if not any(scores.values()) and len(query_key) >= MIN_MISSPELLED_QUERY_LENGTH:
         scores = {entry.symbol: score_misspelled_match(entry, query_symbol, query_key) for entry in entries}
-    symbols = sorted((symbol for symbol, score in scores.items() if score), key=lambda symbol: -scores[symbol])[:limit]
+    symbols = sorted((symbol for symbol, score in scores.items() if score), key=lambda symbol: -scores[symbol])
+    return list_instruments_in_order(symbols[:limit])
+
+
+def list_largest_instruments(limit: int = DEFAULT_RESULT_LIMIT) -> list[InstrumentSummary]:
+    return list_instruments_in_order([entry.symbol for entry in get_catalog().entries[:limit]])
+
+
+def list_instruments_in_order(symbols: list[str]) -> list[InstrumentSummary]:
     instruments = get_instruments(symbols)
     return [instruments[symbol] for symbol in symbols if symbol in instruments]
 

@@ -179,6 +179,13 @@ def get_splits(symbols: Iterable[str]) -> dict[str, DailyValues]:
     return read_series(SeriesKind.SPLIT, symbols)
 
 
+def get_current_closes(symbol: str, start_date: datetime.date | None = None) -> DailyValues:
+    """Return unadjusted closes, with the current quote as the close of the current trading day."""
+    closes = get_daily_closes([symbol], start_date).get(symbol, {})
+    quote = get_quotes([symbol]).get(symbol)
+    return closes | {quote.trading_day: quote.price} if quote and not quote.is_stale else closes
+
+
 def get_corporate_actions(
     symbols: Iterable[str], start_date: datetime.date | None = None
 ) -> dict[str, CorporateActions]:
@@ -192,6 +199,11 @@ def get_corporate_actions(
 def calculate_split_ratio(splits: DailyValues, start_date: datetime.date, end_date: datetime.date) -> Decimal:
     """Return how many shares on end_date one share held at the close of start_date has become."""
     return prod((ratio for day, ratio in splits.items() if start_date < day <= end_date), start=Decimal(1))
+
+
+def adjust_for_splits(amounts: DailyValues, splits: DailyValues, end_date: datetime.date) -> DailyValues:
+    """Return per-share amounts in the shares of end_date."""
+    return {day: amount / calculate_split_ratio(splits, day, end_date) for day, amount in amounts.items()}
 
 
 def get_latest_fx_rates() -> dict[str, ExchangeRate]:

@@ -6,16 +6,12 @@ from plainstake.market_data.selectors import get_market_status
 
 @shared_task
 def refresh_quotes() -> None:
-    """Refresh the tracked symbols' quotes while the market is open."""
+    """Refresh the tracked symbols' quotes while the market is open, and once more after it closes."""
     previous_status = get_market_status()
     services.refresh_market_status()
     status = get_market_status()
-    symbols = services.list_tracked_symbols()
-    if status.trading_day != previous_status.trading_day:
-        # The day's splits must be stored before its first quotes.
-        services.refresh_instruments(symbols)
     if status.is_open or status != previous_status:
-        services.refresh_quotes(symbols)
+        services.refresh_quotes(services.list_tracked_symbols())
 
 
 @shared_task

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.market_data import views
+
+urlpatterns = [
+    path("currencies", views.CurrencyListView.as_view()),
+    path("instruments", views.InstrumentSearchView.as_view()),
+    path("instruments/<symbol>", views.InstrumentDetailView.as_view()),
+    path("instruments/<symbol>/chart", views.PriceChartView.as_view()),
+]
