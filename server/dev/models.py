@@ -76,3 +76,8 @@ class FakePush(BaseModel):
     title = models.TextField()
     body = models.TextField()
     link = models.TextField()
+
+
+class FakePushToken(BaseModel):
+    token = models.TextField(unique=True)
+    user_id = models.UUIDField()

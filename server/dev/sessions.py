@@ -1,6 +1,7 @@
 """Test users, linked to the fake brokers through the real services."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from django.utils import timezone
 
@@ -13,26 +14,32 @@ from plainstake.users.models import User
 from plainstake.users.sessions import SessionTokens, create_session
 
 
-def connect_broker(user: User, broker_id: str, mode: ConnectionMode) -> BrokerConnection:
+def connect_broker(
+    user: User, broker_id: str, mode: ConnectionMode, connection_id: UUID | None = None
+) -> BrokerConnection:
     """Go through the hosted login, without syncing."""
-    hosted_login = start_login(user=user, broker_id=broker_id, mode=mode)
+    hosted_login = start_login(user=user, broker_id=broker_id, mode=mode, connection_id=connection_id)
     return complete_login(user=user, callback_url=get_callback_url(hosted_login.login_url, mode))
 
 
-def link_broker(user: User, broker_id: str, mode: ConnectionMode) -> BrokerConnection:
+def link_broker(
+    user: User, broker_id: str, mode: ConnectionMode, connection_id: UUID | None = None
+) -> BrokerConnection:
     """Go through the hosted login and sync, history included."""
     from plainstake.sync.services import sync_connection
 
-    connection = connect_broker(user, broker_id, mode)
+    connection = connect_broker(user, broker_id, mode, connection_id)
     sync_connection(connection.id)
     connection.refresh_from_db()
     return connection
 
 
 def create_test_session(*, email: str, broker_ids: Sequence[str], mode: ConnectionMode) -> SessionTokens:
-    """A broker that does not support trading is linked as read-only, whatever mode is."""
+    """A repeated call reuses the user's connections. A broker without trading is linked as read-only."""
     user, _ = User.objects.update_or_create(email=email.lower(), defaults={"disclaimer_accepted_at": timezone.now()})
     register_push_token(user_id=user.id, token=f"dev-{user.id}", platform="ios")
+    existing_connection_ids = dict(user.connections.values_list("broker_id", "id"))
     for broker_id in broker_ids:
-        link_broker(user, broker_id, mode if get_broker(broker_id).supports_trading else ConnectionMode.READ_ONLY)
+        broker_mode = mode if get_broker(broker_id).supports_trading else ConnectionMode.READ_ONLY
+        link_broker(user, broker_id, broker_mode, existing_connection_ids.pop(broker_id, None))
     return create_session(user)

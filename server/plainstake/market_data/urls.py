@@ -5,6 +5,6 @@ from plainstake.market_data import views
 urlpatterns = [
     path("currencies", views.CurrencyListView.as_view()),
     path("instruments", views.InstrumentSearchView.as_view()),
-    path("instruments/<symbol>", views.InstrumentDetailView.as_view()),
-    path("instruments/<symbol>/chart", views.PriceChartView.as_view()),
+    path("instruments/<str:symbol>", views.InstrumentDetailView.as_view()),
+    path("instruments/<str:symbol>/chart", views.PriceChartView.as_view()),
 ]
