@@ -906,6 +906,143 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /currencies:
+    get:
+      operationId: listCurrencies
+      tags:
+      - currencies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DisplayCurrencyList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /instruments:
+    get:
+      operationId: searchInstruments
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+        description: Blank lists the largest instruments.
+      tags:
+      - instruments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InstrumentList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /instruments/{symbol}:
+    get:
+      operationId: getInstrument
+      parameters:
+      - in: path
+        name: symbol
+        schema:
+          type: string
+        required: true
+      tags:
+      - instruments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InstrumentDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /instruments/{symbol}/chart:
+    get:
+      operationId: getInstrumentChart
+      parameters:
+      - in: query
+        name: period
+        schema:
+          enum:
+          - 1W
+          - 1M
+          - YTD
+          - 1Y
+          - ALL
+          type: string
+          x-spec-enum-id: a2bddefb8cc0793a
+          default: 1Y
+          minLength: 1
+      - in: path
+        name: symbol
+        schema:
+          type: string
+        required: true
+      tags:
+      - instruments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceChart'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me:
     get:
       operationId: getCurrentUser
@@ -1862,6 +1999,45 @@ components:
       - target_high
       - target_low
       - target_mean
+    AnalystTargets:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        target_low:
+          type: string
+          format: decimal
+          nullable: true
+        target_mean:
+          type: string
+          format: decimal
+          nullable: true
+        target_high:
+          type: string
+          format: decimal
+          nullable: true
+        rating:
+          type: string
+          nullable: true
+        analyst_count:
+          type: integer
+          nullable: true
+        source:
+          type: string
+        as_of_date:
+          type: string
+          format: date
+      required:
+      - analyst_count
+      - as_of_date
+      - rating
+      - source
+      - symbol
+      - target_high
+      - target_low
+      - target_mean
     AnswerAction:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2475,6 +2651,62 @@ components:
       - movers
       - other_amount
       - trading_day
+    DisplayCurrency:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        symbol:
+          type: string
+        rate:
+          type: string
+          format: decimal
+        rate_date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - code
+      - name
+      - rate
+      - rate_date
+      - symbol
+    DisplayCurrencyList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DisplayCurrency'
+      required:
+      - results
+    EarningsDate:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        date:
+          type: string
+          format: date
+        timing:
+          enum:
+          - before_open
+          - after_close
+          - unknown
+          type: string
+          x-spec-enum-id: b9caaa4e23de7faa
+      required:
+      - date
+      - symbol
+      - timing
     EmailCodeRequest:
       type: object
       properties:
@@ -2531,6 +2763,23 @@ components:
       required:
       - errors
       - type
+    FundConstituent:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+          nullable: true
+        weight:
+          type: string
+          format: decimal
+      required:
+      - name
+      - symbol
+      - weight
     FundExposure:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2657,6 +2906,194 @@ components:
       required:
       - id_token
       - nonce
+    InstrumentDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        profile:
+          $ref: '#/components/schemas/InstrumentProfile'
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/InstrumentQuote'
+          nullable: true
+        is_market_open:
+          type: boolean
+        year_low:
+          type: string
+          format: decimal
+          nullable: true
+        year_high:
+          type: string
+          format: decimal
+          nullable: true
+        dividend_yield:
+          type: string
+          format: decimal
+          nullable: true
+        analyst_view:
+          allOf:
+          - $ref: '#/components/schemas/AnalystTargets'
+          nullable: true
+        analyst_upside:
+          type: string
+          format: decimal
+          nullable: true
+        next_earnings:
+          allOf:
+          - $ref: '#/components/schemas/EarningsDate'
+          nullable: true
+        constituents:
+          allOf:
+          - $ref: '#/components/schemas/TopConstituents'
+          nullable: true
+        news:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsItem'
+      required:
+      - analyst_upside
+      - analyst_view
+      - constituents
+      - dividend_yield
+      - is_market_open
+      - news
+      - next_earnings
+      - profile
+      - quote
+      - year_high
+      - year_low
+    InstrumentList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InstrumentSummary'
+      required:
+      - results
+    InstrumentProfile:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        short_name:
+          type: string
+        asset_type:
+          enum:
+          - stock
+          - etf
+          - fund
+          - other
+          type: string
+          x-spec-enum-id: c060860cb9313231
+        currency:
+          type: string
+        sector:
+          type: string
+          nullable: true
+        description:
+          type: string
+          nullable: true
+        industry:
+          type: string
+          nullable: true
+        exchange:
+          type: string
+          nullable: true
+        market_cap:
+          type: string
+          format: decimal
+          nullable: true
+        price_earnings_ratio:
+          type: string
+          format: decimal
+          nullable: true
+        expense_ratio:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - asset_type
+      - currency
+      - description
+      - exchange
+      - expense_ratio
+      - industry
+      - market_cap
+      - name
+      - price_earnings_ratio
+      - sector
+      - short_name
+      - symbol
+    InstrumentQuote:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        price:
+          type: string
+          format: decimal
+        day_change:
+          type: string
+          format: decimal
+          nullable: true
+        day_return:
+          type: string
+          format: decimal
+          nullable: true
+        as_of:
+          type: string
+          format: date-time
+        trading_day:
+          type: string
+          format: date
+        is_stale:
+          type: boolean
+      required:
+      - as_of
+      - day_change
+      - day_return
+      - is_stale
+      - price
+      - trading_day
+    InstrumentSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        short_name:
+          type: string
+        asset_type:
+          enum:
+          - stock
+          - etf
+          - fund
+          - other
+          type: string
+          x-spec-enum-id: c060860cb9313231
+        currency:
+          type: string
+        sector:
+          type: string
+          nullable: true
+      required:
+      - asset_type
+      - currency
+      - name
+      - sector
+      - short_name
+      - symbol
     LinkedAccount:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -3110,6 +3547,32 @@ components:
       - price_currency
       - quantity
       - symbol
+    NewsItem:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        title:
+          type: string
+        publisher:
+          type: string
+        date:
+          type: string
+          format: date
+        summary:
+          type: string
+        url:
+          type: string
+          nullable: true
+      required:
+      - date
+      - publisher
+      - summary
+      - symbol
+      - title
+      - url
     PaginatedConversationList:
       type: object
       required:
@@ -3598,6 +4061,68 @@ components:
       - symbol
       - value
       - weight
+    PriceChart:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        currency:
+          type: string
+        start_date:
+          type: string
+          format: date
+          nullable: true
+        is_partial_period:
+          type: boolean
+        price_return:
+          type: number
+          format: double
+          nullable: true
+        total_return:
+          type: number
+          format: double
+          nullable: true
+        benchmark_return:
+          type: number
+          format: double
+          nullable: true
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceChartPoint'
+      required:
+      - benchmark_return
+      - currency
+      - is_partial_period
+      - points
+      - price_return
+      - start_date
+      - symbol
+      - total_return
+    PriceChartPoint:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        date:
+          type: string
+          format: date
+        price:
+          type: string
+          format: decimal
+        total_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+      required:
+      - benchmark_return
+      - date
+      - price
+      - total_return
     ProgressCard:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -3773,6 +4298,21 @@ components:
           description: Set to repair or upgrade that connection.
       required:
       - broker_id
+    TopConstituents:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        as_of_date:
+          type: string
+          format: date
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FundConstituent'
+      required:
+      - as_of_date
+      - items
     WeekChange:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
