@@ -27,6 +27,12 @@ export const common = {
     offlineTitle: 'You’re offline',
     offlineWithoutData: 'You’re offline. This will load when you’re back online.',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   numberInput: {
     empty: 'Enter a number.',
     invalid: 'Enter a number, such as {{example}}.',
