@@ -35,6 +35,12 @@ def calculate_basket_value(positions: Iterable[BasketPosition]) -> Decimal:
     return sum((position.value for position in positions), Decimal(0))
 
 
+def calculate_weights(positions: Sequence[BasketPosition]) -> dict[str, Decimal]:
+    """Return each symbol's actual weight. A basket without value has none."""
+    basket_value = calculate_basket_value(positions)
+    return {position.symbol: position.value / basket_value for position in positions if basket_value}
+
+
 def is_off_target(positions: Sequence[BasketPosition]) -> bool:
     """Whether any weight differs from its target by more than MAX_WEIGHT_DRIFT."""
     basket_value = calculate_basket_value(positions)

@@ -1,0 +1,75 @@
+"""Performance of target weights against the S&P 500."""
+
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+
+from plainstake.analytics.periods import Period, get_calendar_start, get_period_start
+from plainstake.analytics.target_weights import calculate_buy_and_hold_returns
+from plainstake.analytics.total_returns import ReturnSeries
+from plainstake.baskets.models import Basket
+from plainstake.baskets.results import BasketPerformance, BasketPerformancePoint
+from plainstake.market_data.selectors import get_benchmark_closes, get_market_status
+from plainstake.portfolio.selectors.returns import load_daily_returns
+
+TargetWeights = Mapping[str, Decimal]
+
+
+@dataclass(frozen=True)
+class ReturnHistory:
+    period: Period
+    benchmark_closes: dict[date, Decimal]
+    daily_returns: Mapping[str, ReturnSeries]
+
+
+def get_target_weights(basket: Basket) -> TargetWeights:
+    return {item.symbol: item.target_weight for item in basket.items.all()}
+
+
+def get_basket_performance(basket: Basket, period: Period) -> BasketPerformance:
+    return calculate_performance(get_target_weights(basket), period)
+
+
+def calculate_performance(weights: TargetWeights, period: Period) -> BasketPerformance:
+    return _compare_with_benchmark(weights, _load_history(weights.keys(), period))
+
+
+def calculate_one_year_returns(weight_sets: Sequence[TargetWeights]) -> list[tuple[float | None, float | None]]:
+    """Return the basket's and the benchmark's return for each set, or None twice with less than a year of history."""
+    history = _load_history(set().union(*weight_sets), Period.ONE_YEAR)
+    performances = (_compare_with_benchmark(weights, history) for weights in weight_sets)
+    return [
+        (None, None) if performance.is_partial_period else (performance.basket_return, performance.benchmark_return)
+        for performance in performances
+    ]
+
+
+def _load_history(symbols: Collection[str], period: Period) -> ReturnHistory:
+    closes = get_benchmark_closes()
+    if not closes:
+        return ReturnHistory(period, {}, {})
+    start_date = get_period_start(period, list(closes))
+    period_closes = {day: close for day, close in closes.items() if day >= start_date}
+    return ReturnHistory(period, period_closes, load_daily_returns(symbols, list(period_closes)))
+
+
+def _compare_with_benchmark(weights: TargetWeights, history: ReturnHistory) -> BasketPerformance:
+    has_history = weights.keys() <= history.daily_returns.keys()
+    basket_returns = calculate_buy_and_hold_returns(weights, history.daily_returns).tolist() if has_history else []
+    if len(basket_returns) <= 1:
+        return BasketPerformance(get_market_status().trading_day, True, None, None, [])
+
+    days = list(history.benchmark_closes)[-len(basket_returns) :]
+    first_close = history.benchmark_closes[days[0]]
+    points = [
+        BasketPerformancePoint(day, basket_return, float(history.benchmark_closes[day] / first_close - 1))
+        for day, basket_return in zip(days, basket_returns, strict=True)
+    ]
+    return BasketPerformance(
+        start_date=days[0],
+        is_partial_period=history.period != Period.ALL and days[0] > get_calendar_start(history.period, days[-1]),
+        basket_return=points[-1].basket_return,
+        benchmark_return=points[-1].benchmark_return,
+        points=points,
+    )

@@ -1,0 +1,76 @@
+"""Matches a theme that the user describes to instruments, through their profiles."""
+
+import re
+from collections import Counter
+from collections.abc import Sequence
+from itertools import chain, zip_longest
+
+from plainstake.analytics.target_weights import MAX_ITEM_COUNT, MIN_ITEM_COUNT, calculate_equal_weights
+from plainstake.baskets.results import ThemeItem, ThemeMatch
+from plainstake.baskets.theme_text import Selection, parse_theme_text
+from plainstake.common.serializers import MAX_NAME_LENGTH
+from plainstake.market_data.search import DescriptionMatch, search_descriptions
+from plainstake.market_data.selectors import InstrumentProfile, get_fund_constituents, get_instruments, get_profiles
+
+MAX_PICK_COUNT = 8
+MAX_CANDIDATE_COUNT = 500
+MIN_SCORE_RATIO = 0.6
+SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{2}[.!?])\s+(?=[A-Z])")
+
+
+def match_theme(text: str) -> ThemeMatch:
+    request = parse_theme_text(text)
+    matches_by_topic = [_search_topic(terms) for terms in request.included.topics]
+    # Topics take turns, so that "chips and banks" gets both.
+    matches = [match for match in chain.from_iterable(zip_longest(*matches_by_topic)) if match]
+    candidates = list(dict.fromkeys([*request.included.symbols, *(match.instrument.symbol for match in matches)]))
+    excluded_symbols = _find_excluded_symbols(request.excluded, candidates)
+    symbols = [symbol for symbol in candidates if symbol not in excluded_symbols]
+    symbols = symbols[: min(max(MAX_PICK_COUNT, len(request.included.symbols)), MAX_ITEM_COUNT)]
+
+    matched_terms = {term for match in matches for term in match.matched_terms}
+    terms = dict.fromkeys(chain.from_iterable(request.included.topics))
+    profiles = get_profiles(symbols)
+    weights = calculate_equal_weights(len(symbols)) if symbols else []
+    return ThemeMatch(
+        name=(request.subject[:1].upper() + request.subject[1:])[:MAX_NAME_LENGTH],
+        has_enough_matches=len(symbols) >= MIN_ITEM_COUNT,
+        items=[
+            ThemeItem(symbol, profiles[symbol].short_name, weight, _write_reason(profiles[symbol], matched_terms))
+            for symbol, weight in zip(symbols, weights, strict=True)
+        ],
+        exclusions=[
+            *(instrument.short_name for instrument in get_instruments(request.excluded.symbols).values()),
+            *(" ".join(topic) for topic in request.excluded.topics),
+        ],
+        unmatched_terms=[term for term in terms if term not in matched_terms],
+    )
+
+
+def _search_topic(terms: Sequence[str]) -> list[DescriptionMatch]:
+    """Return the best matches. A term counts for less the more profiles have it, as "electric" in "electric cars"."""
+    matches = search_descriptions(" ".join(terms), MAX_CANDIDATE_COUNT)
+    profile_counts = Counter(term for match in matches for term in match.matched_terms)
+
+    def calculate_score(match: DescriptionMatch) -> float:
+        return float(sum(profile_counts[term] ** -0.25 for term in match.matched_terms))
+
+    min_score = MIN_SCORE_RATIO * max(map(calculate_score, matches), default=0)
+    return sorted((match for match in matches if calculate_score(match) >= min_score), key=calculate_score, reverse=True)
+
+
+def _find_excluded_symbols(excluded: Selection, candidates: Sequence[str]) -> set[str]:
+    """A fund that is known to hold an excluded company is excluded too."""
+    symbols = set(excluded.symbols)
+    symbols.update(match.instrument.symbol for terms in excluded.topics for match in _search_topic(terms))
+    funds = get_fund_constituents(candidates)
+    return symbols | {symbol for symbol, fund in funds.items() if symbols & fund.weights.keys()}
+
+
+def _write_reason(profile: InstrumentProfile, terms: set[str]) -> str:
+    """Return the sentence of the description that best shows the match."""
+    if not profile.description:
+        return f"Listed under {profile.industry}." if profile.industry else "Its name matches your description."
+    stems = [term.removesuffix("s")[:5] for term in terms]
+    sentences = SENTENCE_END_PATTERN.split(profile.description)
+    return max(sentences, key=lambda sentence: sum(stem in sentence.casefold() for stem in stems))
