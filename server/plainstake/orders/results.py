@@ -69,10 +69,14 @@ class DraftTotals:
 
 @dataclass(frozen=True)
 class OrderBatchDetail(OrderBatchSummary):
-    """draft_totals is null without drafts. replaced_orders are the out-of-date drafts that orders replace."""
+    """draft_totals is null without drafts. replaced_orders are the out-of-date drafts that orders replace.
+
+    is_in_progress: an order is open, or the account's holdings do not show its fill yet.
+    """
 
     connection_id: UUID | None
     restriction: TradingRestriction | None
+    is_in_progress: bool
     is_taxable: bool
     has_second_step: bool
     is_market_open: bool

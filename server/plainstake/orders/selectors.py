@@ -9,7 +9,7 @@ from plainstake.analytics.trades import Side, calculate_total_value
 from plainstake.brokers.models import Account
 from plainstake.brokers.selectors import describe_account
 from plainstake.market_data.selectors import get_instruments, get_market_status
-from plainstake.orders.trading_state import get_trading_restriction, load_trading_state
+from plainstake.orders.trading_state import filter_unsettled, get_trading_restriction, load_trading_state
 from plainstake.orders.models import BatchKind, Order, OrderBatch, OrderStatus, StatusReason
 from plainstake.orders.pricing import load_prices
 from plainstake.orders.results import (
@@ -92,6 +92,7 @@ def describe_batch(batch: OrderBatch) -> OrderBatchDetail:
         **vars(summarize_batch(batch)),
         connection_id=account.connection_id if account else None,
         restriction=get_trading_restriction(account),
+        is_in_progress=account is not None and _is_in_progress(batch),
         is_taxable=account is not None and account.is_taxable,
         has_second_step=batch.has_second_step,
         is_market_open=market_status.is_open,
@@ -121,6 +122,12 @@ def _describe_order_account(account: Account, symbol: str) -> OrderAccount:
         sellable_quantity=limits.get_sellable_quantity(symbol),
         price=quote.price if quote else None,
     )
+
+
+def _is_in_progress(batch: OrderBatch) -> bool:
+    # The prefetched orders can be older than the query, and a client that shows them as open must keep polling.
+    has_open_order = any(order.open_quantity for order in batch.orders.all())
+    return has_open_order or filter_unsettled(Order.objects.filter(batch=batch)).exists()
 
 
 def _describe_revision(batch: OrderBatch, revision: int) -> list[OrderDetail]:

@@ -1,3 +1,8 @@
+import { EnableTradingScreen } from '@/screens/orders/EnableTradingScreen';
+import { OrderFormScreen } from '@/screens/orders/OrderFormScreen';
+import { OrderReviewScreen } from '@/screens/orders/OrderReviewScreen';
+import { OrdersScreen } from '@/screens/orders/OrdersScreen';
+
 import type { FeatureRoutes } from '../types';
 
 export type OrdersParamList = {
@@ -7,4 +12,9 @@ export type OrdersParamList = {
   EnableTrading: { connectionId: string };
 };
 
-export const ordersRoutes: FeatureRoutes<OrdersParamList> = {};
+export const ordersRoutes: FeatureRoutes<OrdersParamList> = {
+  OrderForm: { component: OrderFormScreen, isModal: true },
+  OrderReview: { component: OrderReviewScreen, path: 'orders/review/:batchId', isModal: true },
+  Orders: { component: OrdersScreen },
+  EnableTrading: { component: EnableTradingScreen, isModal: true },
+};

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/base/IconTile';
+import { Note } from '@/components/base/Note';
+import { Section } from '@/components/base/Section';
+import { Text } from '@/components/base/Text';
+import { Banner } from '@/components/global/Banner';
+import { OfflineBanner } from '@/components/global/OfflineBanner';
+import { Sheet } from '@/components/global/Sheet';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { OrderBatchDetail, OrderDetail } from '@/services/api/generated';
+
+import { CancelOrderButton } from './CancelOrderButton';
+import { MarketClosedBanner } from './MarketClosedBanner';
+import { OrderHistory } from './OrderHistory';
+import { OrderStatusRow } from './OrderStatusRow';
+import { RestrictionBanner } from './RestrictionBanner';
+import { formatAccountLine, formatBatchTitle, getBatchStatus, hasFill, isOpenOrder } from './orderText';
+import { STATUS_STYLES } from './statusStyles';
+
+function OrderDetails({ order, batch }: { order: OrderDetail; batch: OrderBatchDetail }) {
+  return (
+    <>
+      <Section>
+        <OrderStatusRow order={order} batch={batch} />
+      </Section>
+      <OrderHistory order={order} />
+      <CancelOrderButton key={order.id} order={order} batch={batch} />
+    </>
+  );
+}
+
+function OrderList({ batch }: { batch: OrderBatchDetail }) {
+  const { t } = useTranslation('orders');
+  const sheet = useDisclosure();
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedOrder = batch.orders.find(({ id }) => id === selectedId);
+
+  const openOrder = (orderId: string) => {
+    setSelectedId(orderId);
+    sheet.open();
+  };
+
+  return (
+    <>
+      <Section title={formatBatchTitle(batch)}>
+        {batch.orders.map((order) => (
+          <OrderStatusRow key={order.id} order={order} batch={batch} onPress={() => openOrder(order.id)} />
+        ))}
+      </Section>
+      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('progress.title')}>
+        {selectedOrder && <OrderDetails order={selectedOrder} batch={batch} />}
+      </Sheet>
+    </>
+  );
+}
+
+/** The live status of a batch that has no drafts left. `isStale` means that the latest poll failed. */
+export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isStale: boolean }) {
+  const { t } = useTranslation('orders');
+  const { orders } = batch;
+  const [firstOrder] = orders;
+  const status = getBatchStatus(batch);
+  const hasOpenOrder = orders.some(isOpenOrder);
+  const hasActiveSell = orders.some((order) => order.side === 'sell' && (isOpenOrder(order) || hasFill(order)));
+  if (status === 'draft' || !firstOrder) return null;
+
+  return (
+    <>
+      <View aria-live="polite" className="items-center gap-1 px-1 pb-2 pt-4">
+        <IconTile size="large" icon={STATUS_STYLES[status].icon} tint={STATUS_STYLES[status].tint} className="mb-2" />
+        <Text variant="heading" role="heading" className="text-center">
+          {t(`progress.headlines.${status}`, { count: orders.length })}
+        </Text>
+        <Text tone="secondary" className="text-center">
+          {formatAccountLine(batch)}
+        </Text>
+      </View>
+      {hasOpenOrder && (
+        <>
+          <OfflineBanner message={t('progress.offline')} />
+          {isStale && <Banner tone="warning" message={t('progress.stale')} />}
+          <RestrictionBanner restriction={batch.restriction} connectionId={batch.connection_id} brokerName={batch.broker_name} />
+          {status !== 'unknown' && <MarketClosedBanner batch={batch} />}
+        </>
+      )}
+      {orders.length === 1 ? <OrderDetails order={firstOrder} batch={batch} /> : <OrderList batch={batch} />}
+      {batch.has_second_step && hasActiveSell && batch.is_in_progress && (
+        <Note icon="debug-step-over">{t('review.secondStepNote')}</Note>
+      )}
+      {orders.some(hasFill) && !batch.is_in_progress && batch.account_id !== null && (
+        <Note icon="check-circle">{t('progress.holdingsUpdated')}</Note>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useEffect, useRef } from 'react';
+
+import { type QueryClient, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  type OrderBatchDetail,
+  cancelOrderMutation,
+  confirmOrdersMutation,
+  createOrderMutation,
+  discardOrderBatchMutation,
+  getOrderBatchOptions,
+  getOrderBatchQueryKey,
+  getOrderContextOptions,
+  listOrderBatchesInfiniteOptions,
+} from '@/services/api/generated';
+import { invalidateOperations } from '@/services/api/invalidation';
+
+const ACTIVE_POLL_INTERVAL_MS = 1500;
+const IDLE_POLL_INTERVAL_MS = 15_000;
+
+/** Orders reserve cash and shares, and count in their basket's weights. */
+function invalidateOrderDependents(queryClient: QueryClient): void {
+  void invalidateOperations(queryClient, [
+    'listOrderBatches',
+    'getOrderContext',
+    'listBaskets',
+    'getBasket',
+    'getRebalance',
+    'previewInvestment',
+  ]);
+}
+
+function getPollInterval(batch: OrderBatchDetail | undefined): number | false {
+  if (!batch?.is_in_progress) return false;
+  const isSending = batch.orders.some(({ status }) => status === 'confirmed');
+  const isUnknown = batch.orders.some(({ status }) => status === 'unknown');
+  return isSending || (batch.is_market_open && !isUnknown) ? ACTIVE_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
+}
+
+export function useOrderContextQuery(symbol: string) {
+  return useQuery({ ...getOrderContextOptions({ query: { symbol } }), staleTime: 0 });
+}
+
+/** Polls while the batch is in progress. Synced fills change holdings and cash, so they invalidate every query. */
+export function useOrderBatchQuery(batchId: string) {
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    ...getOrderBatchOptions({ path: { batch_id: batchId } }),
+    staleTime: 0,
+    refetchInterval: ({ state }) => getPollInterval(state.data),
+  });
+
+  const isFinished = query.data && query.data.confirmed_at !== null && !query.data.is_in_progress;
+  const wasFinished = useRef(isFinished);
+  useEffect(() => {
+    if (isFinished && wasFinished.current === false) void queryClient.invalidateQueries();
+    wasFinished.current = isFinished;
+  }, [isFinished, queryClient]);
+
+  return query;
+}
+
+export function useOrderBatchesQuery(stage: 'draft' | 'placed') {
+  return useInfiniteQuery({
+    ...listOrderBatchesInfiniteOptions({ query: { stage } }),
+    initialPageParam: { query: { stage } },
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) => pages.flatMap(({ results }) => results),
+    staleTime: 0,
+    refetchInterval: IDLE_POLL_INTERVAL_MS,
+  });
+}
+
+export function useCreateOrderMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({ ...createOrderMutation(), onSuccess: () => invalidateOrderDependents(queryClient) });
+}
+
+/** A failed request can also have changed the batch: a refused confirmation replaces its drafts. */
+function useBatchUpdateCallbacks() {
+  const queryClient = useQueryClient();
+  return {
+    onSuccess: async (batch: OrderBatchDetail) => {
+      const queryKey = getOrderBatchQueryKey({ path: { batch_id: batch.id } });
+      // A read that started before the change would overwrite it.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, batch);
+      invalidateOrderDependents(queryClient);
+    },
+    onError: () => {
+      void invalidateOperations(queryClient, ['getOrderBatch', 'listConnections']);
+      invalidateOrderDependents(queryClient);
+    },
+  };
+}
+
+export function useConfirmOrdersMutation() {
+  return useMutation({ ...confirmOrdersMutation(), ...useBatchUpdateCallbacks() });
+}
+
+export function useCancelOrderMutation() {
+  return useMutation({ ...cancelOrderMutation(), ...useBatchUpdateCallbacks() });
+}
+
+export function useDiscardBatchMutation() {
+  return useMutation({ ...discardOrderBatchMutation(), ...useBatchUpdateCallbacks() });
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/base/Button';
+import { Skeleton } from '@/components/base/Skeleton';
+import { SkeletonCard } from '@/components/base/SkeletonCard';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { BatchProgress } from '@/components/features/orders/BatchProgress';
+import { DraftActions } from '@/components/features/orders/DraftActions';
+import { DraftReview } from '@/components/features/orders/DraftReview';
+import { listDrafts } from '@/components/features/orders/orderText';
+import { QueryState } from '@/components/global/QueryState';
+import { Screen } from '@/components/global/Screen';
+import { useOrderBatchQuery } from '@/hooks/orders/orders';
+import type { ScreenProps } from '@/navigation/types';
+import { getErrorStatus } from '@/services/api/errors';
+
+export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderReview'>) {
+  const { t } = useTranslation(['orders', 'common']);
+  const query = useOrderBatchQuery(route.params.batchId);
+  const batch = query.data;
+
+  if (batch?.draft_totals) {
+    return (
+      <Screen
+        variant="modal"
+        title={t('review.title', { count: listDrafts(batch).length })}
+        footer={<DraftActions key={batch.id} batch={batch} onDiscarded={navigation.goBack} />}
+      >
+        <DraftReview batch={batch} totals={batch.draft_totals} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      variant="modal"
+      title={t(batch ? 'progress.title' : 'review.loadingTitle')}
+      onRefresh={query.refetch}
+      footer={batch && <Button label={t('common:actions.done')} onPress={navigation.goBack} />}
+    >
+      <QueryState
+        query={query}
+        errorMessage={getErrorStatus(query.error) === 404 ? t('review.notFound') : undefined}
+        skeleton={
+          <>
+            <Skeleton className="mx-1 my-3 h-7 w-3/5" />
+            <SkeletonRows count={3} />
+            <SkeletonCard height={176} />
+          </>
+        }
+      >
+        {(loadedBatch) => <BatchProgress batch={loadedBatch} isStale={query.isError} />}
+      </QueryState>
+    </Screen>
+  );
+}
