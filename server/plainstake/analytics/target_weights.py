@@ -2,10 +2,12 @@
 
 from collections import Counter
 from collections.abc import Mapping, Sequence
+from datetime import date
 from decimal import Decimal
 
 import numpy as np
 
+from plainstake.analytics.periods import find_trading_day_on_or_before
 from plainstake.analytics.total_returns import ReturnSeries, calculate_growth
 
 MIN_ITEM_COUNT = 2
@@ -47,6 +49,16 @@ def calculate_equal_weights(item_count: int) -> list[Decimal]:
     """Return multiples of WEIGHT_INCREMENT that sum to exactly 1. The first items take the remainder."""
     increment_count, remainder = divmod(int(1 / WEIGHT_INCREMENT), item_count)
     return [(increment_count + (index < remainder)) * WEIGHT_INCREMENT for index in range(item_count)]
+
+
+def convert_returns_to_usd(
+    daily_returns: ReturnSeries, days: Sequence[date], fx_rates: Mapping[date, Decimal]
+) -> ReturnSeries:
+    """daily_returns is for days[1:]. fx_rates holds units per USD in ascending order; a day without one keeps the last."""
+    rate_dates = list(fx_rates)
+    rates = np.array([float(fx_rates[find_trading_day_on_or_before(day, rate_dates)]) for day in days])
+    usd_returns: ReturnSeries = (1 + daily_returns) * rates[:-1] / rates[1:] - 1
+    return usd_returns
 
 
 def calculate_buy_and_hold_returns(

@@ -13,10 +13,10 @@ from plainstake.baskets.models import Basket, BasketRun
 from plainstake.baskets.shares import AccountShares, load_account_shares
 from plainstake.brokers.models import Account
 from plainstake.common.errors import ConflictError
-from plainstake.orders.trading_state import lock_account
 from plainstake.orders.drafts import create_batch
 from plainstake.orders.models import BatchKind, Order, OrderBatch, StatusReason
 from plainstake.orders.pricing import Prices, require_prices
+from plainstake.orders.trading_state import lock_account
 from plainstake.orders.transitions import cancel_drafts
 
 
@@ -77,7 +77,9 @@ def build_positions(basket: Basket, shares: AccountShares | None, prices: Prices
 
 
 def cancel_basket_drafts(basket: Basket, kinds: Sequence[BatchKind] = tuple(BatchKind)) -> None:
-    cancel_drafts(Order.objects.filter(batch__basket_run__basket=basket, batch__kind__in=kinds), StatusReason.SUPERSEDED)
+    cancel_drafts(
+        Order.objects.filter(batch__basket_run__basket=basket, batch__kind__in=kinds), StatusReason.SUPERSEDED
+    )
 
 
 def create_basket_batch(

@@ -16,8 +16,8 @@ from plainstake.brokers.selectors import get_account
 from plainstake.common.errors import ConflictError, InvalidFieldError
 from plainstake.market_data.selectors import get_instruments, get_market_status
 from plainstake.market_data.services import ensure_market_data
-from plainstake.orders.trading_state import lock_account
 from plainstake.orders.models import OPEN_STATUSES, Order
+from plainstake.orders.trading_state import lock_account
 from plainstake.users.models import User
 
 MAX_BASKET_COUNT = 50
@@ -59,7 +59,9 @@ def create_basket(*, user: User, basket_input: BasketInput) -> Basket:
         raise ConflictError("basket_limit_reached", f"A user can have at most {MAX_BASKET_COUNT} baskets.")
     with transaction.atomic():
         account = _lock_user_account(user, basket_input.account_id)
-        basket = Basket.objects.create(user=user, account=account, name=basket_input.name, theme=basket_input.theme or "")
+        basket = Basket.objects.create(
+            user=user, account=account, name=basket_input.name, theme=basket_input.theme or ""
+        )
         _replace_items(basket, basket_input)
     return basket
 

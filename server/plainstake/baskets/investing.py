@@ -11,8 +11,8 @@ from plainstake.baskets.models import Basket, SkipReason
 from plainstake.baskets.proposals import describe_proposal
 from plainstake.baskets.results import InvestmentProposal
 from plainstake.common.errors import InvalidFieldError
-from plainstake.orders.trading_state import require_trading
 from plainstake.orders.models import BatchKind, OrderBatch
+from plainstake.orders.trading_state import require_trading
 
 
 def get_investment_proposal(basket: Basket, amount: Decimal) -> InvestmentProposal:

@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
+from plainstake.analytics.currencies import BASE_CURRENCY
 from plainstake.analytics.periods import Period, get_calendar_start, get_period_start
-from plainstake.analytics.target_weights import calculate_buy_and_hold_returns
+from plainstake.analytics.target_weights import calculate_buy_and_hold_returns, convert_returns_to_usd
 from plainstake.analytics.total_returns import ReturnSeries
 from plainstake.baskets.models import Basket
 from plainstake.baskets.results import BasketPerformance, BasketPerformancePoint
-from plainstake.market_data.selectors import get_benchmark_closes, get_market_status
-from plainstake.portfolio.selectors.returns import load_daily_returns
+from plainstake.market_data.selectors import get_benchmark_closes, get_fx_history, get_instruments, get_market_status
+from plainstake.portfolio.selectors.risk import load_daily_total_returns
 
 TargetWeights = Mapping[str, Decimal]
 
@@ -51,7 +52,18 @@ def _load_history(symbols: Collection[str], period: Period) -> ReturnHistory:
         return ReturnHistory(period, {}, {})
     start_date = get_period_start(period, list(closes))
     period_closes = {day: close for day, close in closes.items() if day >= start_date}
-    return ReturnHistory(period, period_closes, load_daily_returns(symbols, list(period_closes)))
+    return ReturnHistory(period, period_closes, _load_usd_returns(symbols, list(period_closes)))
+
+
+def _load_usd_returns(symbols: Collection[str], days: list[date]) -> dict[str, ReturnSeries]:
+    """A symbol whose currency has no FX history is absent from the result."""
+    currencies = {symbol: instrument.currency for symbol, instrument in get_instruments(symbols).items()}
+    fx_history = get_fx_history(set(currencies.values()) - {BASE_CURRENCY})
+    return {
+        symbol: returns if currency == BASE_CURRENCY else convert_returns_to_usd(returns, days, fx_history[currency])
+        for symbol, returns in load_daily_total_returns(currencies, days).items()
+        if (currency := currencies[symbol]) == BASE_CURRENCY or fx_history.get(currency)
+    }
 
 
 def _compare_with_benchmark(weights: TargetWeights, history: ReturnHistory) -> BasketPerformance:

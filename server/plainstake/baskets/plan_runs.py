@@ -11,10 +11,10 @@ from plainstake.baskets.investing import allocate_to_basket, find_amount_problem
 from plainstake.baskets.models import Basket, BasketRun, PlanStatus, RecurringPlan, SkipReason
 from plainstake.market_data.selectors import get_market_status
 from plainstake.notifications.services import queue_notification
-from plainstake.orders.trading_state import get_trading_restriction
 from plainstake.orders.models import BatchKind
 from plainstake.orders.notices import build_review_link
 from plainstake.orders.pricing import PriceUnavailableError
+from plainstake.orders.trading_state import get_trading_restriction
 
 SKIP_MESSAGES = {
     SkipReason.INSUFFICIENT_CASH: "Your account doesn’t have enough cash for it.",

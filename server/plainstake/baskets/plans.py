@@ -18,9 +18,9 @@ from plainstake.baskets.models import Basket, PlanStatus, RecurringPlan
 from plainstake.baskets.results import RecurringPlanPreview
 from plainstake.brokers.models import Account
 from plainstake.brokers.selectors import get_account
-from plainstake.orders.trading_state import load_trading_state, require_trading
 from plainstake.orders.models import BatchKind
 from plainstake.orders.pricing import require_prices
+from plainstake.orders.trading_state import load_trading_state, require_trading
 
 
 def preview_plan(*, basket: Basket, account_id: UUID, frequency: Frequency, day: int) -> RecurringPlanPreview:

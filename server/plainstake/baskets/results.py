@@ -10,8 +10,8 @@ from plainstake.analytics.recurring_dates import Frequency
 from plainstake.analytics.trades import Side
 from plainstake.baskets.models import PlanStatus, SkipReason
 from plainstake.brokers.selectors import LinkedAccount
-from plainstake.orders.trading_state import TradingRestriction
 from plainstake.orders.models import BatchKind
+from plainstake.orders.trading_state import TradingRestriction
 
 
 @dataclass(frozen=True)

@@ -24,7 +24,7 @@ from plainstake.baskets.results import (
 from plainstake.common.errors import InvalidFieldError
 from plainstake.common.models import DECIMAL_PLACES
 from plainstake.common.serializers import MAX_NAME_LENGTH, DecimalInputField, OutputSerializer
-from plainstake.market_data.serializers import SymbolField
+from plainstake.orders.serializers import SymbolField
 
 MAX_THEME_TEXT_LENGTH = 300
 

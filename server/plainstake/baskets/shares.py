@@ -13,8 +13,8 @@ from plainstake.baskets.models import Basket, BasketItem
 from plainstake.brokers.interface import OrderSide
 from plainstake.brokers.models import Account
 from plainstake.market_data.selectors import calculate_split_ratio, get_corporate_actions, get_market_status
-from plainstake.orders.trading_state import TradingState, load_trading_state
 from plainstake.orders.models import Order
+from plainstake.orders.trading_state import TradingState, load_trading_state
 
 ItemKey = tuple[UUID, str]
 """A basket's id and a symbol."""

@@ -56,7 +56,9 @@ def _search_topic(terms: Sequence[str]) -> list[DescriptionMatch]:
         return float(sum(profile_counts[term] ** -0.25 for term in match.matched_terms))
 
     min_score = MIN_SCORE_RATIO * max(map(calculate_score, matches), default=0)
-    return sorted((match for match in matches if calculate_score(match) >= min_score), key=calculate_score, reverse=True)
+    return sorted(
+        (match for match in matches if calculate_score(match) >= min_score), key=calculate_score, reverse=True
+    )
 
 
 def _find_excluded_symbols(excluded: Selection, candidates: Sequence[str]) -> set[str]:

@@ -11,11 +11,17 @@ from django.utils import timezone
 from plainstake.analytics.trades import fit_trades_to_limits, has_enough_cash, has_enough_shares, has_price_moved
 from plainstake.common.errors import ConflictError, InvalidFieldError
 from plainstake.market_data.services import refresh_quotes
-from plainstake.orders.trading_state import TradingState, load_trading_state, lock_account, require_trading
 from plainstake.orders.drafts import add_drafts
 from plainstake.orders.models import Order, OrderBatch, OrderStatus, StatusReason
 from plainstake.orders.pricing import Prices, require_current_prices
 from plainstake.orders.tasks import submit_batch
+from plainstake.orders.trading_state import (
+    TradingState,
+    load_trading_state,
+    lock_account,
+    require_trading,
+    sync_outdated_account,
+)
 from plainstake.orders.transitions import lock_orders, set_status
 from plainstake.users.models import User
 
@@ -35,6 +41,7 @@ def confirm_orders(*, user: User, order_ids: Collection[UUID]) -> UUID:
     batch = orders[0].batch
 
     # Before the lock, so that a slow provider cannot hold it.
+    sync_outdated_account(batch.account_id)
     refresh_quotes(order.symbol for order in orders)
     # Raised after the transaction has committed, so that the replacement drafts are kept.
     if not _confirm_or_replace_drafts(batch, set(order_ids)):

@@ -19,9 +19,9 @@ from plainstake.brokers.selectors import get_account
 from plainstake.common.errors import InvalidFieldError
 from plainstake.market_data.selectors import get_instruments
 from plainstake.market_data.services import ensure_market_data
-from plainstake.orders.trading_state import TradingState, load_trading_state, lock_account, require_trading
 from plainstake.orders.models import BatchKind, Order, OrderBatch, OrderEvent
 from plainstake.orders.pricing import Prices, require_prices
+from plainstake.orders.trading_state import TradingState, load_trading_state, lock_account, require_trading
 from plainstake.users.models import User
 
 
@@ -91,7 +91,9 @@ def create_manual_order(
             quantity = calculate_quantity(amount, price, state.limits.quantity_increment)
         trade = Trade(side, symbol, quantity or Decimal(0), price)
         _validate_trade(trade, state.limits, field_name="quantity" if amount is None else "amount")
-        return create_batch(state=state, kind=BatchKind.MANUAL, trades=[trade], prices=prices, budget=amount).orders.get()
+        return create_batch(
+            state=state, kind=BatchKind.MANUAL, trades=[trade], prices=prices, budget=amount
+        ).orders.get()
 
 
 def _validate_trade(trade: Trade, limits: TradingLimits, field_name: str) -> None:

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from plainstake.analytics.trades import Side
 from plainstake.brokers.selectors import LinkedAccount
-from plainstake.orders.trading_state import TradingRestriction
 from plainstake.orders.models import BatchKind, OrderStatus, StatusReason
+from plainstake.orders.trading_state import TradingRestriction
 
 
 @dataclass(frozen=True)

@@ -9,7 +9,6 @@ from plainstake.analytics.trades import Side, calculate_total_value
 from plainstake.brokers.models import Account
 from plainstake.brokers.selectors import describe_account
 from plainstake.market_data.selectors import get_instruments, get_market_status
-from plainstake.orders.trading_state import filter_unsettled, get_trading_restriction, load_trading_state
 from plainstake.orders.models import BatchKind, Order, OrderBatch, OrderStatus, StatusReason
 from plainstake.orders.pricing import load_prices
 from plainstake.orders.results import (
@@ -21,6 +20,7 @@ from plainstake.orders.results import (
     OrderDetail,
     OrderStatusChange,
 )
+from plainstake.orders.trading_state import filter_unsettled, get_trading_restriction, load_trading_state
 from plainstake.users.models import User
 
 

@@ -5,11 +5,19 @@ from rest_framework import serializers
 
 from plainstake.analytics.trades import FRACTIONAL_SHARE_INCREMENT, Side
 from plainstake.common.serializers import DecimalInputField, OutputSerializer
-from plainstake.market_data.serializers import SymbolField
+from plainstake.market_data.symbols import MAX_SYMBOL_LENGTH, normalize_symbol
 from plainstake.orders.results import OrderBatchDetail, OrderBatchSummary, OrderContext, OrderDetail
 from plainstake.orders.selectors import BatchStage
 
 MAX_BATCH_ORDER_COUNT = 30
+
+
+class SymbolField(serializers.CharField):
+    def __init__(self) -> None:
+        super().__init__(max_length=MAX_SYMBOL_LENGTH)
+
+    def to_internal_value(self, data: str) -> str:
+        return normalize_symbol(super().to_internal_value(data))
 
 
 class CreateOrderSerializer(serializers.Serializer[Any]):

@@ -20,10 +20,10 @@ from plainstake.brokers.interface import (
 from plainstake.brokers.models import Account
 from plainstake.brokers.services import mark_needs_reauth
 from plainstake.brokers.tokens import get_connection_token
-from plainstake.orders.trading_state import get_trading_restriction
 from plainstake.orders.models import Order, OrderStatus, StatusReason
 from plainstake.orders.notices import notify_status
 from plainstake.orders.tracking import record_broker_order
+from plainstake.orders.trading_state import get_trading_restriction
 from plainstake.orders.transitions import cancel_unsent_orders
 
 logger = logging.getLogger(__name__)

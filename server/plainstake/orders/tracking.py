@@ -22,9 +22,9 @@ from plainstake.brokers.selectors import BrokerOutageError
 from plainstake.brokers.services import mark_needs_reauth
 from plainstake.brokers.tokens import get_connection_token
 from plainstake.common.errors import ConflictError, ForbiddenError
-from plainstake.orders.trading_state import TradingRestriction, require_trading
 from plainstake.orders.models import OPEN_STATUSES, Order, OrderStatus, StatusReason
 from plainstake.orders.notices import notify_status
+from plainstake.orders.trading_state import TradingRestriction, require_trading
 from plainstake.orders.transitions import cancel_unsent_orders, lock_orders, set_status, transition_orders
 from plainstake.sync.tasks import sync_connection
 

@@ -50,7 +50,11 @@ def test_preview_names_the_next_run_and_the_smallest_amount(trader, path):
 
 @pytest.mark.parametrize(
     ("fields", "expected_code"),
-    [({"amount": "0.99"}, "min_value"), ({"day": 8}, "invalid_day"), ({"frequency": "monthly", "day": 32}, "invalid_day")],
+    [
+        ({"amount": "0.99"}, "min_value"),
+        ({"day": 8}, "invalid_day"),
+        ({"frequency": "monthly", "day": 32}, "invalid_day"),
+    ],
 )
 def test_invalid_plan_is_refused(trader, path, fields, expected_code):
     assert get_error(save_plan(trader, path, **fields)) == (400, expected_code)

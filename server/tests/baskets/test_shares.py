@@ -29,7 +29,10 @@ def test_concurrent_baskets_do_not_take_the_same_shares(run_in_parallel, trader)
 
 
 def test_rebalance_leaves_a_shared_symbol_of_another_basket_alone(trader):
-    items = [{"symbol": "AAA", "target_weight": "0.5", "assigned_quantity": "6"}, {"symbol": "CCC", "target_weight": "0.5"}]
+    items = [
+        {"symbol": "AAA", "target_weight": "0.5", "assigned_quantity": "6"},
+        {"symbol": "CCC", "target_weight": "0.5"},
+    ]
     balanced_path = trader.create_basket(items=items)
     drifted_path = trader.create_basket(HALVES)
 
@@ -44,7 +47,11 @@ def test_assignable_shares_exclude_those_of_other_baskets(trader):
 
     results = trader.get("/baskets/assignable-shares", account_id=trader.account.id)["results"]
 
-    assert {shares["symbol"]: shares["assignable_quantity"] for shares in results} == {"AAA": "0", "BBB": "0", "CCC": "6"}
+    assert {shares["symbol"]: shares["assignable_quantity"] for shares in results} == {
+        "AAA": "0",
+        "BBB": "0",
+        "CCC": "6",
+    }
 
 
 def test_own_fills_count_once(trader):

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from dev.failures import Failure, set_failure
 from dev.market_controls import update_market
+from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.services import mark_needs_reauth, remove_connection
 from plainstake.market_data.models import LatestQuote
 from plainstake.orders.tasks import reconcile_orders
@@ -58,6 +59,15 @@ def test_batch_without_enough_cash_is_replaced_by_what_the_cash_covers(trader):
     batch = trader.reload(batch)
     assert describe_trades(batch["orders"]) == ["buy 5 BBB"]
     assert batch["replaced_orders"][0]["status_reason"] == "insufficient_cash"
+
+
+def test_withdrawal_at_the_broker_since_the_last_sync_is_noticed(trader, load_scenario):
+    batch = trader.draft(quantity="15")
+    trader.scenario["accounts"][0]["cash_balance"] = 300
+    load_scenario(trader.scenario)
+    BrokerConnection.objects.update(last_sync_at=timezone.now() - timedelta(minutes=6))
+
+    assert get_error(trader.confirm(batch)) == REVIEW_OUTDATED
 
 
 def test_two_sells_cannot_together_exceed_the_position(trader):
