@@ -17,6 +17,7 @@ TASK_SCHEDULES = {
     "plainstake.orders.tasks.reconcile_orders": timedelta(seconds=15),
     "plainstake.alerts.tasks.check_price_alerts": EVERY_MINUTE,
     "plainstake.baskets.tasks.run_recurring_plans": EVERY_MINUTE,
+    "plainstake.baskets.tasks.settle_baskets": timedelta(seconds=15),
     "plainstake.assistant.tasks.send_recaps": EVERY_MINUTE,
     "plainstake.assistant.tasks.fail_stalled_answers": timedelta(seconds=15),
 }

@@ -54,7 +54,7 @@ def calculate_equal_weights(item_count: int) -> list[Decimal]:
 def convert_returns_to_usd(
     daily_returns: ReturnSeries, days: Sequence[date], fx_rates: Mapping[date, Decimal]
 ) -> ReturnSeries:
-    """daily_returns is for days[1:]. fx_rates holds units per USD in ascending order; a day without one keeps the last."""
+    """daily_returns is for days[1:]. fx_rates holds units per USD by ascending date; gaps keep the last rate."""
     rate_dates = list(fx_rates)
     rates = np.array([float(fx_rates[find_trading_day_on_or_before(day, rate_dates)]) for day in days])
     usd_returns: ReturnSeries = (1 + daily_returns) * rates[:-1] / rates[1:] - 1

@@ -41,7 +41,8 @@ def confirm_orders(*, user: User, order_ids: Collection[UUID]) -> UUID:
     batch = orders[0].batch
 
     # Before the lock, so that a slow provider cannot hold it.
-    sync_outdated_account(batch.account_id)
+    if batch.account_id:
+        sync_outdated_account(batch.account_id)
     refresh_quotes(order.symbol for order in orders)
     # Raised after the transaction has committed, so that the replacement drafts are kept.
     if not _confirm_or_replace_drafts(batch, set(order_ids)):

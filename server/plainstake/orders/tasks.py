@@ -30,7 +30,9 @@ def isolate_failure(row_id: UUID) -> Iterator[None]:
 
 @shared_task
 def submit_batch(batch_id: str) -> None:
-    for order_id in Order.objects.filter(batch_id=batch_id, status=OrderStatus.CONFIRMED).values_list("id", flat=True):
+    for order_id in Order.objects.filter(batch_id=UUID(batch_id), status=OrderStatus.CONFIRMED).values_list(
+        "id", flat=True
+    ):
         with isolate_failure(order_id):
             submit_order(order_id)
     # Market orders usually fill at once, well before the next reconcile_orders.
@@ -39,7 +41,7 @@ def submit_batch(batch_id: str) -> None:
 
 @shared_task
 def poll_batch(batch_id: str) -> None:
-    for order in get_pollable_orders().filter(batch_id=batch_id):
+    for order in get_pollable_orders().filter(batch_id=UUID(batch_id)):
         poll_order(order)
 
 

@@ -53,18 +53,18 @@ def require_trading(account: Account | None) -> Account:
     return account
 
 
-def sync_outdated_account(account_id: UUID | None) -> None:
+def sync_outdated_account(account_id: UUID) -> None:
     """Pick up what the user did at the broker since the last sync. Call it outside a transaction."""
-    connections = BrokerConnection.objects.filter(
-        accounts__in=[account_id], last_sync_at__lt=timezone.now() - MAX_SYNC_AGE
-    )
+    connections = BrokerConnection.objects.filter(accounts=account_id, last_sync_at__lt=timezone.now() - MAX_SYNC_AGE)
     if connection := connections.first():
         sync_connection(connection.id)
 
 
 def lock_account(account_id: UUID | None) -> Account | None:
     """Lock the account until the transaction ends. Every write that depends on its cash or shares takes this lock."""
-    accounts = Account.objects.filter(id__in=[account_id])
+    if account_id is None:
+        return None
+    accounts = Account.objects.filter(id=account_id)
     if not accounts.select_for_update(no_key=True):
         return None
     # A second query, because a join in the locking one would return the connection as it was before the wait.
