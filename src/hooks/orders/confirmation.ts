@@ -28,7 +28,9 @@ export function useOrderConfirmation() {
     const result = await deviceAuthentication.authenticate(prompt).catch(() => 'failed' as const);
     if (result === 'cancelled') return undefined;
     if (result !== 'success') return t(`review.authentication.${result}`);
-    return mutation.mutateAsync({ body: { order_ids: drafts.map(({ id }) => id) } }).then(() => undefined, describeFailure);
+    return mutation
+      .mutateAsync({ body: { order_ids: drafts.map(({ id }) => id) } })
+      .then(() => undefined, describeFailure);
   };
 
   /** `drafts` are the ones on screen at the tap, even if newer ones arrive during authentication. */

@@ -32,7 +32,7 @@ function ConsentNotNeeded({ connection, onClose }: { connection?: LinkedConnecti
     <EmptyState
       icon={key === 'enableTrading.enabled' ? 'check-bold' : 'eye'}
       title={t(`${key}.title`)}
-      message={t(`${key}.message`, { broker: connection?.broker_name })}
+      message={t(`${key}.message`, { broker: connection?.broker_name ?? '' })}
       action={{ label: t('common:actions.done'), onPress: onClose }}
     />
   );
@@ -56,7 +56,8 @@ export function EnableTradingScreen({ navigation, route }: ScreenProps<'EnableTr
   }
 
   const broker = connection.broker_name;
-  const openHostedLogin = () => navigation.navigate('BrokerLogin', { brokerId: connection.broker_id, mode: 'trading', connectionId });
+  const openHostedLogin = () =>
+    navigation.navigate('BrokerLogin', { brokerId: connection.broker_id, mode: 'trading', connectionId });
   return (
     <Screen
       variant="modal"

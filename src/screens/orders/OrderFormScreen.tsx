@@ -19,12 +19,19 @@ function OrderUnavailable({ context }: { context: OrderContext }) {
   const [firstOption] = context.accounts;
   if (!firstOption) {
     const action = { label: t('form.noAccount.action'), onPress: () => navigation.replace('ConnectBroker') };
-    return <EmptyState icon="bank" title={t('form.noAccount.title')} message={t('form.noAccount.message')} action={action} />;
+    return (
+      <EmptyState icon="bank" title={t('form.noAccount.title')} message={t('form.noAccount.message')} action={action} />
+    );
   }
   const reason = context.name === null ? 'unknownSymbol' : 'readOnlyBroker';
   const values = { symbol: context.symbol, broker: firstOption.account.broker_name };
   return (
-    <EmptyState icon="eye" title={t(`form.${reason}.title`, values)} message={t(`form.${reason}.message`, values)} action={closeAction} />
+    <EmptyState
+      icon="eye"
+      title={t(`form.${reason}.title`, values)}
+      message={t(`form.${reason}.message`, values)}
+      action={closeAction}
+    />
   );
 }
 

@@ -40,7 +40,9 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
           </GroupedItem>
         </>
       )}
-      onEndReached={() => placedQuery.hasNextPage && !placedQuery.isFetchingNextPage && void placedQuery.fetchNextPage()}
+      onEndReached={() =>
+        placedQuery.hasNextPage && !placedQuery.isFetchingNextPage && void placedQuery.fetchNextPage()
+      }
       ListFooterComponent={placedQuery.isFetchingNextPage ? <SkeletonRows count={1} className="mt-3" /> : null}
       ListEmptyComponent={
         <QueryState query={placedQuery} skeleton={<SkeletonRows count={4} />}>

@@ -83,7 +83,11 @@ export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isS
         <>
           <OfflineBanner message={t('progress.offline')} />
           {isStale && <Banner tone="warning" message={t('progress.stale')} />}
-          <RestrictionBanner restriction={batch.restriction} connectionId={batch.connection_id} brokerName={batch.broker_name} />
+          <RestrictionBanner
+            restriction={batch.restriction}
+            connectionId={batch.connection_id}
+            brokerName={batch.broker_name}
+          />
           {status !== 'unknown' && <MarketClosedBanner batch={batch} />}
         </>
       )}

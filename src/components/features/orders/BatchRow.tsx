@@ -25,7 +25,9 @@ export function BatchRow({ batch }: { batch: OrderBatchSummary }) {
   if (kind !== 'manual') details.push(t('orderCount', { count: orders.length }));
   return (
     <ListRow
-      leading={kind === 'manual' ? <SymbolTile symbol={orders[0]?.symbol ?? ''} /> : <IconTile icon={BASKET_ICONS[kind]} />}
+      leading={
+        kind === 'manual' ? <SymbolTile symbol={orders[0]?.symbol ?? ''} /> : <IconTile icon={BASKET_ICONS[kind]} />
+      }
       title={formatBatchTitle(batch)}
       titleLines={2}
       subtitle={details.join(' · ')}

@@ -27,7 +27,9 @@ export function CancelOrderButton({ order, batch }: { order: OrderDetail; batch:
 
   return (
     <>
-      {canCancel && <Button variant="outline" label={t('progress.cancel.action')} disabled={!isOnline} onPress={openSheet} />}
+      {canCancel && (
+        <Button variant="outline" label={t('progress.cancel.action')} disabled={!isOnline} onPress={openSheet} />
+      )}
       <ConfirmSheet
         isDestructive
         isOpen={sheet.isOpen && canCancel}

@@ -35,7 +35,11 @@ export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals
         <Text tone="secondary">{formatAccountLine(batch)}</Text>
       </View>
       <OfflineBanner message={t('review.offline')} />
-      <RestrictionBanner restriction={batch.restriction} connectionId={batch.connection_id} brokerName={batch.broker_name} />
+      <RestrictionBanner
+        restriction={batch.restriction}
+        connectionId={batch.connection_id}
+        brokerName={batch.broker_name}
+      />
       {replacementReason && (
         <Banner tone="warning" title={t('review.replaced.title')} message={t(`review.replaced.${replacementReason}`)} />
       )}
@@ -53,7 +57,9 @@ export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals
       </Section>
       <Section>
         <ValueRow label={t('availableCash')} value={formatCurrency(totals.available_cash, currency)} />
-        {hasBuys && <ValueRow label={t('review.estimatedCost')} value={formatCurrency(totals.estimated_cost, currency)} />}
+        {hasBuys && (
+          <ValueRow label={t('review.estimatedCost')} value={formatCurrency(totals.estimated_cost, currency)} />
+        )}
         {hasSells && (
           <ValueRow label={t('review.estimatedProceeds')} value={formatCurrency(totals.estimated_proceeds, currency)} />
         )}

@@ -25,7 +25,8 @@ function RealizedGain({ gain, currency }: { gain: string | null; currency: strin
 export function DraftRow({ order, previousOrder, currency }: DraftRowProps) {
   const { t } = useTranslation('orders');
   const hasChanged =
-    previousOrder && (previousOrder.quantity !== order.quantity || previousOrder.estimated_price !== order.estimated_price);
+    previousOrder &&
+    (previousOrder.quantity !== order.quantity || previousOrder.estimated_price !== order.estimated_price);
   return (
     <ListRow
       leading={<SymbolTile symbol={order.symbol} />}

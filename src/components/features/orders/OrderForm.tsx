@@ -18,7 +18,7 @@ import type { OrderAccount, OrderContext } from '@/services/api/generated';
 
 import { OrderFields } from './OrderFields';
 import { RestrictionBanner } from './RestrictionBanner';
-import { type OrderFormValues, buildOrderRequest, describeSizeError, createOrderSchema } from './orderFormValues';
+import { type OrderFormValues, buildOrderRequest, createOrderSchema, describeSizeError } from './orderFormValues';
 
 interface OrderFormProps {
   context: OrderContext;
@@ -31,7 +31,8 @@ export function OrderForm({ context, options, initialValues, onCreated }: OrderF
   const { t } = useTranslation('orders');
   const isOnline = useIsOnline();
   const mutation = useCreateOrderMutation();
-  const findOption = ({ accountId }: OrderFormValues) => options.find(({ account }) => account.id === accountId) ?? options[0];
+  const findOption = ({ accountId }: OrderFormValues) =>
+    options.find(({ account }) => account.id === accountId) ?? options[0];
 
   const formik = useFormik({
     initialValues,
@@ -78,7 +79,11 @@ export function OrderForm({ context, options, initialValues, onCreated }: OrderF
           </View>
         </View>
         <OfflineBanner message={t('form.offline')} />
-        <RestrictionBanner restriction={restriction} connectionId={account.connection_id} brokerName={account.broker_name} />
+        <RestrictionBanner
+          restriction={restriction}
+          connectionId={account.connection_id}
+          brokerName={account.broker_name}
+        />
         {formik.status && <Banner tone="error" message={formik.status} />}
         <OrderFields options={options} selectedOption={selectedOption} />
         <Note>{t('form.note')}</Note>

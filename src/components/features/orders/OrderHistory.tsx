@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/base/Icon';
 import { Section } from '@/components/base/Section';
@@ -6,7 +7,6 @@ import { Text } from '@/components/base/Text';
 import { formatAsOf } from '@/formatting/dates';
 import { formatShareCount } from '@/formatting/numbers';
 import type { OrderDetail } from '@/services/api/generated';
-import { View } from 'react-native';
 
 import { getDisplayStatus } from './orderText';
 
@@ -20,7 +20,11 @@ export function OrderHistory({ order }: { order: OrderDetail }) {
           const isLatest = index === order.events.length - 1;
           return (
             <View accessible key={event.created_at} className="flex-row items-center gap-3 py-2">
-              <Icon name={isLatest ? 'record-circle' : 'check-circle'} size={18} color={isLatest ? 'accent' : 'secondary'} />
+              <Icon
+                name={isLatest ? 'record-circle' : 'check-circle'}
+                size={18}
+                color={isLatest ? 'accent' : 'secondary'}
+              />
               <Text variant={isLatest ? 'label' : 'body'} tone={isLatest ? 'primary' : 'secondary'} className="flex-1">
                 {t(`progress.events.${getDisplayStatus(event)}`, { shares: formatShareCount(event.filled_quantity) })}
               </Text>

@@ -26,7 +26,11 @@ export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps) {
     const price = formatCurrency(order.average_fill_price ?? order.estimated_price, batch.currency);
     if (!hasFill(order)) return t('estimatedPrice', { price });
     if (status === 'filled') return t('fillPrice', { price });
-    return t('partialFill', { filled: formatShares(order.filled_quantity), total: formatShares(order.quantity), price });
+    return t('partialFill', {
+      filled: formatShares(order.filled_quantity),
+      total: formatShares(order.quantity),
+      price,
+    });
   };
 
   return (

@@ -23,7 +23,11 @@ export function RestrictionBanner({ restriction, connectionId, brokerName }: Res
     const onPress = () =>
       restriction === 'connection_read_only'
         ? navigation.navigate('EnableTrading', { connectionId: connection.id })
-        : navigation.navigate('BrokerLogin', { brokerId: connection.broker_id, mode: connection.mode, connectionId: connection.id });
+        : navigation.navigate('BrokerLogin', {
+            brokerId: connection.broker_id,
+            mode: connection.mode,
+            connectionId: connection.id,
+          });
     return { label: t(`restrictions.${restriction}.action`), onPress };
   };
 

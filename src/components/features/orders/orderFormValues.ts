@@ -1,9 +1,10 @@
+import { object } from 'yup';
+
 import { createNumberSchema, formatNumberInput, requireNumberInput } from '@/formatting/numberInput';
 import { formatCurrency, formatShareCount } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { OrdersParamList } from '@/navigation/routes/orders';
 import type { CreateOrderRequest, OrderAccount } from '@/services/api/generated';
-import { object } from 'yup';
 
 export interface OrderFormValues {
   side: 'buy' | 'sell';
@@ -25,7 +26,8 @@ const SIZE_ERROR_CODES = [
 /** Prefers the requested account, then one that can trade, then the one with most to sell or to spend. */
 export function createInitialValues(params: OrdersParamList['OrderForm'], accounts: OrderAccount[]): OrderFormValues {
   const { side = 'buy', quantity, accountId } = params;
-  const getCapacity = (option: OrderAccount) => Number(side === 'sell' ? option.sellable_quantity : option.available_cash);
+  const getCapacity = (option: OrderAccount) =>
+    Number(side === 'sell' ? option.sellable_quantity : option.available_cash);
   const [bestOption] = [...accounts].sort(
     (first, second) =>
       Number(second.account.id === accountId) - Number(first.account.id === accountId) ||
@@ -44,7 +46,11 @@ export function createOrderSchema({ unit }: OrderFormValues, currency: string) {
   return object({ size: createNumberSchema(checkSize) });
 }
 
-export function buildOrderRequest(symbol: string, { side, unit, size }: OrderFormValues, { account }: OrderAccount): CreateOrderRequest {
+export function buildOrderRequest(
+  symbol: string,
+  { side, unit, size }: OrderFormValues,
+  { account }: OrderAccount,
+): CreateOrderRequest {
   return { account_id: account.id, symbol, side, [unit]: requireNumberInput(size) };
 }
 

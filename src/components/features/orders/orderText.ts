@@ -35,7 +35,7 @@ export function formatOrderTitle({ side, quantity, symbol }: OrderDetail): strin
 
 export function formatBatchTitle({ kind, basket_name, orders }: OrderBatchSummary): string {
   if (kind === 'manual') return orders.map(formatOrderTitle).join(', ');
-  return i18n.t(`orders:batchTitles.${kind}`, { basket: basket_name });
+  return i18n.t(`orders:batchTitles.${kind}`, { basket: basket_name ?? '' });
 }
 
 export function formatAccountLine({ broker_name, account_name, currency }: OrderBatchSummary): string {
