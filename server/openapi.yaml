@@ -458,6 +458,611 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /baskets:
+    get:
+      operationId: listBaskets
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createBasket
+      tags:
+      - baskets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BasketInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}:
+    get:
+      operationId: getBasket
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: updateBasket
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BasketInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteBasket
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}/investment:
+    get:
+      operationId: previewInvestment
+      parameters:
+      - in: query
+        name: amount
+        schema:
+          type: string
+          format: decimal
+        description: In the account's currency.
+        required: true
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvestmentProposal'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createInvestmentOrders
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvestmentAmountRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBatchDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}/performance:
+    get:
+      operationId: getBasketPerformance
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: period
+        schema:
+          enum:
+          - 1W
+          - 1M
+          - YTD
+          - 1Y
+          - ALL
+          type: string
+          x-spec-enum-id: a2bddefb8cc0793a
+          default: 1Y
+          minLength: 1
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketPerformance'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}/plan:
+    put:
+      operationId: saveRecurringPlan
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecurringPlanInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteRecurringPlan
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}/plan/preview:
+    get:
+      operationId: previewRecurringPlan
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: day
+        schema:
+          type: integer
+        description: 1 (Monday) to 7 if weekly; 1 to 31 if monthly.
+        required: true
+      - in: query
+        name: frequency
+        schema:
+          enum:
+          - weekly
+          - monthly
+          type: string
+          x-spec-enum-id: a4654523283ec9db
+          minLength: 1
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringPlanPreview'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}/plan/status:
+    put:
+      operationId: setRecurringPlanStatus
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanStatusRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/{basket_id}/rebalance:
+    get:
+      operationId: getRebalance
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RebalanceProposal'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createRebalanceOrders
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBatchDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: discardSecondStep
+      parameters:
+      - in: path
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/assignable-shares:
+    get:
+      operationId: listAssignableShares
+      parameters:
+      - in: query
+        name: account_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: basket_id
+        schema:
+          type: string
+          format: uuid
+        description: The basket being edited, whose own shares count.
+      tags:
+      - baskets
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignableSharesList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /baskets/preview:
+    post:
+      operationId: previewBasketPerformance
+      tags:
+      - baskets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BasketPreviewRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BasketPerformance'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /broker-logins:
     post:
       operationId: startBrokerLogin
@@ -1212,6 +1817,279 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /order-batches:
+    get:
+      operationId: listOrderBatches
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: stage
+        schema:
+          enum:
+          - draft
+          - placed
+          type: string
+          x-spec-enum-id: 232e2da432c547fe
+          minLength: 1
+        required: true
+      tags:
+      - order-batches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderBatchSummaryList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /order-batches/{batch_id}:
+    get:
+      operationId: getOrderBatch
+      parameters:
+      - in: path
+        name: batch_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - order-batches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBatchDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /order-batches/{batch_id}/discard:
+    post:
+      operationId: discardOrderBatch
+      parameters:
+      - in: path
+        name: batch_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - order-batches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBatchDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orders:
+    post:
+      operationId: createOrder
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateOrderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orders/{order_id}:
+    get:
+      operationId: getOrder
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orders/{order_id}/cancel:
+    post:
+      operationId: cancelOrder
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBatchDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orders/confirm:
+    post:
+      operationId: confirmOrders
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmOrdersRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBatchDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orders/context:
+    get:
+      operationId: getOrderContext
+      parameters:
+      - in: query
+        name: symbol
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderContext'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /portfolio:
     get:
       operationId: getPortfolio
@@ -1583,6 +2461,96 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /themes:
+    get:
+      operationId: listThemes
+      tags:
+      - themes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThemeList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /themes/{theme_id}:
+    get:
+      operationId: getTheme
+      parameters:
+      - in: path
+        name: theme_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - themes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThemeDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /themes/match:
+    post:
+      operationId: matchTheme
+      tags:
+      - themes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ThemeTextRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThemeMatch'
+          description: ''
         4XX:
           description: Error
           content:
@@ -2279,6 +3247,284 @@ components:
           maxLength: 2000
       required:
       - text
+    AssignableShares:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        held_quantity:
+          type: string
+          format: decimal
+        assignable_quantity:
+          type: string
+          format: decimal
+      required:
+      - assignable_quantity
+      - held_quantity
+      - symbol
+    AssignableSharesList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssignableShares'
+      required:
+      - results
+    BasketDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        theme:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        account:
+          allOf:
+          - $ref: '#/components/schemas/LinkedAccount'
+          nullable: true
+        currency:
+          type: string
+        value:
+          type: string
+          format: decimal
+          nullable: true
+        has_holdings:
+          type: boolean
+        is_off_target:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketItemDetail'
+        plan:
+          allOf:
+          - $ref: '#/components/schemas/RecurringPlanDetail'
+          nullable: true
+        pending_batches:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingBatch'
+      required:
+      - account
+      - created_at
+      - currency
+      - has_holdings
+      - id
+      - is_off_target
+      - items
+      - name
+      - pending_batches
+      - plan
+      - theme
+      - value
+    BasketInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        theme:
+          type: string
+          maxLength: 300
+        account_id:
+          type: string
+          format: uuid
+          nullable: true
+        include_owned_shares:
+          type: boolean
+          default: false
+          description: Whether items also take the account's shares that are in no
+            basket.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketItemInputRequest'
+      required:
+      - account_id
+      - items
+      - name
+    BasketItemDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        target_weight:
+          type: string
+          format: decimal
+        actual_weight:
+          type: string
+          format: decimal
+          nullable: true
+        assigned_quantity:
+          type: string
+          format: decimal
+        unassigned_quantity:
+          type: string
+          format: decimal
+        value:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - actual_weight
+      - assigned_quantity
+      - name
+      - symbol
+      - target_weight
+      - unassigned_quantity
+      - value
+    BasketItemInputRequest:
+      type: object
+      properties:
+        symbol:
+          type: string
+          minLength: 1
+          maxLength: 64
+        target_weight:
+          type: string
+          format: decimal
+          description: 'A fraction: 0.25 is 25%.'
+        assigned_quantity:
+          type: string
+          format: decimal
+          description: Owned shares that count for the basket. If absent, include_owned_shares
+            decides.
+      required:
+      - symbol
+      - target_weight
+    BasketList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketSummary'
+      required:
+      - results
+    BasketPerformance:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        start_date:
+          type: string
+          format: date
+        is_partial_period:
+          type: boolean
+        basket_return:
+          type: number
+          format: double
+          nullable: true
+        benchmark_return:
+          type: number
+          format: double
+          nullable: true
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketPerformancePoint'
+      required:
+      - basket_return
+      - benchmark_return
+      - is_partial_period
+      - points
+      - start_date
+    BasketPerformancePoint:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        date:
+          type: string
+          format: date
+        basket_return:
+          type: number
+          format: double
+        benchmark_return:
+          type: number
+          format: double
+      required:
+      - basket_return
+      - benchmark_return
+      - date
+    BasketPreviewRequest:
+      type: object
+      properties:
+        period:
+          enum:
+          - 1W
+          - 1M
+          - YTD
+          - 1Y
+          - ALL
+          type: string
+          x-spec-enum-id: a2bddefb8cc0793a
+          default: 1Y
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BasketItemInputRequest'
+      required:
+      - items
+    BasketSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        theme:
+          type: string
+        item_count:
+          type: integer
+        currency:
+          type: string
+        value:
+          type: string
+          format: decimal
+          nullable: true
+        is_off_target:
+          type: boolean
+        basket_return:
+          type: number
+          format: double
+          nullable: true
+        benchmark_return:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - basket_return
+      - benchmark_return
+      - currency
+      - id
+      - is_off_target
+      - item_count
+      - name
+      - theme
+      - value
     Broker:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2488,6 +3734,18 @@ components:
       - limit
       - name
       - weight
+    ConfirmOrdersRequest:
+      type: object
+      properties:
+        order_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 30
+          minItems: 1
+      required:
+      - order_ids
     Contribution:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2589,6 +3847,33 @@ components:
           type: string
           format: uuid
           description: Generated by the client, so that a retry creates nothing.
+    CreateOrderRequest:
+      type: object
+      properties:
+        account_id:
+          type: string
+          format: uuid
+        symbol:
+          type: string
+          minLength: 1
+          maxLength: 64
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          x-spec-enum-id: ea8bf887c1c910cf
+        quantity:
+          type: string
+          format: decimal
+        amount:
+          type: string
+          format: decimal
+          description: In the account's currency.
+      required:
+      - account_id
+      - side
+      - symbol
     CurrentUser:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -2686,6 +3971,34 @@ components:
             $ref: '#/components/schemas/DisplayCurrency'
       required:
       - results
+    DraftTotals:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        available_cash:
+          type: string
+          format: decimal
+          nullable: true
+        estimated_cost:
+          type: string
+          format: decimal
+        estimated_proceeds:
+          type: string
+          format: decimal
+        cash_afterwards:
+          type: string
+          format: decimal
+          nullable: true
+        priced_at:
+          type: string
+          format: date-time
+      required:
+      - available_cash
+      - cash_afterwards
+      - estimated_cost
+      - estimated_proceeds
+      - priced_at
     EarningsDate:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -3094,6 +4407,62 @@ components:
       - sector
       - short_name
       - symbol
+    InvestmentAmountRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          description: In the account's currency.
+      required:
+      - amount
+    InvestmentProposal:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        account:
+          $ref: '#/components/schemas/LinkedAccount'
+        restriction:
+          enum:
+          - connection_read_only
+          - connection_needs_reauth
+          - connection_removed
+          - null
+          type: string
+          x-spec-enum-id: '7315283086628259'
+          nullable: true
+        currency:
+          type: string
+        available_cash:
+          type: string
+          format: decimal
+        estimated_cost:
+          type: string
+          format: decimal
+        estimated_proceeds:
+          type: string
+          format: decimal
+        trades:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedTrade'
+        minimum_amount:
+          type: string
+          format: decimal
+        uninvested_amount:
+          type: string
+          format: decimal
+      required:
+      - account
+      - available_cash
+      - currency
+      - estimated_cost
+      - estimated_proceeds
+      - minimum_amount
+      - restriction
+      - trades
+      - uninvested_amount
     LinkedAccount:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -3573,6 +4942,324 @@ components:
       - symbol
       - title
       - url
+    OrderAccount:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        account:
+          $ref: '#/components/schemas/LinkedAccount'
+        restriction:
+          enum:
+          - connection_read_only
+          - connection_needs_reauth
+          - connection_removed
+          - null
+          type: string
+          x-spec-enum-id: '7315283086628259'
+          nullable: true
+        available_cash:
+          type: string
+          format: decimal
+        sellable_quantity:
+          type: string
+          format: decimal
+        price:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - account
+      - available_cash
+      - price
+      - restriction
+      - sellable_quantity
+    OrderBatchDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - manual
+          - rebalance
+          - second_step
+          - investment
+          - recurring
+          type: string
+          x-spec-enum-id: 7aed526999c5e0ec
+        basket_name:
+          type: string
+          nullable: true
+        account_id:
+          type: string
+          format: uuid
+          nullable: true
+        broker_name:
+          type: string
+        account_name:
+          type: string
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        confirmed_at:
+          type: string
+          format: date-time
+          nullable: true
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderDetail'
+        connection_id:
+          type: string
+          format: uuid
+          nullable: true
+        restriction:
+          enum:
+          - connection_read_only
+          - connection_needs_reauth
+          - connection_removed
+          - null
+          type: string
+          x-spec-enum-id: '7315283086628259'
+          nullable: true
+        is_in_progress:
+          type: boolean
+        is_taxable:
+          type: boolean
+        has_second_step:
+          type: boolean
+        is_market_open:
+          type: boolean
+        next_open_at:
+          type: string
+          format: date-time
+          nullable: true
+        draft_totals:
+          allOf:
+          - $ref: '#/components/schemas/DraftTotals'
+          nullable: true
+        replaced_orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderDetail'
+      required:
+      - account_id
+      - account_name
+      - basket_name
+      - broker_name
+      - confirmed_at
+      - connection_id
+      - created_at
+      - currency
+      - draft_totals
+      - has_second_step
+      - id
+      - is_in_progress
+      - is_market_open
+      - is_taxable
+      - kind
+      - next_open_at
+      - orders
+      - replaced_orders
+      - restriction
+    OrderBatchSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - manual
+          - rebalance
+          - second_step
+          - investment
+          - recurring
+          type: string
+          x-spec-enum-id: 7aed526999c5e0ec
+        basket_name:
+          type: string
+          nullable: true
+        account_id:
+          type: string
+          format: uuid
+          nullable: true
+        broker_name:
+          type: string
+        account_name:
+          type: string
+        currency:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        confirmed_at:
+          type: string
+          format: date-time
+          nullable: true
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderDetail'
+      required:
+      - account_id
+      - account_name
+      - basket_name
+      - broker_name
+      - confirmed_at
+      - created_at
+      - currency
+      - id
+      - kind
+      - orders
+    OrderContext:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+          nullable: true
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderAccount'
+      required:
+      - accounts
+      - name
+      - symbol
+    OrderDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        batch_id:
+          type: string
+          format: uuid
+        symbol:
+          type: string
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          x-spec-enum-id: 45125163f2e8a9b0
+        quantity:
+          type: string
+          format: decimal
+        estimated_price:
+          type: string
+          format: decimal
+        estimated_value:
+          type: string
+          format: decimal
+        estimated_realized_gain:
+          type: string
+          format: decimal
+          nullable: true
+        status:
+          enum:
+          - draft
+          - confirmed
+          - submitted
+          - filled
+          - rejected
+          - cancelled
+          - unknown
+          type: string
+          x-spec-enum-id: 34f3b42d1661b7e6
+        status_reason:
+          enum:
+          - user_request
+          - broker_decision
+          - price_moved
+          - insufficient_cash
+          - insufficient_shares
+          - superseded
+          - trading_unavailable
+          - connection_removed
+          - submission_expired
+          - no_response
+          - null
+          type: string
+          x-spec-enum-id: 7871112b661eef93
+          nullable: true
+        rejection_reason:
+          type: string
+          nullable: true
+        filled_quantity:
+          type: string
+          format: decimal
+        average_fill_price:
+          type: string
+          format: decimal
+          nullable: true
+        filled_value:
+          type: string
+          format: decimal
+        broker_order_id:
+          type: string
+          nullable: true
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderStatusChange'
+      required:
+      - average_fill_price
+      - batch_id
+      - broker_order_id
+      - estimated_price
+      - estimated_realized_gain
+      - estimated_value
+      - events
+      - filled_quantity
+      - filled_value
+      - id
+      - quantity
+      - rejection_reason
+      - side
+      - status
+      - status_reason
+      - symbol
+    OrderStatusChange:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        status:
+          enum:
+          - draft
+          - confirmed
+          - submitted
+          - filled
+          - rejected
+          - cancelled
+          - unknown
+          type: string
+          x-spec-enum-id: 34f3b42d1661b7e6
+        filled_quantity:
+          type: string
+          format: decimal
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - filled_quantity
+      - status
     PaginatedConversationList:
       type: object
       required:
@@ -3596,6 +5283,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+    PaginatedOrderBatchSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderBatchSummary'
         next:
           type: string
           nullable: true
@@ -3626,6 +5326,29 @@ components:
         time_zone:
           type: string
           minLength: 1
+    PendingBatch:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - manual
+          - rebalance
+          - second_step
+          - investment
+          - recurring
+          type: string
+          x-spec-enum-id: 7aed526999c5e0ec
+        is_draft:
+          type: boolean
+      required:
+      - id
+      - is_draft
+      - kind
     Performance:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -3734,6 +5457,17 @@ components:
       - benchmark_return
       - date
       - portfolio_return
+    PlanStatusRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - active
+          - paused
+          type: string
+          x-spec-enum-id: 4b0c3a208b9cd280
+      required:
+      - status
     Portfolio:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -4150,6 +5884,51 @@ components:
       - detail
       - label
       - progress
+    ProposedTrade:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          x-spec-enum-id: 45125163f2e8a9b0
+        symbol:
+          type: string
+        name:
+          type: string
+        quantity:
+          type: string
+          format: decimal
+        estimated_price:
+          type: string
+          format: decimal
+        estimated_value:
+          type: string
+          format: decimal
+        target_weight:
+          type: string
+          format: decimal
+        current_weight:
+          type: string
+          format: decimal
+          nullable: true
+        resulting_weight:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - current_weight
+      - estimated_price
+      - estimated_value
+      - name
+      - quantity
+      - resulting_weight
+      - side
+      - symbol
+      - target_weight
     PushTokenRequest:
       type: object
       properties:
@@ -4179,6 +5958,184 @@ components:
       required:
       - detail
       - title
+    RebalanceProposal:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        account:
+          $ref: '#/components/schemas/LinkedAccount'
+        restriction:
+          enum:
+          - connection_read_only
+          - connection_needs_reauth
+          - connection_removed
+          - null
+          type: string
+          x-spec-enum-id: '7315283086628259'
+          nullable: true
+        currency:
+          type: string
+        available_cash:
+          type: string
+          format: decimal
+        estimated_cost:
+          type: string
+          format: decimal
+        estimated_proceeds:
+          type: string
+          format: decimal
+        trades:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedTrade'
+        state:
+          enum:
+          - ready
+          - no_holdings
+          - no_trades
+          - orders_open
+          - second_step
+          type: string
+          x-spec-enum-id: 203ae1bc5022a98d
+        is_cash_short:
+          type: boolean
+        second_step_trades:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProposedTrade'
+        open_batch_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - account
+      - available_cash
+      - currency
+      - estimated_cost
+      - estimated_proceeds
+      - is_cash_short
+      - open_batch_id
+      - restriction
+      - second_step_trades
+      - state
+      - trades
+    RecurringPlanDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        account_id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+        currency:
+          type: string
+        frequency:
+          enum:
+          - weekly
+          - monthly
+          type: string
+          x-spec-enum-id: ec0e94e00748fd6f
+        day:
+          type: integer
+        status:
+          enum:
+          - active
+          - paused
+          type: string
+          x-spec-enum-id: 7806127e1d180d9c
+        next_run_date:
+          type: string
+          format: date
+          nullable: true
+        recent_runs:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecurringRun'
+      required:
+      - account_id
+      - amount
+      - currency
+      - day
+      - frequency
+      - next_run_date
+      - recent_runs
+      - status
+    RecurringPlanInputRequest:
+      type: object
+      properties:
+        account_id:
+          type: string
+          format: uuid
+        frequency:
+          enum:
+          - weekly
+          - monthly
+          type: string
+          x-spec-enum-id: a4654523283ec9db
+        day:
+          type: integer
+          description: 1 (Monday) to 7 if weekly; 1 to 31 if monthly.
+        amount:
+          type: string
+          format: decimal
+          description: In the account's currency.
+      required:
+      - account_id
+      - amount
+      - day
+      - frequency
+    RecurringPlanPreview:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        next_run_date:
+          type: string
+          format: date
+        currency:
+          type: string
+        available_cash:
+          type: string
+          format: decimal
+        minimum_amount:
+          type: string
+          format: decimal
+      required:
+      - available_cash
+      - currency
+      - minimum_amount
+      - next_run_date
+    RecurringRun:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        due_date:
+          type: string
+          format: date
+        batch_id:
+          type: string
+          format: uuid
+          nullable: true
+        skip_reason:
+          enum:
+          - insufficient_cash
+          - amount_too_small
+          - price_unavailable
+          - connection_read_only
+          - connection_needs_reauth
+          - null
+          type: string
+          x-spec-enum-id: 40974b796c6995b3
+          nullable: true
+      required:
+      - batch_id
+      - due_date
+      - skip_reason
     RefreshTokenRequest:
       type: object
       properties:
@@ -4298,6 +6255,123 @@ components:
           description: Set to repair or upgrade that connection.
       required:
       - broker_id
+    ThemeDetail:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        risk:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThemeItem'
+      required:
+      - description
+      - id
+      - items
+      - name
+      - risk
+    ThemeItem:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+        target_weight:
+          type: string
+          format: decimal
+        reason:
+          type: string
+      required:
+      - name
+      - reason
+      - symbol
+      - target_weight
+    ThemeList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThemeSummary'
+      required:
+      - results
+    ThemeMatch:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        name:
+          type: string
+        has_enough_matches:
+          type: boolean
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThemeItem'
+        exclusions:
+          type: array
+          items:
+            type: string
+        unmatched_terms:
+          type: array
+          items:
+            type: string
+      required:
+      - exclusions
+      - has_enough_matches
+      - items
+      - name
+      - unmatched_terms
+    ThemeSummary:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        item_count:
+          type: integer
+        basket_return:
+          type: number
+          format: double
+          nullable: true
+        benchmark_return:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - basket_return
+      - benchmark_return
+      - description
+      - id
+      - item_count
+      - name
+    ThemeTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 300
+      required:
+      - text
     TopConstituents:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
