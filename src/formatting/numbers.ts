@@ -7,6 +7,11 @@ export const UNKNOWN_VALUE = '—';
 const MINUS_SIGN = '−';
 const MAX_SHARE_DIGITS = 6;
 const MAX_PRICE_DIGITS = 4;
+const MAGNITUDES = [
+  { name: 'trillion', size: 1e12 },
+  { name: 'billion', size: 1e9 },
+  { name: 'million', size: 1e6 },
+] as const;
 
 interface CurrencyOptions {
   signed?: boolean;
@@ -63,6 +68,15 @@ export function formatCurrency(value: Numeric, currency: string, options: Curren
 export function formatPrice(value: Numeric, currency: string): string {
   if (Math.abs(toNumber(value) ?? 0) >= 1) return formatCurrency(value, currency);
   return formatValue(value, { style: 'currency', currency, maximumFractionDigits: MAX_PRICE_DIGITS });
+}
+
+/** Formats a very large amount in words, such as "$4.6 trillion". Hermes on iOS lacks compact notation. */
+export function formatLargeCurrency(value: Numeric, currency: string): string {
+  const number = toNumber(value) ?? 0;
+  const magnitude = MAGNITUDES.find(({ size }) => Math.abs(number) >= size);
+  if (!magnitude) return formatCurrency(value, currency, { whole: true });
+  const options = { style: 'currency', currency, minimumFractionDigits: 0, maximumFractionDigits: 1 } as const;
+  return i18n.t(`magnitudes.${magnitude.name}`, { amount: formatValue(number / magnitude.size, options) });
 }
 
 export function formatPercent(fraction: Numeric, options: PercentOptions = {}): string {

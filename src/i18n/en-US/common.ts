@@ -25,6 +25,7 @@ export const common = {
   shareCount_one: '{{shares}} share',
   shareCount_other: '{{shares}} shares',
   days: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
+  magnitudes: { trillion: '{{amount}} trillion', billion: '{{amount}} billion', million: '{{amount}} million' },
   lead: { ahead: '{{points}} pts ahead', behind: '{{points}} pts behind', level: 'Level' },
   states: {
     loading: 'Loading',

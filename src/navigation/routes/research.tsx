@@ -1,3 +1,6 @@
+import { ResearchScreen } from '@/screens/research/ResearchScreen';
+import { SearchScreen } from '@/screens/research/SearchScreen';
+
 import type { FeatureRoutes } from '../types';
 
 export type ResearchParamList = {
@@ -5,4 +8,7 @@ export type ResearchParamList = {
   Research: { symbol: string };
 };
 
-export const researchRoutes: FeatureRoutes<ResearchParamList> = {};
+export const researchRoutes: FeatureRoutes<ResearchParamList> = {
+  Search: { component: SearchScreen },
+  Research: { component: ResearchScreen, path: 'research/:symbol' },
+};

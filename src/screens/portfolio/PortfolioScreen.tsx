@@ -1,8 +1,120 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/global/Screen';
+import type { IconAction } from '@/components/base/IconButton';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { AccountSelector } from '@/components/features/portfolio/AccountSelector';
+import { CashRow, HoldingsHeader, PositionRow } from '@/components/features/portfolio/HoldingsRows';
+import { NoConnection } from '@/components/features/portfolio/NoConnection';
+import { PortfolioBanners } from '@/components/features/portfolio/PortfolioBanners';
+import { PortfolioCards } from '@/components/features/portfolio/PortfolioCards';
+import { PortfolioSkeleton } from '@/components/features/portfolio/PortfolioSkeleton';
+import { PortfolioSummary } from '@/components/features/portfolio/PortfolioSummary';
+import { SyncProgressCard } from '@/components/features/portfolio/SyncProgressCard';
+import {
+  type HoldingsItem,
+  type SortOrder,
+  buildHoldingsItems,
+  getHoldingsItemKey,
+} from '@/components/features/portfolio/holdingsList';
+import { ListScreen } from '@/components/global/ListScreen';
+import { QueryState } from '@/components/global/QueryState';
+import { useToast } from '@/components/global/Toast';
+import { usePortfolioQuery, useSyncMutation } from '@/hooks/portfolio/portfolio';
+import type { TabScreenProps } from '@/navigation/types';
+import { getErrorMessage } from '@/services/api/errors';
+import type { Portfolio } from '@/services/api/generated';
 
-export function PortfolioScreen() {
-  const { t } = useTranslation();
-  return <Screen variant="tab" title={t('tabs.Portfolio')} />;
+interface PortfolioOverviewProps {
+  fullPortfolio: Portfolio;
+  accountId: string | undefined;
+  onAccountChange: (accountId: string | undefined) => void;
+}
+
+function PortfolioOverview({ fullPortfolio, accountId, onAccountChange }: PortfolioOverviewProps): ReactElement {
+  const query = usePortfolioQuery(accountId);
+  if (fullPortfolio.connections.length === 0) return <NoConnection />;
+  if (fullPortfolio.as_of === null) {
+    return (
+      <>
+        <PortfolioBanners portfolio={fullPortfolio} />
+        <SyncProgressCard stage="holdings" progress={fullPortfolio.history_progress ?? 0} />
+        <SkeletonRows count={5} />
+      </>
+    );
+  }
+  const accountSelector = fullPortfolio.accounts.length > 1 && (
+    <AccountSelector portfolio={fullPortfolio} accountId={accountId} onChange={onAccountChange} />
+  );
+  return (
+    <>
+      <PortfolioSummary portfolio={query.data} accountSelector={accountSelector} />
+      <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
+        {(portfolio) => <PortfolioCards portfolio={portfolio} accountId={accountId} />}
+      </QueryState>
+    </>
+  );
+}
+
+export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const showToast = useToast();
+  const syncMutation = useSyncMutation();
+  const [selectedAccountId, setSelectedAccountId] = useState<string>();
+  const [order, setOrder] = useState<SortOrder>('value');
+
+  const fullQuery = usePortfolioQuery();
+  // The selection falls back to all accounts when its connection is removed.
+  const accountId = fullQuery.data?.accounts.find(({ id }) => id === selectedAccountId)?.id;
+  const portfolio = usePortfolioQuery(accountId).data;
+  const items = useMemo(
+    () => (portfolio?.as_of ? buildHoldingsItems(portfolio.holdings, order) : []),
+    [portfolio, order],
+  );
+
+  const isConnected = Boolean(fullQuery.data?.connections.length);
+  const actions: IconAction[] = [{ icon: 'magnify', label: t('search'), onPress: () => navigation.navigate('Search') }];
+  if (isConnected) actions.push({ icon: 'flag', label: t('goals'), onPress: () => navigation.navigate('Goals') });
+
+  const syncConnections = () =>
+    syncMutation.mutateAsync({}, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
+
+  const renderItem = ({ item }: { item: HoldingsItem }) => {
+    if (!portfolio) return null;
+    if (item.type === 'header') return <HoldingsHeader order={order} onOrderChange={setOrder} />;
+    if (item.type === 'cash') return <CashRow portfolio={portfolio} />;
+    return (
+      <PositionRow
+        position={item.position}
+        currency={portfolio.currency}
+        order={order}
+        onPress={() => navigation.navigate('HoldingDetail', { symbol: item.position.symbol, accountId })}
+      />
+    );
+  };
+
+  return (
+    <ListScreen
+      variant="tab"
+      title={t('title')}
+      actions={actions}
+      onRefresh={isConnected ? syncConnections : fullQuery.refetch}
+      header={
+        <QueryState query={fullQuery} skeleton={<PortfolioSkeleton />}>
+          {(fullPortfolio) => (
+            <PortfolioOverview
+              fullPortfolio={fullPortfolio}
+              accountId={accountId}
+              onAccountChange={setSelectedAccountId}
+            />
+          )}
+        </QueryState>
+      }
+      data={items}
+      keyExtractor={getHoldingsItemKey}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+    />
+  );
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChangeText } from '@/components/base/ChangeText';
+import { Text } from '@/components/base/Text';
+import { formatPercent } from '@/formatting/numbers';
+
+import { joinDetails } from './labels';
+
+interface ChangeHeadlineProps {
+  amount: string;
+  currency: string;
+  portfolioReturn: number;
+  benchmarkReturn: number | null;
+  periodLabel: string;
+}
+
+const formatReturn = (fraction: number) => formatPercent(fraction, { signed: true, digits: 2 });
+
+/** A period's gain in money, above its return and that of the S&P 500. */
+export function ChangeHeadline(props: ChangeHeadlineProps): ReactElement {
+  const { amount, currency, portfolioReturn, benchmarkReturn, periodLabel } = props;
+  const { t } = useTranslation('portfolio');
+  return (
+    <View accessible className="px-1">
+      <ChangeText amount={amount} currency={currency} variant="title" tabular={false} />
+      <Text tone="secondary">
+        {joinDetails(
+          `${formatReturn(portfolioReturn)} ${periodLabel}`,
+          benchmarkReturn !== null && t('movers.benchmark', { change: formatReturn(benchmarkReturn) }),
+        )}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/base/Card';
+import { Note } from '@/components/base/Note';
+import { Text } from '@/components/base/Text';
+import { Banner } from '@/components/global/Banner';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { Concentration } from '@/services/api/generated';
+
+import { AllocationDonut } from './AllocationDonut';
+import { AskChip } from './AskButtons';
+import { LimitBar } from './LimitBar';
+import { formatWeightAgainstLimit, formatWholePercent, getWarningText } from './labels';
+
+interface TopWeightProps {
+  label: string;
+  name: string | null | undefined;
+  weight: string | undefined;
+  limit: string;
+}
+
+function TopWeight({ label, name, weight, limit }: TopWeightProps): ReactElement {
+  const { t } = useTranslation('portfolio');
+  return (
+    <View className="gap-0.5">
+      <Text variant="caption">{label}</Text>
+      <View className="flex-row justify-between gap-2">
+        <Text variant="secondary" tone="primary" numberOfLines={1} className="shrink font-semibold">
+          {name ?? t('concentration.none')}
+        </Text>
+        {weight !== undefined && (
+          <Text variant="secondary" tone="primary" className="font-semibold">
+            {formatWeightAgainstLimit(weight, limit)}
+          </Text>
+        )}
+      </View>
+      <LimitBar name={name ?? label} weight={weight ?? '0'} limit={limit} />
+    </View>
+  );
+}
+
+export function ConcentrationVerdict({ concentration }: { concentration: Concentration }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { warnings, position_limit, sector_limit } = concentration;
+  if (warnings.length > 0) return <Banner tone="warning" message={warnings.map(getWarningText).join('\n')} />;
+  return (
+    <Note icon="check-circle" className="px-0">
+      {t('concentration.withinLimits', {
+        positionLimit: formatWholePercent(position_limit),
+        sectorLimit: formatWholePercent(sector_limit),
+      })}
+    </Note>
+  );
+}
+
+export function ConcentrationCard(props: { accountId?: string; concentration: Concentration }): ReactElement {
+  const { accountId, concentration } = props;
+  const { top_position, top_sector, position_limit, sector_limit, slices } = concentration;
+  const { t } = useTranslation('portfolio');
+  const navigation = useAppNavigation();
+  return (
+    <Card
+      title={t('concentration.title')}
+      accessory={<AskChip question={t('questions.concentration')} />}
+      onPress={() => navigation.navigate('ConcentrationDetail', { accountId })}
+    >
+      <View className="flex-row items-center gap-5">
+        <AllocationDonut slices={slices} />
+        <View className="flex-1 gap-2">
+          <TopWeight
+            label={t('concentration.topPosition')}
+            name={top_position?.symbol}
+            weight={top_position?.weight}
+            limit={position_limit}
+          />
+          <TopWeight
+            label={t('concentration.topSector')}
+            name={top_sector?.sector}
+            weight={top_sector?.weight}
+            limit={sector_limit}
+          />
+        </View>
+      </View>
+      <ConcentrationVerdict concentration={concentration} />
+    </Card>
+  );
+}

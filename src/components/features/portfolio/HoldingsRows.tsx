@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CardHeader } from '@/components/base/Card';
+import { ChangeText } from '@/components/base/ChangeText';
+import { GroupedItem } from '@/components/base/GroupedItem';
+import { IconTile } from '@/components/base/IconTile';
+import { ListRow } from '@/components/base/ListRow';
+import { SymbolTile } from '@/components/base/SymbolTile';
+import { Text } from '@/components/base/Text';
+import { TextLink } from '@/components/base/TextLink';
+import { OptionSheet } from '@/components/global/OptionSheet';
+import { formatCurrency, formatPercent, formatShareCount } from '@/formatting/numbers';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { Portfolio, Position } from '@/services/api/generated';
+
+import { SORT_ORDERS, type SortOrder } from './holdingsList';
+import { joinDetails } from './labels';
+
+export function HoldingsHeader(props: { order: SortOrder; onOrderChange: (order: SortOrder) => void }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const sheet = useDisclosure();
+  const orderLabel = t(`holdings.sort.${props.order}`);
+  return (
+    <View className="rounded-t-card bg-card px-4 pb-1 pt-4">
+      <CardHeader
+        title={t('holdings.title')}
+        accessory={
+          <TextLink
+            label={orderLabel}
+            icon="chevron-down"
+            accessibilityLabel={t('holdings.sortLabel', { order: orderLabel })}
+            onPress={sheet.open}
+          />
+        }
+      />
+      <OptionSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('holdings.sortTitle')}
+        options={SORT_ORDERS.map((order) => ({ value: order, label: t(`holdings.sort.${order}`) }))}
+        value={props.order}
+        onSelect={props.onOrderChange}
+      />
+    </View>
+  );
+}
+
+interface PositionRowProps {
+  position: Position;
+  currency: string;
+  order: SortOrder;
+  onPress: () => void;
+}
+
+function PositionChange({ position, order }: Pick<PositionRowProps, 'position' | 'order'>): ReactElement {
+  const { t } = useTranslation('portfolio');
+  if (position.price === null) return <Text variant="secondary">{t('holdings.noPrice')}</Text>;
+  if (order === 'gainReturn') return <ChangeText variant="secondary" percent={position.gain_return} digits={1} />;
+  if (position.is_price_stale) return <Text variant="secondary">{t('holdings.stalePrice')}</Text>;
+  return <ChangeText variant="secondary" percent={position.day_return} />;
+}
+
+export function PositionRow({ position, currency, order, onPress }: PositionRowProps): ReactElement {
+  const { symbol, name, quantity, weight, value } = position;
+  return (
+    <GroupedItem isFirst={false} isLast={false}>
+      <ListRow
+        leading={<SymbolTile symbol={symbol} />}
+        title={name}
+        subtitle={joinDetails(formatShareCount(quantity), weight !== null && formatPercent(weight))}
+        trailing={
+          <View className="items-end gap-0.5">
+            <Text variant="label" tabular>
+              {formatCurrency(value, currency)}
+            </Text>
+            <PositionChange position={position} order={order} />
+          </View>
+        }
+        onPress={onPress}
+      />
+    </GroupedItem>
+  );
+}
+
+export function CashRow({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { cash, cash_weight, currency } = portfolio;
+  const weightText = cash_weight && t('holdings.weightOfPortfolio', { weight: formatPercent(cash_weight) });
+  return (
+    <GroupedItem isFirst={false} isLast className="pb-1.5">
+      <ListRow
+        accessible
+        leading={<IconTile icon="cash" tint="gray" />}
+        title={t('holdings.cash')}
+        subtitle={Number(cash) < 0 ? t('holdings.borrowed') : weightText}
+        trailing={
+          <Text variant="label" tabular>
+            {formatCurrency(cash, currency)}
+          </Text>
+        }
+      />
+    </GroupedItem>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/base/Card';
+import { ChangeText } from '@/components/base/ChangeText';
+import { Divider } from '@/components/base/Divider';
+import { ListRow } from '@/components/base/ListRow';
+import { Note } from '@/components/base/Note';
+import { SymbolTile } from '@/components/base/SymbolTile';
+import { Text } from '@/components/base/Text';
+import { SourceRow } from '@/components/features/research/SourceRow';
+import { formatShortDate } from '@/formatting/dates';
+import { formatNumber, formatPercent } from '@/formatting/numbers';
+import type { MoveExplanation, Mover } from '@/services/api/generated';
+
+import { joinDetails } from './labels';
+
+interface MoverCardProps {
+  mover: Mover;
+  explanation: MoveExplanation;
+  currency: string;
+  onPress: () => void;
+}
+
+function MoveParts({ mover, explanation, currency }: Omit<MoverCardProps, 'onPress'>): ReactElement {
+  const { t } = useTranslation('portfolio');
+  if (explanation.beta === null) return <Text variant="secondary">{t('movers.noSplit')}</Text>;
+  const parts = [
+    { label: t('movers.marketPart'), amount: explanation.market_amount },
+    { label: t('movers.ownPart'), amount: explanation.own_amount },
+  ];
+  return (
+    <>
+      <View className="flex-row gap-2">
+        {parts.map(({ label, amount }) => (
+          <View key={label} accessible className="flex-1 gap-0.5 rounded-control bg-background px-3 py-2.5">
+            <Text variant="caption">{label}</Text>
+            <ChangeText amount={amount} currency={currency} />
+          </View>
+        ))}
+      </View>
+      <Text variant="secondary">
+        {t('movers.betaNote', { name: mover.name, beta: formatNumber(explanation.beta, 1) })}
+      </Text>
+    </>
+  );
+}
+
+/** One holding's move, split into the market's part and its own, with what was reported that day. */
+export function MoverCard({ mover, explanation, currency, onPress }: MoverCardProps): ReactElement {
+  const { t } = useTranslation('portfolio');
+  return (
+    <Card>
+      <ListRow
+        className="min-h-[44px] py-0"
+        leading={<SymbolTile symbol={mover.symbol} />}
+        title={mover.name}
+        subtitle={t('movers.priceMove', { change: formatPercent(mover.day_return, { signed: true, digits: 2 }) })}
+        trailing={<ChangeText amount={mover.amount} currency={currency} variant="figure" />}
+        onPress={onPress}
+      />
+      <MoveParts mover={mover} explanation={explanation} currency={currency} />
+      {mover.is_traded_today && <Text variant="secondary">{t('movers.traded')}</Text>}
+      <Divider />
+      {explanation.events.length === 0 ? (
+        <Note icon="newspaper-variant-outline" className="px-0">
+          {t('movers.noNews')}
+        </Note>
+      ) : (
+        <View className="-my-2.5">
+          {explanation.events.map(({ kind, date, title, publisher, url }, index) => (
+            <SourceRow
+              key={index}
+              title={kind === 'news' ? (title ?? '') : t(`movers.events.${kind}`)}
+              detail={joinDetails(publisher, formatShortDate(date))}
+              url={url}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TextLink } from '@/components/base/TextLink';
+import { PeriodChartCard } from '@/components/charts/PeriodChartCard';
+import type { Period } from '@/components/charts/PeriodSelector';
+import { usePerformanceQuery } from '@/hooks/portfolio/portfolio';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { AskChip } from './AskButtons';
+import { PerformanceChart } from './PerformanceChart';
+
+export function PerformanceCard({ accountId, currency }: { accountId?: string; currency: string }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const navigation = useAppNavigation();
+  const [period, setPeriod] = useState<Period>('1Y');
+  const query = usePerformanceQuery(period, accountId);
+  const footer = (
+    <View className="-mb-1 flex-row items-center justify-between gap-3">
+      <TextLink
+        label={t('performance.details')}
+        icon="chevron-right"
+        className="shrink self-center"
+        onPress={() => navigation.navigate('PerformanceDetail', { accountId, period })}
+      />
+      <AskChip question={t(`questions.performance.${period}`)} />
+    </View>
+  );
+  return (
+    <PeriodChartCard query={query} period={period} onPeriodChange={setPeriod} footer={footer}>
+      {(performance) => <PerformanceChart performance={performance} currency={currency} />}
+    </PeriodChartCard>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { View } from 'react-native';
+
+import { Card } from '@/components/base/Card';
+import { Skeleton } from '@/components/base/Skeleton';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { ChartSkeleton } from '@/components/charts/ChartSkeleton';
+
+/** An amount, a chart and a list: the shape of Portfolio, a holding and a research page. */
+export function PortfolioSkeleton(): ReactElement {
+  return (
+    <>
+      <View className="gap-2 px-1 pb-1">
+        <Skeleton className="h-10 w-3/5" />
+        <Skeleton className="w-2/5" />
+      </View>
+      <Card>
+        <ChartSkeleton />
+        <Skeleton className="h-9" />
+      </Card>
+      <SkeletonRows count={4} />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/base/Card';
+import { ChangeText } from '@/components/base/ChangeText';
+import { ListRow } from '@/components/base/ListRow';
+import { RowGroup } from '@/components/base/RowGroup';
+import { type Stat, StatGrid } from '@/components/base/StatGrid';
+import { Text } from '@/components/base/Text';
+import {
+  formatCurrency,
+  formatPercent,
+  formatPrice,
+  formatShareCount,
+  formatShares,
+  getDirection,
+} from '@/formatting/numbers';
+import type { HoldingDetail } from '@/services/api/generated';
+
+import { RateNote } from './RateNote';
+import { Term } from './Term';
+import { joinDetails } from './labels';
+
+const MIN_WHOLE_AMOUNT = 10_000;
+
+export function PositionCard({ holding }: { holding: HoldingDetail }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { position, currency, average_cost, is_above_limit } = holding;
+  const whole = Math.abs(Number(position.value)) >= MIN_WHOLE_AMOUNT;
+  const gainText = formatCurrency(position.gain, currency, { whole, signed: true });
+  const direction = getDirection(gainText);
+  const stats: Stat[] = [
+    { label: t('holding.value'), value: formatCurrency(position.value, currency, { whole }) },
+    { label: t('holding.shares'), value: formatShares(position.quantity) },
+    { label: t('holding.weight'), value: formatPercent(position.weight), tone: is_above_limit ? 'warning' : 'primary' },
+    { label: t('holding.costBasis'), value: formatCurrency(position.cost_basis, currency, { whole }) },
+    { label: t('holding.averageCost'), value: formatPrice(average_cost, currency) },
+    { label: t(direction === 'loss' ? 'holding.loss' : 'holding.gain'), value: gainText, tone: direction ?? 'primary' },
+  ];
+  return (
+    <Card title={t('holding.position')}>
+      <StatGrid stats={stats} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+        {position.cost_basis === null && <Text variant="secondary">{t('holding.noCostBasis')}</Text>}
+        {position.gain_return !== null && (
+          <Text variant="secondary">
+            {t('holding.gainReturn', { change: formatPercent(position.gain_return, { signed: true }) })}
+          </Text>
+        )}
+        <Term name="costBasis" />
+      </View>
+      <RateNote amounts={holding} />
+    </Card>
+  );
+}
+
+export function AccountSplitCard({ holding }: { holding: HoldingDetail }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  return (
+    <Card title={t('holding.accounts')}>
+      <RowGroup>
+        {holding.accounts.map(({ account_id, account_name, broker_name, quantity, value, gain }) => (
+          <ListRow
+            key={account_id}
+            accessible
+            title={account_name}
+            subtitle={joinDetails(formatShareCount(quantity), broker_name)}
+            trailing={
+              <View className="items-end gap-0.5">
+                <Text variant="label" tabular>
+                  {formatCurrency(value, holding.currency)}
+                </Text>
+                <ChangeText variant="secondary" amount={gain} currency={holding.currency} />
+              </View>
+            }
+          />
+        ))}
+      </RowGroup>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/base/Card';
+import { RowGroup } from '@/components/base/RowGroup';
+import { Text } from '@/components/base/Text';
+import { formatDate } from '@/formatting/dates';
+import { formatCurrency, formatNumber, formatPercent, toNumber } from '@/formatting/numbers';
+import type { PortfolioRisk, RiskStatistics } from '@/services/api/generated';
+
+import { AskChip } from './AskButtons';
+import { Term, type TermName } from './Term';
+import { formatWholePercent } from './labels';
+
+const COLUMN_CLASS = 'w-1/4 text-right';
+const MEASURES: { term: TermName; format: (statistics: RiskStatistics) => string }[] = [
+  { term: 'volatility', format: ({ volatility }) => formatPercent(volatility) },
+  { term: 'beta', format: ({ beta }) => formatNumber(beta, 2) },
+  { term: 'drawdown', format: ({ max_drawdown }) => formatPercent(max_drawdown) },
+];
+
+interface RiskCardProps {
+  risk: PortfolioRisk;
+  currency: string;
+}
+
+function MarketFall({ risk, currency }: RiskCardProps): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const loss = toNumber(risk.market_fall_loss);
+  if (loss === null) return <Text variant="secondary">{t('risk.tooShort')}</Text>;
+  const amount = formatCurrency(Math.abs(loss), currency, { whole: true });
+  return (
+    <View accessible className="gap-0.5 rounded-control bg-background p-3">
+      <Text variant="secondary">{t('risk.marketFall', { fall: formatWholePercent(risk.market_fall) })}</Text>
+      <Text variant="figure">{t(loss < 0 ? 'risk.marketFallGain' : 'risk.marketFallLoss', { amount })}</Text>
+    </View>
+  );
+}
+
+export function RiskCard({ risk, currency }: RiskCardProps): ReactElement {
+  const { t } = useTranslation(['portfolio', 'common']);
+  return (
+    <Card
+      title={t('risk.title')}
+      subtitle={t('risk.subtitle', { date: formatDate(risk.start_date) })}
+      accessory={<AskChip question={t('questions.risk')} />}
+    >
+      <MarketFall risk={risk} currency={currency} />
+      <RowGroup>
+        <View className="flex-row justify-end py-2">
+          <Text variant="caption" className={COLUMN_CLASS}>
+            {t('risk.you')}
+          </Text>
+          <Text variant="caption" className={COLUMN_CLASS}>
+            {t('common:benchmark')}
+          </Text>
+        </View>
+        {MEASURES.map(({ term, format }) => (
+          <View key={term} className="flex-row items-center py-3">
+            <View className="flex-1">
+              <Term name={term} />
+            </View>
+            <Text variant="label" tabular className={COLUMN_CLASS}>
+              {format(risk.statistics)}
+            </Text>
+            <Text tone="secondary" tabular className={COLUMN_CLASS}>
+              {format(risk.benchmark_statistics)}
+            </Text>
+          </View>
+        ))}
+      </RowGroup>
+      {Number(risk.unmeasured_weight) > 0 && risk.market_fall_loss !== null && (
+        <Text variant="caption">{t('risk.unmeasured', { weight: formatPercent(risk.unmeasured_weight) })}</Text>
+      )}
+    </Card>
+  );
+}

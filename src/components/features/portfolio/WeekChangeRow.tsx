@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { ChangeText } from '@/components/base/ChangeText';
+import { IconTile } from '@/components/base/IconTile';
+import { ListRow } from '@/components/base/ListRow';
+import { Text } from '@/components/base/Text';
+import { formatCurrency, toNumber } from '@/formatting/numbers';
+import type { WeekChange } from '@/services/api/generated';
+
+import { getChangeStyle, getChangeSubtitle, getChangeTitle } from './weekChanges';
+
+interface WeekChangeRowProps {
+  change: WeekChange;
+  currency: string;
+}
+
+/** Only a price move is a gain or a loss. Cash that changes hands is shown without sign or color. */
+function ChangeAmount({ change, currency }: WeekChangeRowProps): ReactElement | null {
+  const amount = toNumber(change.amount);
+  if (!amount) return null;
+  if (change.kind === 'price_move') {
+    return <ChangeText amount={amount} currency={currency} whole={Math.abs(amount) >= 100} />;
+  }
+  return (
+    <Text variant="label" tabular>
+      {formatCurrency(Math.abs(amount), currency)}
+    </Text>
+  );
+}
+
+export function WeekChangeRow({ change, currency }: WeekChangeRowProps): ReactElement {
+  const { icon, tint } = getChangeStyle(change);
+  return (
+    <ListRow
+      accessible
+      leading={<IconTile icon={icon} tint={tint} />}
+      title={getChangeTitle(change)}
+      titleLines={2}
+      subtitle={getChangeSubtitle(change) || undefined}
+      trailing={<ChangeAmount change={change} currency={currency} />}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { toNumber } from '@/formatting/numbers';
+import type { Position } from '@/services/api/generated';
+
+export const SORT_ORDERS = ['value', 'dayReturn', 'gainReturn', 'name'] as const;
+const SORT_FIELDS = { value: 'value', dayReturn: 'day_return', gainReturn: 'gain_return' } as const;
+
+export type SortOrder = (typeof SORT_ORDERS)[number];
+export type HoldingsItem = { type: 'header' } | { type: 'position'; position: Position } | { type: 'cash' };
+
+/** Sorts names ascending and figures descending, with unknown figures last. */
+export function sortPositions(positions: readonly Position[], order: SortOrder): Position[] {
+  if (order === 'name') {
+    const collator = new Intl.Collator();
+    return [...positions].sort((first, second) => collator.compare(first.name, second.name));
+  }
+  const getFigure = (position: Position) => toNumber(position[SORT_FIELDS[order]]) ?? -Number.MAX_VALUE;
+  return [...positions].sort((first, second) => getFigure(second) - getFigure(first));
+}
+
+export function buildHoldingsItems(positions: readonly Position[], order: SortOrder): HoldingsItem[] {
+  const positionItems = sortPositions(positions, order).map((position) => ({ type: 'position', position }) as const);
+  return [{ type: 'header' }, ...positionItems, { type: 'cash' }];
+}
+
+export function getHoldingsItemKey(item: HoldingsItem): string {
+  return item.type === 'position' ? `position:${item.position.symbol}` : item.type;
+}

@@ -1,0 +1,61 @@
+import { countDaysUntil, formatShortDate, formatWeekday } from '@/formatting/dates';
+import { type Numeric, formatPercent, toNumber } from '@/formatting/numbers';
+import { i18n } from '@/i18n';
+import type { AllocationSlice, ConcentrationWarning, PortfolioNotice } from '@/services/api/generated';
+
+const MAX_NOTICE_NAME_COUNT = 3;
+const DAYS_PER_WEEK = 7;
+
+/** Joins the parts of a subtitle that are known. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Names a past trading day, and returns null for today. */
+export function getPastDayName(tradingDay: string): string | null {
+  const dayCount = countDaysUntil(tradingDay);
+  if (dayCount >= 0) return null;
+  return dayCount > -DAYS_PER_WEEK ? formatWeekday(tradingDay) : formatShortDate(tradingDay);
+}
+
+/** Returns "today", or "on Friday" when the latest trading day is in the past. */
+export function getTradingDayLabel(tradingDay: string): string {
+  const day = getPastDayName(tradingDay);
+  return day === null ? i18n.t('portfolio:summary.today') : i18n.t('portfolio:summary.onDay', { day });
+}
+
+export function getMoversTitle(tradingDay: string | undefined): string {
+  const day = tradingDay === undefined ? null : getPastDayName(tradingDay);
+  return day === null ? i18n.t('portfolio:movers.title') : i18n.t('portfolio:movers.titleOnDay', { day });
+}
+
+export function getSliceName({ kind, sector }: AllocationSlice): string {
+  return kind === 'sector' ? (sector ?? '') : i18n.t(`portfolio:concentration.slices.${kind}`);
+}
+
+export function formatWholePercent(fraction: Numeric): string {
+  return formatPercent(fraction, { digits: 0 });
+}
+
+/** Uses as few decimals as tell the weight from its limit, so that no warning reads "20%, above 20%". */
+export function formatWeightAgainstLimit(weight: Numeric, limit: Numeric): string {
+  if (toNumber(weight) === toNumber(limit)) return formatWholePercent(weight);
+  const digits = [0, 1].find(
+    (count) => formatPercent(weight, { digits: count }) !== formatPercent(limit, { digits: count }),
+  );
+  return formatPercent(weight, { digits: digits ?? 2 });
+}
+
+export function getWarningText({ kind, name, weight, limit, is_fund }: ConcentrationWarning): string {
+  const values = { name, weight: formatWeightAgainstLimit(weight, limit), limit: formatWholePercent(limit) };
+  if (kind === 'sector') return i18n.t('portfolio:concentration.sectorWarning', values);
+  return i18n.t(is_fund ? 'portfolio:concentration.fundWarning' : 'portfolio:concentration.positionWarning', values);
+}
+
+export function getNoticeText({ kind, names }: PortfolioNotice): string {
+  const shownNames = names.slice(0, MAX_NOTICE_NAME_COUNT).join(', ');
+  const count = names.length - MAX_NOTICE_NAME_COUNT;
+  return i18n.t(`portfolio:notices.${kind}`, {
+    names: count > 0 ? i18n.t('portfolio:notices.more', { names: shownNames, count }) : shownNames,
+  });
+}

@@ -1,0 +1,60 @@
+import type { IconName } from '@/components/base/Icon';
+import type { Tint } from '@/constants/colors';
+import { formatRelativeDay } from '@/formatting/dates';
+import { formatPercent, formatShareCount } from '@/formatting/numbers';
+import { i18n } from '@/i18n';
+import type { WeekChange } from '@/services/api/generated';
+
+import { formatWholePercent, joinDetails } from './labels';
+
+export const WEEK_GROUPS = ['moves', 'activity', 'balance', 'upcoming'] as const;
+
+interface ChangeStyle {
+  group: (typeof WEEK_GROUPS)[number];
+  icon: IconName;
+  tint: Tint;
+}
+
+const CHANGE_STYLES: Record<WeekChange['kind'], ChangeStyle> = {
+  price_move: { group: 'moves', icon: 'trending-up', tint: 'teal' },
+  buy: { group: 'activity', icon: 'plus-circle', tint: 'indigo' },
+  sell: { group: 'activity', icon: 'minus-circle', tint: 'indigo' },
+  dividend: { group: 'activity', icon: 'cash-multiple', tint: 'amber' },
+  deposit: { group: 'activity', icon: 'bank-plus', tint: 'teal' },
+  withdrawal: { group: 'activity', icon: 'bank-minus', tint: 'pink' },
+  transfer_in: { group: 'activity', icon: 'bank-transfer-in', tint: 'teal' },
+  transfer_out: { group: 'activity', icon: 'bank-transfer-out', tint: 'pink' },
+  limit_crossed: { group: 'balance', icon: 'alert', tint: 'amber' },
+  position_opened: { group: 'balance', icon: 'briefcase-plus', tint: 'indigo' },
+  position_closed: { group: 'balance', icon: 'briefcase-minus', tint: 'gray' },
+  weight_change: { group: 'balance', icon: 'scale-balance', tint: 'indigo' },
+  earnings_due: { group: 'upcoming', icon: 'calendar', tint: 'amber' },
+};
+
+export function getChangeStyle({ kind, price_return, amount }: WeekChange): ChangeStyle {
+  const isFall = kind === 'price_move' && Number(price_return ?? amount) < 0;
+  return isFall ? { group: 'moves', icon: 'trending-down', tint: 'pink' } : CHANGE_STYLES[kind];
+}
+
+export function getChangeTitle(change: WeekChange): string {
+  const { kind, price_return, quantity, limit } = change;
+  const name = change.name ?? change.symbol ?? i18n.t('portfolio:holdings.cash');
+  if (kind !== 'price_move') {
+    const shares = formatShareCount(Math.abs(Number(quantity)));
+    return i18n.t(`portfolio:week.changes.${kind}`, { name, shares, limit: formatWholePercent(limit) });
+  }
+  // A holding bought or sold during the week has a gain but no price move over the whole week.
+  if (!price_return) return name;
+  return i18n.t(price_return > 0 ? 'portfolio:week.rose' : 'portfolio:week.fell', {
+    name,
+    change: formatPercent(Math.abs(price_return)),
+  });
+}
+
+export function getChangeSubtitle({ date, account_name, opening_weight, closing_weight }: WeekChange): string {
+  if (date) return joinDetails(formatRelativeDay(date), account_name);
+  if (!opening_weight || !closing_weight) return '';
+  const [from, to] = [formatPercent(opening_weight), formatPercent(closing_weight)];
+  if (from === to) return i18n.t('portfolio:week.weightUnchanged', { weight: to });
+  return i18n.t('portfolio:week.weightChange', { from, to });
+}

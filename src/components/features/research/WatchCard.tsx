@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/base/Card';
+import { Icon, type IconName } from '@/components/base/Icon';
+import { IconTile } from '@/components/base/IconTile';
+import { RowGroup } from '@/components/base/RowGroup';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { Text } from '@/components/base/Text';
+import { joinDetails } from '@/components/features/portfolio/labels';
+import { QueryState } from '@/components/global/QueryState';
+import type { Tint } from '@/constants/colors';
+import { formatShortDate } from '@/formatting/dates';
+import { useResearchNotesQuery } from '@/hooks/research/instruments';
+import type { WatchPoint } from '@/services/api/generated';
+
+import { SourceRow } from './SourceRow';
+
+const TILES: Record<WatchPoint['kind'], { icon: IconName; tint: Tint }> = {
+  earnings: { icon: 'calendar', tint: 'amber' },
+  ownership: { icon: 'layers', tint: 'teal' },
+  dividend: { icon: 'cash-multiple', tint: 'teal' },
+  news: { icon: 'newspaper-variant', tint: 'indigo' },
+  analyst: { icon: 'target', tint: 'indigo' },
+  volatility: { icon: 'pulse', tint: 'pink' },
+  drawdown: { icon: 'trending-down', tint: 'pink' },
+  concentration: { icon: 'chart-pie', tint: 'amber' },
+  performance: { icon: 'chart-line-variant', tint: 'indigo' },
+};
+
+export function WatchCard({ symbol }: { symbol: string }): ReactElement {
+  const { t } = useTranslation('research');
+  const query = useResearchNotesQuery(symbol);
+  return (
+    <Card title={t('watch.title')} accessory={<Icon name="creation" size={20} />}>
+      <QueryState query={query} skeleton={<SkeletonRows count={3} className="p-0" />}>
+        {({ watch_points }) =>
+          watch_points.length === 0 ? (
+            <Text variant="secondary">{t('watch.nothing')}</Text>
+          ) : (
+            <>
+              <RowGroup>
+                {watch_points.map(({ kind, title, detail, source }, index) => (
+                  <SourceRow
+                    key={index}
+                    leading={<IconTile {...TILES[kind]} className="self-start" />}
+                    title={title}
+                    detail={detail}
+                    citation={source ? joinDetails(source.publisher, formatShortDate(source.date)) : undefined}
+                    url={source?.url}
+                  />
+                ))}
+              </RowGroup>
+              <Text variant="caption">{t('watch.disclaimer')}</Text>
+            </>
+          )
+        }
+      </QueryState>
+    </Card>
+  );
+}

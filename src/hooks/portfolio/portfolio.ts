@@ -1,0 +1,85 @@
+import { type QueryClient, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Period } from '@/components/charts/PeriodSelector';
+import {
+  getConcentrationDetailOptions,
+  getDailyMoversOptions,
+  getHoldingOptions,
+  getPerformanceDetailOptions,
+  getPerformanceOptions,
+  getPortfolioOptions,
+  getWeekSummaryOptions,
+  syncConnectionsMutation,
+} from '@/services/api/generated';
+import type { Portfolio } from '@/services/api/generated';
+import { invalidateOperations } from '@/services/api/invalidation';
+
+const FIRST_SYNC_POLL_INTERVAL_MS = 2000;
+
+export function invalidatePortfolio(queryClient: QueryClient): Promise<void> {
+  return invalidateOperations(queryClient, [
+    'getPortfolio',
+    'getPerformance',
+    'getPerformanceDetail',
+    'getConcentrationDetail',
+    'getDailyMovers',
+    'getWeekSummary',
+    'getHolding',
+  ]);
+}
+
+function isFirstSyncRunning({ connections, as_of, history_progress }: Portfolio): boolean {
+  return history_progress !== null || (connections.length > 0 && as_of === null);
+}
+
+/** In every query here, an undefined `accountId` selects all accounts. */
+export function usePortfolioQuery(accountId?: string) {
+  return useQuery({
+    ...getPortfolioOptions({ query: { account_id: accountId } }),
+    refetchInterval: ({ state }) =>
+      state.data && isFirstSyncRunning(state.data) ? FIRST_SYNC_POLL_INTERVAL_MS : false,
+  });
+}
+
+export function usePerformanceQuery(period: Period, accountId?: string) {
+  return useQuery({
+    ...getPerformanceOptions({ query: { period, account_id: accountId } }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function usePerformanceDetailQuery(period: Period, accountId?: string) {
+  return useQuery({
+    ...getPerformanceDetailOptions({ query: { period, account_id: accountId } }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useConcentrationQuery(accountId?: string) {
+  return useQuery(getConcentrationDetailOptions({ query: { account_id: accountId } }));
+}
+
+export function useDailyMoversQuery(accountId?: string) {
+  return useQuery(getDailyMoversOptions({ query: { account_id: accountId } }));
+}
+
+export function useWeekSummaryQuery(accountId?: string) {
+  return useQuery(getWeekSummaryOptions({ query: { account_id: accountId } }));
+}
+
+export function useHoldingQuery(symbol: string, accountId?: string) {
+  return useQuery(getHoldingOptions({ path: { symbol }, query: { account_id: accountId } }));
+}
+
+/** Reads every connection's holdings from its broker, then reloads what depends on them. */
+export function useSyncMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...syncConnectionsMutation(),
+    onSettled: () =>
+      Promise.all([
+        invalidatePortfolio(queryClient),
+        invalidateOperations(queryClient, ['listConnections', 'listAccounts', 'listGoals']),
+      ]),
+  });
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/base/EmptyState';
+import { AskButton } from '@/components/features/portfolio/AskButtons';
+import { ConcentrationVerdict } from '@/components/features/portfolio/ConcentrationCard';
+import { DetailNotices, DetailSkeleton } from '@/components/features/portfolio/DetailParts';
+import { LookThroughCard } from '@/components/features/portfolio/LookThroughCard';
+import { PositionsCard } from '@/components/features/portfolio/PositionsCard';
+import { RateNote } from '@/components/features/portfolio/RateNote';
+import { RiskCard } from '@/components/features/portfolio/RiskCard';
+import { SectorsCard } from '@/components/features/portfolio/SectorsCard';
+import { QueryState } from '@/components/global/QueryState';
+import { Screen } from '@/components/global/Screen';
+import { useConcentrationQuery } from '@/hooks/portfolio/portfolio';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ConcentrationDetailScreen({ route }: ScreenProps<'ConcentrationDetail'>): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const accountId = route.params?.accountId;
+  const query = useConcentrationQuery(accountId);
+  return (
+    <Screen
+      title={t('concentration.title')}
+      onRefresh={query.refetch}
+      footer={<AskButton label={t('concentration.ask')} question={t('questions.concentration')} />}
+    >
+      <DetailNotices accountId={accountId} />
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(detail) =>
+          detail.concentration.top_position === null ? (
+            <EmptyState
+              icon="chart-donut"
+              title={t('concentration.emptyTitle')}
+              message={t('concentration.emptyMessage')}
+            />
+          ) : (
+            <>
+              <ConcentrationVerdict concentration={detail.concentration} />
+              <SectorsCard detail={detail} />
+              <PositionsCard detail={detail} accountId={accountId} />
+              <LookThroughCard lookThrough={detail.look_through} />
+              <RiskCard risk={detail.risk} currency={detail.currency} />
+              <RateNote amounts={detail} className="px-4" />
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

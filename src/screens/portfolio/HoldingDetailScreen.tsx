@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { IconTile } from '@/components/base/IconTile';
+import { ListRow } from '@/components/base/ListRow';
+import { Note } from '@/components/base/Note';
+import { Section } from '@/components/base/Section';
+import { SkeletonCard } from '@/components/base/SkeletonCard';
+import { AskButton } from '@/components/features/portfolio/AskButtons';
+import { DetailNotices } from '@/components/features/portfolio/DetailParts';
+import { PortfolioSkeleton } from '@/components/features/portfolio/PortfolioSkeleton';
+import { AccountSplitCard, PositionCard } from '@/components/features/portfolio/PositionCard';
+import { joinDetails } from '@/components/features/portfolio/labels';
+import { AnalystCard } from '@/components/features/research/AnalystCard';
+import { InstrumentChartCard } from '@/components/features/research/InstrumentChartCard';
+import { QuoteHeader } from '@/components/features/research/QuoteHeader';
+import { useAlertAction } from '@/components/features/research/useAlertAction';
+import { QueryState } from '@/components/global/QueryState';
+import { Screen } from '@/components/global/Screen';
+import { useHoldingQuery } from '@/hooks/portfolio/portfolio';
+import { useInstrumentQuery, useRefreshInstrument } from '@/hooks/research/instruments';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getErrorStatus } from '@/services/api/errors';
+import type { HoldingDetail } from '@/services/api/generated';
+
+function HoldingResearch({ symbol }: { symbol: string }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const navigation = useAppNavigation();
+  const query = useInstrumentQuery(symbol);
+  return (
+    <>
+      <QueryState query={query} skeleton={<SkeletonCard height={64} />}>
+        {(instrument) => <AnalystCard instrument={instrument} />}
+      </QueryState>
+      <Section>
+        <ListRow
+          leading={<IconTile icon="text-box-search" />}
+          title={t('holding.research', { symbol })}
+          subtitle={t('holding.researchSubtitle')}
+          hasChevron
+          onPress={() => navigation.push('Research', { symbol })}
+        />
+      </Section>
+    </>
+  );
+}
+
+function HoldingContent({ holding }: { holding: HoldingDetail }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { position, has_market_data } = holding;
+  return (
+    <>
+      <QuoteHeader
+        description={joinDetails(position.name, position.sector)}
+        price={position.price}
+        currency={position.price_currency}
+        dayReturn={position.day_return}
+        tradingDay={holding.trading_day}
+        isStale={position.is_price_stale}
+      />
+      {has_market_data && <InstrumentChartCard symbol={position.symbol} initialView="price" />}
+      <PositionCard holding={holding} />
+      {has_market_data ? <HoldingResearch symbol={position.symbol} /> : <Note>{t('holding.noMarketData')}</Note>}
+      <AccountSplitCard holding={holding} />
+    </>
+  );
+}
+
+function HoldingActions({ holding }: { holding: HoldingDetail }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const { symbol } = holding.position;
+  const accountId = holding.accounts.find(({ can_trade }) => can_trade)?.account_id;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <AskButton
+        className="grow-[2]"
+        label={t('holding.exploreOptions')}
+        question={t('questions.options', { symbol })}
+      />
+      {holding.can_trade && holding.has_market_data && (
+        <Button
+          className="grow"
+          variant="secondary"
+          label={t('holding.prepareOrder')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('OrderForm', { symbol, accountId })}
+        />
+      )}
+    </View>
+  );
+}
+
+export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingDetail'>): ReactElement {
+  const { symbol, accountId } = route.params;
+  const { t } = useTranslation('portfolio');
+  const query = useHoldingQuery(symbol, accountId);
+  const alertAction = useAlertAction(symbol);
+  const refreshInstrument = useRefreshInstrument();
+
+  if (getErrorStatus(query.error) === 404) {
+    return (
+      <Screen title={symbol}>
+        <EmptyState
+          icon="briefcase-outline"
+          title={t('holding.notHeldTitle', { symbol })}
+          message={t('holding.notHeldMessage')}
+          action={{
+            label: t('holding.research', { symbol }),
+            onPress: () => navigation.replace('Research', { symbol }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={symbol}
+      actions={query.data?.has_market_data ? [alertAction] : []}
+      onRefresh={refreshInstrument}
+      footer={query.data && <HoldingActions holding={query.data} />}
+    >
+      <DetailNotices accountId={accountId} />
+      <QueryState query={query} skeleton={<PortfolioSkeleton />}>
+        {(holding) => <HoldingContent holding={holding} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/base/Card';
+import { ChangeText } from '@/components/base/ChangeText';
+import { GroupedItem } from '@/components/base/GroupedItem';
+import { Note } from '@/components/base/Note';
+import { SectionLabel } from '@/components/base/SectionLabel';
+import { ValueRow } from '@/components/base/ValueRow';
+import { AskButton } from '@/components/features/portfolio/AskButtons';
+import { ChangeHeadline } from '@/components/features/portfolio/ChangeHeadline';
+import { DetailNotices, DetailSkeleton } from '@/components/features/portfolio/DetailParts';
+import { MoverCard } from '@/components/features/portfolio/MoverCard';
+import { MoversOverview } from '@/components/features/portfolio/MoversCard';
+import { getMoversTitle, getTradingDayLabel } from '@/components/features/portfolio/labels';
+import { ListScreen } from '@/components/global/ListScreen';
+import { QueryState } from '@/components/global/QueryState';
+import { useDailyMoversQuery } from '@/hooks/portfolio/portfolio';
+import type { ScreenProps } from '@/navigation/types';
+import type { DailyMovers } from '@/services/api/generated';
+
+function MoverExplanations(props: { dailyMovers: DailyMovers; onMoverPress: (symbol: string) => void }): ReactElement {
+  const { dailyMovers, onMoverPress } = props;
+  const { currency, movers } = dailyMovers;
+  const { t } = useTranslation('portfolio');
+  const hasNews = movers.some(({ explanation }) => explanation?.events.some(({ kind }) => kind === 'news'));
+  return (
+    <>
+      <ChangeHeadline
+        amount={dailyMovers.day_change}
+        currency={currency}
+        portfolioReturn={dailyMovers.day_return}
+        benchmarkReturn={dailyMovers.benchmark_return}
+        periodLabel={getTradingDayLabel(dailyMovers.trading_day)}
+      />
+      <Card>
+        <MoversOverview dailyMovers={dailyMovers} />
+      </Card>
+      {movers.map(
+        (mover) =>
+          mover.explanation && (
+            <MoverCard
+              key={mover.symbol}
+              mover={mover}
+              explanation={mover.explanation}
+              currency={currency}
+              onPress={() => onMoverPress(mover.symbol)}
+            />
+          ),
+      )}
+      {hasNews && <Note>{t('movers.newsNote')}</Note>}
+      <SectionLabel title={t('movers.all')} className="-mb-3" />
+    </>
+  );
+}
+
+export function MoversDetailScreen({ navigation, route }: ScreenProps<'MoversDetail'>): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const accountId = route.params?.accountId;
+  const query = useDailyMoversQuery(accountId);
+  const { data } = query;
+  const lines = data
+    ? [
+        ...data.movers.map(({ name, amount }) => ({ label: name, amount })),
+        { label: t('movers.other'), amount: data.other_amount },
+        { label: t('movers.total'), amount: data.day_change },
+      ]
+    : [];
+
+  return (
+    <ListScreen
+      title={getMoversTitle(data?.trading_day)}
+      onRefresh={query.refetch}
+      footer={<AskButton label={t('movers.ask')} question={t('questions.movers')} />}
+      header={
+        <>
+          <DetailNotices accountId={accountId} />
+          <QueryState query={query} skeleton={<DetailSkeleton />}>
+            {(dailyMovers) => (
+              <MoverExplanations
+                dailyMovers={dailyMovers}
+                onMoverPress={(symbol) => navigation.push('HoldingDetail', { symbol, accountId })}
+              />
+            )}
+          </QueryState>
+        </>
+      }
+      data={lines}
+      renderItem={({ item, index }) => {
+        const isTotal = index === lines.length - 1;
+        return (
+          <GroupedItem isFirst={index === 0} isLast={isTotal}>
+            <ValueRow
+              label={item.label}
+              isTotal={isTotal}
+              value={<ChangeText amount={item.amount} currency={data?.currency} variant={isTotal ? 'label' : 'body'} />}
+            />
+          </GroupedItem>
+        );
+      }}
+    />
+  );
+}

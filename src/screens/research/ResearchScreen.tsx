@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/base/EmptyState';
+import { Text } from '@/components/base/Text';
+import { AskButton } from '@/components/features/portfolio/AskButtons';
+import { PortfolioSkeleton } from '@/components/features/portfolio/PortfolioSkeleton';
+import { joinDetails } from '@/components/features/portfolio/labels';
+import { AboutCard } from '@/components/features/research/AboutCard';
+import { AnalystCard } from '@/components/features/research/AnalystCard';
+import { ConstituentsCard } from '@/components/features/research/ConstituentsCard';
+import { HeldPositionLink } from '@/components/features/research/HeldPositionLink';
+import { InstrumentChartCard } from '@/components/features/research/InstrumentChartCard';
+import { QuoteHeader } from '@/components/features/research/QuoteHeader';
+import { WatchCard } from '@/components/features/research/WatchCard';
+import { useAlertAction } from '@/components/features/research/useAlertAction';
+import { OfflineBanner } from '@/components/global/OfflineBanner';
+import { QueryState } from '@/components/global/QueryState';
+import { Screen } from '@/components/global/Screen';
+import { formatAsOf } from '@/formatting/dates';
+import { useInstrumentQuery, useRefreshInstrument } from '@/hooks/research/instruments';
+import type { ScreenProps } from '@/navigation/types';
+import { getErrorStatus } from '@/services/api/errors';
+import type { InstrumentDetail } from '@/services/api/generated';
+
+function ResearchContent({ instrument }: { instrument: InstrumentDetail }): ReactElement {
+  const { t } = useTranslation('research');
+  const { profile, price } = instrument;
+  return (
+    <>
+      <OfflineBanner message={t('offline')} />
+      <QuoteHeader
+        description={joinDetails(profile.short_name, profile.sector ?? t(`assetTypes.${profile.asset_type}`))}
+        price={price?.price}
+        currency={profile.currency}
+        dayReturn={price?.day_return}
+        tradingDay={price?.trading_day}
+        isStale={price?.is_stale ?? false}
+      />
+      <InstrumentChartCard symbol={profile.symbol} initialView="comparison" />
+      <HeldPositionLink symbol={profile.symbol} />
+      <WatchCard symbol={profile.symbol} />
+      <AnalystCard instrument={instrument} />
+      <ConstituentsCard instrument={instrument} />
+      <AboutCard instrument={instrument} />
+      {price && (
+        <Text variant="caption" className="px-4">
+          {t('priceAsOf', { time: formatAsOf(price.as_of) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function ResearchScreen({ navigation, route }: ScreenProps<'Research'>): ReactElement {
+  const { t } = useTranslation('research');
+  const query = useInstrumentQuery(route.params.symbol);
+  // A deep link can spell the symbol in another way than the catalog does.
+  const symbol = query.data?.profile.symbol ?? route.params.symbol;
+  const alertAction = useAlertAction(symbol);
+  const refreshInstrument = useRefreshInstrument();
+
+  if (getErrorStatus(query.error) === 404) {
+    return (
+      <Screen title={symbol}>
+        <EmptyState
+          icon="magnify-close"
+          title={t('notFoundTitle', { symbol })}
+          message={t('notFoundMessage')}
+          action={{ label: t('search.title'), onPress: () => navigation.replace('Search') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={symbol}
+      actions={[alertAction]}
+      onRefresh={refreshInstrument}
+      footer={<AskButton label={t('ask', { symbol })} question={t('question', { symbol })} />}
+    >
+      <QueryState query={query} skeleton={<PortfolioSkeleton />}>
+        {(instrument) => <ResearchContent instrument={instrument} />}
+      </QueryState>
+    </Screen>
+  );
+}
