@@ -41,9 +41,13 @@ export const research = {
       'Prices that analysts expect in about twelve months. The mean is their average. Targets are opinions, tend to be optimistic and often miss, so the width of the range says as much as its middle.',
   },
   constituents: { title: 'Largest holdings', asOf: 'As of {{date}}' },
+  news: { title: 'In the news' },
   about: {
     title: 'About',
     nextEarnings: 'Next earnings',
+    yearRange: 'Past year’s range',
+    range: '{{low}} – {{high}}',
+    dividendYield: 'Dividend yield',
     industry: 'Industry',
     exchange: 'Exchange',
     marketCap: 'Market value',

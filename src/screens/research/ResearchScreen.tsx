@@ -12,6 +12,7 @@ import { AnalystCard } from '@/components/features/research/AnalystCard';
 import { ConstituentsCard } from '@/components/features/research/ConstituentsCard';
 import { HeldPositionLink } from '@/components/features/research/HeldPositionLink';
 import { InstrumentChartCard } from '@/components/features/research/InstrumentChartCard';
+import { NewsCard } from '@/components/features/research/NewsCard';
 import { QuoteHeader } from '@/components/features/research/QuoteHeader';
 import { WatchCard } from '@/components/features/research/WatchCard';
 import { useAlertAction } from '@/components/features/research/useAlertAction';
@@ -26,27 +27,28 @@ import type { InstrumentDetail } from '@/services/api/generated';
 
 function ResearchContent({ instrument }: { instrument: InstrumentDetail }): ReactElement {
   const { t } = useTranslation('research');
-  const { profile, price } = instrument;
+  const { profile, quote } = instrument;
   return (
     <>
       <OfflineBanner message={t('offline')} />
       <QuoteHeader
         description={joinDetails(profile.short_name, profile.sector ?? t(`assetTypes.${profile.asset_type}`))}
-        price={price?.price}
+        price={quote?.price}
         currency={profile.currency}
-        dayReturn={price?.day_return}
-        tradingDay={price?.trading_day}
-        isStale={price?.is_stale ?? false}
+        dayReturn={quote?.day_return}
+        tradingDay={quote?.trading_day}
+        isStale={quote?.is_stale ?? false}
       />
       <InstrumentChartCard symbol={profile.symbol} initialView="comparison" />
       <HeldPositionLink symbol={profile.symbol} />
       <WatchCard symbol={profile.symbol} />
       <AnalystCard instrument={instrument} />
       <ConstituentsCard instrument={instrument} />
+      <NewsCard news={instrument.news} />
       <AboutCard instrument={instrument} />
-      {price && (
+      {quote && (
         <Text variant="caption" className="px-4">
-          {t('priceAsOf', { time: formatAsOf(price.as_of) })}
+          {t('priceAsOf', { time: formatAsOf(quote.as_of) })}
         </Text>
       )}
     </>

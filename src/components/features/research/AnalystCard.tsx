@@ -27,7 +27,7 @@ export function AnalystCard({ instrument }: { instrument: InstrumentDetail }): R
         low={target_low}
         mean={target_mean}
         high={target_high}
-        price={instrument.price?.price}
+        price={instrument.quote?.price}
         currency={instrument.profile.currency}
       />
       <Text variant="caption">

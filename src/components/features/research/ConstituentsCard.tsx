@@ -26,7 +26,7 @@ export function ConstituentsCard({ instrument }: { instrument: InstrumentDetail 
           <ListRow
             key={symbol}
             leading={<SymbolTile symbol={symbol} />}
-            title={name}
+            title={name ?? symbol}
             value={formatPercent(weight)}
             hasChevron
             onPress={() => navigation.push('Research', { symbol })}

@@ -48,7 +48,9 @@ export function InstrumentChartCard({ symbol, initialView }: { symbol: string; i
                 benchmark: point.benchmark_return,
               }))}
             />
-            {is_partial_period && <Text variant="caption">{t('chart.since', { date: formatDate(start_date) })}</Text>}
+            {is_partial_period && start_date !== null && (
+              <Text variant="caption">{t('chart.since', { date: formatDate(start_date) })}</Text>
+            )}
           </>
         )
       }
