@@ -107,7 +107,7 @@ test('needs re-authentication, in euros', async ({ app, page, server, capture })
   await api.patch('/me', { data: { display_currency: 'EUR' } });
   await server.request.patch('/dev/failures', { data: { broker_refusal: true } });
   await server.runJob('sync_connections');
-  await app.reopenWithoutCache();
+  await app.signIn({ brokerIds: [] });
   await expect(page.getByText(/In EUR at the rate of/)).toBeVisible();
   await expect(page.getByLabel('Loading')).toHaveCount(0);
   await capture('needs-reauth');
@@ -121,7 +121,7 @@ test.describe('hard content', () => {
       const prefix = `hard-${currency.toLowerCase()}`;
       const api = await app.signIn({ mode: 'trading' });
       await api.patch('/me', { data: { display_currency: currency } });
-      await app.reopenWithoutCache();
+      await app.signIn({ brokerIds: [] });
       await expect(page.getByText('Performance details')).toBeVisible();
       await expect(page.getByLabel('Loading')).toHaveCount(0);
       for (const pageNumber of [1, 2, 3]) {
