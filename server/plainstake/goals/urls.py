@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from plainstake.goals import views
+
+urlpatterns = [
+    path("goals", views.GoalListView.as_view()),
+    path("goals/<uuid:goal_id>", views.GoalView.as_view()),
+]

@@ -1,11 +1,4 @@
-import re
-
 import pytest
-
-
-@pytest.fixture
-def read_code(mailoutbox):
-    return lambda: re.search(r"\d{6}", mailoutbox[-1].body)[0]
 
 
 @pytest.fixture
