@@ -1,9 +1,11 @@
 from django.db import transaction
 
+from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.services import remove_connection
 from plainstake.common.errors import InvalidFieldError
 from plainstake.market_data.selectors import get_latest_fx_rates
 from plainstake.notifications.services import remove_push_token
+from plainstake.sync.locks import lock_user_sync
 from plainstake.users.models import EmailCode, User
 from plainstake.users.sessions import end_session, get_refresh_token_session
 
@@ -28,12 +30,17 @@ def sign_out(*, refresh: str, push_token: str | None = None) -> None:
     end_session(session)
 
 
-@transaction.atomic
+def unlink_connection(connection: BrokerConnection) -> None:
+    with lock_user_sync(connection.user_id):
+        remove_connection(connection)
+
+
 def delete_user(user: User) -> None:
     """Every row that belongs to user cascades from it. Broker tokens are kept, detached, until they are revoked."""
-    for connection in user.connections.all():
-        remove_connection(connection)
-    for session in user.sessions.all():
-        end_session(session)
-    EmailCode.objects.filter(email=user.email).delete()
-    user.delete()
+    with lock_user_sync(user.id), transaction.atomic():
+        for connection in user.connections.all():
+            remove_connection(connection)
+        for session in user.sessions.all():
+            end_session(session)
+        EmailCode.objects.filter(email=user.email).delete()
+        user.delete()

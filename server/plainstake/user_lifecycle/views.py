@@ -8,11 +8,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from plainstake.brokers.selectors import get_connection
-from plainstake.brokers.services import remove_connection
 from plainstake.common.serializers import validate_input
 from plainstake.user_lifecycle.selectors import describe_user
 from plainstake.user_lifecycle.serializers import CurrentUserSerializer, PreferencesSerializer, SignOutSerializer
-from plainstake.user_lifecycle.services import delete_user, sign_out, update_preferences
+from plainstake.user_lifecycle.services import delete_user, sign_out, unlink_connection, update_preferences
 from plainstake.users.authentication import get_request_user
 from plainstake.users.serializers import EmailCodeSerializer, EmailSerializer
 from plainstake.users.services import accept_disclaimer, confirm_email_change, request_email_change
@@ -80,5 +79,5 @@ class SignOutView(PublicView):
 class ConnectionView(APIView):
     @extend_schema(operation_id="removeConnection", responses={204: None})
     def delete(self, request: Request, connection_id: UUID) -> Response:
-        remove_connection(get_connection(user=get_request_user(request), connection_id=connection_id))
+        unlink_connection(get_connection(user=get_request_user(request), connection_id=connection_id))
         return Response(status=status.HTTP_204_NO_CONTENT)
