@@ -1537,6 +1537,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /goals:
+    get:
+      operationId: listGoals
+      tags:
+      - goals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GoalList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createGoal
+      tags:
+      - goals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GoalProgress'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /goals/{goal_id}:
+    put:
+      operationId: updateGoal
+      parameters:
+      - in: path
+        name: goal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - goals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GoalProgress'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteGoal
+      parameters:
+      - in: path
+        name: goal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - goals
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /instruments:
     get:
       operationId: searchInstruments
@@ -4117,6 +4241,123 @@ components:
       - value
       - weight
       - weight_in_fund
+    GoalAccount:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        value:
+          type: string
+          format: decimal
+          nullable: true
+      required:
+      - id
+      - name
+      - value
+    GoalList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GoalProgress'
+      required:
+      - results
+    GoalProgress:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        status:
+          enum:
+          - in_progress
+          - reached
+          - overdue
+          type: string
+          x-spec-enum-id: 52b5b7babf7bdda0
+        months_left:
+          type: integer
+        progress:
+          type: string
+          format: decimal
+          nullable: true
+        remaining_amount:
+          type: string
+          format: decimal
+          nullable: true
+        monthly_amount:
+          type: string
+          format: decimal
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        currency:
+          type: string
+        target_amount:
+          type: string
+          format: decimal
+        target_date:
+          type: string
+          format: date
+        current_amount:
+          type: string
+          format: decimal
+          nullable: true
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/GoalAccount'
+        overlapping_goal_names:
+          type: array
+          items:
+            type: string
+      required:
+      - accounts
+      - currency
+      - current_amount
+      - id
+      - monthly_amount
+      - months_left
+      - name
+      - overlapping_goal_names
+      - progress
+      - remaining_amount
+      - status
+      - target_amount
+      - target_date
+    GoalRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        target_amount:
+          type: string
+          format: decimal
+        target_date:
+          type: string
+          format: date
+        account_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - account_ids
+      - name
+      - target_amount
+      - target_date
     HoldingDetail:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
