@@ -10,6 +10,7 @@ from plainstake.brokers.interface import ConnectionMode
 from plainstake.brokers.login import complete_login, get_broker, start_login
 from plainstake.brokers.models import BrokerConnection
 from plainstake.notifications.services import register_push_token
+from plainstake.sync.services import sync_connection
 from plainstake.users.models import User
 from plainstake.users.sessions import SessionTokens, create_session
 
@@ -26,8 +27,6 @@ def link_broker(
     user: User, broker_id: str, mode: ConnectionMode, connection_id: UUID | None = None
 ) -> BrokerConnection:
     """Go through the hosted login and sync, history included."""
-    from plainstake.sync.services import sync_connection
-
     connection = connect_broker(user, broker_id, mode, connection_id)
     sync_connection(connection.id)
     connection.refresh_from_db()

@@ -66,12 +66,12 @@ class AccountLedger:
         empty_holding = BrokerHolding(symbol, listing.name, Decimal(0), listing.asset_type, cost_basis=Decimal(0))
         self.holdings[symbol] = apply_trade(self.holdings.get(symbol, empty_holding), quantity, amount)
 
-    def settle_cash(self, transfer_day: date, target_balance: Decimal) -> None:
-        """Reach target_balance with one round transfer. The remainder counts as cash held from the start."""
+    def settle_cash(self, deposit_day: date, target_balance: Decimal) -> None:
+        """Raise the cash to target_balance with a round deposit. The remainder counts as held from the start."""
         amount = Decimal(floor((target_balance - self.cash_balance) / DEPOSIT_STEP) * DEPOSIT_STEP)
-        if amount:
-            self.record_activity(transfer_day, ActivityType.DEPOSIT if amount > 0 else ActivityType.WITHDRAWAL, amount)
-        self.cash_balance = target_balance
+        if amount > 0:
+            self.record_activity(deposit_day, ActivityType.DEPOSIT, amount)
+        self.cash_balance = max(self.cash_balance, target_balance)
 
 
 def list_trades(sample: Mapping[str, Any]) -> list[tuple[int, str, Decimal]]:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 
 from django.apps import apps
 from django.core.cache import cache
-from django.db import connections, router, transaction
+from django.db import OperationalError, connections, router, transaction
 from django.db.models import Model
 
 from dev.market_controls import clear_market_overrides
@@ -12,7 +12,7 @@ from dev.models import LoadedScenario, MarketOverride
 from dev.scenarios.calendar import get_latest_trading_day
 from dev.scenarios.parser import parse_scenario
 from dev.scenarios.store import save_scenario
-from plainstake.market_data.models import Instrument
+from plainstake.market_data.models import Instrument, LatestQuote
 from plainstake.market_data.services import ensure_market_data, refresh_shared_data
 
 MARKET_DATA_APP_LABEL = "market_data"
@@ -40,7 +40,8 @@ def reset_database(document: str | None) -> None:
         if model._meta.app_label not in PRESERVED_APP_LABELS and model not in (LoadedScenario, MarketOverride)
     )
     cache.clear()
-    if document is None and LoadedScenario.objects.filter(anchor_date=get_latest_trading_day()).exists():
+    is_default_loaded = LoadedScenario.objects.filter(anchor_date=get_latest_trading_day()).exists()
+    if document is None and is_default_loaded and LatestQuote.objects.exists():
         # The stored history is already the default scenario's, and storing it again would take seconds.
         clear_market_overrides()
     else:
@@ -48,10 +49,18 @@ def reset_database(document: str | None) -> None:
 
 
 def delete_all_rows(models: Iterable[type[Model]]) -> None:
-    """Use DELETE, which on small tables is far faster than TRUNCATE. Foreign keys are checked at the commit."""
     aliases_by_table = {model._meta.db_table: router.db_for_write(model) for model in models}
     for alias in set(aliases_by_table.values()):
         tables = [f'"{table}"' for table, table_alias in aliases_by_table.items() if table_alias == alias]
-        with transaction.atomic(using=alias), connections[alias].cursor() as cursor:
-            cursor.execute(f"LOCK TABLE {', '.join(tables)} IN EXCLUSIVE MODE")
-            cursor.execute("; ".join(f"DELETE FROM {table}" for table in tables))
+        try:
+            empty_tables(alias, tables)
+        except OperationalError:
+            # A deadlock with a running task, which has the locks that it needs once this transaction is aborted.
+            empty_tables(alias, tables)
+
+
+def empty_tables(alias: str, tables: list[str]) -> None:
+    """Use DELETE, which on small tables is far faster than TRUNCATE. Foreign keys are checked at the commit."""
+    with transaction.atomic(using=alias), connections[alias].cursor() as cursor:
+        cursor.execute(f"LOCK TABLE {', '.join(tables)} IN EXCLUSIVE MODE")
+        cursor.execute("; ".join(f"DELETE FROM {table}" for table in tables))

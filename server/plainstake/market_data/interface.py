@@ -133,7 +133,8 @@ class MarketData(Protocol):
 
     def get_corporate_actions(
         self, symbols: Sequence[str], start_date: datetime.date
-    ) -> Mapping[str, CorporateActions]: ...
+    ) -> Mapping[str, CorporateActions]:
+        """A symbol without any gets an empty entry. A missing entry means unknown, and holds back its closes."""
 
     def get_benchmark_closes(self, start_date: datetime.date) -> DailyValues:
         """Return the S&P 500 total return index for every trading day, with the latest level for the current one."""

@@ -16,7 +16,7 @@ from plainstake.market_data.selectors import InstrumentSummary, get_instruments
 from plainstake.market_data.symbols import normalize_symbol
 
 DEFAULT_RESULT_LIMIT = 20
-MIN_MISSPELLED_QUERY_LENGTH = 4
+MIN_MISSPELLED_QUERY_LENGTH = 3
 MIN_SIMILARITY = 78
 MAX_SEARCH_TERM_COUNT = 40
 

@@ -4,11 +4,11 @@ import datetime
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
-from math import prod
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
+from plainstake.analytics.market_history import calculate_split_ratio
 from plainstake.market_data.interface import (
     AssetType,
     CorporateActions,
@@ -194,11 +194,6 @@ def get_corporate_actions(
     splits = read_series(SeriesKind.SPLIT, requested_symbols, start_date)
     dividends = read_series(SeriesKind.DIVIDEND, requested_symbols, start_date)
     return {symbol: CorporateActions(splits.get(symbol, {}), dividends.get(symbol, {})) for symbol in requested_symbols}
-
-
-def calculate_split_ratio(splits: DailyValues, start_date: datetime.date, end_date: datetime.date) -> Decimal:
-    """Return how many shares on end_date one share held at the close of start_date has become."""
-    return prod((ratio for day, ratio in splits.items() if start_date < day <= end_date), start=Decimal(1))
 
 
 def adjust_for_splits(amounts: DailyValues, splits: DailyValues, end_date: datetime.date) -> DailyValues:

@@ -45,7 +45,7 @@ def get_refresh_start_date(last_stored_date: date | None) -> date:
 
 
 def ensure_market_data(symbols: Iterable[str]) -> None:
-    """Fetch the data of the symbols that are in the catalog and not yet tracked, and track them from now on."""
+    """Fetch the data of the symbols that are in the catalog and not yet tracked."""
     if not MarketState.objects.exists():
         refresh_shared_data()
     untracked_instruments = Instrument.objects.filter(symbol__in=symbols, is_tracked=False)
@@ -54,7 +54,6 @@ def ensure_market_data(symbols: Iterable[str]) -> None:
         return
     refresh_instruments(new_symbols)
     refresh_quotes(new_symbols)
-    Instrument.objects.filter(symbol__in=new_symbols).update(is_tracked=True)
 
 
 def list_tracked_symbols() -> list[str]:
@@ -110,13 +109,13 @@ def refresh_shared_data() -> None:
 
 
 def refresh_instruments(symbols: Iterable[str]) -> None:
-    """Refresh everything about the symbols except their quotes."""
+    """Refresh everything about the symbols except their quotes. A symbol is tracked once its history is stored."""
     trading_day = get_market_status().trading_day
     for batch in split_into_batches(symbols, HISTORY_BATCH_SIZE):
         instruments = Instrument.objects.in_bulk(batch)
+        refresh_research(instruments, trading_day)
         with tolerate_outage("closes and corporate actions"):
             fetch_history(instruments.values(), trading_day)
-        refresh_research(instruments, trading_day)
 
 
 def fetch_history(instruments: Iterable[Instrument], trading_day: date) -> None:

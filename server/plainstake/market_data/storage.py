@@ -9,6 +9,7 @@ from typing import TypeVar
 
 from django.db import models, transaction
 
+from plainstake.analytics.market_history import calculate_split_ratio
 from plainstake.market_data.interface import (
     AnalystReport,
     CorporateActions,
@@ -30,7 +31,7 @@ from plainstake.market_data.models import (
     NewsArticle,
     SeriesKind,
 )
-from plainstake.market_data.selectors import EXCHANGE_TIME_ZONE, calculate_split_ratio
+from plainstake.market_data.selectors import EXCHANGE_TIME_ZONE
 from plainstake.market_data.series import WRITE_BATCH_SIZE, merge_series, read_series
 from plainstake.market_data.symbols import normalize_symbol
 
@@ -142,16 +143,18 @@ def store_history(
     """Store closes and corporate actions together, because a close without its split would read as a loss."""
     splits, dividends, clean_closes = {}, {}, {}
     for symbol, instrument in instruments.items():
-        symbol_actions = actions.get(symbol, CorporateActions())
-        splits[symbol] = clean_series(symbol_actions.splits)
-        dividends[symbol] = clean_series(symbol_actions.dividends, instrument.price_divisor)
+        if symbol not in actions:
+            continue
+        instrument.is_tracked = True
+        splits[symbol] = clean_series(actions[symbol].splits)
+        dividends[symbol] = clean_series(actions[symbol].dividends, instrument.price_divisor)
         clean_closes[symbol] = clean_series(closes.get(symbol, {}), instrument.price_divisor)
         last_date = max(clean_closes[symbol], default=None)
         if last_date and last_date >= (instrument.last_close_date or date.min):
             split_ratio = calculate_split_ratio(splits[symbol], last_date, trading_day)
             instrument.last_close = clean_closes[symbol][last_date] / split_ratio
             instrument.last_close_date = last_date
-    upsert_rows(Instrument, instruments.values(), ["last_close", "last_close_date"])
+    upsert_rows(Instrument, instruments.values(), ["is_tracked", "last_close", "last_close_date"])
     merge_series(SeriesKind.SPLIT, splits)
     merge_series(SeriesKind.DIVIDEND, dividends)
     merge_series(SeriesKind.CLOSE, clean_closes)
