@@ -1,7 +1,32 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { listConnectionsOptions } from '@/services/api/generated';
+import { getConnectionDependentsOptions, listConnectionsOptions, removeConnection } from '@/services/api/generated';
 
 export function useConnectionsQuery() {
   return useQuery({ ...listConnectionsOptions(), select: ({ results }) => results });
+}
+
+/** The data is null if the connection does not exist. */
+export function useConnectionQuery(connectionId: string) {
+  return useQuery({
+    ...listConnectionsOptions(),
+    select: ({ results }) => results.find(({ id }) => id === connectionId) ?? null,
+  });
+}
+
+/** Never cached, because the user confirms a removal against this list. */
+export function useConnectionDependentsQuery(connectionId: string) {
+  return useQuery({
+    ...getConnectionDependentsOptions({ path: { connection_id: connectionId } }),
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useRemoveConnectionMutation(connectionId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => removeConnection({ path: { connection_id: connectionId } }),
+    onSuccess: () => void queryClient.invalidateQueries(),
+  });
 }

@@ -30,8 +30,6 @@ export const settings = {
     enableTrading: 'Turn on trading',
     reconnect: 'Reconnect',
     remove: 'Remove connection',
-    missingTitle: 'Connection removed',
-    missing: 'This broker is no longer connected to Plainstake.',
   },
   removal: {
     title: 'Remove {{broker}}?',

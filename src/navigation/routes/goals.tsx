@@ -1,3 +1,6 @@
+import { GoalEditorScreen } from '@/screens/goals/GoalEditorScreen';
+import { GoalsScreen } from '@/screens/goals/GoalsScreen';
+
 import type { FeatureRoutes } from '../types';
 
 export type GoalsParamList = {
@@ -5,4 +8,7 @@ export type GoalsParamList = {
   GoalEditor: { goalId?: string } | undefined;
 };
 
-export const goalsRoutes: FeatureRoutes<GoalsParamList> = {};
+export const goalsRoutes: FeatureRoutes<GoalsParamList> = {
+  Goals: { component: GoalsScreen },
+  GoalEditor: { component: GoalEditorScreen, isModal: true },
+};

@@ -1,3 +1,9 @@
+import { ChangeEmailScreen } from '@/screens/settings/ChangeEmailScreen';
+import { ConnectionDetailScreen } from '@/screens/settings/ConnectionDetailScreen';
+import { CurrencyPickerScreen } from '@/screens/settings/CurrencyPickerScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { DisclaimerDetailScreen } from '@/screens/settings/DisclaimerDetailScreen';
+
 import type { FeatureRoutes } from '../types';
 
 export type SettingsParamList = {
@@ -8,4 +14,10 @@ export type SettingsParamList = {
   DeleteAccount: undefined;
 };
 
-export const settingsRoutes: FeatureRoutes<SettingsParamList> = {};
+export const settingsRoutes: FeatureRoutes<SettingsParamList> = {
+  CurrencyPicker: { component: CurrencyPickerScreen },
+  ChangeEmail: { component: ChangeEmailScreen },
+  ConnectionDetail: { component: ConnectionDetailScreen },
+  DisclaimerDetail: { component: DisclaimerDetailScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
+};

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
 import { DisclaimerPoints } from '@/components/features/auth/DisclaimerPoints';
-import { ScreenIntro } from '@/components/features/auth/ScreenIntro';
 import { Banner } from '@/components/global/Banner';
 import { Screen } from '@/components/global/Screen';
+import { ScreenIntro } from '@/components/global/ScreenIntro';
 import { useSession } from '@/hooks/auth/session';
 import { useAcceptDisclaimerMutation } from '@/hooks/settings/me';
 import { getErrorMessage } from '@/services/api/errors';

@@ -6,13 +6,13 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Text } from '@/components/base/Text';
+import { ScreenIntro } from '@/components/global/ScreenIntro';
 import { useToast } from '@/components/global/Toast';
 import { useCountdown } from '@/hooks/auth/countdown';
 import { useColors } from '@/hooks/useColors';
 import { getErrorCode, getErrorMessage, getErrorStatus } from '@/services/api/errors';
 
 import { CODE_LENGTH, CodeInput } from './CodeInput';
-import { ScreenIntro } from './ScreenIntro';
 
 const RESEND_DELAY_SECONDS = 30;
 const UNUSABLE_CODE_ERRORS = ['code_expired', 'code_attempts_exceeded'];

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/base/IconTile';
-import { ListRow } from '@/components/base/ListRow';
+import { PointRow } from '@/components/base/PointRow';
 import { Section } from '@/components/base/Section';
 
 const POINTS = [
@@ -16,13 +15,12 @@ export function DisclaimerPoints({ footer }: { footer?: string }) {
   return (
     <Section footer={footer}>
       {POINTS.map(({ key, icon, tint }) => (
-        <ListRow
+        <PointRow
           key={key}
-          className="items-start py-3.5"
-          leading={<IconTile icon={icon} tint={tint} />}
+          icon={icon}
+          tint={tint}
           title={t(`disclaimer.points.${key}.title`)}
-          titleLines={0}
-          subtitle={t(`disclaimer.points.${key}.text`)}
+          text={t(`disclaimer.points.${key}.text`)}
         />
       ))}
     </Section>

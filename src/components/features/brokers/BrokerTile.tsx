@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+
+import { SymbolTile } from '@/components/base/SymbolTile';
+
+export function BrokerTile({ name }: { name: string }) {
+  return (
+    <View aria-hidden>
+      <SymbolTile symbol={name.charAt(0).toUpperCase()} />
+    </View>
+  );
+}

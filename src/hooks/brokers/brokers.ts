@@ -1,0 +1,35 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { completeBrokerLogin, listBrokersOptions, startBrokerLoginMutation } from '@/services/api/generated';
+import { invalidateOperations } from '@/services/api/invalidation';
+
+// The server reads every account from the broker before it responds, and the callback URL is valid only once.
+const COMPLETION_TIMEOUT_MS = 60_000;
+
+export function useBrokersQuery() {
+  return useQuery({ ...listBrokersOptions(), select: ({ results }) => results });
+}
+
+export function useBrokerName(brokerId: string | undefined): string {
+  const { t } = useTranslation('brokers');
+  return useBrokersQuery().data?.find(({ id }) => id === brokerId)?.name ?? t('login.fallbackName');
+}
+
+export function useStartBrokerLoginMutation() {
+  return useMutation(startBrokerLoginMutation());
+}
+
+export function useCompleteBrokerLoginMutation() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(callbackUrl: string) {
+      return (await completeBrokerLogin({ body: { callback_url: callbackUrl }, timeout: COMPLETION_TIMEOUT_MS })).data;
+    },
+    // Also after an error, because a request that timed out may have created the connection.
+    async onSettled() {
+      void queryClient.invalidateQueries();
+      await invalidateOperations(queryClient, ['listConnections']);
+    },
+  });
+}

@@ -1,0 +1,26 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { type GoalRequest, createGoal, deleteGoal, listGoalsOptions, updateGoal } from '@/services/api/generated';
+import { invalidateOperations } from '@/services/api/invalidation';
+
+export function useGoalsQuery() {
+  return useQuery({ ...listGoalsOptions(), select: ({ results }) => results });
+}
+
+/** Updates the goal with `goalId`, or creates one without it. Resolves once the list shows the change. */
+export function useSaveGoalMutation(goalId?: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: GoalRequest) =>
+      goalId ? updateGoal({ path: { goal_id: goalId }, body }) : createGoal({ body }),
+    onSuccess: () => invalidateOperations(queryClient, ['listGoals']),
+  });
+}
+
+export function useDeleteGoalMutation(goalId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteGoal({ path: { goal_id: goalId } }),
+    onSuccess: () => void invalidateOperations(queryClient, ['listGoals']),
+  });
+}
