@@ -32,7 +32,7 @@ export class AppDriver {
 
   async open(path = '/'): Promise<void> {
     await this.page.goto(path);
-    await this.page.waitForFunction(() => window.devNavigation?.isReady(), undefined, { timeout: 120_000 });
+    await this.page.waitForFunction(() => window.devNavigation !== undefined, undefined, { timeout: 120_000 });
   }
 
   /** Opens the app on Portfolio, and returns an API client that is signed in as the same user. */
@@ -40,15 +40,49 @@ export class AppDriver {
     const response = await this.server.request.post('/dev/sessions', { data: { email, broker_ids: brokerIds, mode } });
     const { access, refresh } = await response.json();
 
-    // Local storage is writable from any document of the app's origin, and this one loads no bundle.
-    await this.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
-    await this.page.goto('/blank');
+    await this.openBlankPage();
     const storedSession = JSON.stringify({ id: crypto.randomUUID(), access, refresh });
     await this.page.evaluate((value) => localStorage.setItem('session', value), storedSession);
 
     await this.open();
     await expect(this.page.getByRole('tab', { name: 'Portfolio' })).toBeVisible();
     return createApiContext({ Authorization: `Bearer ${access}` });
+  }
+
+  /** Restarts the app with an empty offline cache, so that it shows changes made through the API. */
+  async reloadWithoutCache(path = '/'): Promise<void> {
+    await this.openBlankPage();
+    await this.page.evaluate(() => localStorage.removeItem('REACT_QUERY_OFFLINE_CACHE'));
+    await this.open(path);
+  }
+
+  /** Goes from Welcome to code entry. */
+  async requestCode(email = TEST_EMAIL): Promise<void> {
+    await this.page.getByLabel('Your e-mail').fill(email);
+    await this.tap('Send me a code');
+    await expect(this.page.getByLabel('6-digit code')).toBeVisible();
+  }
+
+  async enterCode(email = TEST_EMAIL): Promise<void> {
+    await expect(this.page.getByLabel('6-digit code')).toBeVisible();
+    await this.page.getByLabel('6-digit code').fill(await this.server.getLatestCode(email));
+  }
+
+  /** Presses a button in the topmost sheet or screen. A row's name includes its subtitle and value. */
+  async tap(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('button', { name }).last().click();
+  }
+
+  /** The development banners cover the header. */
+  async dismissBanners(): Promise<void> {
+    await this.page.getByRole('button', { name: 'Dismiss banner' }).first().waitFor();
+    for (const button of (await this.page.getByRole('button', { name: 'Dismiss banner' }).all()).reverse()) {
+      await button.click();
+    }
+  }
+
+  getBrokerPageButton(name: string): Locator {
+    return this.page.frameLocator('iframe').getByRole('button', { name, exact: true });
   }
 
   async openScreen<Name extends keyof ParamList>(name: Name, params?: ParamList[Name]): Promise<void> {
@@ -67,10 +101,14 @@ export class AppDriver {
     await this.page.context().setOffline(false);
   }
 
-  /** Answers API requests whose path matches `pathGlob` with a 500. */
+  /** Answers API requests whose path matches `pathGlob` with `json`. */
+  async stubResponse(pathGlob: string, json: object, status = 200): Promise<void> {
+    await this.page.route(toUrlGlob(pathGlob), (route) => route.fulfill({ status, json, headers: CORS_HEADERS }));
+  }
+
   async stubError(pathGlob: string): Promise<void> {
     const json = { type: 'server_error', errors: [{ code: 'error', detail: 'Stubbed error.', attr: null }] };
-    await this.page.route(toUrlGlob(pathGlob), (route) => route.fulfill({ status: 500, json, headers: CORS_HEADERS }));
+    await this.stubResponse(pathGlob, json, 500);
   }
 
   /** Leaves API requests whose path matches `pathGlob` unanswered. */
@@ -95,6 +133,12 @@ export class AppDriver {
       });
     }
     await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  /** Gives access to the app's local storage while the app is not running. */
+  private async openBlankPage(): Promise<void> {
+    await this.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
+    await this.page.goto('/blank');
   }
 }
 

@@ -21,6 +21,18 @@ export class ServerDriver {
     await this.request.patch('/dev/market', { data: changes });
   }
 
+  /** The keys are the values of `Failure` in server/dev/failures.py. */
+  async setFailures(failures: Record<string, boolean>): Promise<void> {
+    await this.request.patch('/dev/failures', { data: failures });
+  }
+
+  async getLatestCode(email: string): Promise<string> {
+    const { emails } = await this.getOutbox();
+    const code = emails.findLast(({ to }) => to === email)?.body.match(/\b\d{6}\b/)?.[0];
+    if (!code) throw new Error(`The outbox has no code for ${email}`);
+    return code;
+  }
+
   async runJob(name: string): Promise<void> {
     await this.request.post(`/dev/jobs/${name}`);
   }

@@ -2,12 +2,6 @@ export const common = {
   appName: 'Plainstake',
   benchmark: 'S&P 500',
   tabs: { Portfolio: 'Portfolio', Ask: 'Ask', Ideas: 'Ideas', Alerts: 'Alerts', Settings: 'Settings' },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   actions: {
     back: 'Back',
     cancel: 'Cancel',

@@ -21,7 +21,7 @@ import { useColors } from '@/hooks/useColors';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/errors';
-import type { Currency } from '@/services/api/generated';
+import type { DisplayCurrency } from '@/services/api/generated';
 
 export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker'>) {
   const { t } = useTranslation('settings');
@@ -41,7 +41,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
     });
   }
 
-  function renderCurrencies(currencies: Currency[]) {
+  function renderCurrencies(currencies: DisplayCurrency[]) {
     const matchingCurrencies = currencies
       .filter(({ code, name }) => matchesQuery(`${code} ${name}`, query))
       .sort((first, second) => Number(second.code === displayCurrency) - Number(first.code === displayCurrency));
