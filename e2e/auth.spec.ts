@@ -12,7 +12,7 @@ test('a new user signs in by code and must accept the disclaimer before the app 
   await expect(page.getByRole('tab')).toHaveCount(0);
 
   await app.tap('I understand and accept');
-  await expect(page.getByRole('heading', { name: /Connect a broker|Portfolio/ }).first()).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Portfolio' })).toBeVisible();
 });
 
 test('a wrong code is refused and the right one still works', async ({ app, page, server }) => {

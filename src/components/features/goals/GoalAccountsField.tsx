@@ -19,8 +19,9 @@ export function GoalAccountsField({ accounts, otherGoals }: GoalAccountsFieldPro
 
   function describeAccount({ id, broker_name: broker }: LinkedAccount): string {
     const sharingGoals = otherGoals.filter((goal) => goal.accounts.some((account) => account.id === id));
-    if (sharingGoals.length === 0) return broker;
-    return t('editor.countedBy', { broker, count: sharingGoals.length, name: sharingGoals[0]?.name });
+    const [firstGoal] = sharingGoals;
+    if (!firstGoal) return broker;
+    return t('editor.countedBy', { broker, count: sharingGoals.length, name: firstGoal.name });
   }
 
   if (accounts.length === 0) {

@@ -74,7 +74,7 @@ export function GoalCard({ goal, tint, onPress }: GoalCardProps) {
               {nextStep}
             </Note>
           )}
-          {overlappingNames.length > 0 && (
+          {overlappingNames[0] !== undefined && (
             <Note icon="set-center" className="px-0">
               {t('card.overlap', { count: overlappingNames.length, name: overlappingNames[0] })}
             </Note>
