@@ -4,7 +4,7 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from plainstake.common.serializers import OutputSerializer
-from plainstake.user_lifecycle.selectors import CurrentUser
+from plainstake.user_lifecycle.selectors import ConnectionDependents, CurrentUser
 from plainstake.users.serializers import RefreshTokenSerializer
 
 TIME_ZONE_NAMES = available_timezones()
@@ -13,6 +13,11 @@ TIME_ZONE_NAMES = available_timezones()
 class CurrentUserSerializer(OutputSerializer[CurrentUser]):
     class Meta:
         dataclass = CurrentUser
+
+
+class ConnectionDependentsSerializer(OutputSerializer[ConnectionDependents]):
+    class Meta:
+        dataclass = ConnectionDependents
 
 
 class PreferencesSerializer(serializers.Serializer[Any]):

@@ -9,4 +9,5 @@ urlpatterns = [
     path("me/email", views.EmailChangeView.as_view()),
     path("me/email/confirm", views.EmailChangeConfirmationView.as_view()),
     path("connections/<uuid:connection_id>", views.ConnectionView.as_view()),
+    path("connections/<uuid:connection_id>/dependents", views.ConnectionDependentsView.as_view()),
 ]

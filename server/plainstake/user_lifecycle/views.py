@@ -9,8 +9,13 @@ from rest_framework.views import APIView
 
 from plainstake.brokers.selectors import get_connection
 from plainstake.common.serializers import validate_input
-from plainstake.user_lifecycle.selectors import describe_user
-from plainstake.user_lifecycle.serializers import CurrentUserSerializer, PreferencesSerializer, SignOutSerializer
+from plainstake.user_lifecycle.selectors import describe_user, get_connection_dependents
+from plainstake.user_lifecycle.serializers import (
+    ConnectionDependentsSerializer,
+    CurrentUserSerializer,
+    PreferencesSerializer,
+    SignOutSerializer,
+)
 from plainstake.user_lifecycle.services import delete_user, sign_out, unlink_connection, update_preferences
 from plainstake.users.authentication import get_request_user
 from plainstake.users.serializers import EmailCodeSerializer, EmailSerializer
@@ -74,6 +79,13 @@ class SignOutView(PublicView):
     def post(self, request: Request) -> Response:
         sign_out(**validate_input(SignOutSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class ConnectionDependentsView(APIView):
+    @extend_schema(operation_id="getConnectionDependents", responses=ConnectionDependentsSerializer)
+    def get(self, request: Request, connection_id: UUID) -> Response:
+        connection = get_connection(user=get_request_user(request), connection_id=connection_id)
+        return Response(ConnectionDependentsSerializer(get_connection_dependents(connection)).data)
 
 
 class ConnectionView(APIView):
