@@ -1232,6 +1232,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /connections/{connection_id}/dependents:
+    get:
+      operationId: getConnectionDependents
+      parameters:
+      - in: path
+        name: connection_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - connections
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConnectionDependents'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /conversations:
     get:
       operationId: listConversations
@@ -3870,6 +3903,30 @@ components:
           minItems: 1
       required:
       - order_ids
+    ConnectionDependents:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        basket_names:
+          type: array
+          items:
+            type: string
+        plan_basket_names:
+          type: array
+          items:
+            type: string
+        open_order_count:
+          type: integer
+        goal_names:
+          type: array
+          items:
+            type: string
+      required:
+      - basket_names
+      - goal_names
+      - open_order_count
+      - plan_basket_names
     Contribution:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
