@@ -1,4 +1,4 @@
-from django.urls import path
+from django.urls import include, path
 
 from plainstake.assistant import views
 
@@ -8,4 +8,5 @@ urlpatterns = [
     path("conversations/<uuid:conversation_id>/messages", views.MessageListView.as_view()),
     path("conversations/<uuid:conversation_id>/messages/<uuid:message_id>", views.MessageDetailView.as_view()),
     path("conversations/<uuid:conversation_id>/messages/<uuid:message_id>/retry", views.MessageRetryView.as_view()),
+    path("", include("plainstake.assistant.analyses.urls")),
 ]

@@ -7,6 +7,7 @@ from decimal import Decimal
 from django.http import Http404
 
 from plainstake.market_data import selectors
+from plainstake.market_data.dividends import get_dividend_rates
 from plainstake.market_data.interface import EarningsDate, FundConstituents, NewsItem
 from plainstake.market_data.selectors import AnalystTargets, InstrumentPrice, InstrumentProfile
 
@@ -77,15 +78,14 @@ def get_instrument_detail(symbol: str) -> InstrumentDetail:
     actions = selectors.get_corporate_actions([symbol], year_start)[symbol]
     closes = selectors.get_current_closes(symbol, year_start)
     year_prices = selectors.adjust_for_splits(closes, actions.splits, status.trading_day).values()
-    dividends = selectors.adjust_for_splits(actions.dividends, actions.splits, status.trading_day)
-    year_dividend = sum(amount for day, amount in dividends.items() if day <= status.trading_day)
+    dividend_rate = get_dividend_rates([symbol], status.trading_day).get(symbol)
     return InstrumentDetail(
         profile=profile,
         quote=describe_quote(price) if price else None,
         is_market_open=status.is_open,
         year_low=min(year_prices, default=None),
         year_high=max(year_prices, default=None),
-        dividend_yield=year_dividend / price.price if price and year_dividend else None,
+        dividend_yield=dividend_rate.dividend_yield if dividend_rate else None,
         analyst_view=analyst_view,
         analyst_upside=mean_target / price.price - 1 if price and mean_target else None,
         next_earnings=selectors.get_next_earnings([symbol]).get(symbol),

@@ -245,9 +245,9 @@ def get_earnings_dates(
     ]
 
 
-def get_next_earnings(symbols: Iterable[str]) -> dict[str, EarningsDate]:
-    """Return each symbol's first earnings date on or after the current trading day."""
-    upcoming_dates = get_earnings_dates(symbols, get_market_status().trading_day, datetime.date.max)
+def get_next_earnings(symbols: Iterable[str], start_date: datetime.date | None = None) -> dict[str, EarningsDate]:
+    """Return each symbol's first earnings date on or after start_date, by default the current trading day."""
+    upcoming_dates = get_earnings_dates(symbols, start_date or get_market_status().trading_day, datetime.date.max)
     return {earnings.symbol: earnings for earnings in reversed(upcoming_dates)}
 
 

@@ -1,0 +1,1 @@
+"""One module per intent. Each has one entry point, which fills an AnswerBuilder."""

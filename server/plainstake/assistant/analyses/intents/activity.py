@@ -1,0 +1,170 @@
+"""activity_history: fees, trades, deposits and other account activity."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from decimal import Decimal
+
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import ListCardRow
+from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.requests import RequestedPeriod
+from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
+from plainstake.brokers.models import Account
+from plainstake.portfolio.results.changes import PortfolioActivity
+from plainstake.portfolio.selectors.activities import list_activities
+
+
+@dataclass(frozen=True)
+class ActivityTopic:
+    pattern: str
+    types: tuple[str, ...]
+    noun: str
+    # A sentence opening with the placeholder "amount".
+    total_template: str | None = None
+
+
+# The first match applies.
+TOPICS = {
+    "fees": ActivityTopic(r"\bfees?\b|commission|charge", ("fee",), "fee", "You paid {amount} in fees"),
+    "taxes": ActivityTopic(r"\btax|withh[eo]ld", ("tax",), "tax payment", "You had {amount} of tax withheld"),
+    "interest": ActivityTopic(r"interest", ("interest",), "interest payment", "Your interest came to {amount}"),
+    "dividends": ActivityTopic(r"dividend", ("dividend",), "dividend", "You received {amount} in dividends"),
+    "withdrawals": ActivityTopic(
+        r"^(?!.*deposit).*(withdr[ae]w|t(ake|ook|aken) out|pull(ed)? out)",
+        ("withdrawal",),
+        "withdrawal",
+        "You withdrew {amount}",
+    ),
+    "deposits": ActivityTopic(
+        r"^(?!.*withdr).*(deposit|contribut|put in\b|added|paid in\b|funded)",
+        ("deposit",),
+        "deposit",
+        "You deposited {amount}",
+    ),
+    "cash_flows": ActivityTopic(r"deposit|in and out", ("deposit", "withdrawal"), "cash transfer"),
+    "transfers": ActivityTopic(r"transfer", ("transfer_in", "transfer_out", "deposit", "withdrawal"), "transfer"),
+    "trades": ActivityTopic(r"\btrad(e|ing)|\borders?\b|(bought|buy).*(sold|sell)", ("buy", "sell"), "trade"),
+    "sales": ActivityTopic(r"\bsell|\bsold|\bsales?\b|reali[sz]ed", ("sell",), "sale", "You sold {amount} of shares"),
+    "purchases": ActivityTopic(r"\bbuy|bought|purchase", ("buy",), "purchase", "You bought {amount} of shares"),
+}
+ALL_ACTIVITY = ActivityTopic("", (), "transaction")
+TYPE_LABELS = {
+    "buy": "purchase",
+    "sell": "sale",
+    "dividend": "dividend",
+    "interest": "interest payment",
+    "fee": "fee",
+    "tax": "tax payment",
+    "deposit": "deposit",
+    "withdrawal": "withdrawal",
+    "transfer_in": "transfer in",
+    "transfer_out": "transfer out",
+    "corporate_action": "company event",
+}
+MAX_NAMED_TYPE_COUNT = 4
+
+
+def answer_activity_history(answer: AnswerBuilder) -> None:
+    topic_key = answer.find_detail({key: topic.pattern for key, topic in TOPICS.items()})
+    topic = TOPICS[topic_key] if topic_key else ALL_ACTIVITY
+    answer.title = f"Your {topic.noun}s"
+    answer.follow_ups = ["How much have I deposited?", "What have I paid in fees?", "What were my last trades?"]
+    period = answer.request.period or RequestedPeriod(Period.ALL)
+    activities = [item for item in load_activities(answer, period) if not topic.types or item.type in topic.types]
+    names = join_words([answer.get_name(symbol) for symbol in answer.symbols])
+    scope_phrase = f"{f' for {names}' if names else ''}{answer.account_phrase} {describe_period(period)}"
+    if answer.has_mention(r"reali[sz]ed"):
+        answer.add_sentence("I don’t have the realized gain on past sales; your broker’s statement shows that.")
+    if not activities:
+        answer.add_sentence(f"I see no {topic.noun}s{scope_phrase}.")
+    elif answer.has_mention(r"\bfirst\b|earliest|how long"):
+        answer.add_sentence(
+            f"The first {topic.noun} I can see was {_describe_activity(answer, activities[-1], topic)}."
+        )
+        answer.add_sentence(_describe_total(answer, topic, activities, scope_phrase))
+    else:
+        sentences = [
+            _describe_total(answer, topic, activities, scope_phrase),
+            f"Your latest {topic.noun} was {_describe_activity(answer, activities[0], topic)}.",
+        ]
+        is_latest_first = answer.has_mention(r"\bwhen\b|latest|most recent|\blast (?!\d|year|month|week|quarter)")
+        for sentence in reversed(sentences) if is_latest_first else sentences:
+            answer.add_sentence(sentence)
+    add_coverage_limit(answer, period)
+    if topic_key == "fees" and any(position.is_fund for position in answer.portfolio.holdings):
+        answer.add_sentence("Funds also take a yearly fee out of their price, which never shows up as a charge.")
+    answer.set_list_card(capitalize_first(f"{topic.noun}s"), [_build_row(answer, item) for item in activities])
+
+
+def load_activities(answer: AnswerBuilder, period: RequestedPeriod) -> list[PortfolioActivity]:
+    """Return the activities of period, newest first, limited to the question's symbols if it has any."""
+    if not is_measurable(period, answer.portfolio.trading_day):
+        return []
+    date_range = resolve_date_range(period, answer.portfolio.trading_day)
+    activities = list_activities(answer.snapshot, date_range.first_date, date_range.last_date)
+    answer.add_step(
+        "Read your account activity",
+        f"{answer.format_count(len(activities), 'entry', 'entries')} {describe_period(period)}. Brokers can take a "
+        "few days to post the latest.",
+    )
+    return [activity for activity in activities if not answer.symbols or activity.symbol in answer.symbols]
+
+
+def add_coverage_limit(answer: AnswerBuilder, period: RequestedPeriod) -> None:
+    """Say where the brokers' records start, if that is inside period."""
+    if not is_measurable(period, answer.portfolio.trading_day):
+        return
+    accounts = Account.objects.filter(id__in=[account.id for account in answer.portfolio.accounts])
+    start_date = max(account.activity_start_date or account.created_at.date() for account in accounts)
+    if resolve_date_range(period, answer.portfolio.trading_day).first_date <= start_date:
+        first_date = answer.format_date(start_date + timedelta(days=1))
+        answer.add_sentence(f"My records are only complete from {first_date}, so anything earlier may be missing.")
+
+
+def _describe_total(
+    answer: AnswerBuilder, topic: ActivityTopic, activities: Sequence[PortfolioActivity], scope_phrase: str
+) -> str:
+    count = answer.format_count(len(activities), topic.noun)
+    if topic.total_template:
+        amount = answer.format_amount(_sum_amounts(activities), "negative" if topic is TOPICS["interest"] else "never")
+        return f"{topic.total_template.format(amount=amount)}{scope_phrase}, across {count}."
+    groups = [[item for item in activities if item.type == activity_type] for activity_type in TYPE_LABELS]
+    parts = [_describe_group(answer, group) for group in groups if group]
+    lead_in = ", including" if len(parts) > MAX_NAMED_TYPE_COUNT else ":"
+    return f"You had {count}{scope_phrase}{lead_in} {join_words(parts[:MAX_NAMED_TYPE_COUNT])}."
+
+
+def _describe_group(answer: AnswerBuilder, group: Sequence[PortfolioActivity]) -> str:
+    label, amount = TYPE_LABELS[group[0].type], _sum_amounts(group)
+    plural_label = label.replace("transfer", "transfers") if label.startswith("transfer") else None
+    count = answer.format_count(len(group), label, plural_label)
+    return f"{count} ({answer.format_amount(amount, 'never')})" if amount else count
+
+
+def _describe_activity(answer: AnswerBuilder, activity: PortfolioActivity, topic: ActivityTopic) -> str:
+    """Return "on March 3: a purchase of 10 shares of Apple for $2,301"."""
+    label = TYPE_LABELS[activity.type]
+    amount = answer.format_amount(activity.amount, "never") if activity.amount else None
+    name = answer.get_name(activity.symbol) if activity.symbol else None
+    if activity.quantity and name:
+        subject = f"{answer.format_shares(activity.quantity)} of {name}{f' for {amount}' if amount else ''}"
+    else:
+        subject = f"{amount or 'an unknown amount'}{f' on {name}' if name else ''}"
+    if label != topic.noun:
+        subject = f"{'an' if label[0] in 'aeiou' else 'a'} {label} of {subject}"
+    return f"on {answer.format_date(activity.date)}: {subject}"
+
+
+def _sum_amounts(activities: Sequence[PortfolioActivity]) -> Decimal:
+    return sum((activity.amount or Decimal(0) for activity in activities), Decimal(0))
+
+
+def _build_row(answer: AnswerBuilder, activity: PortfolioActivity) -> ListCardRow:
+    return ListCardRow(
+        label=" · ".join(filter(None, [capitalize_first(TYPE_LABELS[activity.type]), activity.symbol])),
+        value=answer.format_amount(activity.amount, "always") if activity.amount else "",
+        detail=f"{answer.format_date(activity.date)} · {activity.account_name}",
+        symbol=activity.symbol,
+    )

@@ -1,0 +1,156 @@
+"""analyst_view: price targets and ratings, each with its source and date."""
+
+from datetime import timedelta
+from decimal import Decimal
+
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import AnalystRangeCard, AnswerCard, ListCardRow
+from plainstake.assistant.analyses.formatting import get_tone
+from plainstake.assistant.analyses.wording.holdings import describe_quantity
+from plainstake.assistant.analyses.wording.market_facts import (
+    build_analyst_source,
+    calculate_target_gap,
+    describe_rating,
+    describe_target,
+    describe_target_range,
+)
+from plainstake.market_data.selectors import AnalystTargets, InstrumentPrice, get_analyst_views, get_prices
+
+DETAIL_PATTERNS = {
+    "named_firm": r"goldman|morgan stanley|\bubs\b|barclays|how many analysts (say|rate|have)|upgrad|downgrad",
+    "range": r"highest|lowest|\brange\b|bull and bear|high and low",
+    "rating": r"\brat(ed|ing|e)|\bbuy\b|bullish|bearish|\blike\b|positive",
+}
+OUTDATED_VIEW_AGE = timedelta(days=90)
+CAVEAT = "A price target is an analyst’s opinion of the price in about a year, and it’s often wrong."
+
+
+def answer_analyst_view(answer: AnswerBuilder) -> None:
+    symbols = answer.symbols or [position.symbol for position in answer.portfolio.holdings]
+    views, prices = get_analyst_views(symbols), get_prices(symbols)
+    if len(answer.symbols) != 1:
+        _answer_comparison(answer, symbols, views, prices)
+        return
+    symbol = symbols[0]
+    name = answer.get_name(symbol)
+    answer.title = f"Analysts on {name}"
+    answer.follow_ups = [f"When does {symbol} report earnings?", f"Tell me about {symbol}", "What is a price target?"]
+    if symbol in views and symbol in prices:
+        _answer_view(answer, views[symbol], prices[symbol])
+    elif answer.is_fund(symbol):
+        answer.add_sentence(
+            f"I have no analyst targets for {name}: analysts set them for single companies, and it’s a fund."
+        )
+        answer.follow_ups = [f"What’s inside {symbol}?", f"How has {symbol} done over the past year?"]
+    else:
+        answer.add_sentence(
+            f"I have no analyst targets for {name} that come with a source and a date, so I won’t quote any."
+        )
+
+
+def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice) -> None:
+    name, detail = answer.get_name(view.symbol), answer.find_detail(DETAIL_PATTERNS)
+    if detail == "named_firm":
+        answer.add_sentence(
+            f"I only have the analysts’ combined view of {name}, not each firm’s rating or its changes."
+        )
+    sentences = {}
+    if view.target_mean is not None:
+        sentences["mean"] = (
+            f"Analysts’ average price target for {name} is {describe_target(answer, view.target_mean, price)}."
+        )
+        answer.add_step(
+            "Compared the target with the price",
+            f"{answer.format_price(view.target_mean, price.currency)} ÷ "
+            f"{answer.format_price(price.price, price.currency)} "
+            f"− 1 = {answer.format_percent(calculate_target_gap(view.target_mean, price))}.",
+        )
+    if target_range := describe_target_range(answer, view, price.currency):
+        subject = f"Analysts’ targets for {name}" if detail == "range" or not sentences else "Their targets"
+        sentences["range"] = f"{subject} run from {target_range}."
+    if view.rating:
+        analysts = f" from {answer.format_count(view.analyst_count, 'analyst')}" if view.analyst_count else ""
+        sentences["rating"] = f"{name}’s overall rating{analysts} is “{describe_rating(view.rating)}”."
+    for index, key in enumerate(sorted(sentences, key=lambda key: key != detail)):
+        answer.add_sentence(sentences[key], None if index else build_analyst_source(view))
+    if not sentences:
+        answer.add_sentence(f"I have no complete analyst target or rating for {name}.")
+        return
+    if answer.current_date - view.as_of_date > OUTDATED_VIEW_AGE:
+        answer.add_sentence(f"These date from {answer.format_date(view.as_of_date)}, so they may be out of date.")
+    _add_position_sentence(answer, view, price)
+    answer.add_sentence(CAVEAT)
+    answer.add_step("Checked the source", f"{view.source}, as of {answer.format_date(view.as_of_date)}.")
+    answer.card = AnswerCard(
+        analyst_range=AnalystRangeCard(
+            symbol=view.symbol,
+            currency=price.currency,
+            price=price.price,
+            target_low=view.target_low,
+            target_mean=view.target_mean,
+            target_high=view.target_high,
+            rating=view.rating,
+            source=view.source,
+            as_of_date=view.as_of_date,
+        )
+    )
+
+
+def _add_position_sentence(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice) -> None:
+    position = answer.find_position(view.symbol)
+    if position is None or position.value is None or position.quantity <= 0 or view.target_mean is None:
+        return
+    target_value = position.value * view.target_mean / price.price
+    answer.add_sentence(
+        f"At the average target, your {describe_quantity(answer, position.quantity, position.multiplier)} would "
+        "be worth "
+        f"{answer.format_amount(target_value)}, against {answer.format_amount(position.value)} now."
+    )
+    answer.follow_ups.insert(0, f"What are my options for {view.symbol}?")
+
+
+def _answer_comparison(
+    answer: AnswerBuilder, symbols: list[str], views: dict[str, AnalystTargets], prices: dict[str, InstrumentPrice]
+) -> None:
+    answer.title = "What analysts expect"
+    gaps: dict[str, Decimal] = {
+        symbol: calculate_target_gap(view.target_mean, prices[symbol])
+        for symbol, view in views.items()
+        if view.target_mean is not None and symbol in prices
+    }
+    if not gaps:
+        answer.add_sentence(
+            f"I have no analyst targets with a source and a date for {'those' if answer.symbols else 'your holdings'}."
+        )
+        return
+    is_lowest_first = answer.has_mention(r"least|worst|lowest|downside|overvalued|bearish|\bsell\b|dislike")
+    ranked_symbols = sorted(gaps, key=lambda symbol: gaps[symbol], reverse=not is_lowest_first)
+    for symbol in dict.fromkeys([ranked_symbols[0], ranked_symbols[-1]]):
+        name, view = answer.get_name(symbol), views[symbol]
+        degree = "most" if (symbol == ranked_symbols[0]) != is_lowest_first else "least"
+        opening = (
+            f"Analysts see the {degree} room to rise in {name}" if len(gaps) > 1 else f"I only have targets for {name}"
+        )
+        target = describe_target(answer, view.target_mean or Decimal(0), prices[symbol])
+        answer.add_sentence(f"{opening}: their average target is {target}.", build_analyst_source(view))
+    if missing_count := len(symbols) - len(gaps):
+        answer.add_sentence(
+            f"I have no target for {answer.format_number(missing_count)} of the {answer.format_number(len(symbols))}."
+        )
+    answer.add_sentence(CAVEAT)
+    answer.add_step(
+        "Compared each target with its price",
+        "Average target ÷ latest price − 1, for each target that has a source and a date.",
+    )
+    rows = [
+        ListCardRow(
+            label=answer.get_name(symbol),
+            value=answer.format_percent(gaps[symbol], "always"),
+            detail=f"{views[symbol].source} · {answer.format_date(views[symbol].as_of_date)}",
+            tone=get_tone(gaps[symbol]),
+            symbol=symbol,
+        )
+        for symbol in ranked_symbols
+    ]
+    answer.set_list_card("Average target against the price", rows)
+    answer.follow_ups = [f"What do analysts think of {ranked_symbols[0]}?", "What is a price target?"]

@@ -1,0 +1,186 @@
+"""basket_status: a basket's value, its return beside the S&P 500, its drift and its recurring plan."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint, ListCardRow
+from plainstake.assistant.analyses.formatting import get_tone
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.holdings import join_limited
+from plainstake.assistant.analyses.wording.named_items import select_named_items
+from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period
+from plainstake.baskets.models import PlanStatus
+from plainstake.baskets.performance import get_basket_performance
+from plainstake.baskets.results import BasketDetail, BasketItemDetail, BasketSummary
+from plainstake.baskets.selectors import get_basket, get_basket_detail, list_basket_summaries
+
+DETAIL_PATTERNS = {
+    "plan": r"recurring|\bplan\b|next (buy|run|invest|purchase)|automatic|auto.?invest|schedul",
+    "drift": r"rebalanc|drift|target|out of (line|whack|balance)|(over|under).?weight",
+    "items": r"what'?s in|what is in|contain|holdings|which stocks|made (up )?of",
+    "value": r"worth|value|how much (is|do i have)",
+}
+MAX_DESCRIBED_BASKET_COUNT = 3
+
+
+def answer_basket_status(answer: AnswerBuilder) -> None:
+    answer.title = "Your baskets"
+    answer.follow_ups = ["Do my baskets need rebalancing?", "How are my baskets doing?", "What is rebalancing?"]
+    all_baskets = list_basket_summaries(answer.context.user)
+    if not all_baskets:
+        answer.add_sentence("You don’t have any baskets yet.")
+        answer.add_sentence(
+            "A basket is a group of stocks around one theme, each with a target share, which I track against "
+            "the S&P 500."
+        )
+        answer.add_step("Looked for your baskets", "There are none yet.")
+        answer.actions.append(AnswerAction(kind="open_ideas", label="Browse ideas"))
+        answer.follow_ups = ["What is rebalancing?"]
+        return
+    baskets = select_named_items(answer.request.text, all_baskets) or all_baskets
+    detail = answer.find_detail(DETAIL_PATTERNS)
+    if len(baskets) == 1:
+        _answer_basket(answer, baskets[0], detail)
+    else:
+        _answer_baskets(answer, baskets, detail)
+    answer.actions += [
+        AnswerAction(kind="open_basket", label=f"Open {basket.name}", basket_id=basket.id)
+        for basket in baskets[:MAX_DESCRIBED_BASKET_COUNT]
+    ]
+
+
+def _answer_basket(answer: AnswerBuilder, summary: BasketSummary, detail: str | None) -> None:
+    basket = _load_detail(answer, summary)
+    answer.title = basket.name
+    sentences = {
+        "performance": _describe_performance(answer, summary),
+        "value": _describe_value(answer, basket),
+        "drift": _describe_drift(answer, basket) if basket.has_holdings or detail == "drift" else None,
+        "plan": _describe_plan(answer, basket) if basket.plan or detail == "plan" else None,
+        "items": _describe_items(answer, basket) if detail == "items" else None,
+    }
+    for key in sorted(sentences, key=lambda key: key != detail):
+        if sentence := sentences[key]:
+            answer.add_sentence(sentence)
+    if detail in ("drift", "items"):
+        answer.set_list_card("Weights now", [_build_item_row(answer, item) for item in basket.items])
+
+
+def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], detail: str | None) -> None:
+    if detail is None:
+        baskets = sorted(baskets, key=lambda basket: -(basket.basket_return or 0))
+    elif detail == "drift":
+        baskets = sorted(baskets, key=lambda basket: not basket.is_off_target)
+    describers = {"plan": _describe_plan, "drift": _describe_drift, "items": _describe_items, "value": _describe_value}
+    for summary in baskets[:MAX_DESCRIBED_BASKET_COUNT]:
+        answer.add_sentence(
+            describers[detail](answer, _load_detail(answer, summary))
+            if detail
+            else _describe_performance(answer, summary)
+        )
+    off_target_names = [f"“{basket.name}”" for basket in baskets if basket.is_off_target]
+    if off_target_names and detail != "drift":
+        answer.add_sentence(
+            f"{join_limited(answer, off_target_names)} {'has' if len(off_target_names) == 1 else 'have'} drifted from "
+            "the target weights."
+        )
+    rows = [
+        ListCardRow(
+            label=basket.name,
+            value="Unknown" if basket.basket_return is None else answer.format_percent(basket.basket_return, "always"),
+            detail=answer.format_amount(basket.value) if basket.value else "Nothing invested",
+            tone=get_tone(basket.basket_return),
+        )
+        for basket in baskets
+    ]
+    answer.set_list_card("Return of the target weights over the past year", rows)
+
+
+def _describe_performance(answer: AnswerBuilder, summary: BasketSummary) -> str:
+    """Also set the chart card, and add the step that says what the return measures."""
+    period = answer.request.period or DEFAULT_PERIOD
+    if period.code not in list(Period):
+        return (
+            f"I can’t measure “{summary.name}” {describe_period(period)}: baskets show a week, a month, this year, a "
+            "year or all history."
+        )
+    basket = get_basket(user=answer.context.user, basket_id=summary.id)
+    performance = get_basket_performance(basket, Period(period.code))
+    if performance.basket_return is None or performance.benchmark_return is None:
+        return f"I don’t have enough price history to measure “{summary.name}”."
+    start_date = answer.format_date(performance.start_date)
+    period_phrase = (
+        f"since {start_date}" if performance.is_partial_period or period.code == Period.ALL else describe_period(period)
+    )
+    answer.add_step(
+        f"Measured “{summary.name}”",
+        f"I assumed its target weights were bought on {start_date} and held, with dividends. Your own result depends "
+        "on when you bought.",
+    )
+    points = [ChartCardPoint(point.date, point.basket_return, point.benchmark_return) for point in performance.points]
+    answer.card = AnswerCard(
+        chart=ChartCard(summary.name, performance.basket_return, performance.benchmark_return, points)
+    )
+    return (
+        f"At its target weights, “{summary.name}” "
+        f"{answer.describe_return(performance.basket_return, ('gained', 'lost'))} "
+        f"{period_phrase}, while the S&P 500 "
+        f"{answer.describe_return(performance.benchmark_return, ('gained', 'lost'))}."
+    )
+
+
+def _describe_value(answer: AnswerBuilder, basket: BasketDetail) -> str:
+    if not basket.has_holdings:
+        return f"You haven’t invested in “{basket.name}” yet."
+    if basket.value is None:
+        return f"I can’t value “{basket.name}”, because a price is missing."
+    return f"Your shares in “{basket.name}” are worth {answer.format_amount(basket.value)}."
+
+
+def _describe_drift(answer: AnswerBuilder, basket: BasketDetail) -> str:
+    if not basket.has_holdings or basket.value is None:
+        return f"“{basket.name}” has no shares that I can value, so there’s nothing to rebalance."
+    item = max(basket.items, key=lambda item: abs((item.actual_weight or 0) - item.target_weight))
+    weights = (
+        f"{answer.format_percent(item.actual_weight or 0)} against a target of "
+        f"{answer.format_percent(item.target_weight)}"
+    )
+    answer.add_step(
+        f"Compared “{basket.name}” with its targets",
+        f"{item.symbol}: {answer.format_amount(item.value or Decimal(0))} ÷ {answer.format_amount(basket.value)} = "
+        f"{weights}.",
+    )
+    verdict = "has drifted off target" if basket.is_off_target else "is close to target"
+    return f"“{basket.name}” {verdict}: the biggest gap is {answer.get_name(item.symbol)}, at {weights}."
+
+
+def _describe_plan(answer: AnswerBuilder, basket: BasketDetail) -> str:
+    plan = basket.plan
+    if plan is None:
+        return f"“{basket.name}” has no recurring investment."
+    subject = f"Your {plan.frequency} {answer.format_amount(plan.amount, currency=plan.currency)} for “{basket.name}”"
+    if plan.status == PlanStatus.PAUSED or plan.next_run_date is None:
+        return f"{subject} is paused."
+    return (
+        f"{subject} is next due on {answer.format_date(plan.next_run_date)}, when you’ll be asked to confirm "
+        "the orders."
+    )
+
+
+def _describe_items(answer: AnswerBuilder, basket: BasketDetail) -> str:
+    items = sorted(basket.items, key=lambda item: -item.target_weight)
+    parts = [f"{item.symbol} ({answer.format_percent(item.target_weight)})" for item in items]
+    return f"“{basket.name}” targets {join_limited(answer, parts)}."
+
+
+def _build_item_row(answer: AnswerBuilder, item: BasketItemDetail) -> ListCardRow:
+    actual_weight = "None" if item.actual_weight is None else answer.format_percent(item.actual_weight)
+    return ListCardRow(
+        item.symbol, actual_weight, f"Target {answer.format_percent(item.target_weight)}", symbol=item.symbol
+    )
+
+
+def _load_detail(answer: AnswerBuilder, summary: BasketSummary) -> BasketDetail:
+    return get_basket_detail(get_basket(user=answer.context.user, basket_id=summary.id))

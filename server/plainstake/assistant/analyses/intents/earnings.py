@@ -1,0 +1,143 @@
+"""earnings: when companies report, and what is at stake for the user."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import ListCardRow
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.holdings import describe_stake, join_limited
+from plainstake.assistant.analyses.wording.market_facts import (
+    build_news_source,
+    describe_earnings_date,
+    describe_news,
+)
+from plainstake.assistant.analyses.wording.periods import find_upcoming_window
+from plainstake.market_data.interface import EarningsDate
+from plainstake.market_data.selectors import get_earnings_dates, get_news, get_next_earnings
+
+RESULTS_PATTERN = (
+    r"\bbeat|\bmiss|\beps\b|estimate|expectation|revenue|profit|\bearn\b|guidance|how (were|was|did)|\bgood\b"
+)
+PAST_PATTERN = r"\blast\b|latest|already|\bdid\b|\bwere\b|\bwas\b|recent|happened|reported"
+RECENT_REPORT_WINDOW = timedelta(days=120)
+REPORT_NEWS_WINDOW = timedelta(days=2)
+
+
+def answer_earnings(answer: AnswerBuilder) -> None:
+    symbols = answer.symbols or [position.symbol for position in answer.portfolio.holdings]
+    next_dates = get_next_earnings(symbols, answer.current_date)
+    past_dates = get_earnings_dates(
+        symbols, answer.current_date - RECENT_REPORT_WINDOW, answer.current_date - timedelta(days=1)
+    )
+    last_dates = {earnings.symbol: earnings for earnings in past_dates}
+    answer.add_step(
+        "Checked the earnings calendar",
+        f"It has a coming date for {answer.format_number(len(next_dates))} of {answer.format_number(len(symbols))}. "
+        "Companies can move their dates.",
+    )
+    if answer.symbols:
+        answer.title = f"{answer.get_name(symbols[0])} earnings"
+        answer.follow_ups = [
+            f"What do analysts think of {symbols[0]}?",
+            f"Any news on {symbols[0]}?",
+            "What are earnings?",
+        ]
+        for symbol in symbols:
+            _add_symbol_sentences(answer, symbol, last_dates.get(symbol), next_dates.get(symbol))
+        return
+    answer.title = "Earnings calendar"
+    answer.follow_ups = ["What do analysts think of my holdings?", "When is my next dividend?"]
+    if answer.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
+        _add_past_sentences(answer, sorted(last_dates.values(), key=lambda earnings: earnings.date, reverse=True))
+    _add_calendar_sentences(answer, sorted(next_dates.values(), key=lambda earnings: earnings.date))
+
+
+def _add_symbol_sentences(
+    answer: AnswerBuilder, symbol: str, last_earnings: EarningsDate | None, next_earnings: EarningsDate | None
+) -> None:
+    name = answer.get_name(symbol)
+    if answer.is_fund(symbol):
+        answer.add_sentence(f"{name} is a fund, so it doesn’t report earnings, though the companies inside it do.")
+        return
+    if answer.has_mention(RESULTS_PATTERN):
+        answer.add_sentence(
+            f"I have {name}’s report dates and news, but not its results or analysts’ estimates for them."
+        )
+    if last_earnings and answer.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
+        answer.add_sentence(f"{name} last reported on {answer.format_date(last_earnings.date)}.")
+        news = [
+            item
+            for item in get_news([symbol], last_earnings.date)
+            if item.date <= last_earnings.date + REPORT_NEWS_WINDOW
+        ]
+        if news:
+            answer.add_sentence(describe_news(answer, news[-1]), build_news_source(news[-1]))
+    if next_earnings is None:
+        answer.add_sentence(f"I have no date yet for {name}’s next earnings report.")
+        return
+    answer.add_sentence(f"{name} next reports earnings {describe_earnings_date(answer, next_earnings)}.")
+    if len(answer.symbols) == 1:
+        _add_stake_sentence(answer, symbol)
+        answer.actions.append(AnswerAction(kind="open_alert_form", label="Set a price alert", symbol=symbol))
+
+
+def _add_past_sentences(answer: AnswerBuilder, past_dates: Sequence[EarningsDate]) -> None:
+    if answer.has_mention(RESULTS_PATTERN):
+        answer.add_sentence("I have your companies’ report dates, but not their results or analysts’ estimates.")
+    if past_dates:
+        answer.add_sentence(f"The latest to report: {join_limited(answer, _list_dates(answer, past_dates))}.")
+    else:
+        answer.add_sentence("I have no recent reports from your holdings.")
+
+
+def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[EarningsDate]) -> None:
+    if not upcoming_dates:
+        reason = (
+            ", because funds don’t report earnings" if all(item.is_fund for item in answer.portfolio.holdings) else ""
+        )
+        answer.add_sentence(f"I have no coming earnings dates for your holdings{reason}.")
+        return
+    first, *later_dates = upcoming_dates
+    window = find_upcoming_window(answer)
+    due_dates = [item for item in upcoming_dates if window and window.includes(item.date)]
+    if window and due_dates:
+        answer.add_sentence(f"Reporting {window.phrase}: {join_limited(answer, _list_dates(answer, due_dates))}.")
+        first = due_dates[0]
+    else:
+        if window:
+            answer.add_sentence(f"None of your holdings reports earnings {window.phrase}.")
+        answer.add_sentence(
+            f"Your next report is {answer.get_name(first.symbol)}’s, {describe_earnings_date(answer, first)}."
+        )
+        if later_dates:
+            answer.add_sentence(f"After that: {join_limited(answer, _list_dates(answer, later_dates[:2]))}.")
+    _add_stake_sentence(answer, first.symbol)
+    rows = [
+        ListCardRow(
+            answer.get_name(item.symbol),
+            answer.format_date(item.date),
+            answer.describe_days_until(item.date).capitalize(),
+            symbol=item.symbol,
+        )
+        for item in upcoming_dates
+    ]
+    answer.set_list_card("Coming earnings", rows)
+
+
+def _add_stake_sentence(answer: AnswerBuilder, symbol: str) -> None:
+    position = answer.find_position(symbol)
+    if position and position.value:
+        answer.add_sentence(
+            f"Prices often jump or drop on a report, and your {answer.get_name(symbol)} shares are worth "
+            f"{describe_stake(answer, position.value, position.weight)}."
+        )
+    else:
+        answer.add_sentence(
+            "That’s when it publishes its latest three months of sales and profit, and prices often jump or drop "
+            "on the day."
+        )
+
+
+def _list_dates(answer: AnswerBuilder, earnings_dates: Sequence[EarningsDate]) -> list[str]:
+    return [f"{answer.get_name(item.symbol)} on {answer.format_date(item.date)}" for item in earnings_dates]

@@ -1,0 +1,117 @@
+"""goal_progress: how far along each goal is, and what reaching it would take."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+
+from plainstake.analytics.goals import GoalStatus
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import AnswerCard, ProgressCard, ProgressCardRow
+from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.named_items import select_named_items
+from plainstake.goals.selectors import GoalProgress, list_goal_progress
+
+MAX_DESCRIBED_GOAL_COUNT = 3
+
+
+def answer_goal_progress(answer: AnswerBuilder) -> None:
+    answer.title = "Your goals"
+    answer.follow_ups = ["How have I done this year?", "How much have I deposited?", "What if the market falls 20%?"]
+    all_goals = list_goal_progress(answer.context.user)
+    answer.actions.append(AnswerAction(kind="open_goals", label="Open goals" if all_goals else "Add a goal"))
+    if not all_goals:
+        answer.add_sentence("You haven’t set a goal yet, so I have no target to measure you against.")
+        balance = (
+            f"your {answer.format_amount(answer.portfolio.total_value)}"
+            if answer.portfolio.accounts
+            else "your accounts"
+        )
+        answer.add_sentence(f"Add one with an amount and a date, and I’ll track {balance} against it.")
+        answer.add_step("Looked for your goals", "There are none yet.")
+        return
+
+    goals = select_named_items(answer.request.text, all_goals) or all_goals
+    if len(goals) == 1:
+        answer.title = goals[0].name
+        _add_goal_sentences(answer, goals[0])
+    else:
+        for goal in goals[:MAX_DESCRIBED_GOAL_COUNT]:
+            answer.add_sentence(_describe_progress(answer, goal, includes_pace=True))
+        if any(goal.overlapping_goal_names for goal in goals):
+            answer.add_sentence("Some of these goals share an account, so the same money counts toward each.")
+    if any(goal.monthly_amount for goal in goals):
+        answer.add_sentence("That assumes no investment gains or losses, which I can’t predict.")
+    for goal in goals[:MAX_DESCRIBED_GOAL_COUNT]:
+        _add_goal_step(answer, goal)
+    _set_progress_card(answer, goals)
+
+
+def _add_goal_sentences(answer: AnswerBuilder, goal: GoalProgress) -> None:
+    answer.add_sentence(_describe_progress(answer, goal, includes_pace=False))
+    if not goal.remaining_amount:
+        return
+    remaining_amount, target_date = (
+        _format_goal_amount(answer, goal, goal.remaining_amount),
+        answer.format_date(goal.target_date),
+    )
+    if goal.status == GoalStatus.OVERDUE:
+        answer.add_sentence(f"Its date, {target_date}, has passed with {remaining_amount} still to go.")
+    elif goal.monthly_amount:
+        monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
+        answer.add_sentence(
+            f"To cover the other {remaining_amount} by {target_date}, you’d need to add {monthly_amount} a month."
+        )
+    if goal.overlapping_goal_names:
+        answer.add_sentence(
+            f"The same money also counts toward {join_words([f'“{name}”' for name in goal.overlapping_goal_names])}."
+        )
+
+
+def _describe_progress(answer: AnswerBuilder, goal: GoalProgress, *, includes_pace: bool) -> str:
+    target_amount = _format_goal_amount(answer, goal, goal.target_amount)
+    if goal.current_amount is None or goal.progress is None:
+        return f"“{goal.name}” has a target of {target_amount}, but no linked account that I can measure it with."
+    amounts = f"{_format_goal_amount(answer, goal, goal.current_amount)} of {target_amount}"
+    if goal.status == GoalStatus.REACHED:
+        return f"You’ve reached “{goal.name}”, with {amounts}."
+    sentence = f"You’re {answer.format_weight(goal.progress, Decimal(1))} of the way to “{goal.name}”, with {amounts}"
+    if includes_pace and goal.monthly_amount:
+        monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
+        sentence += f"; the rest would take {monthly_amount} a month until {answer.format_date(goal.target_date)}"
+    return f"{sentence}."
+
+
+def _add_goal_step(answer: AnswerBuilder, goal: GoalProgress) -> None:
+    if goal.current_amount is None or goal.progress is None:
+        answer.add_step(f"Checked “{goal.name}”", "It has no linked account with a known value.")
+        return
+    detail = (
+        f"{_format_goal_amount(answer, goal, goal.current_amount)} in "
+        f"{join_words([item.name for item in goal.accounts])} ÷ "
+        f"{_format_goal_amount(answer, goal, goal.target_amount)} = {answer.format_percent(goal.progress)}."
+    )
+    if goal.monthly_amount and goal.remaining_amount:
+        detail += (
+            f" {_format_goal_amount(answer, goal, goal.remaining_amount)} to go ÷ "
+            f"{answer.format_count(max(goal.months_left, 1), 'month')} = "
+            f"{_format_goal_amount(answer, goal, goal.monthly_amount)}."
+        )
+    answer.add_step(f"Measured “{goal.name}”", detail)
+
+
+def _set_progress_card(answer: AnswerBuilder, goals: Sequence[GoalProgress]) -> None:
+    rows = [
+        ProgressCardRow(
+            goal.name,
+            f"{_format_goal_amount(answer, goal, goal.target_amount)} by {answer.format_date(goal.target_date)}",
+            goal.progress,
+        )
+        for goal in goals
+        if goal.progress is not None
+    ]
+    if rows:
+        answer.card = AnswerCard(progress=ProgressCard(rows))
+
+
+def _format_goal_amount(answer: AnswerBuilder, goal: GoalProgress, amount: Decimal) -> str:
+    return answer.format_amount(amount, currency=goal.currency)

@@ -1,0 +1,215 @@
+"""performance: the time-weighted return beside the S&P 500, and the same comparison in money."""
+
+from plainstake.analytics.currencies import BASE_CURRENCY
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint
+from plainstake.assistant.analyses.formatting import capitalize_first
+from plainstake.assistant.analyses.requests import RequestedPeriod
+from plainstake.assistant.analyses.wording.periods import (
+    DEFAULT_PERIOD,
+    PERIOD_PHRASES,
+    describe_period,
+    is_measurable,
+    resolve_period,
+)
+from plainstake.assistant.analyses.wording.rankings import (
+    RANKING_PATTERNS,
+    add_contribution_ranking,
+    answer_gain_ranking,
+    describe_contribution,
+)
+from plainstake.portfolio.results.performance import Performance, PerformanceDetail
+from plainstake.portfolio.selectors.performance import get_performance_detail
+
+DETAIL_PATTERNS = {
+    "index_value": r"better off|\bif i('d| had| just)|would (i|it|my \w+) (have|be)|instead|just (bought|buying)",
+    "comparison": r"beat|\bbehind|\bahead|\blag|trail|(out|under)perform|\bvs\b|versus|compar|against|benchmark|\bindex"
+    r"|s&p|\bspy\b|market|alpha|keep(ing)? (up|pace)",
+    **RANKING_PATTERNS,
+    "money": r"how much|money|dollars|profit",
+}
+OTHER_BENCHMARK_PATTERN = r"nasdaq|\bdow\b|russell|ftse|msci|inflation|bitcoin|\bgold\b"
+# Returns closer than this are called level.
+LEVEL_DIFFERENCE = 0.0005
+
+
+def answer_performance(answer: AnswerBuilder) -> None:
+    ranking = answer.find_detail(RANKING_PATTERNS)
+    question_detail = ranking or answer.find_detail(DETAIL_PATTERNS)
+    if ranking and answer.request.period is None:
+        answer_gain_ranking(answer, is_worst=ranking == "worst")
+        return
+
+    period = answer.request.period or DEFAULT_PERIOD
+    answer.title = "You and the S&P 500" if question_detail in ("comparison", "index_value") else "Your performance"
+    answer.follow_ups = _list_follow_ups(period)
+    if not is_measurable(period, answer.portfolio.trading_day):
+        answer.add_sentence(f"I can’t measure your return {describe_period(period)}: I only have prices up to today.")
+        return
+    detail = get_performance_detail(answer.snapshot, resolve_period(period, answer.portfolio.trading_day))
+    performance = detail.performance
+    if performance.start_date == performance.end_date:
+        _decline_period(answer, period, performance)
+        return
+
+    period_phrase = _describe_covered_period(answer, period, performance)
+    _set_chart_card(answer, performance)
+    if ranking:
+        answer.title = "What hurt most" if ranking == "worst" else "What helped most"
+        add_contribution_ranking(answer, detail, period_phrase, is_worst=ranking == "worst")
+        answer.add_sentence(f"Altogether you {_describe_money_gain(answer, detail)}.")
+    else:
+        _add_result_sentences(answer, detail, period_phrase, question_detail)
+    add_performance_steps(answer, detail)
+
+
+def describe_lead(answer: AnswerBuilder, excess_return: float) -> str:
+    """Return "7.8 points ahead of", "2 points behind" or "level with"."""
+    if abs(excess_return) < LEVEL_DIFFERENCE:
+        return "level with"
+    return f"{answer.format_points(excess_return)} {'ahead of' if excess_return > 0 else 'behind'}"
+
+
+def add_performance_steps(answer: AnswerBuilder, detail: PerformanceDetail) -> None:
+    performance = detail.performance
+    portfolio_return = answer.format_percent(performance.portfolio_return)
+    benchmark_return = answer.format_percent(performance.benchmark_return)
+    dates_detail = (
+        f"From the close on {answer.format_date(performance.start_date)} to {answer.format_date(performance.end_date)}."
+    )
+    if performance.is_partial_period:
+        dates_detail += " Your history starts there, so both sides of the comparison do too."
+    for account in performance.partial_accounts:
+        dates_detail += f" {account.name} only counts from {answer.format_date(account.start_date)}."
+    answer.add_step("Chose the dates", dates_detail)
+    answer.add_step(
+        "Separated gains from deposits",
+        f"{answer.format_amount(detail.closing_value)} at the end − {answer.format_amount(detail.opening_value)} at "
+        f"the start {'−' if detail.net_flow >= 0 else '+'} {answer.format_amount(detail.net_flow, 'never')} "
+        f"{'added' if detail.net_flow >= 0 else 'taken out'} = {answer.format_amount(detail.gain)}.",
+    )
+    currency_note = "" if detail.currency == BASE_CURRENCY else " Returns are measured in US dollars, as the index is."
+    answer.add_step(
+        "Chained your daily returns",
+        f"Each day’s gain over the money invested that day, compounded, gives {portfolio_return}. This is the "
+        f"time-weighted return, which deposits can’t inflate.{currency_note}",
+    )
+    answer.add_step(
+        "Compared it with the index",
+        f"With dividends, the S&P 500 returned {benchmark_return} over the same dates. Before rounding, that leaves "
+        f"you {describe_lead(answer, performance.excess_return)} it.",
+    )
+
+
+def _add_result_sentences(
+    answer: AnswerBuilder, detail: PerformanceDetail, period_phrase: str, question_detail: str | None
+) -> None:
+    performance = detail.performance
+    own_move = answer.describe_return(performance.portfolio_return, ("gained", "lost"))
+    index_move = answer.describe_return(performance.benchmark_return, ("gained", "lost"))
+    lead = describe_lead(answer, performance.excess_return)
+    verb = "You’re" if performance.end_date == answer.portfolio.trading_day else "You finished"
+    if question_detail == "index_value":
+        answer.add_sentence(f"{capitalize_first(period_phrase)}, {_describe_index_value(answer, detail)}.")
+        answer.add_sentence(f"{capitalize_first(answer.scope)} {own_move} while the index {index_move}.")
+    elif question_detail == "comparison":
+        answer.add_sentence(
+            f"{verb} {lead} the S&P 500 {period_phrase}: {answer.scope} {own_move} while the index {index_move}."
+        )
+    elif question_detail == "money":
+        answer.add_sentence(
+            f"You {_describe_money_gain(answer, detail)}{answer.account_phrase} {period_phrase}, a return of "
+            f"{answer.format_percent(performance.portfolio_return)}."
+        )
+        answer.add_sentence(f"That’s {lead} the S&P 500, which {index_move}.")
+    else:
+        answer.add_sentence(
+            f"{capitalize_first(answer.scope)} {own_move} {period_phrase}, {lead} the S&P 500, which {index_move}."
+        )
+    if answer.has_mention(OTHER_BENCHMARK_PATTERN):
+        answer.add_sentence("The S&P 500 is the only benchmark I can compare you with.")
+    if question_detail != "money":
+        answer.add_sentence(f"In money, you {_describe_money_gain(answer, detail)}{_describe_flow(answer, detail)}.")
+    add_driver_sentence(answer, detail)
+    if question_detail != "index_value" and abs(performance.excess_return) >= LEVEL_DIFFERENCE:
+        answer.add_sentence(f"{capitalize_first(_describe_index_value(answer, detail))}.")
+
+
+def _describe_covered_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> str:
+    """Return the phrase for the dates measured, after declining a requested period that history does not cover."""
+    if period.code != Period.ALL and not performance.is_partial_period:
+        return describe_period(period)
+    start_date = answer.format_date(performance.start_date)
+    if answer.request.period and period.code != Period.ALL:
+        answer.add_sentence(
+            f"I can’t show your full return {describe_period(period)}, because your history starts on {start_date}."
+        )
+    if performance.end_date < answer.portfolio.trading_day:
+        return f"from {start_date} to {answer.format_date(performance.end_date)}"
+    return f"since {start_date}"
+
+
+def _decline_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> None:
+    start_date = answer.format_date(performance.start_date)
+    if performance.history_progress is not None:
+        answer.add_sentence("Your history is still loading, so I can’t measure your return just yet.")
+        answer.add_sentence("Ask again in a minute.")
+    elif not performance.is_partial_period and period.code not in PERIOD_PHRASES:
+        answer.add_sentence(f"The market didn’t trade {describe_period(period)}, so there’s no return to show.")
+    else:
+        period_phrase = f" {describe_period(period)}" if answer.request.period and period.code != Period.ALL else " yet"
+        answer.add_sentence(f"I can’t show your return{period_phrase}, because your history starts on {start_date}.")
+        answer.add_sentence("I can tell you how your holdings have done since you bought them.")
+    answer.add_step("Checked your history", f"It has no full trading day in that period. It starts on {start_date}.")
+    answer.follow_ups = ["What’s my total gain?", "What moved today?"]
+
+
+def _describe_money_gain(answer: AnswerBuilder, detail: PerformanceDetail) -> str:
+    return f"{'made' if detail.gain >= 0 else 'lost'} {answer.format_amount(detail.gain, 'never')}"
+
+
+def _describe_flow(answer: AnswerBuilder, detail: PerformanceDetail) -> str:
+    if abs(detail.net_flow) < 1:
+        return ""
+    amount = answer.format_amount(detail.net_flow, "never")
+    return f", not counting the {amount} you {'added' if detail.net_flow > 0 else 'took out'}"
+
+
+def _describe_index_value(answer: AnswerBuilder, detail: PerformanceDetail) -> str:
+    difference = detail.benchmark_value - detail.closing_value
+    return (
+        f"the same money in the S&P 500 would have come to {answer.format_amount(detail.benchmark_value)}, "
+        f"{answer.format_amount(difference, 'never')} {'more' if difference > 0 else 'less'} than your "
+        f"{answer.format_amount(detail.closing_value)}"
+    )
+
+
+def add_driver_sentence(answer: AnswerBuilder, detail: PerformanceDetail) -> None:
+    if len(detail.contributions) < 2:
+        return
+    best, worst = detail.contributions[0], detail.contributions[-1]
+    driver, opposite = (best, worst) if detail.gain >= 0 else (worst, best)
+    sentence = f"{answer.get_name(driver.symbol)} mattered most: it {describe_contribution(answer, driver)}"
+    if opposite.gain * driver.gain < 0:
+        effect = "added" if opposite.gain > 0 else "cost you"
+        sentence += (
+            f", while {answer.get_name(opposite.symbol)} {effect} {answer.format_amount(opposite.gain, 'never')}"
+        )
+    answer.add_sentence(f"{sentence}.")
+
+
+def _set_chart_card(answer: AnswerBuilder, performance: Performance) -> None:
+    points = [
+        ChartCardPoint(point.date, point.portfolio_return, point.benchmark_return) for point in performance.points
+    ]
+    answer.card = AnswerCard(chart=ChartCard("You", performance.portfolio_return, performance.benchmark_return, points))
+
+
+def _list_follow_ups(period: RequestedPeriod) -> list[str]:
+    other_period = "over the past year" if period.code == Period.YEAR_TO_DATE else "this year"
+    return [
+        f"How have I done {other_period}?",
+        "Which holding hurt me most over the past year?",
+        "How risky is my portfolio?",
+    ]

@@ -1,0 +1,240 @@
+"""portfolio_summary: the total, the cash, the holdings, the accounts or the overall gain."""
+
+from decimal import Decimal
+
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import ListCardRow
+from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.requests import HoldingReference
+from plainstake.assistant.analyses.wording.holdings import (
+    add_value_step,
+    build_gain_row,
+    describe_quantity,
+    describe_stake,
+    join_limited,
+    rank_by_gain_return,
+    resolve_reference,
+    sum_unrealized_gain,
+)
+from plainstake.assistant.analyses.wording.rankings import RANKING_PATTERNS, answer_gain_ranking
+
+DETAIL_PATTERNS = {
+    "cash": r"\bcash|buying power|dry powder|uninvested|to (spend|invest)\b|\bidle|sitting",
+    **RANKING_PATTERNS,
+    "gain": r"gain|profit|\bloss|\blost\b|\bmade\b|\b(green|red)\b|\b(up|down) (or|overall|in total)|am i (up|down)"
+    r"|cost basis|p&l|\bpaid\b|(losing|making) money",
+    "smallest": r"smallest|tiniest|\bleast\b",
+    "largest": r"largest|biggest|\btop (\w+ )?(holding|position|stock)|own the most|most of\b",
+    "accounts": r"(each|per|by|which|what|many|list|show)( of)?( my)? (linked )?accounts?\b(?! worth| value| bal)",
+    "holdings": r"how many|\bown\b|\bhold\b|holdings|positions|invested in|\blist\b|stocks do i|what'?s in\b",
+    "total": r"worth|value|balance|total|how much",
+}
+
+
+def answer_summary(answer: AnswerBuilder) -> None:
+    detail = answer.find_detail(DETAIL_PATTERNS)
+    answer.follow_ups = ["Am I beating the S&P 500?", "Am I diversified?", "What changed this week?"]
+    _add_total_step(answer)
+    if detail == "cash" or not answer.portfolio.holdings:
+        _answer_cash(answer)
+    elif detail in RANKING_PATTERNS:
+        answer_gain_ranking(answer, is_worst=detail == "worst")
+    elif detail == "gain":
+        _answer_gain(answer)
+    elif detail in ("largest", "smallest"):
+        _answer_size_extreme(answer, HoldingReference(detail))
+    elif detail == "accounts":
+        _answer_accounts(answer)
+    elif detail == "holdings" and not answer.has_mention(r"worth|value"):
+        _answer_holdings(answer)
+    else:
+        _answer_overview(answer)
+
+
+def _answer_overview(answer: AnswerBuilder) -> None:
+    portfolio = answer.portfolio
+    answer.title = "Portfolio overview"
+    day_change = answer.describe_amount_change(portfolio.day_change, portfolio.day_return, digits=2)
+    answer.add_sentence(
+        f"{capitalize_first(answer.scope)} is worth {answer.format_amount(portfolio.total_value)}, "
+        f"{day_change} {answer.trading_day_phrase}."
+    )
+    _add_split_sentence(answer)
+    if gain := _describe_gain(answer):
+        answer.add_sentence(f"What you hold is {gain} on what you paid.")
+    _add_largest_sentence(answer)
+    _set_holdings_card(answer)
+
+
+def _answer_holdings(answer: AnswerBuilder) -> None:
+    portfolio = answer.portfolio
+    answer.title = "Your holdings"
+    names = join_limited(answer, [answer.get_name(position.symbol) for position in portfolio.holdings])
+    answer.add_sentence(
+        f"You have {answer.format_count(len(portfolio.holdings), 'holding')}{answer.account_phrase}, worth "
+        f"{answer.format_amount(portfolio.total_value - portfolio.cash)}: {names}."
+    )
+    _add_largest_sentence(answer)
+    if portfolio.cash > 0:
+        answer.add_sentence(
+            f"With {answer.format_amount(portfolio.cash)} in cash, the total is "
+            f"{answer.format_amount(portfolio.total_value)}."
+        )
+    _set_holdings_card(answer)
+
+
+def _answer_cash(answer: AnswerBuilder) -> None:
+    portfolio = answer.portfolio
+    answer.title = "Your cash"
+    if portfolio.cash < 0:
+        answer.add_sentence(
+            f"Your cash balance{answer.account_phrase} is {answer.format_amount(portfolio.cash)}, which means that "
+            "you’ve borrowed that much from your broker."
+        )
+    elif portfolio.cash == 0:
+        answer.add_sentence(f"You have no cash{answer.account_phrase}.")
+    else:
+        weight = f", {answer.format_percent(portfolio.cash_weight)} of {answer.scope}" if portfolio.cash_weight else ""
+        answer.add_sentence(f"You have {answer.format_amount(portfolio.cash)} in cash{weight}.")
+    cash_by_account = [(account, account.cash) for account in portfolio.accounts if account.cash]
+    if len(cash_by_account) > 1:
+        parts = [f"{answer.format_amount(cash)} in {account.name}" for account, cash in cash_by_account]
+        answer.add_sentence(f"That’s {join_limited(answer, parts)}.")
+    if portfolio.holdings:
+        answer.add_sentence(
+            f"You have {answer.format_amount(portfolio.total_value - portfolio.cash)} invested in "
+            f"{answer.format_count(len(portfolio.holdings), 'holding')}."
+        )
+    else:
+        answer.add_sentence("You don’t hold any stocks or funds there yet.")
+    if answer.has_mention(r"buying power"):
+        answer.add_sentence("Your broker may show more buying power if it lends to you, or less if orders are open.")
+
+
+def _answer_gain(answer: AnswerBuilder) -> None:
+    answer.title = "Your overall gain"
+    totals = sum_unrealized_gain(answer.portfolio)
+    if totals is None:
+        answer.add_sentence("I can’t work out your gain, because your broker didn’t report what you paid.")
+        _add_split_sentence(answer)
+        return
+    gain, cost_basis = totals
+    answer.add_sentence(
+        f"Your holdings{answer.account_phrase} are {_describe_gain(answer)} on the "
+        f"{answer.format_amount(cost_basis)} you paid for them."
+    )
+    answer.add_sentence(
+        f"That {'gain' if gain >= 0 else 'loss'} is unrealized, meaning on paper until you sell, and it leaves out "
+        "dividends and anything you’ve already sold."
+    )
+    ranked_positions = rank_by_gain_return(answer.portfolio)
+    if len(ranked_positions) > 1:
+        main_position = max(ranked_positions, key=lambda position: (position.gain or 0) * Decimal(1).copy_sign(gain))
+        change = answer.describe_amount_change(main_position.gain or Decimal(0))
+        answer.add_sentence(f"{answer.get_name(main_position.symbol)} counts most, {change}.")
+    if unknown_names := [answer.get_name(item.symbol) for item in answer.portfolio.holdings if item.gain is None]:
+        answer.add_sentence(f"I left out {join_limited(answer, unknown_names)}, where the gain is unknown.")
+    answer.set_list_card("Gain since you bought", [build_gain_row(answer, item) for item in ranked_positions])
+
+
+def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> None:
+    position = resolve_reference(answer.portfolio, reference)
+    if position is None or position.value is None:
+        _answer_holdings(answer)
+        return
+    name = answer.get_name(position.symbol)
+    answer.title = f"Your {reference} holding"
+    answer.add_sentence(
+        f"Your {reference} holding is {name}, at {describe_stake(answer, position.value, position.weight)}."
+    )
+    if position.gain is not None:
+        answer.add_sentence(
+            f"Your {describe_quantity(answer, position.quantity, position.multiplier)} are "
+            f"{answer.describe_amount_change(position.gain, position.gain_return)} on what you paid."
+        )
+    next_positions = [item for item in answer.portfolio.holdings[1:3] if item.weight is not None]
+    if reference is HoldingReference.LARGEST and next_positions:
+        parts = [
+            f"{answer.get_name(item.symbol)} at {answer.format_percent(item.weight or 0)}" for item in next_positions
+        ]
+        answer.add_sentence(f"Next {'comes' if len(parts) == 1 else 'come'} {join_words(parts)}.")
+    add_value_step(answer, position)
+    answer.follow_ups.insert(0, f"What are my options for {position.symbol}?")
+    _set_holdings_card(answer)
+
+
+def _answer_accounts(answer: AnswerBuilder) -> None:
+    accounts = answer.portfolio.accounts
+    answer.title = "Your accounts"
+    values = ["unknown" if item.value is None else answer.format_amount(item.value) for item in accounts]
+    parts = [f"{account.name} ({value})" for account, value in zip(accounts, values, strict=True)]
+    answer.add_sentence(
+        f"You have {answer.format_amount(answer.portfolio.total_value)} in "
+        f"{answer.format_count(len(accounts), 'account')}: {join_limited(answer, parts)}."
+    )
+    _add_split_sentence(answer)
+    rows = [ListCardRow(item.name, value, item.broker_name) for item, value in zip(accounts, values, strict=True)]
+    answer.set_list_card("Accounts", rows)
+
+
+def _describe_gain(answer: AnswerBuilder) -> str | None:
+    totals = sum_unrealized_gain(answer.portfolio)
+    if totals is None:
+        return None
+    gain, cost_basis = totals
+    answer.add_step(
+        "Compared value with cost",
+        f"{answer.format_amount(cost_basis + gain)} now − {answer.format_amount(cost_basis)} paid = "
+        f"{answer.format_amount(gain)}, for the holdings whose cost your broker reports.",
+    )
+    return answer.describe_amount_change(gain, gain / cost_basis if cost_basis > 0 else None)
+
+
+def _add_split_sentence(answer: AnswerBuilder) -> None:
+    portfolio = answer.portfolio
+    invested = (
+        f"{answer.format_amount(portfolio.total_value - portfolio.cash)} in "
+        f"{answer.format_count(len(portfolio.holdings), 'holding')}"
+    )
+    if portfolio.cash < 0:
+        answer.add_sentence(
+            f"You have {invested}, and owe your broker {answer.format_amount(portfolio.cash, 'never')}."
+        )
+    else:
+        answer.add_sentence(
+            f"You have {invested} and {answer.format_amount(portfolio.cash) if portfolio.cash else 'nothing'} in cash."
+        )
+
+
+def _add_largest_sentence(answer: AnswerBuilder) -> None:
+    concentration = answer.portfolio.concentration
+    position = concentration.top_position
+    if position is None or len(answer.portfolio.holdings) == 1:
+        return
+    weight = answer.format_weight(position.weight, concentration.position_limit)
+    is_concentrated = position.weight > concentration.position_limit and not position.is_fund
+    remark = ", which is a lot to have in one company" if is_concentrated else ""
+    answer.add_sentence(f"The largest holding is {answer.get_name(position.symbol)}, at {weight} of the total{remark}.")
+
+
+def _add_total_step(answer: AnswerBuilder) -> None:
+    portfolio = answer.portfolio
+    answer.add_step(
+        "Added up holdings and cash",
+        f"{answer.format_amount(portfolio.total_value - portfolio.cash)} in holdings at their latest prices + "
+        f"{answer.format_amount(portfolio.cash)} in cash = {answer.format_amount(portfolio.total_value)}.",
+    )
+
+
+def _set_holdings_card(answer: AnswerBuilder) -> None:
+    rows = [
+        ListCardRow(
+            label=answer.get_name(position.symbol),
+            value="No price" if position.value is None else answer.format_amount(position.value),
+            detail=describe_quantity(answer, position.quantity, position.multiplier)
+            + ("" if position.weight is None else f" · {answer.format_percent(position.weight)}"),
+            symbol=position.symbol,
+        )
+        for position in answer.portfolio.holdings
+    ]
+    answer.set_list_card("Holdings", rows)

@@ -1,0 +1,151 @@
+"""trade_request: never trades. It prices the trade and offers "Prepare order" where the connection allows it."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.requests import TradeSide
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.holdings import describe_quantity
+from plainstake.assistant.analyses.wording.option_inputs import (
+    OptionSubject,
+    build_requested_option,
+    find_requested_quantity,
+    find_requested_side,
+    load_option_subject,
+)
+from plainstake.assistant.analyses.wording.option_wording import (
+    add_trade_step,
+    describe_accounts,
+    describe_realized_gain,
+    describe_trade,
+    describe_uncovered_trade,
+    list_order_actions,
+)
+from plainstake.brokers.interface import ConnectionMode
+from plainstake.brokers.selectors import LinkedAccount, list_accounts
+
+WHOLE_POSITION_PATTERN = r"\ball\b|\bclose\b|\bexit\b|\bdump|liquidate|get (me )?(out|rid)|entire|whole|offload"
+CONDITIONAL_ORDER_PATTERN = r"\blimit\b|\bstop\b|\bgtc\b|\bshort\b|\bcalls?\b|\bputs\b|trailing|\bat \$?\d"
+SWAP_PATTERN = r"swap|switch|replace|rotate|\bsell\b.*\bbuy\b|\bmove\b"
+
+
+def answer_trade_request(answer: AnswerBuilder) -> None:
+    if not answer.symbols:
+        _answer_without_symbol(answer)
+        return
+    symbol = answer.symbols[0]
+    is_swap = len(answer.symbols) > 1 and answer.has_mention(SWAP_PATTERN)
+    side = "sell" if is_swap else find_requested_side(answer) or "buy"
+    name = answer.get_name(symbol)
+    answer.title = f"{'Buying' if side == 'buy' else 'Selling'} {name}"
+    answer.follow_ups = [
+        *(f"{'Buy' if is_swap else side.capitalize()} {other_symbol}" for other_symbol in answer.symbols[1:]),
+        f"What are my options for {symbol}?",
+        f"What do analysts think of {symbol}?",
+        "How much cash do I have?",
+    ]
+    subject = load_option_subject(answer, symbol)
+    if subject is None:
+        answer.add_sentence(f"I haven’t placed anything, and I can’t price that trade in {name} right now.")
+        return
+    quantity = find_requested_quantity(answer, subject.inputs)
+    if (
+        quantity is None
+        and side == "sell"
+        and (subject.inputs.quantity <= 0 or answer.has_mention(WHOLE_POSITION_PATTERN))
+    ):
+        quantity = max(subject.inputs.quantity, Decimal(0))
+    if quantity is None:
+        _answer_unsized_trade(answer, subject, side)
+    else:
+        _answer_sized_trade(answer, subject, side, quantity)
+    if answer.has_mention(CONDITIONAL_ORDER_PATTERN):
+        answer.add_sentence(
+            "Plainstake only prepares market orders for shares, so any other kind needs your broker’s app."
+        )
+    if len(answer.symbols) > 1:
+        answer.add_sentence(f"Each order is confirmed separately, so ask me about {answer.symbols[1]} next.")
+
+
+def _answer_sized_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide, quantity: Decimal) -> None:
+    option = build_requested_option(subject.inputs, side, quantity)
+    if option is None:
+        answer.add_sentence(describe_uncovered_trade(answer, subject, side, quantity))
+        answer.add_sentence("I haven’t placed anything.")
+        return
+    answer.add_sentence(describe_trade(answer, subject, option))
+    if realized_gain := describe_realized_gain(answer, option):
+        answer.add_sentence(f"That {realized_gain}.")
+    add_trade_step(answer, subject, option)
+    if accounts := describe_accounts(answer, subject, option):
+        answer.add_step("Chose the account", accounts)
+    answer.actions += list_order_actions(subject, option)
+    _explain_next_step(answer, [subject.accounts[leg.account.account_id] for leg in option.legs])
+
+
+def _answer_unsized_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide) -> None:
+    price = answer.format_price(subject.inputs.unit_value, answer.currency)
+    if side == "sell":
+        quantity = describe_quantity(answer, subject.inputs.quantity, subject.multiplier)
+        answer.add_sentence(f"You have {quantity} of {subject.name} that you could sell, at about {price} each.")
+    else:
+        cash = answer.format_amount(answer.portfolio.cash)
+        answer.add_sentence(
+            f"{subject.name} costs about {price} a share, and you have {cash} in cash{answer.account_phrase}."
+        )
+    accounts = [
+        subject.accounts[item.account_id] for item in subject.inputs.accounts if side == "buy" or item.quantity > 0
+    ]
+    trading_accounts = [account for account in accounts if account.can_trade]
+    if trading_accounts and subject.multiplier == 1:
+        account_id = trading_accounts[0].id if len(trading_accounts) == 1 else None
+        answer.actions.append(
+            AnswerAction(
+                kind="prepare_order", label="Prepare order", symbol=subject.symbol, side=side, account_id=account_id
+            )
+        )
+    _explain_next_step(answer, trading_accounts or accounts)
+
+
+def _answer_without_symbol(answer: AnswerBuilder) -> None:
+    answer.title = "Placing an order"
+    answer.add_sentence("I haven’t placed anything: every order is for one stock or fund, and only you can confirm it.")
+    accounts = list_accounts(answer.context.user)
+    if any(account.can_trade for account in accounts):
+        answer.add_sentence("Tell me which one and how much, and I’ll prepare it for you to review.")
+    else:
+        _explain_unavailable_trading(answer, accounts[0])
+    answer.follow_ups = ["What do I own?", "How much cash do I have?"]
+    if answer.portfolio.holdings:
+        answer.follow_ups.insert(0, f"What are my options for {answer.portfolio.holdings[0].symbol}?")
+
+
+def _explain_next_step(answer: AnswerBuilder, accounts: Sequence[LinkedAccount]) -> None:
+    if any(action.kind == "prepare_order" for action in answer.actions):
+        answer.add_sentence(
+            "I haven’t placed anything: tap Prepare order to review it, and it’s only sent once you confirm."
+        )
+    else:
+        answer.add_sentence("I haven’t placed anything.")
+    if blocked_account := next((account for account in accounts if not account.can_trade), None):
+        _explain_unavailable_trading(answer, blocked_account)
+    answer.add_step(
+        "Checked your connection",
+        " ".join(f"{item.name} {'can' if item.can_trade else 'can’t'} trade through Plainstake." for item in accounts),
+    )
+
+
+def _explain_unavailable_trading(answer: AnswerBuilder, account: LinkedAccount) -> None:
+    if account.mode == ConnectionMode.TRADING:
+        answer.add_sentence(f"{account.broker_name} needs you to sign in again before you can trade here.")
+    elif account.supports_trading:
+        answer.add_sentence(
+            f"Your {account.broker_name} connection is read-only, so either turn on trading or place the order "
+            "with them."
+        )
+        answer.actions.append(
+            AnswerAction(kind="enable_trading", label="Turn on trading", connection_id=account.connection_id)
+        )
+    else:
+        answer.add_sentence(f"{account.broker_name} doesn’t take orders from Plainstake, so you’d place it with them.")

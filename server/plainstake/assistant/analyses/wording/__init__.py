@@ -1,0 +1,1 @@
+"""Sentences, reasoning steps and inputs that the intents are composed of."""

@@ -1,0 +1,58 @@
+"""An instrument's total return over a requested period."""
+
+from datetime import timedelta
+
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint
+from plainstake.assistant.analyses.requests import RequestedPeriod
+from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
+from plainstake.market_data.charts import PriceChartPoint, list_chart_points
+
+
+def list_period_points(
+    answer: AnswerBuilder, symbol: str, period: RequestedPeriod
+) -> tuple[list[PriceChartPoint], bool]:
+    """Return the points from the close before period to its end, and whether the closes start too late for it."""
+    trading_day = answer.portfolio.trading_day
+    if not is_measurable(period, trading_day):
+        return [], False
+    date_range = resolve_date_range(period, trading_day)
+    calendar_start = date_range.first_date - timedelta(days=1)
+    points = [
+        item for item in list_chart_points(symbol, calendar_start) if item.date <= (date_range.last_date or trading_day)
+    ]
+    if len(points) < 2:
+        return [], False
+    return points, period.code != Period.ALL and points[0].date > calendar_start
+
+
+def describe_instrument_return(answer: AnswerBuilder, symbol: str, period: RequestedPeriod) -> str:
+    """Return the sentence, and add its reasoning step and its chart."""
+    name, period_phrase = answer.get_name(symbol), describe_period(period)
+    points, is_partial_period = list_period_points(answer, symbol, period)
+    if not points:
+        return f"I have no price history for {name} {period_phrase}."
+    first_point, last_point = points[0], points[-1]
+    start_date = answer.format_date(first_point.date)
+    own_move = answer.describe_return(last_point.total_return, ("gained", "lost"))
+    index_move = answer.describe_return(last_point.benchmark_return, ("gained", "lost"))
+    instrument = answer.find_instrument(symbol)
+    currency = instrument.currency if instrument else answer.currency
+    answer.add_step(
+        f"Measured {name}’s return",
+        f"The price went from {answer.format_price(first_point.price, currency)} on {start_date} to "
+        f"{answer.format_price(last_point.price, currency)} on {answer.format_date(last_point.date)}, adjusted for "
+        f"splits. With dividends reinvested, that’s {answer.format_percent(last_point.total_return)}.",
+    )
+    chart_points = [ChartCardPoint(point.date, point.total_return, point.benchmark_return) for point in points]
+    answer.card = AnswerCard(
+        chart=ChartCard(symbol, last_point.total_return, last_point.benchmark_return, chart_points)
+    )
+    if is_partial_period:
+        return (
+            f"I can’t show {name}’s full return {period_phrase}, but since its prices start on {start_date} it "
+            f"{own_move}, while the S&P 500 {index_move}."
+        )
+    covered_phrase = f"since {start_date}" if period.code == Period.ALL else period_phrase
+    return f"{name} {own_move} {covered_phrase} including dividends, while the S&P 500 {index_move}."

@@ -1,0 +1,63 @@
+"""Answers for a question that lacks a connection, holdings or a symbol."""
+
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.formatting import capitalize_first
+from plainstake.assistant.analyses.requests import Intent
+from plainstake.assistant.analyses.results import AnswerAction
+
+NEEDS = {
+    Intent.PERFORMANCE: "compare you with the S&P 500",
+    Intent.CONCENTRATION: "check how spread out you are",
+    Intent.RISK: "measure your risk",
+    Intent.DAILY_MOVERS: "tell you what moved your money",
+    Intent.WEEKLY_CHANGES: "sum up your week",
+    Intent.HOLDING_OPTIONS: "work out options that fit you",
+    Intent.ANALYST_VIEW: "show analyst targets for your holdings",
+    Intent.EARNINGS: "list your companies’ earnings dates",
+    Intent.DIVIDENDS: "add up your dividends",
+    Intent.ACTIVITY_HISTORY: "see your trades, fees and deposits",
+    Intent.TRADE_REQUEST: "prepare an order",
+}
+DEFAULT_NEED = "see what you own"
+MAX_OFFERED_HOLDING_COUNT = 3
+
+
+def answer_without_connection(answer: AnswerBuilder) -> None:
+    need = NEEDS.get(answer.request.intent, DEFAULT_NEED)
+    if answer.portfolio.connections:
+        answer.title = "Your accounts"
+        answer.add_sentence(f"Your broker hasn’t sent any accounts yet, so I can’t {need}.")
+        answer.add_sentence("Pull down on Portfolio to refresh, then ask again.")
+        return
+    answer.title = "Connect a broker"
+    answer.add_sentence(f"I can {need} once you connect a broker.")
+    answer.add_sentence(
+        "You sign in on the broker’s own page, and the connection is read-only unless you choose otherwise."
+    )
+    answer.add_sentence("Until then I can research any company or fund, explain a term or set a price alert.")
+    answer.add_step("Looked for your holdings", "No broker is connected.")
+    answer.actions.append(AnswerAction(kind="connect_broker", label="Connect a broker"))
+    if answer.symbols:
+        answer.follow_ups = [f"Tell me about {answer.symbols[0]}", f"What do analysts think of {answer.symbols[0]}?"]
+
+
+def answer_without_holdings(answer: AnswerBuilder) -> None:
+    answer.title = "No holdings yet"
+    answer.add_sentence(
+        f"{capitalize_first(answer.scope)} holds {answer.format_amount(answer.portfolio.cash)} in cash and no "
+        "stocks or "
+        f"funds, so I can’t {NEEDS.get(answer.request.intent, 'show a position')} yet."
+    )
+
+
+def answer_without_symbol(answer: AnswerBuilder) -> None:
+    answer.title = "Which one?"
+    if answer.request.holding_reference:
+        answer.add_sentence(
+            "I can’t rank your holdings that way, because I don’t have both their prices and what you paid."
+        )
+    else:
+        answer.add_sentence("I couldn’t tell which company or fund you mean, or it’s one that I have no data for.")
+    answer.add_sentence("Try its name or its ticker, the short code such as AAPL for Apple.")
+    template = "Tell me about {}" if answer.request.intent is Intent.TICKER_RESEARCH else "How is my {} position doing?"
+    answer.follow_ups = [template.format(item.symbol) for item in answer.portfolio.holdings[:MAX_OFFERED_HOLDING_COUNT]]

@@ -1,0 +1,150 @@
+"""One sentence per glossary key that shows a term in the user's own portfolio. Each adds nothing without its data."""
+
+from collections.abc import Callable
+from decimal import Decimal
+
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.wording.holdings import (
+    describe_stake,
+    estimate_annual_incomes,
+    join_limited,
+    sum_unrealized_gain,
+)
+from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target
+from plainstake.market_data.dividends import get_dividend_rates
+from plainstake.market_data.selectors import get_analyst_views, get_prices
+from plainstake.portfolio.results.overview import Position
+from plainstake.portfolio.selectors.performance import get_performance
+from plainstake.portfolio.selectors.risk import get_portfolio_risk
+
+
+def _add_total_value(answer: AnswerBuilder) -> None:
+    accounts = answer.format_count(len(answer.portfolio.accounts), "account")
+    answer.add_sentence(f"You have {answer.format_amount(answer.portfolio.total_value)} in {accounts}.")
+
+
+def _add_cash(answer: AnswerBuilder) -> None:
+    answer.add_sentence(
+        f"Your cash balance is {describe_stake(answer, answer.portfolio.cash, answer.portfolio.cash_weight)}."
+    )
+
+
+def _add_stocks(answer: AnswerBuilder) -> None:
+    _add_owned_names(answer, [item for item in answer.portfolio.holdings if item.asset_type == "stock"], "stock")
+
+
+def _add_funds(answer: AnswerBuilder) -> None:
+    _add_owned_names(answer, [item for item in answer.portfolio.holdings if item.is_fund], "fund")
+
+
+def _add_owned_names(answer: AnswerBuilder, positions: list[Position], noun: str) -> None:
+    if positions:
+        value = answer.format_amount(sum((position.value or Decimal(0) for position in positions), Decimal(0)))
+        names = join_limited(answer, [answer.get_name(position.symbol) for position in positions])
+        answer.add_sentence(f"You own {answer.format_count(len(positions), noun)}, worth {value}: {names}.")
+
+
+def _add_largest_position(answer: AnswerBuilder) -> None:
+    if position := answer.portfolio.concentration.top_position:
+        stake = describe_stake(answer, position.value, position.weight)
+        answer.add_sentence(f"Your largest holding is {answer.get_name(position.symbol)}, at {stake}.")
+
+
+def _add_largest_sector(answer: AnswerBuilder) -> None:
+    item = answer.portfolio.concentration.top_sector
+    if item and item.sector:
+        answer.add_sentence(
+            f"Your largest is {item.sector.lower()}, at {describe_stake(answer, item.value, item.weight)}."
+        )
+
+
+def _add_benchmark(answer: AnswerBuilder) -> None:
+    performance = get_performance(answer.snapshot, Period.ONE_YEAR)
+    if performance.start_date < performance.end_date:
+        answer.add_sentence(
+            f"Since {answer.format_date(performance.start_date)}, {answer.scope} has returned "
+            f"{answer.format_percent(performance.portfolio_return)} and the S&P 500 "
+            f"{answer.format_percent(performance.benchmark_return)}."
+        )
+
+
+def _add_cost_basis(answer: AnswerBuilder) -> None:
+    if totals := sum_unrealized_gain(answer.portfolio):
+        gain, cost_basis = totals
+        answer.add_sentence(
+            f"Yours is {answer.format_amount(cost_basis)}, for holdings now worth "
+            f"{answer.format_amount(cost_basis + gain)}."
+        )
+
+
+def _add_unrealized_gain(answer: AnswerBuilder) -> None:
+    if totals := sum_unrealized_gain(answer.portfolio):
+        answer.add_sentence(f"On paper, your holdings are {answer.describe_amount_change(totals[0])} on what you paid.")
+
+
+def _add_dividends(answer: AnswerBuilder) -> None:
+    rates = get_dividend_rates([item.symbol for item in answer.portfolio.holdings], answer.portfolio.trading_day)
+    if income := sum(estimate_annual_incomes(answer, rates.values()).values(), Decimal(0)):
+        answer.add_sentence(f"At the past year’s rates, your holdings pay about {answer.format_amount(income)} a year.")
+
+
+def _add_volatility(answer: AnswerBuilder) -> None:
+    risk = get_portfolio_risk(answer.snapshot)
+    if risk.statistics.volatility is not None and risk.benchmark_statistics.volatility is not None:
+        answer.add_sentence(
+            f"Your portfolio’s volatility is {answer.format_percent(risk.statistics.volatility)}, against "
+            f"{answer.format_percent(risk.benchmark_statistics.volatility)} for the S&P 500."
+        )
+
+
+def _add_beta(answer: AnswerBuilder) -> None:
+    beta = get_portfolio_risk(answer.snapshot).statistics.beta
+    if beta is not None:
+        answer.add_sentence(f"Your portfolio’s beta is {answer.format_number(beta, 2)}.")
+
+
+def _add_drawdown(answer: AnswerBuilder) -> None:
+    drawdown = get_portfolio_risk(answer.snapshot).statistics.max_drawdown
+    if drawdown is not None:
+        answer.add_sentence(
+            f"What you hold now fell {answer.format_percent(drawdown, 'never')} at its worst in the past year."
+        )
+
+
+def _add_market_fall(answer: AnswerBuilder) -> None:
+    risk = get_portfolio_risk(answer.snapshot)
+    if risk.market_fall_loss and risk.market_fall_loss > 0:
+        answer.add_sentence(
+            f"Going by the past year, a {answer.format_percent(risk.market_fall)} fall in the S&P 500 would cost you "
+            f"about {answer.format_amount(risk.market_fall_loss)}."
+        )
+
+
+def _add_analyst_target(answer: AnswerBuilder) -> None:
+    symbol = next(iter(answer.symbols), answer.portfolio.holdings[0].symbol)
+    view, price = get_analyst_views([symbol]).get(symbol), get_prices([symbol]).get(symbol)
+    if view and view.target_mean and price:
+        target = describe_target(answer, view.target_mean, price)
+        answer.add_sentence(
+            f"For {answer.get_name(symbol)}, the average target is {target}.", build_analyst_source(view)
+        )
+
+
+OWN_FIGURES: dict[str, Callable[[AnswerBuilder], None]] = {
+    "total_value": _add_total_value,
+    "cash": _add_cash,
+    "stocks": _add_stocks,
+    "funds": _add_funds,
+    "largest_position": _add_largest_position,
+    "largest_sector": _add_largest_sector,
+    "benchmark": _add_benchmark,
+    "cost_basis": _add_cost_basis,
+    "unrealized_gain": _add_unrealized_gain,
+    "dividends": _add_dividends,
+    "volatility": _add_volatility,
+    "beta": _add_beta,
+    "drawdown": _add_drawdown,
+    "market_fall": _add_market_fall,
+    "analyst_target": _add_analyst_target,
+}

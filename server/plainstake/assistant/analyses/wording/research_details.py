@@ -1,0 +1,182 @@
+"""The sentences of ticker_research, one function per detail that a question can ask for."""
+
+import re
+from collections.abc import Callable
+
+from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, AnswerBuilder
+from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
+from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT
+from plainstake.assistant.analyses.wording.market_facts import (
+    build_news_source,
+    describe_news,
+)
+from plainstake.assistant.analyses.wording.watch_points import list_watch_points
+from plainstake.market_data.instrument_details import InstrumentDetail
+
+MAX_STORY_COUNT = 3
+
+
+def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    profile = instrument.profile
+    if not profile.description:
+        _add_sector(answer, instrument)
+        return
+    first_sentence = re.split(r"(?<=[a-z)]\.) (?=[A-Z])", profile.description)[0]
+    name = profile.short_name if profile.short_name == profile.symbol else f"{profile.short_name} ({profile.symbol})"
+    # Providers write descriptions as full sentences or as a verb phrase such as "Designs chips."
+    if (
+        re.match(r"(?!This|Its)[A-Z][a-z]+s\b,? [a-z0-9]", first_sentence)
+        and profile.name.split()[0] not in first_sentence
+    ):
+        answer.add_sentence(f"{name} {first_sentence[0].lower()}{first_sentence[1:]}")
+    else:
+        answer.add_sentence(f"{name}: {first_sentence}")
+    answer.add_step(
+        "Read its profile", f"{profile.name}{f', listed on {profile.exchange}' if profile.exchange else ''}."
+    )
+
+
+def _add_news(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    name = answer.get_name(instrument.profile.symbol)
+    for story in instrument.news[:MAX_STORY_COUNT]:
+        answer.add_sentence(describe_news(answer, story), build_news_source(story))
+    if not instrument.news:
+        answer.add_sentence(f"I found no news on {name} in the past month.")
+    _add_price(answer, instrument)
+    answer.add_step("Looked for news", f"I searched the past month’s stories on {name}, newest first.")
+
+
+def _add_watch_points(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    points = [point for point in list_watch_points(answer, instrument) if point.kind != "ownership"]
+    for point in points[: MAX_NAMED_COUNT + 1]:
+        answer.add_sentence(point.sentence, point.source)
+    if not points:
+        answer.add_sentence(
+            f"I have too little data on {answer.get_name(instrument.profile.symbol)} to point to anything."
+        )
+    answer.add_step(
+        "Looked for what could move it", "I checked its calendar, its news, its swings and how it’s priced."
+    )
+
+
+def _add_constituents(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    name, constituents = answer.get_name(instrument.profile.symbol), instrument.constituents
+    if not answer.is_fund(instrument.profile.symbol):
+        add_description(answer, instrument)
+        return
+    if constituents is None or not constituents.items:
+        answer.add_sentence(f"I have no list of what {name} holds.")
+        add_description(answer, instrument)
+        return
+    items = constituents.items
+    parts = [f"{item.name or item.symbol} ({answer.format_percent(item.weight)})" for item in items[:MAX_NAMED_COUNT]]
+    answer.add_sentence(f"{name}’s largest holdings are {join_words(parts)}.")
+    if len(items) > MAX_NAMED_COUNT:
+        answer.add_sentence(
+            f"Its top {answer.format_number(len(items))} make up "
+            f"{answer.format_percent(sum(item.weight for item in items))} of the fund."
+        )
+    answer.add_step("Read the fund’s list of holdings", f"It dates from {answer.format_date(constituents.as_of_date)}.")
+    rows = [
+        WeightsCardRow(item.symbol, item.symbol, item.weight, is_above_limit=False) for item in items[:MAX_BAR_COUNT]
+    ]
+    answer.card = AnswerCard(weights=WeightsCard(f"Inside {name}", None, rows))
+
+
+def add_fee(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    symbol, ratio = instrument.profile.symbol, instrument.profile.expense_ratio
+    name, position = answer.get_name(symbol), answer.find_position(symbol)
+    if ratio is None:
+        answer.add_sentence(
+            f"I don’t have {name}’s fee."
+            if answer.is_fund(symbol)
+            else f"{name} isn’t a fund, so it charges no yearly fee."
+        )
+        return
+    own_fee = (
+        f", about {answer.format_amount(position.value * ratio)} on your shares" if position and position.value else ""
+    )
+    answer.add_sentence(f"{name}’s yearly fee, or expense ratio, is {answer.format_percent(ratio, digits=2)}{own_fee}.")
+
+
+def _add_range(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    name, currency = answer.get_name(instrument.profile.symbol), instrument.profile.currency
+    if instrument.year_low is None or instrument.year_high is None or instrument.quote is None:
+        answer.add_sentence(f"I don’t have a year’s range of prices for {name}.")
+        return
+    answer.add_sentence(
+        f"Over the past year {name}’s highest close was {answer.format_price(instrument.year_high, currency)} and its "
+        f"lowest {answer.format_price(instrument.year_low, currency)}, and it’s now at "
+        f"{answer.format_price(instrument.quote.price, currency)}."
+    )
+
+
+def _add_size(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    profile = instrument.profile
+    name = answer.get_name(profile.symbol)
+    if profile.market_cap is None:
+        answer.add_sentence(f"I don’t have {name}’s market value.")
+    else:
+        market_cap = answer.format_large_amount(profile.market_cap, profile.currency)
+        answer.add_sentence(f"{name}’s market cap, the value of all its shares, is about {market_cap}.")
+
+
+def _add_valuation(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    name, ratio = answer.get_name(instrument.profile.symbol), instrument.profile.price_earnings_ratio
+    if ratio is None:
+        answer.add_sentence(f"I have no price-to-earnings ratio for {name}, which is the measure I’d use.")
+        return
+    answer.add_sentence(
+        f"{name}’s shares cost {answer.format_number(ratio)} times its yearly profit per share, which is its P/E ratio."
+    )
+    answer.add_sentence(
+        "A higher ratio means buyers are counting on more growth; it doesn’t show whether they’re right."
+    )
+
+
+def _add_financials(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    name = answer.get_name(instrument.profile.symbol)
+    answer.add_sentence(
+        f"I don’t have that for {name}: my data covers its profile, prices, dividends, analyst targets and news."
+    )
+    add_description(answer, instrument)
+
+
+def _add_sector(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    profile = instrument.profile
+    name = answer.get_name(profile.symbol)
+    if answer.is_fund(profile.symbol):
+        answer.add_sentence(f"{name} is a fund{'' if profile.name == name else f', {profile.name}'}.")
+    elif profile.sector:
+        industry = f", in {profile.industry.lower()}" if profile.industry else ""
+        answer.add_sentence(f"{name} is a company in the {profile.sector.lower()} sector{industry}.")
+    else:
+        answer.add_sentence(f"I have no description or sector for {name}.")
+
+
+def _add_price(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
+    name, quote = answer.get_name(instrument.profile.symbol), instrument.quote
+    if quote is None:
+        answer.add_sentence(f"I have no price for {name}.")
+        return
+    price = answer.format_price(quote.price, instrument.profile.currency)
+    if quote.is_stale or quote.day_return is None:
+        answer.add_sentence(f"{name}’s last price was {price}, on {answer.format_date(quote.trading_day)}.")
+    else:
+        move = answer.describe_return(quote.day_return, digits=2)
+        answer.add_sentence(f"{name} is at {price} a share, and {move} {answer.trading_day_phrase}.")
+
+
+DETAIL_WRITERS: dict[str | None, Callable[[AnswerBuilder, InstrumentDetail], None]] = {
+    "news": _add_news,
+    "watch": _add_watch_points,
+    "constituents": _add_constituents,
+    "fee": add_fee,
+    "range": _add_range,
+    "size": _add_size,
+    "valuation": _add_valuation,
+    "financials": _add_financials,
+    "sector": _add_sector,
+    "price": _add_price,
+}
