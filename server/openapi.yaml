@@ -1805,6 +1805,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /instruments/{symbol}/research:
+    get:
+      operationId: getResearchNotes
+      parameters:
+      - in: path
+        name: symbol
+        schema:
+          type: string
+        required: true
+      tags:
+      - instruments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResearchNotes'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me:
     get:
       operationId: getCurrentUser
@@ -2594,6 +2626,32 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /suggestions:
+    get:
+      operationId: listSuggestions
+      tags:
+      - suggestions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SuggestionList'
+          description: ''
         4XX:
           description: Error
           content:
@@ -6442,6 +6500,23 @@ components:
           minLength: 1
       required:
       - refresh
+    ResearchNotes:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        symbol:
+          type: string
+        is_held:
+          type: boolean
+        watch_points:
+          type: array
+          items:
+            $ref: '#/components/schemas/WatchPoint'
+      required:
+      - is_held
+      - symbol
+      - watch_points
     RiskStatistics:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -6553,6 +6628,59 @@ components:
           description: Set to repair or upgrade that connection.
       required:
       - broker_id
+    Suggestion:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        intent:
+          enum:
+          - portfolio_summary
+          - performance
+          - concentration
+          - risk
+          - daily_movers
+          - weekly_changes
+          - holding_position
+          - holding_options
+          - analyst_view
+          - ticker_research
+          - earnings
+          - dividends
+          - goal_progress
+          - basket_status
+          - activity_history
+          - definition
+          - create_alert
+          - trade_request
+          - unsupported
+          - clarification
+          type: string
+          x-spec-enum-id: 28016a8f6d56f4d8
+        text:
+          type: string
+      required:
+      - intent
+      - text
+    SuggestionList:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        holding_count:
+          type: integer
+        as_of:
+          type: string
+          format: date-time
+          nullable: true
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+      required:
+      - as_of
+      - holding_count
+      - suggestions
     ThemeDetail:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
@@ -6685,6 +6813,39 @@ components:
       required:
       - as_of_date
       - items
+    WatchPoint:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        kind:
+          enum:
+          - earnings
+          - ownership
+          - news
+          - dividend
+          - drawdown
+          - volatility
+          - analyst
+          - concentration
+          type: string
+          x-spec-enum-id: 1834c74720b14e54
+        title:
+          type: string
+        detail:
+          type: string
+        sentence:
+          type: string
+        source:
+          allOf:
+          - $ref: '#/components/schemas/AnswerSource'
+          nullable: true
+      required:
+      - detail
+      - kind
+      - sentence
+      - source
+      - title
     WeekChange:
       type: object
       description: Serializes Meta.dataclass. Every field is required in the schema,
