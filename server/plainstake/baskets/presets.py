@@ -1,6 +1,7 @@
 """The preset themes. Reasons describe each business and hold no figures, so that they do not go out of date."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 
 
 @dataclass(frozen=True)
@@ -8,6 +9,10 @@ class PresetItem:
     symbol: str
     weight_percent: int
     reason: str
+
+    @property
+    def target_weight(self) -> Decimal:
+        return Decimal(self.weight_percent) / 100
 
 
 @dataclass(frozen=True)

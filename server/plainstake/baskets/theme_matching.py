@@ -7,7 +7,7 @@ from itertools import chain, zip_longest
 
 from plainstake.analytics.target_weights import MAX_ITEM_COUNT, MIN_ITEM_COUNT, calculate_equal_weights
 from plainstake.baskets.results import ThemeItem, ThemeMatch
-from plainstake.baskets.theme_text import Selection, parse_theme_text
+from plainstake.baskets.theme_text import Selection, ThemeRequest, Topic, list_search_terms, parse_theme_text
 from plainstake.common.serializers import MAX_NAME_LENGTH
 from plainstake.market_data.search import DescriptionMatch, search_descriptions
 from plainstake.market_data.selectors import InstrumentProfile, get_fund_constituents, get_instruments, get_profiles
@@ -20,7 +20,7 @@ SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{2}[.!?])\s+(?=[A-Z])")
 
 def match_theme(text: str) -> ThemeMatch:
     request = parse_theme_text(text)
-    matches_by_topic = [_search_topic(terms) for terms in request.included.topics]
+    matches_by_topic = [_search_topic(topic) for topic in [*request.included.topics, *_list_peer_topics(request)]]
     # Topics take turns, so that "chips and banks" gets both.
     matches = [match for match in chain.from_iterable(zip_longest(*matches_by_topic)) if match]
     candidates = list(dict.fromkeys([*request.included.symbols, *(match.instrument.symbol for match in matches)]))
@@ -29,7 +29,7 @@ def match_theme(text: str) -> ThemeMatch:
     symbols = symbols[: min(max(MAX_PICK_COUNT, len(request.included.symbols)), MAX_ITEM_COUNT)]
 
     matched_terms = {term for match in matches for term in match.matched_terms}
-    terms = dict.fromkeys(chain.from_iterable(request.included.topics))
+    words = dict.fromkeys(word for topic in request.included.topics for word in topic.words)
     profiles = get_profiles(symbols)
     weights = calculate_equal_weights(len(symbols)) if symbols else []
     return ThemeMatch(
@@ -41,13 +41,26 @@ def match_theme(text: str) -> ThemeMatch:
         ],
         exclusions=[
             *(instrument.short_name for instrument in get_instruments(request.excluded.symbols).values()),
-            *(" ".join(topic) for topic in request.excluded.topics),
+            *(" ".join(topic.words) for topic in request.excluded.topics),
         ],
-        unmatched_terms=[term for term in terms if term not in matched_terms],
+        unmatched_terms=[word for word in words if matched_terms.isdisjoint(list_search_terms(word))],
     )
 
 
-def _search_topic(terms: Sequence[str]) -> list[DescriptionMatch]:
+def _list_peer_topics(request: ThemeRequest) -> list[Topic]:
+    profiles = get_profiles(request.included.symbols if request.includes_peers else [])
+    return [Topic(profile.industry.casefold().split()) for profile in profiles.values() if profile.industry]
+
+
+def _search_topic(topic: Topic) -> list[DescriptionMatch]:
+    """Where no profile has two of its terms, only the last word counts: "pet food" is about food, not pets."""
+    matches = _search_terms(topic.terms)
+    if len(topic.words) > 1 and all(len(match.matched_terms) == 1 for match in matches):
+        return _search_terms(list_search_terms(topic.words[-1])) or matches
+    return matches
+
+
+def _search_terms(terms: Sequence[str]) -> list[DescriptionMatch]:
     """Return the best matches. A term counts for less the more profiles have it, as "electric" in "electric cars"."""
     matches = search_descriptions(" ".join(terms), MAX_CANDIDATE_COUNT)
     profile_counts = Counter(term for match in matches for term in match.matched_terms)
@@ -55,16 +68,21 @@ def _search_topic(terms: Sequence[str]) -> list[DescriptionMatch]:
     def calculate_score(match: DescriptionMatch) -> float:
         return float(sum(profile_counts[term] ** -0.25 for term in match.matched_terms))
 
+    def is_in_named_sector(match: DescriptionMatch) -> bool:
+        return (match.instrument.sector or "").casefold() in terms
+
     min_score = MIN_SCORE_RATIO * max(map(calculate_score, matches), default=0)
     return sorted(
-        (match for match in matches if calculate_score(match) >= min_score), key=calculate_score, reverse=True
+        (match for match in matches if calculate_score(match) >= min_score),
+        key=lambda match: (calculate_score(match), is_in_named_sector(match)),
+        reverse=True,
     )
 
 
 def _find_excluded_symbols(excluded: Selection, candidates: Sequence[str]) -> set[str]:
     """A fund that is known to hold an excluded company is excluded too."""
     symbols = set(excluded.symbols)
-    symbols.update(match.instrument.symbol for terms in excluded.topics for match in _search_topic(terms))
+    symbols.update(match.instrument.symbol for topic in excluded.topics for match in _search_terms(topic.terms))
     funds = get_fund_constituents(candidates)
     return symbols | {symbol for symbol, fund in funds.items() if symbols & fund.weights.keys()}
 

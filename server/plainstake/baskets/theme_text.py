@@ -14,6 +14,7 @@ EXCLUSION_PATTERN = re.compile(
 )
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;!?()\n]|\.(?=\s|$)|\b(?:but|plus|just|only|instead)\b", re.IGNORECASE)
 TOPIC_SEPARATOR_PATTERN = re.compile(r"[,&+/]|\b(?:and|or|nor)\b", re.IGNORECASE)
+PEER_PATTERN = re.compile(r"\b(?:like|similar|such as|competitors|rivals|peers)\b", re.IGNORECASE)
 WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
 FILLER_WORDS = frozenset(
     """
@@ -23,7 +24,7 @@ FILLER_WORDS = frozenset(
     is it its large largest leaders leading like look looking made make maker makers makes making me more most my need
     of on ones please portfolio produce producers producing provide related sector sell selling sells shares should show
     similar so some something stock stocks stuff such that the their them theme they things think those to top up
-    want we well which who will with work working would
+    competitors peers rivals want we well which who will with work working would
     """.split()  # noqa: SIM905
 )
 # Everyday words for which company profiles use other terms.
@@ -42,15 +43,26 @@ SYNONYMS = {
     "military": "defense",
     "weapons": "defense",
     "fossil": "oil",
+    "fuels": "gas",
+    "credit": "payments",
 }
 
 
 @dataclass(frozen=True)
-class Selection:
-    """Instruments that are named, and topics. A topic is the search terms of one phrase."""
+class Topic:
+    """The words of one phrase, without filler words."""
 
+    words: list[str]
+
+    @property
+    def terms(self) -> list[str]:
+        return list(dict.fromkeys(term for word in self.words for term in list_search_terms(word)))
+
+
+@dataclass(frozen=True)
+class Selection:
     symbols: list[str]
-    topics: list[list[str]]
+    topics: list[Topic]
 
 
 @dataclass(frozen=True)
@@ -58,6 +70,11 @@ class ThemeRequest:
     subject: str
     included: Selection
     excluded: Selection
+    includes_peers: bool
+
+
+def list_search_terms(word: str) -> list[str]:
+    return SYNONYMS.get(word, word).split()
 
 
 def parse_theme_text(text: str) -> ThemeRequest:
@@ -66,25 +83,29 @@ def parse_theme_text(text: str) -> ThemeRequest:
     for clause in CLAUSE_SEPARATOR_PATTERN.split(text):
         included_text, *exclusions = EXCLUSION_PATTERN.split(clause)
         included_parts.append(included_text)
-        has_subject = bool(_list_terms(" ".join(included_parts)))
+        has_subject = bool(_list_words(" ".join(included_parts)))
         if exclusions and not has_subject and "," in exclusions[-1]:
             # In "no Tesla, electric cars" the subject follows the exclusion.
             exclusions[-1], _, subject = exclusions[-1].rpartition(",")
             included_parts.append(subject)
         excluded_parts.extend(exclusions)
 
-    subject = ", ".join(filter(None, (part.strip(" ,-") for part in included_parts)))
-    return ThemeRequest(subject, _parse_selection(subject), _parse_selection(", ".join(excluded_parts)))
+    subject = ", ".join(part.strip(" ,-") for part in included_parts if _list_words(part))
+    return ThemeRequest(
+        subject=subject,
+        included=_parse_selection(subject),
+        excluded=_parse_selection(", ".join(excluded_parts)),
+        includes_peers=bool(PEER_PATTERN.search(subject)),
+    )
 
 
 def _parse_selection(text: str) -> Selection:
     matches = find_symbols(text)
     for match in reversed(matches):
         text = f"{text[: match.start]},{text[match.end :]}"
-    topics = [terms for phrase in TOPIC_SEPARATOR_PATTERN.split(text) if (terms := _list_terms(phrase))]
+    topics = [Topic(words) for phrase in TOPIC_SEPARATOR_PATTERN.split(text) if (words := _list_words(phrase))]
     return Selection(list(dict.fromkeys(match.symbol for match in matches)), topics[:MAX_TOPIC_COUNT])
 
 
-def _list_terms(phrase: str) -> list[str]:
-    words = (word for word in WORD_PATTERN.findall(phrase.casefold()) if word not in FILLER_WORDS)
-    return list(dict.fromkeys(term for word in words for term in SYNONYMS.get(word, word).split()))
+def _list_words(phrase: str) -> list[str]:
+    return [word for word in WORD_PATTERN.findall(phrase.casefold()) if word not in FILLER_WORDS]

@@ -35,7 +35,7 @@ def get_theme(theme_id: str) -> ThemeDetail:
     if instruments.keys() != weights.keys():
         raise Http404
     items = [
-        ThemeItem(item.symbol, instruments[item.symbol].short_name, weights[item.symbol], item.reason)
+        ThemeItem(item.symbol, instruments[item.symbol].short_name, item.target_weight, item.reason)
         for item in theme.items
     ]
     return ThemeDetail(theme.id, theme.name, theme.description, theme.risk, items)
@@ -54,4 +54,4 @@ def _summarize_themes() -> list[ThemeSummary]:
 
 
 def _get_weights(theme: PresetTheme) -> dict[str, Decimal]:
-    return {item.symbol: Decimal(item.weight_percent) / 100 for item in theme.items}
+    return {item.symbol: item.target_weight for item in theme.items}

@@ -2,6 +2,8 @@ import { formatCurrency, formatShares } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { OrderBatchSummary, OrderDetail, OrderStatusChange } from '@/services/api/generated';
 
+type Trade = Pick<OrderDetail, 'side' | 'quantity' | 'symbol'>;
+
 export type DisplayStatus = OrderDetail['status'] | 'partly_filled';
 
 // A batch has the first of these statuses that any of its orders has.
@@ -29,7 +31,7 @@ export function getBatchStatus({ orders }: OrderBatchSummary): DisplayStatus {
   return statuses.has('rejected') ? 'rejected' : 'cancelled';
 }
 
-export function formatOrderTitle({ side, quantity, symbol }: OrderDetail): string {
+export function formatOrderTitle({ side, quantity, symbol }: Trade): string {
   return i18n.t(`orders:trade.${side}`, { shares: formatShares(quantity), symbol });
 }
 
@@ -43,7 +45,7 @@ export function formatAccountLine({ broker_name, account_name, currency }: Order
 }
 
 /** Formats `value` as the order's change in cash. */
-export function formatCashChange({ side }: OrderDetail, value: string, currency: string): string {
+export function formatCashChange({ side }: Trade, value: string, currency: string): string {
   return formatCurrency(side === 'buy' ? `-${value}` : value, currency, { signed: true });
 }
 
