@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 
+from plainstake.analytics.market_history import calculate_split_ratio
 from plainstake.analytics.rebalancing import (
     Rebalance,
     calculate_basket_value,
@@ -28,7 +29,7 @@ from plainstake.baskets.proposals import describe_proposal, describe_trades
 from plainstake.baskets.results import RebalanceProposal, RebalanceState
 from plainstake.brokers.interface import OrderSide
 from plainstake.common.errors import ConflictError
-from plainstake.market_data.selectors import calculate_split_ratio, get_corporate_actions
+from plainstake.market_data.selectors import get_corporate_actions
 from plainstake.notifications.services import queue_notification
 from plainstake.orders.models import OPEN_STATUSES, BatchKind, Order, OrderBatch
 from plainstake.orders.notices import build_review_link

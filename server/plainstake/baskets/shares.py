@@ -9,10 +9,11 @@ from uuid import UUID
 
 from django.db.models import F
 
+from plainstake.analytics.market_history import calculate_split_ratio
 from plainstake.baskets.models import Basket, BasketItem
 from plainstake.brokers.interface import OrderSide
 from plainstake.brokers.models import Account
-from plainstake.market_data.selectors import calculate_split_ratio, get_corporate_actions, get_market_status
+from plainstake.market_data.selectors import get_corporate_actions, get_market_status
 from plainstake.orders.models import Order
 from plainstake.orders.trading_state import TradingState, load_trading_state
 

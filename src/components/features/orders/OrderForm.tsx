@@ -12,6 +12,8 @@ import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { Screen } from '@/components/global/Screen';
 import { formatCurrency } from '@/formatting/numbers';
 import { useCreateOrderMutation } from '@/hooks/orders/orders';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { DiscardChangesSheet } from '@/components/global/DiscardChangesSheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import type { OrderAccount, OrderContext } from '@/services/api/generated';
@@ -50,6 +52,7 @@ export function OrderForm({ context, options, initialValues, onCreated }: OrderF
       }
     },
   });
+  const guard = useDiscardGuard(formik.values.size !== formik.initialValues.size && !formik.isSubmitting);
   const selectedOption = findOption(formik.values);
   const { account, price, restriction } = selectedOption;
 
@@ -88,6 +91,7 @@ export function OrderForm({ context, options, initialValues, onCreated }: OrderF
         <OrderFields options={options} selectedOption={selectedOption} />
         <Note>{t('form.note')}</Note>
       </Screen>
+      <DiscardChangesSheet guard={guard} />
     </FormikProvider>
   );
 }
