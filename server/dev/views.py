@@ -52,7 +52,7 @@ class ResetView(DevView):
     parser_classes = [ScenarioDocumentParser]
 
     def post(self, request: Request) -> Response:
-        document = request.data.get("document", "")
+        document = dict(request.data).get("document", "")
         try:
             reset_database(None if EMPTY_OBJECT_PATTERN.fullmatch(document) else document)
         except InvalidScenarioError as error:

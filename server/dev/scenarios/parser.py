@@ -66,7 +66,7 @@ def parse_instrument(data: JsonObject, trading_day: date) -> ScenarioInstrument:
     return ScenarioInstrument(
         listing=Listing(
             symbol=symbol,
-            name=data.get("name", symbol),
+            name=data.get("name") or symbol,
             asset_type=AssetType(data.get("asset_type", AssetType.STOCK)),
             currency=data.get("currency", "USD"),
             short_name=data.get("short_name"),

@@ -35,7 +35,7 @@ def get_stable_hash(text: str) -> int:
 def generate_noise(name: str, timeline: Timeline, annual_volatility: float) -> LogReturns:
     """Return noise that sums to zero in each year before the anchor date."""
     generator = np.random.default_rng([SEED, get_stable_hash(name)])
-    noise = generator.standard_normal(len(timeline.days) - 1) * annual_volatility / np.sqrt(TRADING_DAYS_PER_YEAR)
+    noise = generator.normal(0, annual_volatility / TRADING_DAYS_PER_YEAR**0.5, size=len(timeline.days) - 1)
     years = noise[:ANCHOR_INDEX].reshape(-1, TRADING_DAYS_PER_YEAR)
     years -= years.mean(axis=1, keepdims=True)
     return noise

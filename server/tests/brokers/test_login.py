@@ -9,6 +9,7 @@ from plainstake.brokers.login import complete_login
 from plainstake.brokers.services import mark_needs_reauth
 from plainstake.brokers.tokens import get_connection_token
 from plainstake.common.errors import BadRequestError
+from tests.responses import get_error
 from tests.users.factories import UserFactory
 
 
@@ -102,14 +103,14 @@ def test_refusal_of_replaced_token_is_ignored(user, connection, run_login):
         ({"broker_id": "birchwood", "mode": "trading"}, "trading_not_supported"),
     ],
 )
-def test_unsupported_login_is_refused(api_client, get_error_code, body, expected):
-    assert get_error_code(api_client.post("/broker-logins", body)) == (400, expected)
+def test_unsupported_login_is_refused(api_client, body, expected):
+    assert get_error(api_client.post("/broker-logins", body)) == (400, expected)
 
 
-def test_connection_of_other_broker_is_refused(api_client, connection, get_error_code):
+def test_connection_of_other_broker_is_refused(api_client, connection):
     response = api_client.post("/broker-logins", {"broker_id": "cedar", "connection_id": connection.id})
 
-    assert get_error_code(response) == (400, "broker_mismatch")
+    assert get_error(response) == (400, "broker_mismatch")
 
 
 def test_connection_of_other_user_is_not_found(create_api_client, connection):
@@ -118,7 +119,7 @@ def test_connection_of_other_user_is_not_found(create_api_client, connection):
     assert create_api_client(UserFactory()).post("/broker-logins", body).status_code == 404
 
 
-def test_gateway_outage_is_reported(api_client, get_error_code):
+def test_gateway_outage_is_reported(api_client):
     set_failure(Failure.BROKER_OUTAGE)
 
-    assert get_error_code(api_client.post("/broker-logins", {"broker_id": "alder"})) == (503, "broker_unavailable")
+    assert get_error(api_client.post("/broker-logins", {"broker_id": "alder"})) == (503, "broker_unavailable")

@@ -9,6 +9,7 @@ from dev.market_controls import clear_market_overrides, update_market
 from plainstake.market_data.selectors import get_latest_fx_rates, get_market_status, get_quotes
 from plainstake.users.models import User
 from tests.market_data.scenarios import build_account, build_instrument, build_scenario, build_series
+from tests.responses import get_error
 
 SESSION_BODY = {"email": "sample@example.com", "broker_ids": ["alder"]}
 
@@ -50,8 +51,8 @@ def test_reset_accepts_scenario_above_api_size_limit(anonymous_client):
 
 
 @pytest.mark.parametrize("scenario", [{"instruments": []}, {"benchmark": {"March": 1}}, {"benchmark": {}}, [1]])
-def test_invalid_scenario_changes_nothing(anonymous_client, user, get_error_code, scenario):
-    assert get_error_code(anonymous_client.post("/dev/reset", scenario)) == (400, "invalid_scenario")
+def test_invalid_scenario_changes_nothing(anonymous_client, user, scenario):
+    assert get_error(anonymous_client.post("/dev/reset", scenario)) == (400, "invalid_scenario")
     assert User.objects.exists()
 
 

@@ -3,6 +3,7 @@ import pytest
 from dev.failures import Failure, set_failure
 from dev.market_controls import update_market
 from tests.market_data.scenarios import MONDAY, TUESDAY, build_instrument, build_scenario, build_series
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -117,8 +118,8 @@ def test_chart_without_closes_is_empty(get_chart):
     assert (chart["points"], chart["total_return"]) == ([], None)
 
 
-def test_unknown_period_is_refused(api_client, get_error_code):
-    assert get_error_code(api_client.get("/instruments/AAA/chart?period=2W")) == (400, "invalid_choice")
+def test_unknown_period_is_refused(api_client):
+    assert get_error(api_client.get("/instruments/AAA/chart?period=2W")) == (400, "invalid_choice")
 
 
 def test_currencies_with_rate_are_listed_by_name(load_scenario, api_client):

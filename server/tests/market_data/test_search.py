@@ -1,6 +1,7 @@
 import pytest
 
 from plainstake.market_data.search import search_descriptions
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("sample_catalog")
 
@@ -36,8 +37,8 @@ def test_blank_query_lists_largest_instruments(api_client):
     assert search(api_client, "")[:3] == ["NVDA", "MSFT", "AAPL"]
 
 
-def test_long_query_is_refused(api_client, get_error_code):
-    assert get_error_code(api_client.get("/instruments", {"query": "a" * 81})) == (400, "max_length")
+def test_long_query_is_refused(api_client):
+    assert get_error(api_client.get("/instruments", {"query": "a" * 81})) == (400, "max_length")
 
 
 def test_description_search_matches_word_forms():

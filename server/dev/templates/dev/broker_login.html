@@ -8,8 +8,8 @@ label { display: block; color: var(--muted); font-size: 13px; }
 label + label { margin-top: 10px; }
 input { width: 100%; margin-top: 4px; color: var(--text); font-size: 16px; }
 ul { margin: 0; padding: 0; list-style: none; }
-li { padding: 2px 0; }
-li::before { display: inline-block; width: 24px; content: "✓"; color: var(--brand); }
+li { display: flex; padding: 2px 0; }
+li::before { flex: none; width: 24px; content: "✓"; color: var(--brand); }
 li.denied::before { content: "✕"; color: var(--muted); }
 button { display: block; width: 100%; min-height: 48px; margin-top: 8px; }
 button.link { border: 0; background: none; color: var(--muted); font-size: 13px; font-weight: 400; text-decoration: underline; }
@@ -20,7 +20,7 @@ button.link { border: 0; background: none; color: var(--muted); font-size: 13px;
   <div class="logo" aria-hidden="true">{{ broker.name|first }}</div>
   <div>
     <h1>{{ broker.name }}</h1>
-    <p>A fictional broker with sample accounts</p>
+    <p>Fictional broker, sample data</p>
   </div>
 </header>
 <section>
@@ -30,10 +30,10 @@ button.link { border: 0; background: none; color: var(--muted); font-size: 13px;
 <section>
   <h2>Plainstake will be able to</h2>
   <ul>
-    <li>See your balances, holdings and activity</li>
+    <li>See your holdings and activity</li>
     {% if is_trading %}
     <li>Place orders that you confirm</li>
-    <li class="denied">It can’t move money or see your password</li>
+    <li class="denied">It can’t move money</li>
     {% else %}
     <li class="denied">It can’t trade or move money</li>
     {% endif %}
