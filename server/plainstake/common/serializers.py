@@ -1,4 +1,3 @@
-from collections.abc import Mapping
 from decimal import Decimal
 from typing import Any, TypeVar
 
@@ -48,7 +47,7 @@ class OutputSerializer(DataclassSerializer[DataclassT]):  # type: ignore[type-va
         return fields
 
 
-def validate_input(serializer_class: type[serializers.Serializer[Any]], data: Mapping[str, Any]) -> dict[str, Any]:
+def validate_input(serializer_class: type[serializers.Serializer[Any]], data: object) -> dict[str, Any]:
     """Return the validated fields of request.data or request.query_params, or raise a 400."""
     serializer = serializer_class(data=data)
     serializer.is_valid(raise_exception=True)
