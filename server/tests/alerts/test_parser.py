@@ -1,0 +1,87 @@
+from decimal import Decimal
+from pathlib import Path
+
+import pytest
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+
+from plainstake.alerts.parser import parse_alert_text
+from plainstake.alerts.parsing.vocabulary import KNOWN_WORDS
+from plainstake.market_data.catalog import invalidate_catalog
+from plainstake.market_data.interface import AssetType, Listing
+from plainstake.market_data.storage import store_listings
+
+NAME_BY_SYMBOL = {
+    "AAPL": "Apple",
+    "ABC": "ABC",
+    "AMD": "Advanced Micro Devices",
+    "AMZN": "Amazon",
+    "BRK.B": "Berkshire Hathaway",
+    "COST": "Costco",
+    "DIS": "Disney",
+    "F": "Ford",
+    "GOOGL": "Google",
+    "JPM": "JPMorgan",
+    "KO": "Coca-Cola",
+    "META": "Meta",
+    "MSFT": "Microsoft",
+    "NFLX": "Netflix",
+    "NOW": "ServiceNow",
+    "NVDA": "Nvidia",
+    "PM": "Philip Morris",
+    "QQQ": "Invesco QQQ",
+    "TSLA": "Tesla",
+    "V": "Visa",
+    "VOO": "S&P 500",
+    "XOM": "Exxon",
+}
+PHRASING_LINES = (Path(__file__).parent / "phrasings.txt").read_text(encoding="utf-8").splitlines()
+PHRASINGS = [line.split(" | ") for line in PHRASING_LINES if not line.startswith("#")]
+
+
+@pytest.fixture(autouse=True)
+def catalog(db, clear_cache):
+    store_listings([Listing(symbol, name, AssetType.STOCK, "USD") for symbol, name in NAME_BY_SYMBOL.items()])
+    invalidate_catalog()
+
+
+def describe_draft(draft):
+    if draft.needs_confirmation:
+        return draft.reason
+    return f"{draft.kind} {draft.schedule or f'{draft.symbol} {draft.threshold.normalize():f}'}"
+
+
+@pytest.mark.parametrize(("text", "expected"), PHRASINGS)
+def test_phrasing_is_saved_or_confirmed_as_labelled(text, expected):
+    assert describe_draft(parse_alert_text(text)) == expected
+
+
+def test_draft_without_direction_keeps_symbol_and_threshold():
+    draft = parse_alert_text("tell me when Nvidia hits 200")
+
+    assert (draft.kind, draft.symbol, draft.threshold) == (None, "NVDA", Decimal(200))
+
+
+def test_draft_in_foreign_currency_leaves_threshold_empty():
+    draft = parse_alert_text("Apple below €200")
+
+    assert (draft.kind, draft.symbol, draft.threshold) == ("price_below", "AAPL", None)
+
+
+def test_draft_without_time_keeps_day():
+    draft = parse_alert_text("send me a recap on Fridays")
+
+    assert (draft.kind, draft.schedule_days, draft.schedule) == ("recap", "FRI", None)
+
+
+@settings(suppress_health_check=[HealthCheck.function_scoped_fixture])
+@given(
+    st.lists(
+        st.sampled_from(sorted(KNOWN_WORDS)) | st.sampled_from(["NVDA", "below", "150", "8am", "5%"]) | st.text(),
+        max_size=8,
+    )
+)
+def test_any_text_gives_a_complete_alert_or_a_reason(words):
+    draft = parse_alert_text(" ".join(words))
+
+    assert draft.reason or draft.schedule or (draft.kind and draft.symbol and draft.threshold)

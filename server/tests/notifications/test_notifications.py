@@ -1,0 +1,130 @@
+from datetime import timedelta
+from unittest import mock
+
+import pytest
+
+from dev.failures import Failure, set_failure
+from dev.fakes.push_sender import EXPIRED_TOKEN_PREFIX
+from dev.models import FakePush
+from plainstake.notifications.delivery import FIRST_RETRY_DELAY, MAX_ATTEMPT_COUNT, deliver_due_notifications
+from plainstake.notifications.models import PendingNotification, PushToken
+from plainstake.notifications.push_sender import get_push_sender
+from plainstake.notifications.services import MAX_TOKENS_PER_USER, queue_notification, remove_push_token
+from tests.notifications.factories import PushTokenFactory
+
+pytestmark = pytest.mark.django_db
+
+
+def queue_for(user, title="Title"):
+    queue_notification(user_id=user.id, title=title, body="Body", link="plainstake://alerts")
+
+
+def register_token(client, token):
+    return client.post("/push-tokens", {"token": token, "platform": "android"})
+
+
+def test_notification_reaches_each_device_of_its_user_on_commit(user, django_capture_on_commit_callbacks):
+    tokens = PushTokenFactory.create_batch(2, user=user)
+    PushTokenFactory()
+
+    with django_capture_on_commit_callbacks(execute=True):
+        queue_for(user)
+
+    assert {push.token for push in FakePush.objects.all()} == {token.token for token in tokens}
+
+
+def test_text_is_delivered_unchanged():
+    title = "50% \"off\" 'x'; \\ %(now)s €"
+    queue_for(PushTokenFactory().user, title)
+
+    deliver_due_notifications()
+
+    assert FakePush.objects.get().title == title
+
+
+def test_failed_delivery_is_retried_after_the_delay(time_machine):
+    time_machine.move_to(0, tick=False)
+    queue_for(PushTokenFactory().user)
+    set_failure(Failure.PUSH_FAILURE)
+    deliver_due_notifications()
+    set_failure(Failure.PUSH_FAILURE, is_enabled=False)
+
+    push_counts = []
+    for _ in range(3):
+        deliver_due_notifications()
+        push_counts.append(FakePush.objects.count())
+        time_machine.shift(FIRST_RETRY_DELAY)
+
+    assert push_counts == [0, 1, 1]
+
+
+def test_delivery_stops_after_the_last_attempt(time_machine):
+    time_machine.move_to(0, tick=False)
+    queue_for(PushTokenFactory().user)
+    set_failure(Failure.PUSH_FAILURE)
+
+    pending_counts = []
+    for _ in range(MAX_ATTEMPT_COUNT):
+        deliver_due_notifications()
+        pending_counts.append(PendingNotification.objects.count())
+        time_machine.shift(timedelta(days=1))
+
+    assert pending_counts == [1] * (MAX_ATTEMPT_COUNT - 1) + [0]
+
+
+def test_unexpected_adapter_error_does_not_block_later_notifications():
+    user = PushTokenFactory().user
+    queue_for(user, "First")
+    queue_for(user, "Second")
+
+    with mock.patch.object(get_push_sender(), "send_notification", side_effect=[KeyError, None]):
+        deliver_due_notifications()
+
+    assert PendingNotification.objects.get().title == "First"
+
+
+def test_expired_token_is_deleted():
+    queue_for(PushTokenFactory(token=f"{EXPIRED_TOKEN_PREFIX}1").user)
+
+    deliver_due_notifications()
+
+    assert not PushToken.objects.exists()
+
+
+def test_repeated_registration_stores_one_token(api_client, user):
+    register_token(api_client, "phone")
+    register_token(api_client, "phone")
+
+    assert user.push_tokens.count() == 1
+
+
+def test_token_that_moves_to_another_user_drops_the_first_users_notifications(api_client, user):
+    queue_for(PushTokenFactory(token="phone").user, "For the first user")
+
+    register_token(api_client, "phone")
+    queue_for(user, "For the second user")
+    deliver_due_notifications()
+
+    assert FakePush.objects.get().title == "For the second user"
+
+
+def test_registration_beyond_the_limit_replaces_the_oldest_token(api_client, user):
+    tokens = PushTokenFactory.create_batch(MAX_TOKENS_PER_USER, user=user)
+
+    register_token(api_client, "phone")
+
+    assert {item.token for item in user.push_tokens.all()} == {"phone", *(item.token for item in tokens[1:])}
+
+
+def test_registration_reports_an_unreachable_push_service(api_client):
+    set_failure(Failure.PUSH_FAILURE)
+
+    assert register_token(api_client, "phone").status_code == 503
+
+
+def test_user_cannot_remove_the_token_of_another_user(user):
+    token = PushTokenFactory()
+
+    remove_push_token(user_id=user.id, token=token.token)
+
+    assert PushToken.objects.get() == token
