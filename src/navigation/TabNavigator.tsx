@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, useTabBarOptions } from '@/components/global/tabBar';
+import { usePushNotifications } from '@/hooks/alerts/usePushNotifications';
 import { useConnectBrokerPrompt } from '@/hooks/brokers/connectBrokerPrompt';
 import { useTimeZoneSync } from '@/hooks/settings/timeZone';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
@@ -28,6 +29,7 @@ export function TabNavigator() {
   const tabBarOptions = useTabBarOptions();
   useConnectBrokerPrompt();
   useTimeZoneSync();
+  usePushNotifications();
 
   return (
     <Tab.Navigator

@@ -1,9 +1,11 @@
 from datetime import date
 from decimal import Decimal
+from uuid import uuid4
 
 import factory
 
 from plainstake.alerts.models import Alert
+from plainstake.alerts.recaps import Recap
 from tests.users.factories import UserFactory
 
 
@@ -16,3 +18,7 @@ class AlertFactory(factory.django.DjangoModelFactory):
     symbol = "AAA"
     threshold = Decimal(150)
     threshold_date = date(2026, 3, 3)
+
+
+def create_stub_recap(user, schedule):
+    return Recap(uuid4(), Decimal("0.01"))

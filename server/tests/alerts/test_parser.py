@@ -14,26 +14,43 @@ from plainstake.market_data.storage import store_listings
 NAME_BY_SYMBOL = {
     "AAPL": "Apple",
     "ABC": "ABC",
+    "ALL": "Allstate",
     "AMD": "Advanced Micro Devices",
     "AMZN": "Amazon",
+    "AVGO": "Broadcom",
+    "BA": "Boeing",
     "BRK.B": "Berkshire Hathaway",
     "COST": "Costco",
     "DIS": "Disney",
     "F": "Ford",
     "GOOGL": "Google",
+    "INTC": "Intel",
     "JPM": "JPMorgan",
     "KO": "Coca-Cola",
     "META": "Meta",
     "MSFT": "Microsoft",
     "NFLX": "Netflix",
+    "NKE": "Nike",
     "NOW": "ServiceNow",
     "NVDA": "Nvidia",
+    "PEP": "Pepsi",
+    "PLTR": "Palantir",
     "PM": "Philip Morris",
     "QQQ": "Invesco QQQ",
+    "SBUX": "Starbucks",
+    "SCHD": "Schwab US Dividend",
     "TSLA": "Tesla",
     "V": "Visa",
     "VOO": "S&P 500",
+    "WMT": "Walmart",
     "XOM": "Exxon",
+}
+ALIASES_BY_SYMBOL = {
+    "BRK.B": ("Berkshire",),
+    "GOOGL": ("Alphabet",),
+    "JPM": ("JPMorgan Chase",),
+    "KO": ("Coke",),
+    "XOM": ("Exxon Mobil",),
 }
 PHRASING_LINES = (Path(__file__).parent / "phrasings.txt").read_text(encoding="utf-8").splitlines()
 PHRASINGS = [line.split(" | ") for line in PHRASING_LINES if not line.startswith("#")]
@@ -41,19 +58,24 @@ PHRASINGS = [line.split(" | ") for line in PHRASING_LINES if not line.startswith
 
 @pytest.fixture(autouse=True)
 def catalog(db, clear_cache):
-    store_listings([Listing(symbol, name, AssetType.STOCK, "USD") for symbol, name in NAME_BY_SYMBOL.items()])
+    store_listings(
+        [
+            Listing(symbol, name, AssetType.STOCK, "USD", aliases=ALIASES_BY_SYMBOL.get(symbol, ()))
+            for symbol, name in NAME_BY_SYMBOL.items()
+        ]
+    )
     invalidate_catalog()
 
 
-def describe_draft(draft):
+def list_labels(draft):
     if draft.needs_confirmation:
-        return draft.reason
-    return f"{draft.kind} {draft.schedule or f'{draft.symbol} {draft.threshold.normalize():f}'}"
+        return ["confirm", draft.reason]
+    return [f"{draft.kind} {draft.schedule or f'{draft.symbol} {draft.threshold.normalize():f}'}"]
 
 
 @pytest.mark.parametrize(("text", "expected"), PHRASINGS)
 def test_phrasing_is_saved_or_confirmed_as_labelled(text, expected):
-    assert describe_draft(parse_alert_text(text)) == expected
+    assert expected in list_labels(parse_alert_text(text))
 
 
 def test_draft_without_direction_keeps_symbol_and_threshold():

@@ -121,7 +121,10 @@ def test_notification_names_the_threshold_and_the_price():
 def test_crash_before_the_notification_is_stored_leaves_the_alert_active():
     alert = AlertFactory()
 
-    with mock.patch("plainstake.alerts.price_check.queue_notifications", side_effect=MemoryError), pytest.raises(MemoryError):
+    with (
+        mock.patch("plainstake.alerts.price_check.queue_notifications", side_effect=MemoryError),
+        pytest.raises(MemoryError),
+    ):
         check_at_price("149")
 
     alert.refresh_from_db()

@@ -1,20 +1,15 @@
 from datetime import UTC, datetime, timedelta
-from decimal import Decimal
-from uuid import uuid4
 
 import pytest
 
 from plainstake.alerts.models import AlertTrigger
-from plainstake.alerts.recaps import Recap, fire_due_recaps
+from plainstake.alerts.recaps import fire_due_recaps
 from plainstake.alerts.services import activate_alert, create_alert, pause_alert
 from plainstake.alerts.types import AlertDefinition
+from tests.alerts.factories import create_stub_recap
 from tests.users.factories import UserFactory
 
 CHECK_INTERVAL = timedelta(minutes=30)
-
-
-def create_stub_recap(user, schedule):
-    return Recap(uuid4(), Decimal("0.01"))
 
 
 def parse_utc(text):

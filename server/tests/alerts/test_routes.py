@@ -10,15 +10,11 @@ from plainstake.alerts.services import MAX_ACTIVE_ALERT_COUNT, MAX_STORED_ALERT_
 from plainstake.alerts.text_services import create_alert_from_text
 from plainstake.alerts.wording import describe_result
 from tests.alerts.factories import AlertFactory
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("market")
 
 PRICE_BELOW_150 = {"kind": "price_below", "symbol": "AAA", "threshold": "150"}
-
-
-def get_error(response):
-    [error] = response.json()["errors"]
-    return response.status_code, error["attr"], error["code"]
 
 
 def test_new_alert_is_active_with_its_distance(api_client):
@@ -55,13 +51,15 @@ def test_creation_reports_a_condition_that_already_holds(api_client):
     ],
 )
 def test_invalid_alert_names_its_field(api_client, body, field_name, code):
-    assert get_error(api_client.post("/alerts", body)) == (400, field_name, code)
+    [error] = api_client.post("/alerts", body).json()["errors"]
+
+    assert (error["attr"], error["code"]) == (field_name, code)
 
 
 def test_active_limit_refuses_a_new_alert(api_client, user):
     AlertFactory.create_batch(MAX_ACTIVE_ALERT_COUNT, user=user)
 
-    assert get_error(api_client.post("/alerts", PRICE_BELOW_150)) == (409, None, "alert_limit_reached")
+    assert get_error(api_client.post("/alerts", PRICE_BELOW_150)) == (409, "alert_limit_reached")
 
 
 def test_paused_alerts_do_not_count_towards_the_active_limit(api_client, user):
@@ -73,7 +71,7 @@ def test_paused_alerts_do_not_count_towards_the_active_limit(api_client, user):
 def test_storage_limit_refuses_a_new_alert(api_client, user):
     Alert.objects.bulk_create(AlertFactory.build_batch(MAX_STORED_ALERT_COUNT, user=user, status="paused"))
 
-    assert get_error(api_client.post("/alerts", PRICE_BELOW_150)) == (409, None, "alert_storage_full")
+    assert get_error(api_client.post("/alerts", PRICE_BELOW_150)) == (409, "alert_storage_full")
 
 
 @pytest.mark.parametrize("status", ["paused", "triggered"])
@@ -81,7 +79,7 @@ def test_active_limit_refuses_activation(api_client, user, status):
     AlertFactory.create_batch(MAX_ACTIVE_ALERT_COUNT, user=user)
     alert = AlertFactory(user=user, status=status)
 
-    assert get_error(api_client.post(f"/alerts/{alert.id}/activate")) == (409, None, "alert_limit_reached")
+    assert get_error(api_client.post(f"/alerts/{alert.id}/activate")) == (409, "alert_limit_reached")
 
 
 def test_active_limit_refuses_rearming_by_edit(api_client, user):

@@ -20,6 +20,10 @@ export const errors = {
   identity_provider_unavailable: 'That sign-in service isn’t answering. Try again, or use your e-mail.',
   currency_unavailable: 'We have no exchange rate for that currency right now.',
 
+  alert_limit_reached: 'You’ve reached the limit of active alerts. Pause or delete one, then try again.',
+  alert_storage_full: 'There’s no room for another alert. Delete some old alerts first.',
+  symbol_not_found: 'We don’t have prices for that symbol.',
+
   login_cancelled: 'The sign-in was cancelled, so nothing changed.',
   login_failed: 'Your broker didn’t accept the sign-in, so nothing changed.',
   login_expired: 'The sign-in page expired, so nothing changed.',

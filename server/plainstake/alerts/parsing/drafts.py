@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 from plainstake.alerts.parsing import vocabulary
+from plainstake.alerts.parsing.background import Clause, remove_background
 from plainstake.alerts.parsing.normalization import SYMBOL_MARKER, normalize_text
 from plainstake.alerts.parsing.price_condition import has_condition_word, parse_price_condition
 from plainstake.alerts.parsing.recap_schedule import has_day, has_recap_word, parse_recap_schedule
@@ -12,14 +13,19 @@ from plainstake.market_data.symbol_finder import SymbolMatch
 
 # An index's level is not the price of a fund that tracks it.
 INDEX_NAME_PATTERN = re.compile(r"(the )?(s ?(&|and)? ?p|nasdaq|dow|russell)", re.IGNORECASE)
+QUESTION_PATTERN = re.compile(
+    rf"(when )?(is|are|was|were|did|does|has|why|what|whats|who|which|how(?! about)|should (i|we)"
+    rf"|(will|would|could|can) {SYMBOL_MARKER}) "
+)
 RECAP_NEGATION_EXCEPTIONS_PATTERN = re.compile(r"\b(until|till) fri")
 
 
 def build_draft(text: str, symbol_matches: Sequence[SymbolMatch]) -> AlertDraft:
-    normalized_text = normalize_text(_mask_symbols(text, symbol_matches))
-    if _is_recap(normalized_text, has_symbol=bool(symbol_matches)):
+    request = remove_background(Clause(_mask_symbols(text, symbol_matches), symbol_matches))
+    normalized_text = normalize_text(request.text)
+    if _is_recap(normalized_text, has_symbol=bool(request.symbol_matches)):
         return _build_recap_draft(text, normalized_text)
-    return _build_price_draft(text, normalized_text, symbol_matches)
+    return _build_price_draft(text, normalized_text, request.symbol_matches)
 
 
 def _mask_symbols(text: str, symbol_matches: Sequence[SymbolMatch]) -> str:
@@ -75,11 +81,14 @@ def _build_price_draft(source_text: str, text: str, symbol_matches: Sequence[Sym
 
 
 def _check_request(text: str) -> ConfirmationReason | None:
-    """Reject a negation ("don't alert me if...") and a question ("did it drop below 150?")."""
+    """Reject a negation ("don't alert me if..."), a question ("did it drop below 150?") and a report of the past."""
     words = text.split()
-    is_question = bool(words) and words[0] in vocabulary.QUESTION_WORDS and vocabulary.NOTIFY_WORDS.isdisjoint(words)
-    is_prediction = bool(re.match(rf"(when |what )?(will|would|could|can) {SYMBOL_MARKER}|when (did|was)\b", text))
-    return "not_understood" if is_question or is_prediction or vocabulary.NEGATION_WORDS.intersection(words) else None
+    if vocabulary.NEGATION_WORDS.intersection(words) or re.search(r"\b(turn|switch|shut) .*\boff\b", text):
+        return "not_understood"
+    if vocabulary.NOTIFY_WORDS.intersection(words):
+        return "not_understood" if re.search(r"\bwhen (did|was|will)\b", text) else None
+    is_report = vocabulary.PAST_TENSE_WORDS.intersection(words) and not has_recap_word(text)
+    return "not_understood" if is_report or QUESTION_PATTERN.match(text) else None
 
 
 def _check_symbols(source_text: str, symbol_matches: Sequence[SymbolMatch]) -> ConfirmationReason | None:

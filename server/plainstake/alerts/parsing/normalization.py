@@ -42,6 +42,8 @@ PHRASE_REPLACEMENTS = (
     (r"\ba grand\b", "1k"),
     (r"(?<=\d) (k|grand|thousand)\b", "k"),
     (r"\b(more|less|lower|higher|greater) then\b", r"\1 than"),
+    (r"\bthe (moment|second|minute|instant)\b|\b(as soon as|whenever|in case|once(?! a | per | every ))\b", "when"),
+    (r"\b(buy|add|get|grab) (some )?more\b(?! than)", r"\1"),
     (r"\bheads up\b", "alert"),
     (r"\b(set|hit me|wake me|ping me|pings?|sign me) up\b", "alert"),
     (r"\b(drop|shoot|send) me a (note|line|message|text)\b", "alert me"),
@@ -51,7 +53,10 @@ PHRASE_REPLACEMENTS = (
     (r"\b(as )?low as\b", "down to"),
     (r"\b(as )?high as\b", "up to"),
     (r"\bmore expensive\b|\bpricier\b", "higher"),
-    (r"\b(no matter|regardless of) (the |which )?(direction|way)\b", "either way"),
+    (
+        r"\b(no matter|regardless of|whichever|(dont care|doesnt matter)) (the |which |what )?(direction|way)\b",
+        "either way",
+    ),
     (r"\b(dont|do not) (forget to|let me miss it)\b", "alert"),
     # A purpose clause says why the user wants the alert and does not change it.
     (r"(?<=\S) (so (that )?i|because|cause|cuz|i (might|may|want to|wanna|plan to) (buy|sell|add|trim))\b\D*$", ""),

@@ -23,6 +23,8 @@ SINGLE_DAY_PATTERN = re.compile(
 EITHER_DIRECTION_PATTERN = re.compile(r"\b(either|any|both) (way|ways|direction|directions)\b|\bplus (or )?minus\b")
 OR_BEYOND_PATTERN = re.compile(r"(dollars |usd )?(a share |per share )?(or|and) (goes |anything |even )?\w+")
 RELATIVE_AMOUNT_PATTERN = re.compile(r"\b(by|more than|at least|or more|gains|loses|sheds|(is|s) (up|down) over)\b")
+# In "if Tesla nosedives below 300", the word before the preposition can only be a verb.
+VERB_PATTERN = re.compile(rf"\b(?:if|when) {SYMBOL_MARKER} (?:ever )?([a-z]+s) (?:below|under|beneath|above|over) ")
 DIRECTION_WORDS = vocabulary.BELOW_WORDS | vocabulary.ABOVE_WORDS | vocabulary.BEYOND_WORDS
 CONDITION_WORDS = DIRECTION_WORDS | vocabulary.FALL_WORDS | vocabulary.RISE_WORDS | vocabulary.MOVE_WORDS
 CLAUSE_WORDS = CONDITION_WORDS | vocabulary.NEUTRAL_WORDS | vocabulary.NOTIFY_WORDS | {SYMBOL_MARKER}
@@ -50,11 +52,15 @@ def parse_price_condition(text: str) -> PriceCondition:
 
     number_index = number_indexes[0]
     threshold = parse_number(words[number_index])
-    before, after = words[:number_index], words[number_index + 1 :]
+    # A direction word before "if" or "when" belongs to the lead-in: "I'm down a lot so tell me when...".
+    start_index = max((index for index in range(number_index) if words[index] in ("if", "when")), default=0)
+    before, after = words[start_index:number_index], words[number_index + 1 :]
     if after[:1] == ["percent"]:
-        kind, reason = "pct_move", _check_percent_move(words)
+        kind, reason = "pct_move", _check_percent_move(words, start_index)
     else:
         kind, reason = _parse_price_level(before, after)
+        if vocabulary.MULTI_DAY_WORDS.intersection(words):
+            reason = reason or "unsupported_condition"
 
     if vocabulary.FOREIGN_CURRENCY_WORDS.intersection(words):
         # The number is not a price in the instrument's currency, so the form must not be filled with it.
@@ -68,11 +74,11 @@ def parse_price_condition(text: str) -> PriceCondition:
     return PriceCondition(kind, threshold, reason or _check_wording(words, number_index))
 
 
-def _check_percent_move(words: list[str]) -> ConfirmationReason | None:
-    word_set = set(words)
+def _check_percent_move(words: list[str], start_index: int) -> ConfirmationReason | None:
+    word_set = set(words[start_index:])
     is_falling = bool(word_set & (vocabulary.FALL_WORDS | vocabulary.BELOW_WORDS))
     is_rising = bool(word_set & (vocabulary.RISE_WORDS | {"higher"}))
-    if word_set & (vocabulary.MULTI_DAY_WORDS | vocabulary.REFERENCE_WORDS):
+    if (vocabulary.MULTI_DAY_WORDS | vocabulary.REFERENCE_WORDS).intersection(words):
         return "multi_day_percent"
     if word_set & {"less", "under"}:
         return "unsupported_condition"
@@ -97,8 +103,6 @@ def _parse_price_level(before: list[str], after: list[str]) -> tuple[AlertKind |
         return kind, "relative_price"
     if kind is None:
         return None, "missing_direction"
-    if vocabulary.MULTI_DAY_WORDS.intersection(before + after):
-        return kind, "unsupported_condition"
     return kind, None
 
 
@@ -126,6 +130,8 @@ def _check_wording(words: list[str], number_index: int) -> ConfirmationReason | 
     word_set = set(words)
     if word_set & vocabulary.UNSUPPORTED_WORDS or not word_set.isdisjoint(vocabulary.DAY_CODE_BY_NAME):
         return "unsupported_condition"
+    if vocabulary.UNIT_WORDS.intersection(words[number_index + 1 : number_index + 2]):
+        return "unsupported_condition"
     if SYMBOL_MARKER not in word_set:
         return "missing_symbol"
     symbol_index = words.index(SYMBOL_MARKER)
@@ -136,4 +142,5 @@ def _check_wording(words: list[str], number_index: int) -> ConfirmationReason | 
     if re.search(r"\b(or|and|then) (if|when|buy|sell)\b", " ".join(words[number_index:])):
         return "multiple_conditions"
     start_index, end_index = sorted((symbol_index, number_index))
-    return None if CLAUSE_WORDS.issuperset(words[start_index + 1 : end_index]) else "not_understood"
+    unknown_words = set(words[start_index:end_index]) - CLAUSE_WORDS - {words[number_index]}
+    return "not_understood" if unknown_words - set(VERB_PATTERN.findall(" ".join(words))) else None

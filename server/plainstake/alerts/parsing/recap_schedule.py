@@ -14,8 +14,10 @@ DAILY_PATTERN = re.compile(
     r"\b(daily|(every|each)( single)? (day|morning|afternoon|evening|night)|(once a|per) day"
     r"|(7 days a|every day of the) week|mornings|evenings|nights)\b"
 )
-# "This Friday" and "next Monday" name one date, and a recap repeats.
-SINGLE_DATE_PATTERN = re.compile(rf"\b(this|next|first) ({'|'.join(vocabulary.DAY_CODE_BY_NAME)})\b")
+# "Next Monday" is one date, and "after 5pm" is not one time.
+INEXACT_SCHEDULE_PATTERN = re.compile(
+    rf"\b(this|next|first) ({'|'.join(vocabulary.DAY_CODE_BY_NAME)})\b|\b(before|after) \d"
+)
 TIME_PATTERN = re.compile(
     r"\b(?:(?P<offset>half past|quarter past|quarter to) )?"
     r"(?P<hour>\d{1,2}?)(?:(?:[:.]| h | )?(?P<minute>[0-5]\d))?(?![\d.,:])"
@@ -34,7 +36,10 @@ class RecapSchedule:
 
 
 def has_recap_word(text: str) -> bool:
-    asks_for_results = re.search(r"\b(how (my|i|im|am i|things|the (week|day))|catch me up|check in)\b", text)
+    asks_for_results = re.search(
+        r"\b(how (my|i|im|am i|things|the (week|day))|what (moved|changed|happened)|catch me up|fill me in|check in)\b",
+        text,
+    )
     return bool(asks_for_results or vocabulary.RECAP_WORDS.intersection(text.split()))
 
 
@@ -66,7 +71,7 @@ def parse_recap_schedule(text: str) -> RecapSchedule:
 def _has_unsupported_recurrence(text: str, other_words: set[str]) -> bool:
     is_contradictory = "weekly" in other_words and _find_days(text) in (["DAILY"], ["WEEKDAYS"])
     return bool(
-        is_contradictory or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS or SINGLE_DATE_PATTERN.search(text)
+        is_contradictory or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS or INEXACT_SCHEDULE_PATTERN.search(text)
     )
 
 

@@ -16,12 +16,12 @@ FALL_WORDS = _split_words("""
     drop drops dropping dropped fall falls falling fell dip dips dipping dipped sink sinks sinking slip slips slipping
     slide slides sliding tumble tumbles plunge plunges plummet plummets crash crashes tank tanks dive dives decline
     declines decrease decreases slump slumps retreat retreats lose loses dump dumps crater craters sag sags down
-    pullback selloff collapses shed sheds
+    pullback selloff nosedives dropoff weakens eases retraces bottoms collapses shed sheds
 """)
 RISE_WORDS = _split_words("""
     rise rises rising rose climb climbs climbing climbed jump jumps jumping rally rallies surge surges soar soars spike
     spikes pop pops gain gains increase increases grow grows rebound rebounds recover recovers bounce bounces rocket
-    rockets skyrockets rip rips moons advances up breakout
+    rockets skyrockets rip rips moons advances blasts zooms leaps vaults strengthens appreciates up breakout
 """)
 MOVE_WORDS = _split_words("""
     move moves moving moved movement swing swings swinging change changes changed fluctuate fluctuates fluctuation shift
@@ -38,16 +38,18 @@ NEUTRAL_WORDS = _split_words("""
     head heads drift drifts pull pulls tick ticks inch inches bust busts punch punches burst bursts dollars dollar usd
     level mark line point target threshold alert alerts alarm notification notify ping tell text warn let me know please
     pls plz i im my like say equal equals least most low high today day daily intraday single one session percent big
-    large sharply either direction both directions ways watch keep eye want need set inc corp company class case with
-    sees there theres hey so within worth
+    large sharply either direction both directions ways watch keep eye want need set inc corp company class b c case
+    with sees there theres hey so within worth you u can could now right away immediately bit little happen start manage
+    barrier support resistance floor ceiling
 """)
 NOTIFY_WORDS = _split_words("""
     alert alerts alarm notify notified notification ping tell text warn know lmk message buzz remind reminder heads
-    shout holler nudge flag watch email inform signal
+    shout holler hear warning hmu txt notif nudge flag watch email inform signal
 """)
 RECAP_WORDS = _split_words("""
     recap recaps summary summaries summarize summarise digest report update updates overview rundown briefing brief
-    review roundup snapshot wrap wrapup checkin checkup breakdown portfolio holdings investments performance
+    review roundup snapshot wrap wrapup checkin checkup breakdown numbers results stats status highlights portfolio
+    holdings investments performance
 """)
 
 NEGATION_WORDS = _split_words("""
@@ -55,16 +57,19 @@ NEGATION_WORDS = _split_words("""
     remove pause disable mute unsubscribe instead edit
 """)
 TRADE_WORDS = _split_words("buy sell short purchase order limit")
-QUESTION_WORDS = _split_words("is are was were did does has have should why what whats how who which")
+PAST_TENSE_WORDS = _split_words("""
+    was were went dropped fell dipped rose climbed exceeded topped moved changed crossed broke got yesterday
+""")
 # Quantities other than the share price, and conditions other than reaching a level.
 UNSUPPORTED_WORDS = _split_words("""
     volume cap capitalization pe ratio yield dividend dividends earnings eps revenue revenues sales margin rsi macd sma
     ema beta average avg position holding holdings stake portfolio balance investment weight allocation value profit
     profits loss losses return returns basis paid bought analyst analysts rating news option options calls puts futures
     stay stays remain remains holds close closes closing closed open opens opening premarket afterhours hours minutes
-    before after between outside range near around approaches times x twice m mm mn b bn t million billion trillion
-    points pts cents cent tomorrow tonight
+    before after between outside range near around approaches twice tomorrow tonight
 """)
+# After a number, these make it something other than a price in the major unit.
+UNIT_WORDS = _split_words("m mm mn b bn t million billion trillion x times points pts cents cent c shares")
 REFERENCE_WORDS = _split_words("from since peak ath off current currently another further extra versus vs compared")
 MULTI_DAY_WORDS = _split_words("""
     days week weeks weekly wk month months monthly quarter year years yearly ytd overall total sessions hour hr minute
@@ -92,7 +97,7 @@ DAY_CODE_BY_NAME = {
 }
 UNSUPPORTED_SCHEDULE_WORDS = _split_words("""
     month months monthly quarterly year yearly annually hourly hour hours biweekly fortnight fortnightly weeks days
-    other alternate second third last twice weekend weekends tomorrow tonight today but before after if
+    other alternate second third last twice weekend weekends tomorrow tonight today but if
 """)
 TIME_ZONE_WORDS = _split_words("""
     et est edt ct cst cdt mt mst mdt pt pst pdt utc gmt bst cet cest ist jst aest eastern central mountain pacific
@@ -108,8 +113,8 @@ SPELLING_TARGETS = _split_words("""
 """)
 # Ordinary words that are one edit away from a spelling target.
 CORRECTLY_SPELLED_WORDS = _split_words("""
-    ever even event fails fills gods gems sings swims then thank that thanks later loser lover movies modes risks rides
-    rules noun might money sundae drips sings pride prize stack stick stuck resort repost gots week
+    does what ever even event fails fills gods gems sings swims then thank that thanks later loser lover movies modes
+    risks rides rules noun might money sundae drips pride prize stack stick stuck resort repost gots week
 """)
 ABBREVIATIONS = {
     "blw": "below",
@@ -143,7 +148,7 @@ KNOWN_WORDS = frozenset().union(
     RECAP_WORDS,
     NEGATION_WORDS,
     TRADE_WORDS,
-    QUESTION_WORDS,
+    PAST_TENSE_WORDS,
     UNSUPPORTED_WORDS,
     REFERENCE_WORDS,
     MULTI_DAY_WORDS,

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { View } from 'react-native';
+
+import { Text } from '@/components/base/Text';
+
+interface FieldGroupProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** The label and error message of a field that is not a text input. */
+export function FieldGroup({ label, error, children }: FieldGroupProps): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="secondary" className="px-1 font-medium">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text variant="secondary" tone="loss" role="alert" className="px-1">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

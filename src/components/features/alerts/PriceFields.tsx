@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { Note } from '@/components/base/Note';
+import { Section } from '@/components/base/Section';
+import { SymbolTile } from '@/components/base/SymbolTile';
+import { formatPercent, formatPrice } from '@/formatting/numbers';
+import { useInstrumentQuery } from '@/hooks/research/instruments';
+
+import { ActionRow } from './ActionRow';
+import { FieldGroup } from './FieldGroup';
+import { SymbolSearch } from './SymbolSearch';
+import { ThresholdField } from './ThresholdField';
+import type { AlertFormValues } from './alertFormValues';
+
+function SelectedSymbolFields({ symbol, onChange }: { symbol: string; onChange: () => void }): ReactElement {
+  const { t } = useTranslation('alerts');
+  const { data: instrument } = useInstrumentQuery(symbol);
+  const quoteText =
+    instrument?.quote &&
+    t('form.quoteLine', {
+      price: formatPrice(instrument.quote.price, instrument.profile.currency),
+      change: formatPercent(instrument.quote.day_return, { signed: true }),
+    });
+
+  return (
+    <>
+      <FieldGroup label={t('form.symbolLabel')}>
+        <Section>
+          <ActionRow
+            title={instrument?.profile.short_name ?? symbol}
+            subtitle={quoteText ?? (instrument && t('status.noPrice'))}
+            leading={<SymbolTile symbol={symbol} />}
+            action={{ label: t('form.changeSymbol'), onPress: onChange }}
+          />
+        </Section>
+      </FieldGroup>
+      <ThresholdField currency={instrument?.profile.currency} currentPrice={instrument?.quote?.price} />
+    </>
+  );
+}
+
+export function PriceFields(): ReactElement {
+  const { t } = useTranslation('alerts');
+  const { values, errors, submitCount, setFieldValue } = useFormikContext<AlertFormValues>();
+  const [isChangingSymbol, setIsChangingSymbol] = useState(false);
+  const setSymbol = (symbol: string) => {
+    setIsChangingSymbol(symbol === '');
+    void setFieldValue('symbol', symbol);
+  };
+
+  return (
+    <>
+      {values.symbol ? (
+        <SelectedSymbolFields symbol={values.symbol} onChange={() => setSymbol('')} />
+      ) : (
+        <>
+          <FieldGroup label={t('form.symbolLabel')} error={submitCount > 0 ? errors.symbol : undefined}>
+            <SymbolSearch autoFocus={isChangingSymbol} onSelect={setSymbol} />
+          </FieldGroup>
+          <ThresholdField />
+        </>
+      )}
+      <Note>{t('form.priceNote')}</Note>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/base/ListRow';
+import { Note } from '@/components/base/Note';
+import { SearchField } from '@/components/base/SearchField';
+import { Section } from '@/components/base/Section';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { SymbolTile } from '@/components/base/SymbolTile';
+import { QueryState } from '@/components/global/QueryState';
+import { MAX_SEARCH_LENGTH, useInstrumentSearchQuery } from '@/hooks/research/instruments';
+
+// As many as fit above the keyboard.
+const RESULT_COUNT = 4;
+
+interface SymbolSearchProps {
+  autoFocus: boolean;
+  onSelect: (symbol: string) => void;
+}
+
+export function SymbolSearch({ autoFocus, onSelect }: SymbolSearchProps): ReactElement {
+  const { t } = useTranslation('alerts');
+  const [text, setText] = useState('');
+  const searchQuery = useInstrumentSearchQuery(text);
+
+  return (
+    <>
+      <SearchField
+        value={text}
+        onChangeText={setText}
+        placeholder={t('form.search')}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoFocus={autoFocus}
+      />
+      {text.trim() !== '' && (
+        <QueryState query={searchQuery} skeleton={<SkeletonRows count={2} />}>
+          {({ results }) =>
+            results.length === 0 ? (
+              <Note>{t('form.noMatches', { query: text.trim() })}</Note>
+            ) : (
+              <Section>
+                {results.slice(0, RESULT_COUNT).map(({ symbol, short_name, name }) => (
+                  <ListRow
+                    key={symbol}
+                    title={short_name}
+                    subtitle={name}
+                    leading={<SymbolTile symbol={symbol} />}
+                    onPress={() => onSelect(symbol)}
+                  />
+                ))}
+              </Section>
+            )
+          }
+        </QueryState>
+      )}
+    </>
+  );
+}
