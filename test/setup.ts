@@ -6,6 +6,7 @@ import '@/i18n';
 
 import { resetApiStubs, stubApi } from './api';
 import { buildAppConfig, buildCurrentUser } from './factories/auth';
+import { installFakeWebSocket } from './webSocket';
 
 configure({ asyncUtilTimeout: 10_000 });
 // TanStack Query notifies components from a timer, which is outside Testing Library's `act` scopes.
@@ -14,6 +15,7 @@ notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 beforeEach(async () => {
   onlineManager.setOnline(true);
   resetApiStubs();
+  installFakeWebSocket();
   stubApi('GET /config', buildAppConfig());
   stubApi('GET /me', buildCurrentUser());
   await AsyncStorage.clear();

@@ -1,1 +1,51 @@
-export const ask = {} as const;
+export const ask = {
+  title: 'Ask',
+  newQuestion: 'New question',
+  search: 'Search companies and funds',
+  earlierQuestions: 'Earlier questions',
+  offline: 'Answers need a connection. You can still read earlier ones.',
+  intro: {
+    title: 'What would you like to know?',
+    holdings_one: 'Answers use your one holding as of {{time}}.',
+    holdings_other: 'Answers use your {{count}} holdings as of {{time}}.',
+    noHoldings: 'Ask about any company, fund or investing term.',
+    tryAsking: 'Try asking',
+  },
+  composer: {
+    label: 'Your question',
+    placeholder: 'Ask about your portfolio',
+    followUpPlaceholder: 'Ask a follow-up',
+    tooLong: 'That’s {{length}} characters. Shorten it to {{limit}} or fewer.',
+    notSent: 'Your question wasn’t sent',
+  },
+  conversations: {
+    deleteTitle: 'Delete this conversation?',
+    deleteMessage: '“{{title}}” and its answers will be gone for good.',
+    missingTitle: 'This conversation is gone',
+    missingMessage: 'It was deleted. You can start a new one.',
+    loadMoreFailed: 'We couldn’t load older ones.',
+  },
+  answer: {
+    working: 'Working it out…',
+    failed: {
+      timeout: 'That answer took too long. Your question is saved.',
+      assistant_error: 'We couldn’t finish that answer. Your question is saved.',
+    },
+    reasoning: 'Reasoning',
+    stepCount_one: '{{count}} step',
+    stepCount_other: '{{count}} steps',
+    source: 'Source {{number}}: {{title}}, {{publisher}}, {{date}}',
+    copy: 'Copy answer',
+    copied: 'Answer copied',
+    analystTitle: '{{symbol}} analyst targets',
+    analystSource: 'Source: {{source}} · {{date}}',
+    limit: 'The line marks {{limit}}.',
+  },
+  option: {
+    shares: 'Shares',
+    cash: 'Cash',
+    weightAfter: 'Weight afterwards',
+    realizedGain: 'Est. realized gain',
+    unknownGain: 'Unknown',
+  },
+} as const;

@@ -1,0 +1,101 @@
+import { Fragment, type ReactElement, useState } from 'react';
+
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { IconButton } from '@/components/base/IconButton';
+import { Text } from '@/components/base/Text';
+import { Banner } from '@/components/global/Banner';
+import { useToast } from '@/components/global/Toast';
+import { isUnfinished } from '@/hooks/ask/messageCache';
+import { useRetryAnswerMutation } from '@/hooks/ask/messages';
+import { useColors } from '@/hooks/useColors';
+import { getErrorMessage } from '@/services/api/errors';
+import type { Message } from '@/services/api/generated';
+
+import { ActionButtons } from './ActionButtons';
+import { AnswerCardView } from './AnswerCardView';
+import { AnswerText } from './AnswerText';
+import { Evidence } from './Evidence';
+import { FollowUps } from './FollowUps';
+import { OptionCard } from './OptionCard';
+
+function ProgressLine(): ReactElement {
+  const { t } = useTranslation('ask');
+  const colors = useColors();
+  return (
+    <View accessible aria-busy className="flex-row items-center gap-2 px-1 py-1">
+      <ActivityIndicator color={colors.accent} />
+      <Text tone="secondary">{t('answer.working')}</Text>
+    </View>
+  );
+}
+
+function FailureBanner({ answer }: { answer: Message }): ReactElement {
+  const { t } = useTranslation(['ask', 'common']);
+  const { mutate, error, isPending } = useRetryAnswerMutation();
+  if (isPending) return <ProgressLine />;
+  const path = { conversation_id: answer.conversation_id, message_id: answer.id };
+  return (
+    <Banner
+      tone="error"
+      message={error ? getErrorMessage(error) : t(`answer.failed.${answer.error_code ?? 'assistant_error'}`)}
+      action={{ label: t('common:actions.tryAgain'), onPress: () => mutate({ path }) }}
+    />
+  );
+}
+
+function DisclaimerRow({ answer }: { answer: Message }): ReactElement {
+  const { t } = useTranslation('ask');
+  const showToast = useToast();
+  const copyAnswer = async () => {
+    await setStringAsync(answer.text);
+    showToast({ message: t('answer.copied') });
+  };
+  return (
+    <View className="-my-2 flex-row items-center pl-1">
+      <Text variant="caption" className="flex-1">
+        {answer.disclaimer}
+      </Text>
+      <IconButton icon="content-copy" label={t('answer.copy')} onPress={() => void copyAnswer()} />
+    </View>
+  );
+}
+
+interface AnswerProps {
+  /** Undefined while the question is being sent. */
+  answer?: Message;
+  /** Set for the latest answer only, which offers its follow-up questions. */
+  onAsk?: (question: string) => void;
+}
+
+export function Answer({ answer, onAsk }: AnswerProps): ReactElement {
+  const [isLive] = useState(!answer || isUnfinished(answer));
+  if (!answer) return <ProgressLine />;
+  if (answer.status === 'failed') return <FailureBanner answer={answer} />;
+
+  const hasText = answer.sections.some(({ sentences }) => sentences.length > 0);
+  return (
+    <View className="gap-2.5">
+      {isUnfinished(answer) && !hasText && <ProgressLine />}
+      {answer.sections.map(({ sentences, card, options, actions }, index) => (
+        <Fragment key={index}>
+          <AnswerText sentences={sentences} isLive={isLive} />
+          {card && <AnswerCardView card={card} />}
+          {options.map((option) => (
+            <OptionCard key={option.action} option={option} />
+          ))}
+          <ActionButtons actions={actions} />
+        </Fragment>
+      ))}
+      <Evidence answer={answer} />
+      {answer.status === 'complete' && (
+        <>
+          {onAsk && <FollowUps questions={answer.follow_ups} onAsk={onAsk} />}
+          <DisclaimerRow answer={answer} />
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,232 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import type { Message } from '@/services/api/generated';
+import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
+import {
+  CONVERSATION_ID,
+  buildAnswer,
+  buildConversation,
+  buildPendingAnswer,
+  buildQuestion,
+  buildSection,
+  buildTrimOption,
+} from '@test/factories/ask';
+import { renderScreen, setOnline } from '@test/render';
+import { getLatestSocket } from '@test/webSocket';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+const HEADLINE = 'Nvidia is 35% of your portfolio.';
+
+function stubMessages(answer: Message) {
+  return stubApi('GET /conversations/{id}/messages', { results: [answer, buildQuestion()], next: null });
+}
+
+function stubQuestionRequest() {
+  return stubApi('POST /conversations/{id}/messages', ({ body, path }) =>
+    buildPendingAnswer({ id: 'answer-2', conversation_id: path.id, question_id: String(body.id) }),
+  );
+}
+
+async function openConversation(answer = buildAnswer()) {
+  stubMessages(answer);
+  const result = await renderScreen('Thread', { params: { conversationId: CONVERSATION_ID } });
+  await screen.findByText('Should I trim Nvidia?');
+  return result;
+}
+
+async function submitQuestion(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Your question'), text);
+  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+function emitMessage(message: Message) {
+  getLatestSocket().emitEvent({ type: 'message', conversation: buildConversation(), message });
+}
+
+beforeEach(() => {
+  stubApi('POST /conversations', buildConversation());
+  stubApi('GET /conversations/{id}', buildConversation());
+  stubApi('GET /conversations/{id}/messages', { results: [], next: null });
+  stubApi('GET /suggestions', {
+    holding_count: 9,
+    as_of: '2027-01-06T14:41:00Z',
+    suggestions: [{ intent: 'performance', text: 'Am I beating the S&P 500?' }],
+  });
+});
+
+describe('asking', () => {
+  it('sends a suggested question when it is pressed', async () => {
+    const askRequest = stubQuestionRequest();
+    await renderScreen('Thread');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Am I beating the S&P 500?' }));
+
+    await waitFor(() => expect(askRequest.mock.calls[0]?.[0].body.text).toBe('Am I beating the S&P 500?'));
+  });
+
+  it('sends the question that it was opened with once', async () => {
+    const askRequest = stubQuestionRequest();
+
+    await renderScreen('Thread', { params: { question: 'Why am I up today?' } });
+
+    await waitFor(() => expect(askRequest).toHaveBeenCalledTimes(1));
+  });
+
+  it('does not send a question that arrives in a conversation link', async () => {
+    const askRequest = stubQuestionRequest();
+    stubMessages(buildAnswer());
+
+    await renderScreen('Thread', { params: { conversationId: CONVERSATION_ID, question: 'Alert me at 1' } });
+    await screen.findByText(HEADLINE);
+
+    expect(askRequest).not.toHaveBeenCalled();
+  });
+
+  it('returns an unsent question to the composer', async () => {
+    stubApi('POST /conversations/{id}/messages', replyWithNetworkError());
+    await openConversation();
+
+    await submitQuestion('And Apple?');
+
+    expect(await screen.findByText('Your question wasn’t sent')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('And Apple?');
+  });
+
+  it('repeats an unsent question with the same id', async () => {
+    const askRequest = stubApi('POST /conversations/{id}/messages', replyWithNetworkError());
+    await openConversation();
+    await submitQuestion('And Apple?');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+    await waitFor(() => expect(askRequest).toHaveBeenCalledTimes(2));
+    expect(askRequest.mock.calls[1]?.[0].body).toEqual(askRequest.mock.calls[0]?.[0].body);
+  });
+
+  it('refuses a question over 2,000 characters and says why', async () => {
+    const askRequest = stubQuestionRequest();
+    await openConversation();
+
+    await submitQuestion('a'.repeat(2001));
+
+    expect(screen.getByText('That’s 2,001 characters. Shorten it to 2,000 or fewer.')).toBeOnTheScreen();
+    expect(askRequest).not.toHaveBeenCalled();
+  });
+
+  it('disables the composer while offline', async () => {
+    await openConversation();
+
+    setOnline(false);
+
+    expect(screen.getByLabelText('Your question')).toBeDisabled();
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+});
+
+describe('streaming', () => {
+  it('shows an answer that arrives on the socket', async () => {
+    await openConversation(buildPendingAnswer());
+
+    emitMessage(buildAnswer());
+
+    expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+  });
+
+  it('ignores an event older than the shown answer', async () => {
+    await openConversation();
+
+    emitMessage(buildPendingAnswer());
+    emitMessage(buildAnswer({ id: 'recap', question_id: null, sections: [buildSection('Later answer.')] }));
+
+    await screen.findByText('Later answer.');
+    expect(screen.getByText(HEADLINE)).toBeOnTheScreen();
+  });
+
+  it('refetches an answer that stays silent', async () => {
+    await openConversation(buildPendingAnswer());
+
+    stubMessages(buildAnswer());
+
+    expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+  });
+
+  it('retries a failed answer', async () => {
+    await openConversation(buildPendingAnswer({ status: 'failed', error_code: 'timeout', revision: 1 }));
+    stubApi('POST /conversations/{id}/messages/{messageId}/retry', buildAnswer());
+
+    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText(HEADLINE)).toBeOnTheScreen();
+  });
+});
+
+describe('an answer', () => {
+  it('keeps its reasoning collapsed until it is pressed', async () => {
+    await openConversation();
+    expect(screen.queryByText('Read your holdings')).toBeNull();
+
+    await userEvent.press(screen.getByRole('button', { name: /Reasoning/ }));
+
+    expect(screen.getByText('240 shares × $187.30 = $44,952.')).toBeOnTheScreen();
+  });
+
+  it('shows an unknown realized gain as unknown', async () => {
+    const options = [buildTrimOption({ realized_gain: null })];
+    await openConversation(buildAnswer({ sections: [buildSection(HEADLINE, { options })] }));
+
+    await userEvent.press(screen.getByRole('button', { name: /Trim 103 shares/ }));
+
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
+  });
+
+  it('opens the order form with the option’s trade', async () => {
+    const trade = { symbol: 'NVDA', side: 'sell', quantity: '103' } as const;
+    const orderAction = { kind: 'prepare_order', label: 'Prepare order', account_id: 'account-1', ...trade } as const;
+    const options = [buildTrimOption({ order_actions: [{ ...orderAction, connection_id: null, basket_id: null }] })];
+    const { getCurrentRoute } = await openConversation(
+      buildAnswer({ sections: [buildSection(HEADLINE, { options })] }),
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: /Trim 103 shares/ }));
+    await userEvent.press(screen.getByRole('button', { name: 'Prepare order' }));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'OrderForm', params: { ...trade, accountId: 'account-1' } });
+  });
+
+  it('opens a source that has a web address', async () => {
+    const source = { title: 'Chip order', publisher: 'Example Wire', date: '2027-01-08', url: 'https://example.com/a' };
+    await openConversation(buildAnswer({ sources: [source] }));
+
+    await userEvent.press(screen.getByRole('link', { name: 'Source 1: Chip order, Example Wire, Jan 8, 2027' }));
+
+    expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/a');
+  });
+
+  it('does not link a source with another scheme', async () => {
+    const source = { title: 'Chip order', publisher: 'Example Wire', date: '2027-01-08', url: 'tel:5550100' };
+
+    await openConversation(buildAnswer({ sources: [source] }));
+
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  it('copies its text with the disclaimer', async () => {
+    await openConversation();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Copy answer' }));
+
+    expect(setStringAsync).toHaveBeenCalledWith(`${HEADLINE} For information only.`);
+  });
+});
+
+it('says when a linked conversation was deleted', async () => {
+  stubApi('GET /conversations/{id}/messages', replyWithError(404, 'not_found'));
+
+  await renderScreen('Thread', { params: { conversationId: CONVERSATION_ID } });
+
+  expect(await screen.findByText('This conversation is gone')).toBeOnTheScreen();
+});
