@@ -32,4 +32,11 @@ export const errors = {
   target_date_past: 'Pick a date in the future.',
   account_not_found: 'One of those accounts is no longer linked.',
   goal_limit_reached: 'You’ve reached the limit on goals. Delete one to add another.',
+
+  connection_read_only: 'This connection is read-only. Turn on trading to place orders.',
+  connection_needs_reauth: 'Your broker needs you to sign in again first.',
+  connection_removed: 'That account is no longer linked.',
+  price_unavailable: 'We have no current price for this right now, so nothing was sent. Please try again soon.',
+  review_outdated: 'These orders changed. Check them before you confirm.',
+  order_in_transit: 'This order is still on its way to your broker. Try again in a moment.',
 } as const;
