@@ -4,8 +4,10 @@ from uuid import UUID
 from celery import shared_task
 from celery.signals import worker_init
 
+from plainstake.alerts.recaps import fire_due_recaps
 from plainstake.assistant.answering import fail_answers_without_progress, generate_answer
 from plainstake.assistant.interface import get_assistant
+from plainstake.assistant.recaps import create_recap
 
 ANSWER_QUEUE = "answers"
 
@@ -18,6 +20,11 @@ def answer_question(message_id: str) -> None:
 @shared_task
 def fail_stalled_answers() -> None:
     fail_answers_without_progress()
+
+
+@shared_task
+def send_recaps() -> None:
+    fire_due_recaps(create_recap)
 
 
 @worker_init.connect

@@ -23,8 +23,8 @@ export function useAlertOverviewQuery() {
   return useQuery({
     ...getAlertOverviewOptions(),
     refetchInterval: isFocused && POLL_INTERVAL_MS,
-    // A conversation creates alerts on the server, where the cache cannot see it.
-    refetchOnMount: 'always',
+    // A conversation creates alerts, and a price check fires them, without a request from the app.
+    staleTime: 0,
   });
 }
 

@@ -99,3 +99,13 @@ it('opens the link of the notification that launched the app', async () => {
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Alerts'));
 });
+
+it('reports a link to an unknown screen and stays on the current one', async () => {
+  const { services, getCurrentRoute } = await renderApp();
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
+
+  act(() => services.notifications.addOpenedListener.mock.lastCall?.[0]({ link: 'plainstake://unknown' }));
+
+  expect(services.crashReporter.reportError).toHaveBeenCalledTimes(1);
+  expect(getCurrentRoute()?.name).toBe('Portfolio');
+});

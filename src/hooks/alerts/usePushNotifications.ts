@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
@@ -7,7 +7,7 @@ import { useNotificationPermission } from '@/hooks/settings/notificationPermissi
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { LINK_PREFIX, useOpenLink } from '@/navigation/linking';
 import { registerPushToken } from '@/services/api/generated';
-import type { PushToken } from '@/services/device/types';
+import type { PushNotification, PushToken } from '@/services/device/types';
 
 const REGISTRATION_QUERY_KEY = ['pushRegistration'];
 
@@ -43,25 +43,45 @@ function usePushRegistration(): void {
   );
 }
 
-/** Keeps the device registered, and opens the screen of a tapped notification. Mounted once while signed in. */
-export function usePushNotifications(): void {
+/** Opens the link of each tapped notification. */
+function useNotificationLinks(): void {
+  const { notifications, crashReporter } = useDeviceServices();
+  const openLink = useOpenLink();
+  // On a cold start the listener fires before the navigator can handle actions, so the link waits for one render.
+  const [openedNotification, setOpenedNotification] = useState<PushNotification | null>(null);
+
+  const openNotification = useEffectEvent(({ link }: PushNotification) => {
+    try {
+      if (link?.startsWith(LINK_PREFIX)) openLink(link);
+    } catch (error) {
+      // A newer server can link to a screen that this version lacks.
+      crashReporter.reportError(error as Error);
+    }
+  });
+
+  useEffect(() => notifications.addOpenedListener(setOpenedNotification), [notifications]);
+  useEffect(() => {
+    if (openedNotification) openNotification(openedNotification);
+  }, [openedNotification]);
+}
+
+/** Every notification announces a change on the server: a trigger, a recap, new drafts or a fill. */
+function useRefetchOnNotification(): void {
   const { notifications } = useDeviceServices();
   const queryClient = useQueryClient();
-  const openLink = useOpenLink();
-  usePushRegistration();
 
-  useEffect(() => {
-    // Every notification announces a change on the server: a trigger, a recap, new drafts or a fill.
-    const refetchServerData = () =>
-      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== REGISTRATION_QUERY_KEY[0] });
-    const removeReceivedListener = notifications.addReceivedListener(refetchServerData);
-    const removeOpenedListener = notifications.addOpenedListener(({ link }) => {
-      refetchServerData();
-      if (link?.startsWith(LINK_PREFIX)) openLink(link);
-    });
-    return () => {
-      removeReceivedListener();
-      removeOpenedListener();
-    };
-  }, [notifications, openLink, queryClient]);
+  useEffect(
+    () =>
+      notifications.addReceivedListener(() => {
+        void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== REGISTRATION_QUERY_KEY[0] });
+      }),
+    [notifications, queryClient],
+  );
+}
+
+/** Mounted once while the user is signed in. */
+export function usePushNotifications(): void {
+  usePushRegistration();
+  useNotificationLinks();
+  useRefetchOnNotification();
 }
