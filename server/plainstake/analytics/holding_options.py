@@ -23,6 +23,8 @@ BROAD_FUND_SECTOR_LIMIT = Decimal("0.5")
 DEFAULT_TRIM_FRACTION = Decimal("0.25")
 BROAD_FUND_TRIM_FRACTION = Decimal("0.1")
 DEFAULT_ADD_FRACTION = Decimal("0.25")
+DEFAULT_ADD_CASH_FRACTION = Decimal("0.5")
+MIN_PURCHASE_VALUE = Decimal(1)
 ZERO = Decimal(0)
 
 
@@ -187,13 +189,18 @@ def _build_trim(inputs: OptionInputs, quantity: Decimal, rounding: str) -> Holdi
 
 
 def build_default_add(inputs: OptionInputs) -> HoldingOption | None:
-    """Add a quarter to the position, or start one at SMALL_POSITION_WEIGHT; at least one share, at most the cash."""
-    if inputs.quantity:
-        target_quantity = inputs.quantity * DEFAULT_ADD_FRACTION
-    else:
-        target_quantity = SMALL_POSITION_WEIGHT * inputs.total_value / inputs.unit_value
-    affordable_quantity = max(account.available_cash for account in inputs.accounts) / inputs.unit_value
-    return build_purchase(inputs, min(max(target_quantity, WHOLE_SHARE_INCREMENT), affordable_quantity))
+    """Add a quarter to the position, or start one at SMALL_POSITION_WEIGHT, with up to half of an account's cash.
+
+    The quantity is in whole shares and at least one, unless the cash covers only a fraction of a share.
+    """
+    position_value = inputs.quantity * inputs.unit_value
+    target_value = position_value * DEFAULT_ADD_FRACTION or inputs.total_value * SMALL_POSITION_WEIGHT
+    cash_limit = max(account.available_cash for account in inputs.accounts) * DEFAULT_ADD_CASH_FRACTION
+    quantity = min(target_value, cash_limit) / inputs.unit_value
+    whole_quantity = max(quantity.quantize(WHOLE_SHARE_INCREMENT, ROUND_DOWN), WHOLE_SHARE_INCREMENT)
+    if purchase := build_purchase(inputs, whole_quantity):
+        return purchase
+    return build_purchase(inputs, quantity) if quantity * inputs.unit_value >= MIN_PURCHASE_VALUE else None
 
 
 def _build_closing_leg(inputs: OptionInputs, account: OptionAccount, quantity_change: Decimal) -> OptionLeg:

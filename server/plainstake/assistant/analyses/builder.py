@@ -26,12 +26,14 @@ from plainstake.assistant.analyses.results import (
 )
 from plainstake.market_data.interface import AssetType
 from plainstake.market_data.selectors import InstrumentSummary, get_instruments
+from plainstake.market_data.symbol_finder import find_symbols
 from plainstake.portfolio.results.overview import Position
 
 MAX_SENTENCE_COUNT = 5
 MAX_FOLLOW_UP_COUNT = 3
 MAX_LIST_ROW_COUNT = 10
 MAX_BAR_COUNT = 5
+SYMBOL_MASK = "SYMBOL"
 DEFAULT_FOLLOW_UPS = ("Am I beating the S&P 500?", "What moved today?", "Am I diversified?")
 GENERAL_FOLLOW_UPS = ("What is an ETF?", "Tell me about VOO", "What is diversification?")
 
@@ -98,11 +100,21 @@ class AnswerBuilder(FigureFormatter):
     def find_position(self, symbol: str) -> Position | None:
         return next((position for position in self.portfolio.holdings if position.symbol == symbol), None)
 
+    @cached_property
+    def _masked_texts(self) -> list[str]:
+        """The question and the one it follows up. Names are masked, so that "Costco" is no question about cost."""
+        texts = []
+        for text in filter(None, (self.request.text, self.request.previous_text)):
+            for match in reversed(find_symbols(text) if self.request.symbols else []):
+                text = f"{text[: match.start]}{SYMBOL_MASK}{text[match.end :]}"
+            texts.append(text.replace("’", "'"))
+        return texts
+
     def find_detail(self, patterns: Mapping[str, str]) -> str | None:
         """Return the first key whose pattern matches the question, or else the question that it follows up."""
-        for text in (self.request.text, self.request.previous_text):
+        for text in self._masked_texts:
             for detail, pattern in patterns.items():
-                if re.search(pattern, text.replace("’", "'"), re.IGNORECASE):
+                if re.search(pattern, text, re.IGNORECASE):
                     return detail
         return None
 

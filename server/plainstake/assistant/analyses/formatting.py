@@ -51,15 +51,15 @@ class FigureFormatter:
         return f"{self._format_decimal('percent', percent, digits, sign)}%"
 
     def format_weight(self, weight: Decimal, limit: Decimal) -> str:
-        """Format a weight with enough digits to tell it from the limit that it is compared with."""
-        digits = next((digits for digits in (1, 2, 3) if _round(weight * 100, digits) != limit * 100), 1)
+        """Format a weight with enough digits that one above limit never reads as equal to it."""
+        digits = next((digits for digits in (1, 2, 3) if _round(weight * 100, digits) > limit * 100), 1)
         return self.format_percent(weight, digits=digits)
 
     def format_points(self, difference: Number) -> str:
         """Format the size of a difference between two returns."""
         points = _to_decimal(difference) * 100
         text = self._format_decimal("percent", points, 1 if abs(points) >= 1 else 2, "never")
-        return "1 point" if text == "1" else f"{text} points"
+        return f"{text} percentage point{'' if text == '1' else 's'}"
 
     def format_number(self, value: Number, digits: int = 1) -> str:
         return self._format_decimal("number", _to_decimal(value), digits, "negative")
@@ -71,9 +71,10 @@ class FigureFormatter:
     def format_count(self, count: int, noun: str, plural_noun: str | None = None) -> str:
         return f"{self.format_number(count)} {noun if count == 1 else plural_noun or f'{noun}s'}"
 
-    def format_date(self, value: date) -> str:
+    def format_date(self, value: date, start_date: date | None = None) -> str:
+        """The current year is left out, unless value ends a range whose start_date is in another."""
         self.figures.append(Figure("date", value))
-        pattern = "MMMM d" if value.year == self.current_date.year else "MMMM d, y"
+        pattern = "MMMM d" if value.year == self.current_date.year == (start_date or value).year else "MMMM d, y"
         return dates.format_date(value, pattern, locale=LOCALE)
 
     def describe_days_until(self, value: date) -> str:

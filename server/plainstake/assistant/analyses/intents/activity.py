@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
 from decimal import Decimal
 
 from plainstake.analytics.periods import Period
@@ -10,10 +9,12 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
-from plainstake.brokers.models import Account
+from plainstake.assistant.analyses.wording.activity_records import (
+    add_coverage_limit,
+    describe_activity_period,
+    load_activities,
+)
 from plainstake.portfolio.results.changes import PortfolioActivity
-from plainstake.portfolio.selectors.activities import list_activities
 
 
 @dataclass(frozen=True)
@@ -21,33 +22,45 @@ class ActivityTopic:
     pattern: str
     types: tuple[str, ...]
     noun: str
-    # A sentence opening with the placeholder "amount".
+    # A sentence with the placeholders "amount", "scope" and "count".
     total_template: str | None = None
 
 
 # The first match applies.
 TOPICS = {
-    "fees": ActivityTopic(r"\bfees?\b|commission|charge", ("fee",), "fee", "You paid {amount} in fees"),
-    "taxes": ActivityTopic(r"\btax|withh[eo]ld", ("tax",), "tax payment", "You had {amount} of tax withheld"),
-    "interest": ActivityTopic(r"interest", ("interest",), "interest payment", "Your interest came to {amount}"),
-    "dividends": ActivityTopic(r"dividend", ("dividend",), "dividend", "You received {amount} in dividends"),
+    "fees": ActivityTopic(
+        r"\bfees?\b|commission|charge", ("fee",), "fee", "You paid {amount} in fees{scope}, in {count}"
+    ),
+    "taxes": ActivityTopic(
+        r"\btax|withh[eo]ld", ("tax",), "tax payment", "You had {amount} of tax withheld{scope}, in {count}"
+    ),
+    "interest": ActivityTopic(
+        r"interest", ("interest",), "interest payment", "Your interest came to {amount}{scope}, in {count}"
+    ),
+    "dividends": ActivityTopic(
+        r"dividend", ("dividend",), "dividend", "You received {amount} in dividends{scope}, in {count}"
+    ),
     "withdrawals": ActivityTopic(
         r"^(?!.*deposit).*(withdr[ae]w|t(ake|ook|aken) out|pull(ed)? out)",
         ("withdrawal",),
         "withdrawal",
-        "You withdrew {amount}",
+        "You withdrew {amount}{scope}, in {count}",
     ),
     "deposits": ActivityTopic(
         r"^(?!.*withdr).*(deposit|contribut|put in\b|added|paid in\b|funded)",
         ("deposit",),
         "deposit",
-        "You deposited {amount}",
+        "You deposited {amount}{scope}, in {count}",
     ),
     "cash_flows": ActivityTopic(r"deposit|in and out", ("deposit", "withdrawal"), "cash transfer"),
     "transfers": ActivityTopic(r"transfer", ("transfer_in", "transfer_out", "deposit", "withdrawal"), "transfer"),
     "trades": ActivityTopic(r"\btrad(e|ing)|\borders?\b|(bought|buy).*(sold|sell)", ("buy", "sell"), "trade"),
-    "sales": ActivityTopic(r"\bsell|\bsold|\bsales?\b|reali[sz]ed", ("sell",), "sale", "You sold {amount} of shares"),
-    "purchases": ActivityTopic(r"\bbuy|bought|purchase", ("buy",), "purchase", "You bought {amount} of shares"),
+    "sales": ActivityTopic(
+        r"\bsell|\bsold|\bsales?\b|reali[sz]ed", ("sell",), "sale", "Your sales{scope} came to {amount}, in {count}"
+    ),
+    "purchases": ActivityTopic(
+        r"\bbuy|bought|purchase", ("buy",), "purchase", "Your purchases{scope} came to {amount}, in {count}"
+    ),
 }
 ALL_ACTIVITY = ActivityTopic("", (), "transaction")
 TYPE_LABELS = {
@@ -74,7 +87,9 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
     period = answer.request.period or RequestedPeriod(Period.ALL)
     activities = [item for item in load_activities(answer, period) if not topic.types or item.type in topic.types]
     names = join_words([answer.get_name(symbol) for symbol in answer.symbols])
-    scope_phrase = f"{f' for {names}' if names else ''}{answer.account_phrase} {describe_period(period)}"
+    scope_phrase = (
+        f"{f' for {names}' if names else ''}{answer.account_phrase} {describe_activity_period(answer, period)}"
+    )
     if answer.has_mention(r"reali[sz]ed"):
         answer.add_sentence("I don’t have the realized gain on past sales; your broker’s statement shows that.")
     if not activities:
@@ -98,41 +113,17 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
     answer.set_list_card(capitalize_first(f"{topic.noun}s"), [_build_row(answer, item) for item in activities])
 
 
-def load_activities(answer: AnswerBuilder, period: RequestedPeriod) -> list[PortfolioActivity]:
-    """Return the activities of period, newest first, limited to the question's symbols if it has any."""
-    if not is_measurable(period, answer.portfolio.trading_day):
-        return []
-    date_range = resolve_date_range(period, answer.portfolio.trading_day)
-    activities = list_activities(answer.snapshot, date_range.first_date, date_range.last_date)
-    answer.add_step(
-        "Read your account activity",
-        f"{answer.format_count(len(activities), 'entry', 'entries')} {describe_period(period)}. Brokers can take a "
-        "few days to post the latest.",
-    )
-    return [activity for activity in activities if not answer.symbols or activity.symbol in answer.symbols]
-
-
-def add_coverage_limit(answer: AnswerBuilder, period: RequestedPeriod) -> None:
-    """Say where the brokers' records start, if that is inside period."""
-    if not is_measurable(period, answer.portfolio.trading_day):
-        return
-    accounts = Account.objects.filter(id__in=[account.id for account in answer.portfolio.accounts])
-    start_date = max(account.activity_start_date or account.created_at.date() for account in accounts)
-    if resolve_date_range(period, answer.portfolio.trading_day).first_date <= start_date:
-        first_date = answer.format_date(start_date + timedelta(days=1))
-        answer.add_sentence(f"My records are only complete from {first_date}, so anything earlier may be missing.")
-
-
 def _describe_total(
     answer: AnswerBuilder, topic: ActivityTopic, activities: Sequence[PortfolioActivity], scope_phrase: str
 ) -> str:
-    count = answer.format_count(len(activities), topic.noun)
     if topic.total_template:
         amount = answer.format_amount(_sum_amounts(activities), "negative" if topic is TOPICS["interest"] else "never")
-        return f"{topic.total_template.format(amount=amount)}{scope_phrase}, across {count}."
+        count = answer.format_count(len(activities), "trade" if activities[0].quantity else "payment")
+        return f"{topic.total_template.format(amount=amount, scope=scope_phrase, count=count)}."
     groups = [[item for item in activities if item.type == activity_type] for activity_type in TYPE_LABELS]
     parts = [_describe_group(answer, group) for group in groups if group]
     lead_in = ", including" if len(parts) > MAX_NAMED_TYPE_COUNT else ":"
+    count = answer.format_count(len(activities), topic.noun)
     return f"You had {count}{scope_phrase}{lead_in} {join_words(parts[:MAX_NAMED_TYPE_COUNT])}."
 
 

@@ -3,10 +3,10 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.builder import SYMBOL_MASK, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnalystRangeCard, AnswerCard, ListCardRow
 from plainstake.assistant.analyses.formatting import get_tone
-from plainstake.assistant.analyses.wording.holdings import describe_quantity
+from plainstake.assistant.analyses.wording.holdings import describe_quantity, join_limited
 from plainstake.assistant.analyses.wording.market_facts import (
     build_analyst_source,
     calculate_target_gap,
@@ -16,8 +16,15 @@ from plainstake.assistant.analyses.wording.market_facts import (
 )
 from plainstake.market_data.selectors import AnalystTargets, InstrumentPrice, get_analyst_views, get_prices
 
+# In "what does Goldman think of Tesla", the first company is the analyst.
+FIRM_AS_ANALYST_PATTERN = (
+    rf"{SYMBOL_MASK}('?s)? (call|target|price target|rating|view|take|say|think)s?\b.*{SYMBOL_MASK}"
+)
 DETAIL_PATTERNS = {
-    "named_firm": r"goldman|morgan stanley|\bubs\b|barclays|how many analysts (say|rate|have)|upgrad|downgrad",
+    "named_firm": (
+        rf"{FIRM_AS_ANALYST_PATTERN}|goldman|morgan stanley|\bubs\b|barclays|how many analysts (say|rate|have)|upgrad"
+        "|downgrad"
+    ),
     "range": r"highest|lowest|\brange\b|bull and bear|high and low",
     "rating": r"\brat(ed|ing|e)|\bbuy\b|bullish|bearish|\blike\b|positive",
 }
@@ -26,6 +33,8 @@ CAVEAT = "A price target is an analyst’s opinion of the price in about a year,
 
 
 def answer_analyst_view(answer: AnswerBuilder) -> None:
+    if len(answer.symbols) > 1 and answer.has_mention(FIRM_AS_ANALYST_PATTERN):
+        answer.symbols = answer.symbols[1:]
     symbols = answer.symbols or [position.symbol for position in answer.portfolio.holdings]
     views, prices = get_analyst_views(symbols), get_prices(symbols)
     if len(answer.symbols) != 1:
@@ -56,9 +65,10 @@ def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentP
         )
     sentences = {}
     if view.target_mean is not None:
-        sentences["mean"] = (
-            f"Analysts’ average price target for {name} is {describe_target(answer, view.target_mean, price)}."
+        subject = (
+            "The average target" if detail in ("range", "rating") else f"Analysts’ average price target for {name}"
         )
+        sentences["mean"] = f"{subject} is {describe_target(answer, view.target_mean, price)}."
         answer.add_step(
             "Compared the target with the price",
             f"{answer.format_price(view.target_mean, price.currency)} ÷ "
@@ -70,7 +80,7 @@ def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentP
         sentences["range"] = f"{subject} run from {target_range}."
     if view.rating:
         analysts = f" from {answer.format_count(view.analyst_count, 'analyst')}" if view.analyst_count else ""
-        sentences["rating"] = f"{name}’s overall rating{analysts} is “{describe_rating(view.rating)}”."
+        sentences["rating"] = f"The overall rating on {name}{analysts} is “{describe_rating(view.rating)}.”"
     for index, key in enumerate(sorted(sentences, key=lambda key: key != detail)):
         answer.add_sentence(sentences[key], None if index else build_analyst_source(view))
     if not sentences:
@@ -129,14 +139,16 @@ def _answer_comparison(
         name, view = answer.get_name(symbol), views[symbol]
         degree = "most" if (symbol == ranked_symbols[0]) != is_lowest_first else "least"
         opening = (
-            f"Analysts see the {degree} room to rise in {name}" if len(gaps) > 1 else f"I only have targets for {name}"
+            f"Analysts see the {degree} room to rise in {name}"
+            if symbol == ranked_symbols[0]
+            else f"They see the {degree} in {name}"
         )
+        if len(gaps) == 1:
+            opening = f"I only have analysts’ views on {name}"
         target = describe_target(answer, view.target_mean or Decimal(0), prices[symbol])
         answer.add_sentence(f"{opening}: their average target is {target}.", build_analyst_source(view))
-    if missing_count := len(symbols) - len(gaps):
-        answer.add_sentence(
-            f"I have no target for {answer.format_number(missing_count)} of the {answer.format_number(len(symbols))}."
-        )
+    if missing_names := [answer.get_name(symbol) for symbol in symbols if symbol not in gaps]:
+        answer.add_sentence(f"I have no target for {join_limited(answer, missing_names)}.")
     answer.add_sentence(CAVEAT)
     answer.add_step(
         "Compared each target with its price",

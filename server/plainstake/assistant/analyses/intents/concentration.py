@@ -3,7 +3,7 @@
 from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT, SECTOR_WEIGHT_LIMIT
 from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
-from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.formatting import capitalize_first, join_words, spell_count
 from plainstake.assistant.analyses.wording.allocation import (
     add_top_sector_sentence,
     answer_asset_mix,
@@ -57,7 +57,7 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         answer_asset_mix(answer)
     elif detail in ("sectors", "untracked"):
         if detail == "untracked":
-            answer.add_sentence("I can’t measure that grouping: I can only split your money by company and by sector.")
+            answer.add_sentence("I can’t measure that, because I can only group your money by company and by sector.")
         answer_sectors(answer)
     else:
         _answer_overall(answer)
@@ -101,18 +101,18 @@ def _answer_overall(answer: AnswerBuilder) -> None:
             f"Nothing dominates {answer.scope}: your largest holding, {name}, is {weight}, within the {limit} at which "
             "I’d flag it."
         )
-    add_top_sector_sentence(answer)
-    weights = [position.weight for position in answer.portfolio.holdings if position.weight is not None]
-    if len(weights) > TOP_POSITION_COUNT + 1:
-        answer.add_sentence(
-            f"The largest {answer.format_number(TOP_POSITION_COUNT)} of your "
-            f"{answer.format_count(len(weights), 'holding')} "
-            f"make up {answer.format_percent(sum(weights[:TOP_POSITION_COUNT]))} of the total."
-        )
     if position := answer.find_position(top_position.symbol):
         add_value_step(answer, position)
     if not top_position.is_fund:
         add_fund_exposure(answer, top_position.symbol)
+    add_top_sector_sentence(answer)
+    weights = [position.weight for position in answer.portfolio.holdings if position.weight is not None]
+    if len(weights) > TOP_POSITION_COUNT + 1:
+        answer.add_sentence(
+            f"The largest {spell_count(TOP_POSITION_COUNT)} of your "
+            f"{answer.format_count(len(weights), 'holding')} "
+            f"make up {answer.format_percent(sum(weights[:TOP_POSITION_COUNT]))} of the total."
+        )
     _add_limits_step(answer)
     _set_positions_card(answer)
 

@@ -6,9 +6,13 @@ from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
-from plainstake.assistant.analyses.intents.activity import add_coverage_limit, load_activities
+from plainstake.assistant.analyses.wording.activity_records import (
+    add_coverage_limit,
+    describe_activity_period,
+    load_activities,
+)
 from plainstake.assistant.analyses.wording.holdings import describe_quantity, estimate_annual_incomes, join_limited
-from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period, find_upcoming_window
+from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, find_upcoming_window
 from plainstake.market_data.dividends import DividendRate, get_dividend_rates
 
 DETAIL_PATTERNS = {
@@ -59,10 +63,12 @@ def answer_dividends(answer: AnswerBuilder) -> None:
             f"{'pays' if len(incomes) == 1 else 'pay'} dividends: "
             f"{join_limited(answer, [answer.get_name(symbol) for symbol in incomes])}."
         )
-    _add_income_sentences(answer, rates, incomes, is_monthly_first=detail == "monthly")
+    _add_income_sentence(answer, rates, incomes, is_monthly_first=detail == "monthly")
+    if detail in (None, "monthly", "forecast") and not is_history_question:
+        _add_income_details(answer, incomes)
 
 
-def _add_income_sentences(
+def _add_income_sentence(
     answer: AnswerBuilder, rates: Mapping[str, DividendRate], incomes: Mapping[str, Decimal], *, is_monthly_first: bool
 ) -> None:
     total_income = sum(incomes.values(), Decimal(0))
@@ -75,14 +81,6 @@ def _add_income_sentences(
         f"Your holdings{answer.account_phrase} pay about {first_amount} in dividends, or {second_amount}."
     )
     top_symbol = next(iter(incomes))
-    if len(incomes) > 1:
-        answer.add_sentence(
-            f"{answer.get_name(top_symbol)} pays the most, about {answer.format_amount(incomes[top_symbol])} a year."
-        )
-    if answer.portfolio.total_value > 0:
-        portfolio_yield = answer.format_percent(total_income / answer.portfolio.total_value, digits=YIELD_DIGITS)
-        answer.add_sentence(f"Altogether that’s a yield, or yearly payout, of {portfolio_yield} of {answer.scope}.")
-    answer.add_sentence("It assumes the past year’s payments repeat, and companies can cut them.")
     _add_income_step(answer, rates[top_symbol], incomes[top_symbol])
     if answer.card is None:
         rows = [
@@ -95,6 +93,18 @@ def _add_income_sentences(
             for symbol, income in incomes.items()
         ]
         answer.set_list_card("Dividends a year", rows)
+
+
+def _add_income_details(answer: AnswerBuilder, incomes: Mapping[str, Decimal]) -> None:
+    top_symbol, total_income = next(iter(incomes)), sum(incomes.values(), Decimal(0))
+    if len(incomes) > 1:
+        answer.add_sentence(
+            f"{answer.get_name(top_symbol)} pays the most, about {answer.format_amount(incomes[top_symbol])} a year."
+        )
+    if answer.portfolio.total_value > 0:
+        portfolio_yield = answer.format_percent(total_income / answer.portfolio.total_value, digits=YIELD_DIGITS)
+        answer.add_sentence(f"Altogether that’s a yield, or yearly payout, of {portfolio_yield} of {answer.scope}.")
+    answer.add_sentence("This assumes the past year’s payments repeat, and companies can cut them.")
 
 
 def _add_yield_sentence(answer: AnswerBuilder, rate: DividendRate, incomes: Mapping[str, Decimal]) -> None:
@@ -192,6 +202,7 @@ def _describe_next_dividend(answer: AnswerBuilder, rate: DividendRate) -> str:
 
 def _add_received_sentences(answer: AnswerBuilder) -> None:
     period = answer.request.period or DEFAULT_PERIOD
+    period_phrase = describe_activity_period(answer, period)
     payments = [
         activity for activity in load_activities(answer, period) if activity.type == "dividend" and activity.amount
     ]
@@ -206,10 +217,10 @@ def _add_received_sentences(answer: AnswerBuilder) -> None:
     if payments:
         answer.add_sentence(
             f"You received {answer.format_amount(sum(amounts.values(), Decimal(0)))} in dividends{source}"
-            f"{answer.account_phrase} {describe_period(period)}, in {answer.format_count(len(payments), 'payment')}."
+            f"{answer.account_phrase} {period_phrase}, in {answer.format_count(len(payments), 'payment')}."
         )
     else:
-        answer.add_sentence(f"I see no dividends paid to you{source}{answer.account_phrase} {describe_period(period)}.")
+        answer.add_sentence(f"I see no dividends paid to you{source}{answer.account_phrase} {period_phrase}.")
     add_coverage_limit(answer, period)
     rows = [
         ListCardRow(answer.get_name(symbol) if symbol else "Other", answer.format_amount(amount), symbol=symbol)

@@ -1,7 +1,7 @@
 """goal_progress: how far along each goal is, and what reaching it would take."""
 
 from collections.abc import Sequence
-from decimal import Decimal
+from decimal import ROUND_DOWN, Decimal
 
 from plainstake.analytics.goals import GoalStatus
 from plainstake.assistant.analyses.builder import AnswerBuilder
@@ -11,7 +11,10 @@ from plainstake.assistant.analyses.results import AnswerAction
 from plainstake.assistant.analyses.wording.named_items import select_named_items
 from plainstake.goals.selectors import GoalProgress, list_goal_progress
 
+NAMED_TARGET_PATTERN = r"\b(hit|reach|get to|from|until|till)\b"
 MAX_DESCRIBED_GOAL_COUNT = 3
+# Progress is rounded down, so that an unreached goal never reads as 100%.
+PROGRESS_STEP = Decimal("0.001")
 
 
 def answer_goal_progress(answer: AnswerBuilder) -> None:
@@ -19,6 +22,9 @@ def answer_goal_progress(answer: AnswerBuilder) -> None:
     answer.follow_ups = ["How have I done this year?", "How much have I deposited?", "What if the market falls 20%?"]
     all_goals = list_goal_progress(answer.context.user)
     answer.actions.append(AnswerAction(kind="open_goals", label="Open goals" if all_goals else "Add a goal"))
+    if answer.request.amount and answer.portfolio.accounts and answer.has_mention(NAMED_TARGET_PATTERN):
+        _add_named_target_sentences(answer, answer.request.amount)
+        return
     if not all_goals:
         answer.add_sentence("You haven’t set a goal yet, so I have no target to measure you against.")
         balance = (
@@ -44,6 +50,20 @@ def answer_goal_progress(answer: AnswerBuilder) -> None:
     for goal in goals[:MAX_DESCRIBED_GOAL_COUNT]:
         _add_goal_step(answer, goal)
     _set_progress_card(answer, goals)
+
+
+def _add_named_target_sentences(answer: AnswerBuilder, target_amount: Decimal) -> None:
+    total_value = answer.portfolio.total_value
+    total, target = answer.format_amount(total_value), answer.format_amount(target_amount)
+    gap = answer.format_amount(target_amount - total_value, "never")
+    if total_value >= target_amount:
+        answer.add_sentence(f"You’re already {gap} past {target}, with {total}.")
+    else:
+        answer.add_sentence(f"You have {total}, which is {gap} short of {target}.")
+        answer.add_sentence(
+            "I can’t predict when you’ll get there, but a goal with a date shows what to add each month."
+        )
+    answer.add_step("Compared your total with the amount", f"{total} against {target} is a gap of {gap}.")
 
 
 def _add_goal_sentences(answer: AnswerBuilder, goal: GoalProgress) -> None:
@@ -74,7 +94,10 @@ def _describe_progress(answer: AnswerBuilder, goal: GoalProgress, *, includes_pa
     amounts = f"{_format_goal_amount(answer, goal, goal.current_amount)} of {target_amount}"
     if goal.status == GoalStatus.REACHED:
         return f"You’ve reached “{goal.name}”, with {amounts}."
-    sentence = f"You’re {answer.format_weight(goal.progress, Decimal(1))} of the way to “{goal.name}”, with {amounts}"
+    sentence = (
+        f"You’re {answer.format_percent(goal.progress.quantize(PROGRESS_STEP, ROUND_DOWN))} of the way to "
+        f"“{goal.name}”, with {amounts}"
+    )
     if includes_pace and goal.monthly_amount:
         monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
         sentence += f"; the rest would take {monthly_amount} a month until {answer.format_date(goal.target_date)}"

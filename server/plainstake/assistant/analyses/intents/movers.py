@@ -6,15 +6,26 @@ from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first
-from plainstake.assistant.analyses.results import AnswerSource
-from plainstake.assistant.analyses.wording.holdings import join_limited
+from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT, join_limited
 from plainstake.assistant.analyses.wording.market_facts import build_news_source, describe_news
+from plainstake.assistant.analyses.wording.move_explanations import (
+    DAILY_DIGITS,
+    add_attribution_sentence,
+    add_effect_step,
+    add_event_sentences,
+    add_market_part_step,
+    add_market_sentence,
+    add_news_step,
+    describe_effect,
+    find_news,
+)
 from plainstake.market_data.selectors import get_news, get_prices
-from plainstake.portfolio.results.changes import DailyMovers, MoveEvent, Mover
+from plainstake.portfolio.results.changes import DailyMovers, Mover
 from plainstake.portfolio.selectors.movers import get_daily_movers
 
 DETAIL_PATTERNS = {
     "market": r"whole market|just me|(is|did|how'?s|how is|how did) the (stock )?market|s&p",
+    "news": r"\bnews|headline",
     "both": r"(winners|gainers|\bup) (and|&|or) (what'?s )?(losers|down)",
     "losers": r"loser|worst|\bdrag|hurt|(what|which)('?s)? .*\b(fell|dropped|down)\b|(fell|lost|dropped|down) the most",
     "gainers": r"gainer|winner|\bbest\b|popped|(added|rose|gained|up) the most",
@@ -23,7 +34,6 @@ ASSUMED_DIRECTION_PATTERNS = {
     "down": r"\bwhy\b.*\b(down|drop|fall|fell|los[et]|losing|lower|red|crash|tank|sink|dip)",
     "up": r"\bwhy\b.*\b(up|ris(e|ing)|rose|jump|higher|green|surg|pop|rall|ripp|spik)",
 }
-DAILY_DIGITS = 2
 RECENT_NEWS_DAYS = timedelta(days=1)
 
 
@@ -41,18 +51,18 @@ def answer_daily_movers(answer: AnswerBuilder) -> None:
     detail = answer.find_detail(DETAIL_PATTERNS)
     if not movers:
         answer.add_sentence(f"{_describe_total(answer, daily)}: none of your holdings changed in price.")
-        _add_market_sentence(answer, daily)
+        add_market_sentence(answer, daily)
         return
-    if detail in ("losers", "gainers"):
+    if detail == "news":
+        _add_news_sentences(answer, daily, movers)
+        leader = movers[0]
+    elif detail in ("losers", "gainers"):
         leader = _add_side_sentences(answer, daily, movers, is_losers=detail == "losers")
     else:
         leader = _add_total_sentences(answer, daily, movers, is_market_question=detail == "market")
-    if leader.explanation is None:
-        leader = _find_mover(get_daily_movers(answer.snapshot, extra_symbols=[leader.symbol]), leader.symbol) or leader
-    _add_effect_step(answer, daily, movers[:3])
-    _add_market_part_step(answer, daily, leader)
-    _add_event_sentences(answer, leader)
-    _add_news_step(answer, [mover for mover in movers if mover.explanation] or [leader])
+    add_effect_step(answer, daily, movers[:MAX_NAMED_COUNT])
+    add_market_part_step(answer, daily, leader)
+    add_news_step(answer, [mover for mover in movers if mover.explanation] or [leader])
     answer.set_contributions_card({mover.symbol: mover.amount for mover in movers}, daily.other_amount)
     answer.follow_ups.insert(0, f"What are my options for {leader.symbol}?")
 
@@ -72,9 +82,9 @@ def _add_total_sentences(
         else "led by"
     )
     if is_market_question:
-        _add_market_sentence(answer, daily)
+        add_market_sentence(answer, daily)
     answer.add_sentence(f"{_describe_total(answer, daily)}, {share} {name}.")
-    effect = _describe_effect(answer, leader)
+    effect = describe_effect(answer, leader)
     if leader.day_return is None or daily.benchmark_return is None or is_market_question:
         answer.add_sentence(f"It {effect}.")
     else:
@@ -82,9 +92,10 @@ def _add_total_sentences(
             f"It {answer.describe_return(leader.day_return, digits=DAILY_DIGITS)} and {effect}, while the S&P 500 "
             f"{answer.describe_return(daily.benchmark_return, digits=DAILY_DIGITS)}."
         )
+    add_event_sentences(answer, leader)
     if opposite := next((mover for mover in movers if mover.amount * leader.amount < 0), None):
         answer.add_sentence(
-            f"{answer.get_name(opposite.symbol)} went the other way and {_describe_effect(answer, opposite)}."
+            f"{answer.get_name(opposite.symbol)} went the other way and {describe_effect(answer, opposite)}."
         )
     return leader
 
@@ -102,8 +113,9 @@ def _add_side_sentences(
     move = "" if leader.day_return is None else f"{answer.describe_return(leader.day_return, digits=DAILY_DIGITS)} and "
     answer.add_sentence(
         f"{answer.get_name(leader.symbol)} {'hurt' if is_losers else 'helped'} you most {answer.trading_day_phrase}: "
-        f"it {move}{_describe_effect(answer, leader)}."
+        f"it {move}{describe_effect(answer, leader)}."
     )
+    add_event_sentences(answer, leader)
     if others:
         parts = [
             f"{answer.get_name(item.symbol)} ({answer.format_amount(item.amount, 'always')})" for item in others[:2]
@@ -111,6 +123,18 @@ def _add_side_sentences(
         answer.add_sentence(f"Next came {join_limited(answer, parts)}.")
     answer.add_sentence(f"{_describe_total(answer, daily)} overall.")
     return leader
+
+
+def _add_news_sentences(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover]) -> None:
+    stories = [(mover, source) for mover in movers if (source := find_news(mover))]
+    for mover, source in stories[:MAX_NAMED_COUNT]:
+        answer.add_sentence(
+            f"{answer.get_name(mover.symbol)} {describe_effect(answer, mover)}, and the news was “{source.title}.”",
+            source,
+        )
+    if not stories:
+        answer.add_sentence(f"I found no news on the holdings that moved most {answer.trading_day_phrase}.")
+    answer.add_sentence(f"{_describe_total(answer, daily)} overall.")
 
 
 def _answer_symbols(answer: AnswerBuilder, daily: DailyMovers) -> None:
@@ -124,14 +148,14 @@ def _answer_symbols(answer: AnswerBuilder, daily: DailyMovers) -> None:
             continue
         answer.add_sentence(
             f"{_describe_price_move(answer, symbol, mover.day_return, mover.price, mover.price_currency)}"
-            + (f", which {_describe_effect(answer, mover)}." if mover.amount else ".")
+            + (f", which {describe_effect(answer, mover)}." if mover.amount else ".")
         )
-        _add_effect_step(answer, daily, [mover])
-        _add_market_part_step(answer, daily, mover)
+        add_effect_step(answer, daily, [mover])
+        add_market_part_step(answer, daily, mover)
         if len(answer.symbols) == 1:
-            _add_attribution_sentence(answer, daily, mover)
-        _add_event_sentences(answer, mover)
-        _add_news_step(answer, [mover])
+            add_attribution_sentence(answer, daily, mover)
+        add_event_sentences(answer, mover)
+        add_news_step(answer, [mover])
 
 
 def _add_unheld_sentences(answer: AnswerBuilder, daily: DailyMovers, symbol: str) -> None:
@@ -143,7 +167,7 @@ def _add_unheld_sentences(answer: AnswerBuilder, daily: DailyMovers, symbol: str
         return
     answer.add_sentence(f"{_describe_price_move(answer, symbol, price.day_return, price.price, price.currency)}.")
     if len(answer.symbols) == 1:
-        _add_market_sentence(answer, daily)
+        add_market_sentence(answer, daily)
     if news := get_news([symbol], daily.trading_day - RECENT_NEWS_DAYS):
         answer.add_sentence(describe_news(answer, news[0]), build_news_source(news[0]))
     else:
@@ -153,61 +177,6 @@ def _add_unheld_sentences(answer: AnswerBuilder, daily: DailyMovers, symbol: str
         f"{name}: {answer.format_price(price.previous_close or price.price, price.currency)} to "
         f"{answer.format_price(price.price, price.currency)}.",
     )
-
-
-def _add_attribution_sentence(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> None:
-    explanation = mover.explanation
-    if (
-        not explanation
-        or explanation.market_return is None
-        or explanation.own_return is None
-        or daily.benchmark_return is None
-    ):
-        _add_market_sentence(answer, daily)
-        return
-    if abs(explanation.market_return) >= abs(explanation.own_return):
-        conclusion = "so it mostly followed the market"
-    else:
-        conclusion = f"so most of the move was {answer.get_name(mover.symbol)}’s own"
-    answer.add_sentence(
-        f"The S&P 500 {answer.describe_return(daily.benchmark_return, digits=DAILY_DIGITS)}, which would usually move "
-        f"it by {answer.format_percent(explanation.market_return, 'always', DAILY_DIGITS)}, {conclusion}."
-    )
-
-
-def _add_event_sentences(answer: AnswerBuilder, mover: Mover) -> None:
-    name = answer.get_name(mover.symbol)
-    events = mover.explanation.events if mover.explanation else []
-    for event in events:
-        if event.kind != "news":
-            answer.add_sentence(_describe_event(answer, mover, event))
-    news = next((event for event in events if event.kind == "news"), None)
-    if news and news.title and news.publisher:
-        source = AnswerSource(news.title, news.publisher, news.date, news.url)
-        answer.add_sentence(
-            f"In the news on {name}: “{news.title}”, though a headline isn’t proof of the cause.", source
-        )
-    elif not events and not answer.is_fund(mover.symbol):
-        answer.add_sentence(f"I found no news on {name} to explain it.")
-
-
-def _describe_event(answer: AnswerBuilder, mover: Mover, event: MoveEvent) -> str:
-    name, event_date = answer.get_name(mover.symbol), answer.format_date(event.date)
-    if event.kind == "earnings":
-        return f"{name} had its earnings report on {event_date}, which often moves the price."
-    if event.kind == "split":
-        return f"{name} split its shares on {event_date}, which changes the price but not what you own."
-    dividend = answer.format_price(event.amount or Decimal(0), mover.price_currency)
-    return (
-        f"From {event_date}, new buyers no longer get its {dividend} dividend, which lowers the price by about "
-        "that much."
-    )
-
-
-def _add_market_sentence(answer: AnswerBuilder, daily: DailyMovers) -> None:
-    if daily.benchmark_return is not None:
-        move = answer.describe_return(daily.benchmark_return, digits=DAILY_DIGITS)
-        answer.add_sentence(f"The S&P 500 {move} {answer.trading_day_phrase}.")
 
 
 def _describe_total(answer: AnswerBuilder, daily: DailyMovers) -> str:
@@ -233,56 +202,6 @@ def _get_correction(answer: AnswerBuilder, change: Decimal | float) -> str:
     """Return "actually " where the question assumes the opposite direction."""
     assumed_direction = answer.find_detail(ASSUMED_DIRECTION_PATTERNS)
     return "actually " if assumed_direction == ("down" if change > 0 else "up") else ""
-
-
-def _describe_effect(answer: AnswerBuilder, mover: Mover) -> str:
-    return f"{'made' if mover.amount > 0 else 'cost'} you {answer.format_amount(mover.amount, 'never')}"
-
-
-def _add_effect_step(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover]) -> None:
-    parts = []
-    for mover in movers:
-        name, amount = answer.get_name(mover.symbol), answer.format_amount(mover.amount)
-        if mover.is_traded_today or mover.price_change is None:
-            parts.append(f"{name}: {amount}, counting the day’s trades from their own prices.")
-        else:
-            price_change = answer.format_price(mover.price_change, mover.price_currency)
-            parts.append(f"{name}: {answer.format_shares(mover.quantity)} × {price_change} = {amount}.")
-    if daily.other_amount and not answer.symbols:
-        parts.append(f"Income, fees and exchange rates: {answer.format_amount(daily.other_amount)}.")
-    answer.add_step("Worked out each one’s effect" if len(movers) > 1 else "Worked out its effect", " ".join(parts))
-
-
-def _add_market_part_step(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> None:
-    explanation = mover.explanation
-    if (
-        not explanation
-        or explanation.beta is None
-        or explanation.market_return is None
-        or explanation.own_return is None
-    ):
-        return
-    answer.add_step(
-        "Separated the market’s part",
-        f"{answer.get_name(mover.symbol)} usually moves {answer.format_number(explanation.beta, 2)}× the market. "
-        f"{answer.format_number(explanation.beta, 2)} × "
-        f"{answer.format_percent(daily.benchmark_return or 0, digits=DAILY_DIGITS)} = "
-        f"{answer.format_percent(explanation.market_return, digits=DAILY_DIGITS)}, which leaves "
-        f"{answer.format_percent(explanation.own_return, digits=DAILY_DIGITS)} as its own move.",
-    )
-
-
-def _add_news_step(answer: AnswerBuilder, movers: Sequence[Mover]) -> None:
-    names_by_result: dict[bool, list[str]] = {True: [], False: []}
-    for mover in movers:
-        has_news = bool(mover.explanation and any(event.kind == "news" for event in mover.explanation.events))
-        names_by_result[has_news].append(answer.get_name(mover.symbol))
-    parts = [
-        f"{'Found stories' if has_news else 'Nothing'} on {join_limited(answer, names)}."
-        for has_news, names in names_by_result.items()
-        if names
-    ]
-    answer.add_step("Looked for news", " ".join(parts))
 
 
 def _find_mover(daily: DailyMovers, symbol: str) -> Mover | None:

@@ -1,6 +1,7 @@
 """holding_options: the position, what bears on it, and two or three options. None is recommended."""
 
 from datetime import timedelta
+from decimal import Decimal
 
 from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT
 from plainstake.analytics.holding_options import (
@@ -30,14 +31,18 @@ from plainstake.assistant.analyses.wording.option_inputs import (
     load_option_subject,
 )
 from plainstake.assistant.analyses.wording.option_wording import (
+    add_sale_limits_step,
     add_trade_step,
     build_answer_option,
+    describe_remainder,
     describe_trade,
     describe_uncovered_trade,
 )
 from plainstake.market_data.selectors import get_analyst_views, get_next_earnings, get_prices
 from plainstake.portfolio.selectors.concentration import get_company_exposure
 
+# Exposure through funds below this weight stays in the reasoning.
+NOTABLE_FUND_EXPOSURE = Decimal("0.02")
 NEAR_EARNINGS_WINDOW = timedelta(days=14)
 
 
@@ -62,11 +67,13 @@ def answer_holding_options(answer: AnswerBuilder) -> None:
     _add_situation_step(answer, subject)
     for option in options[1:]:
         add_trade_step(answer, subject, option)
+    add_sale_limits_step(answer, subject, options)
 
     position_sentence = _describe_position(answer, subject, is_assumed=is_assumed)
     sentences = [
         opening_sentence or position_sentence,
         position_sentence if opening_sentence and requested_option is None and subject.position else None,
+        describe_remainder(answer, requested_option) if opening_sentence and requested_option else None,
         _describe_stakes(answer, subject),
         _describe_analyst_view(answer, subject),
         _describe_near_earnings(answer, subject),
@@ -103,17 +110,18 @@ def _describe_position(answer: AnswerBuilder, subject: OptionSubject, *, is_assu
             f"You don’t own {subject.name}{answer.account_phrase or ' directly'}, and you have "
             f"{answer.format_amount(answer.portfolio.cash)} in cash."
         )
-    name = f"Your largest holding, {subject.name}," if is_assumed else subject.name
+    name = (
+        f"Your largest holding, {subject.name}," if is_assumed and len(answer.portfolio.holdings) > 1 else subject.name
+    )
     weight = f"{answer.format_weight(abs(subject.inputs.weight), POSITION_WEIGHT_LIMIT)} of {answer.scope}"
     if situation is Situation.SHORT:
         return f"You’re short {subject.name}, so you gain when it falls, on a position the size of {weight}."
     if situation is Situation.BROAD_FUND:
         return f"{name} is {weight}, and it’s already diversified across many companies."
+    if subject.inputs.weight < SMALL_POSITION_WEIGHT:
+        return f"{name} is only {weight}, so your total hardly depends on it."
     if situation is not Situation.ABOVE_LIMIT:
-        size = (
-            "a small part" if subject.inputs.weight < SMALL_POSITION_WEIGHT else "so it doesn’t dominate your results"
-        )
-        return f"{name} is {weight}, {size}."
+        return f"{name} is {weight}: enough to matter, but not enough to dominate."
     if find_requested_side(answer) == "buy":
         return f"{name} is already {weight}, so buying more would tie even more of your money to it."
     return (
@@ -167,8 +175,11 @@ def _describe_fund_exposure(answer: AnswerBuilder, subject: OptionSubject) -> st
     if exposure is None or not exposure.funds:
         return None
     add_look_through_step(answer, exposure)
-    holding = describe_fund_holding(answer, exposure)
-    return f"Whichever you choose, {holding}." if subject.position else f"{capitalize_first(holding)}."
+    if subject.position is None:
+        return f"{capitalize_first(describe_fund_holding(answer, exposure))} already."
+    if exposure.weight - exposure.direct_weight < NOTABLE_FUND_EXPOSURE:
+        return None
+    return f"On top of your shares, {describe_fund_holding(answer, exposure)}."
 
 
 def _add_situation_step(answer: AnswerBuilder, subject: OptionSubject) -> None:
@@ -186,8 +197,8 @@ def _add_situation_step(answer: AnswerBuilder, subject: OptionSubject) -> None:
         ),
         Situation.SHORT: "It’s a short position, so the choice is to keep it or buy the shares back.",
         Situation.NOT_HELD: (
-            f"You hold none. Unless you name an amount, I size a purchase at up to {small_weight} of your total, "
-            "within your cash."
+            f"You hold none. Unless you name an amount, I size a purchase at up to {small_weight} of your total and "
+            "half of your cash."
         ),
     }
     answer.add_step("Chose options that fit", details[classify_situation(subject.inputs)])

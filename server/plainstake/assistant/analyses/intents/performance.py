@@ -26,16 +26,27 @@ DETAIL_PATTERNS = {
     "index_value": r"better off|\bif i('d| had| just)|would (i|it|my \w+) (have|be)|instead|just (bought|buying)",
     "comparison": r"beat|\bbehind|\bahead|\blag|trail|(out|under)perform|\bvs\b|versus|compar|against|benchmark|\bindex"
     r"|s&p|\bspy\b|market|alpha|keep(ing)? (up|pace)",
-    **RANKING_PATTERNS,
     "money": r"how much|money|dollars|profit",
 }
-OTHER_BENCHMARK_PATTERN = r"nasdaq|\bdow\b|russell|ftse|msci|inflation|bitcoin|\bgold\b"
+# What a question can ask for that is declined by name, before the answer that is available.
+DECLINED_DETAILS = {
+    r"nasdaq|\bdow\b|russell|ftse|msci|inflation|bitcoin|\bgold\b": "I can only compare you with the S&P 500.",
+    r"monthly|(each|by|per|best|worst) (month|year|day)|yearly": (
+        "I measure one period at a time, so name a month or a year to see it."
+    ),
+    r"annuali[sz]ed|\bcagr\b|\birr\b|money.weighted": (
+        "I don’t calculate that measure, only the total return over a period."
+    ),
+}
 # Returns closer than this are called level.
 LEVEL_DIFFERENCE = 0.0005
 
 
 def answer_performance(answer: AnswerBuilder) -> None:
-    ranking = answer.find_detail(RANKING_PATTERNS)
+    declined_pattern = next((pattern for pattern in DECLINED_DETAILS if answer.has_mention(pattern)), None)
+    if declined_pattern:
+        answer.add_sentence(DECLINED_DETAILS[declined_pattern])
+    ranking = None if declined_pattern else answer.find_detail(RANKING_PATTERNS)
     question_detail = ranking or answer.find_detail(DETAIL_PATTERNS)
     if ranking and answer.request.period is None:
         answer_gain_ranking(answer, is_worst=ranking == "worst")
@@ -76,7 +87,8 @@ def add_performance_steps(answer: AnswerBuilder, detail: PerformanceDetail) -> N
     portfolio_return = answer.format_percent(performance.portfolio_return)
     benchmark_return = answer.format_percent(performance.benchmark_return)
     dates_detail = (
-        f"From the close on {answer.format_date(performance.start_date)} to {answer.format_date(performance.end_date)}."
+        f"From the close on {answer.format_date(performance.start_date)} to "
+        f"{answer.format_date(performance.end_date, performance.start_date)}."
     )
     if performance.is_partial_period:
         dates_detail += " Your history starts there, so both sides of the comparison do too."
@@ -106,33 +118,37 @@ def _add_result_sentences(
     answer: AnswerBuilder, detail: PerformanceDetail, period_phrase: str, question_detail: str | None
 ) -> None:
     performance = detail.performance
-    own_move = answer.describe_return(performance.portfolio_return, ("gained", "lost"))
-    index_move = answer.describe_return(performance.benchmark_return, ("gained", "lost"))
+    is_ongoing = performance.end_date == answer.portfolio.trading_day
+    verbs = ("is up", "is down") if is_ongoing else ("gained", "lost")
+    own_move = answer.describe_return(performance.portfolio_return, verbs)
+    index_move = answer.describe_return(performance.benchmark_return, verbs)
     lead = describe_lead(answer, performance.excess_return)
-    verb = "You’re" if performance.end_date == answer.portfolio.trading_day else "You finished"
+    money_gain = f"{'you’ve' if is_ongoing else 'you'} {_describe_money_gain(answer, detail)}"
     if question_detail == "index_value":
-        answer.add_sentence(f"{capitalize_first(period_phrase)}, {_describe_index_value(answer, detail)}.")
+        verdict = "better" if detail.benchmark_value > detail.closing_value else "no better"
+        answer.add_sentence(
+            f"You’d have been {verdict} off in the index {period_phrase}: {_describe_index_value(answer, detail)}."
+        )
         answer.add_sentence(f"{capitalize_first(answer.scope)} {own_move} while the index {index_move}.")
     elif question_detail == "comparison":
         answer.add_sentence(
-            f"{verb} {lead} the S&P 500 {period_phrase}: {answer.scope} {own_move} while the index {index_move}."
+            f"{'You’re' if is_ongoing else 'You finished'} {lead} the S&P 500 {period_phrase}: {answer.scope} "
+            f"{own_move} and the index {index_move}."
         )
     elif question_detail == "money":
+        portfolio_return = answer.format_percent(performance.portfolio_return)
         answer.add_sentence(
-            f"You {_describe_money_gain(answer, detail)}{answer.account_phrase} {period_phrase}, a return of "
-            f"{answer.format_percent(performance.portfolio_return)}."
+            f"{capitalize_first(money_gain)}{answer.account_phrase} {period_phrase}, a return of {portfolio_return}."
         )
         answer.add_sentence(f"That’s {lead} the S&P 500, which {index_move}.")
     else:
         answer.add_sentence(
             f"{capitalize_first(answer.scope)} {own_move} {period_phrase}, {lead} the S&P 500, which {index_move}."
         )
-    if answer.has_mention(OTHER_BENCHMARK_PATTERN):
-        answer.add_sentence("The S&P 500 is the only benchmark I can compare you with.")
     if question_detail != "money":
-        answer.add_sentence(f"In money, you {_describe_money_gain(answer, detail)}{_describe_flow(answer, detail)}.")
+        answer.add_sentence(f"In money, {money_gain}{_describe_flow(answer, detail)}.")
     add_driver_sentence(answer, detail)
-    if question_detail != "index_value" and abs(performance.excess_return) >= LEVEL_DIFFERENCE:
+    if question_detail == "comparison" and abs(performance.excess_return) >= LEVEL_DIFFERENCE:
         answer.add_sentence(f"{capitalize_first(_describe_index_value(answer, detail))}.")
 
 
@@ -173,7 +189,7 @@ def _describe_flow(answer: AnswerBuilder, detail: PerformanceDetail) -> str:
     if abs(detail.net_flow) < 1:
         return ""
     amount = answer.format_amount(detail.net_flow, "never")
-    return f", not counting the {amount} you {'added' if detail.net_flow > 0 else 'took out'}"
+    return f", not counting the {amount} you {'put in' if detail.net_flow > 0 else 'took out'}"
 
 
 def _describe_index_value(answer: AnswerBuilder, detail: PerformanceDetail) -> str:
@@ -210,6 +226,6 @@ def _list_follow_ups(period: RequestedPeriod) -> list[str]:
     other_period = "over the past year" if period.code == Period.YEAR_TO_DATE else "this year"
     return [
         f"How have I done {other_period}?",
-        "Which holding hurt me most over the past year?",
+        "Which holding made me the most money?",
         "How risky is my portfolio?",
     ]

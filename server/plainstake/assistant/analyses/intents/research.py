@@ -28,7 +28,7 @@ DETAIL_PATTERNS = {
     "financials": r"revenue|margin|\bdebt|\bsales\b|cash flow|\bceo\b|competitor|employees|founded|profitab",
     "sector": r"sector|industry|(etf|fund|stock) or (a |an )?(etf|fund|stock)",
     "performance": r"\bdone\b|\bdoing\b|perform|return|track record|chart|history",
-    "price": r"\bprice|trading at|\bquote|how much (is|does)|\bcost",
+    "price": r"\bprice|trading at|\bquote|how much (is|does)|\bcosts?\b",
 }
 
 
@@ -59,8 +59,11 @@ def _answer_instrument(answer: AnswerBuilder, instrument: InstrumentDetail, deta
         DETAIL_WRITERS[detail](answer, instrument)
     elif detail is None:
         add_description(answer, instrument)
-    if detail not in ("news", "watch", "constituents"):
-        answer.add_sentence(describe_instrument_return(answer, symbol, period))
+    if detail in (None, "performance", "price", "range", "valuation"):
+        subject = answer.get_name(symbol) if detail in ("performance", "valuation") else "It"
+        answer.add_sentence(describe_instrument_return(answer, symbol, period, subject))
+    elif detail in ("fee", "size", "sector", "financials"):
+        answer.add_step("Looked it up", f"In the market data profile of {instrument.profile.name}.")
     if detail in (None, "performance"):
         _add_outlook(answer, instrument)
     _add_ownership(answer, symbol)

@@ -28,6 +28,24 @@ DETAIL_PATTERNS = {
 }
 # A ratio to the index's volatility inside this range is called about the same.
 SIMILAR_VOLATILITY_RATIOS = (0.9, 1.1)
+# Openings for the questions that the statistics answer only in part.
+OPENINGS = {
+    r"sharpe|sortino|risk.adjusted|value at risk|\bvar\b": (
+        "I don’t calculate that measure, but I can show how much you swing and how far you could fall."
+    ),
+    r"lose (everything|it all|all)": (
+        "Losing everything would take all that you own going to zero, so the likelier danger is a deep fall."
+    ),
+    r"money safe|\bam i safe": "Your money stays at your broker, but invested money can lose value.",
+    r"recession|interest rate|inflation|tariff": (
+        "I can’t model the economy, but I can estimate what a fall in the market would do."
+    ),
+    r"too (risky|aggressive)|for my age|retire": (
+        "Whether it’s too risky depends on when you need the money, which only you can judge."
+    ),
+}
+# The sentences that follow the one that a question asks for.
+RELATED_SENTENCES = {"fall": "drawdown", "drawdown": "fall", "beta": "fall"}
 CORRECTION_FALL = Decimal("0.1")
 
 
@@ -56,17 +74,16 @@ def _answer_portfolio_risk(answer: AnswerBuilder, risk: PortfolioRisk, detail: s
     if detail in ("riskiest", "safest"):
         _answer_ranking(answer, risk, is_safest=detail == "safest")
         return
-    if answer.has_mention(r"sharpe|sortino|risk.adjusted|value at risk|\bvar\b"):
-        answer.add_sentence(
-            "I don’t calculate that measure, but I can show how much you swing and how far you could fall."
-        )
+    for pattern, opening in OPENINGS.items():
+        if answer.has_mention(pattern):
+            answer.add_sentence(opening)
     sentences = {
         "volatility": _describe_volatility(answer, risk),
         "beta": _describe_beta(answer, capitalize_first(answer.scope), risk.statistics) if detail == "beta" else None,
         "fall": _describe_market_fall(answer, risk),
         "drawdown": _describe_drawdown(answer, risk),
     }
-    for key in sorted(sentences, key=lambda key: key != detail):
+    for key in (detail, RELATED_SENTENCES[detail]) if detail else sentences:
         if sentence := sentences[key]:
             answer.add_sentence(sentence)
     answer.add_sentence("These come from the past year’s moves, and a real fall could be milder or much worse.")
@@ -107,7 +124,7 @@ def _describe_market_fall(answer: AnswerBuilder, risk: PortfolioRisk) -> str | N
     loss = risk.market_fall_loss * fall / Decimal(str(risk.market_fall))
     answer.add_step(
         "Estimated a market fall",
-        f"{answer.format_amount(total_value)} × beta {answer.format_number(risk.statistics.beta, 2)} × "
+        f"{answer.format_amount(total_value)} × beta {answer.format_number(risk.statistics.beta, 3)} × "
         f"{answer.format_percent(fall)} is about {answer.format_amount(loss)}.",
     )
     if loss >= total_value:
@@ -127,8 +144,8 @@ def _describe_drawdown(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None
     if drawdown is None or index_drawdown is None:
         return None
     return (
-        f"The worst fall from a peak for what you hold now was {answer.format_percent(drawdown, 'never')} in the past "
-        f"year, against {answer.format_percent(index_drawdown, 'never')} for the index."
+        f"In the past year, what you hold now fell as much as {answer.format_percent(drawdown, 'never')} from its "
+        f"peak, against {answer.format_percent(index_drawdown, 'never')} for the index."
     )
 
 
@@ -138,7 +155,7 @@ def _answer_ranking(answer: AnswerBuilder, risk: PortfolioRisk, *, is_safest: bo
     positions.sort(key=lambda position: position.statistics.volatility or 0, reverse=not is_safest)
     first = positions[0]
     answer.add_sentence(
-        f"{answer.get_name(first.symbol)} swings {'least' if is_safest else 'most'} of your holdings: its volatility, "
+        f"{answer.get_name(first.symbol)} is your {'steadiest' if is_safest else 'riskiest'} holding: its volatility, "
         f"the size of a typical year’s swing, is {answer.format_percent(first.statistics.volatility or 0)}, against "
         f"{answer.format_percent(risk.benchmark_statistics.volatility or 0)} for the S&P 500."
     )
@@ -169,21 +186,21 @@ def _answer_ranking(answer: AnswerBuilder, risk: PortfolioRisk, *, is_safest: bo
 
 def _answer_symbol_risks(answer: AnswerBuilder) -> None:
     answer.title = f"Risk in {answer.get_name(answer.symbols[0])}"
-    answer.follow_ups = [f"What if {answer.symbols[0]} falls 30%?", f"Tell me about {answer.symbols[0]}"]
-    statistics_by_symbol = get_symbol_risks(answer.symbols)
+    answer.follow_ups = [f"What should I watch with {answer.symbols[0]}?", f"Tell me about {answer.symbols[0]}"]
+    statistics_by_symbol = get_symbol_risks(answer.symbols, answer.snapshot.market)
     for symbol in answer.symbols:
         name, statistics = answer.get_name(symbol), statistics_by_symbol[symbol]
         if statistics.volatility is None or statistics.max_drawdown is None:
             _decline_short_history(answer, name, statistics)
             continue
-        sentences = [
-            f"{name} has a volatility, or typical yearly swing, of {answer.format_percent(statistics.volatility)}, and "
-            f"fell {answer.format_percent(statistics.max_drawdown, 'never')} from its peak at its worst in the "
-            "past year.",
-            _describe_beta(answer, name, statistics),
-        ]
-        for sentence in filter(None, sentences[::-1] if answer.has_mention(r"\bbeta\b") else sentences):
-            answer.add_sentence(sentence)
+        beta_sentence = _describe_beta(answer, name, statistics)
+        if beta_sentence:
+            answer.add_sentence(beta_sentence)
+        answer.add_sentence(
+            f"In the past year {'it' if beta_sentence else name} fell as much as "
+            f"{answer.format_percent(statistics.max_drawdown, 'never')} from its peak, and its volatility, the size of "
+            f"a typical year’s swing, was {answer.format_percent(statistics.volatility)}."
+        )
         position = answer.find_position(symbol)
         if position and position.value and len(answer.symbols) == 1:
             answer.add_sentence(describe_fall_cost(answer, position.value, "it"))
@@ -199,7 +216,7 @@ def _answer_symbol_fall(answer: AnswerBuilder, symbol: str) -> None:
     value = exposure.value if exposure else position.value if position else None
     if not value:
         answer.add_sentence(
-            f"A fall in {name} wouldn’t cost you anything directly, because you hold none that I can value."
+            f"A fall in {name} wouldn’t cost you anything directly, because I see none among your holdings."
         )
         _answer_symbol_risks(answer)
         return

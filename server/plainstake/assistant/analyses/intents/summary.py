@@ -61,7 +61,10 @@ def _answer_overview(answer: AnswerBuilder) -> None:
     )
     _add_split_sentence(answer)
     if gain := _describe_gain(answer):
-        answer.add_sentence(f"What you hold is {gain} on what you paid.")
+        is_complete = all(position.gain is not None for position in portfolio.holdings)
+        answer.add_sentence(
+            f"{'Your holdings' if is_complete else 'The holdings whose cost I know'} are {gain} on what you paid."
+        )
     _add_largest_sentence(answer)
     _set_holdings_card(answer)
 
@@ -131,7 +134,7 @@ def _answer_gain(answer: AnswerBuilder) -> None:
     if len(ranked_positions) > 1:
         main_position = max(ranked_positions, key=lambda position: (position.gain or 0) * Decimal(1).copy_sign(gain))
         change = answer.describe_amount_change(main_position.gain or Decimal(0))
-        answer.add_sentence(f"{answer.get_name(main_position.symbol)} counts most, {change}.")
+        answer.add_sentence(f"The biggest part comes from {answer.get_name(main_position.symbol)}, {change}.")
     if unknown_names := [answer.get_name(item.symbol) for item in answer.portfolio.holdings if item.gain is None]:
         answer.add_sentence(f"I left out {join_limited(answer, unknown_names)}, where the gain is unknown.")
     answer.set_list_card("Gain since you bought", [build_gain_row(answer, item) for item in ranked_positions])

@@ -15,9 +15,11 @@ from plainstake.assistant.analyses.wording.option_inputs import (
     load_option_subject,
 )
 from plainstake.assistant.analyses.wording.option_wording import (
+    add_sale_limits_step,
     add_trade_step,
     describe_accounts,
     describe_realized_gain,
+    describe_remainder,
     describe_trade,
     describe_uncovered_trade,
     list_order_actions,
@@ -75,11 +77,14 @@ def _answer_sized_trade(answer: AnswerBuilder, subject: OptionSubject, side: Tra
         answer.add_sentence("I haven’t placed anything.")
         return
     answer.add_sentence(describe_trade(answer, subject, option))
+    if remainder := describe_remainder(answer, option):
+        answer.add_sentence(remainder)
     if realized_gain := describe_realized_gain(answer, option):
-        answer.add_sentence(f"That {realized_gain}.")
+        answer.add_sentence(f"The sale {realized_gain}.")
     add_trade_step(answer, subject, option)
+    add_sale_limits_step(answer, subject, [option])
     if accounts := describe_accounts(answer, subject, option):
-        answer.add_step("Chose the account", accounts)
+        answer.add_sentence(f"It {accounts[0].lower()}{accounts[1:]}")
     answer.actions += list_order_actions(subject, option)
     _explain_next_step(answer, [subject.accounts[leg.account.account_id] for leg in option.legs])
 

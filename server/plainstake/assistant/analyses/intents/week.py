@@ -52,6 +52,8 @@ def answer_weekly_changes(answer: AnswerBuilder) -> None:
     set_period_contributions_card(answer, week.detail)
     if detail in RANKING_PATTERNS:
         add_contribution_ranking(answer, week.detail, period_phrase, is_worst=detail == "worst")
+    elif detail == "both":
+        add_driver_sentence(answer, week.detail)
     elif detail == "weights":
         answer.add_sentence(
             _describe_weights(answer, week.changes) or f"No holding’s weight changed much {period_phrase}."
@@ -67,21 +69,12 @@ def answer_weekly_changes(answer: AnswerBuilder) -> None:
     answer.add_sentence(
         f"{subject} {change} {period_phrase}, while the S&P 500 {answer.describe_return(performance.benchmark_return)}."
     )
-    if detail not in RANKING_PATTERNS:
+    if detail in (None, "weights"):
         add_driver_sentence(answer, week.detail)
-        describers = {
-            "limits": _describe_limits,
-            "activity": _describe_activity,
-            "earnings": _describe_earnings,
-            "weights": _describe_weights,
-        }
-        _add_sentences(answer, week, [describer for key, describer in describers.items() if key != detail])
-    if (
-        not performance.is_partial_period
-        and not any(change.kind in CASH_VERBS | SHARE_VERBS for change in week.changes)
-        and detail != "activity"
-    ):
-        answer.add_sentence("There were no trades, deposits or dividends.")
+    if detail is None:
+        _add_sentences(answer, week, [_describe_limits, _describe_activity, _describe_earnings, _describe_weights])
+        if not any(change.kind in CASH_VERBS | SHARE_VERBS for change in week.changes):
+            answer.add_sentence("I see no trades, deposits or dividends.")
     add_performance_steps(answer, week.detail)
 
 

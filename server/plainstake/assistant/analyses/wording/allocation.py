@@ -12,6 +12,7 @@ from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS, get_s
 from plainstake.portfolio.selectors.concentration import get_look_through
 
 NAMED_SECTOR_COUNT = 3
+NOTABLE_SECTOR_WEIGHT = Decimal("0.1")
 
 
 def answer_sector(answer: AnswerBuilder, sector: str) -> None:
@@ -25,27 +26,34 @@ def answer_sector(answer: AnswerBuilder, sector: str) -> None:
         for item in answer.portfolio.holdings
         if not item.is_fund and is_in_sector(item.sector, sector)
     ]
-    if value:
+    fund_value = total_value - value
+    if fund_value > value:
+        answer.add_sentence(
+            f"You have at least {describe_stake(answer, total_value, total_weight)}, in {sector}, "
+            f"{'mostly' if value else 'all of it'} through your funds."
+        )
+        if value:
+            answer.add_sentence(f"Directly, you own {answer.format_amount(value)}, in {join_limited(answer, names)}.")
+    elif value:
         answer.add_sentence(
             f"You have {answer.format_weight(weight, SECTOR_WEIGHT_LIMIT)} of {answer.scope} in {sector}, "
             f"{'above' if weight > SECTOR_WEIGHT_LIMIT else 'within'} the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} "
             "at which I flag a sector."
         )
         answer.add_sentence(f"That’s {answer.format_amount(value)}, in {join_limited(answer, names)}.")
+        if fund_value > 0:
+            answer.add_sentence(
+                f"Counting the companies inside your funds, it comes to at least {answer.format_percent(total_weight)}."
+            )
     else:
-        answer.add_sentence(f"You don’t directly own any stocks in {sector}.")
-    if total_value > value:
-        answer.add_sentence(
-            f"Counting the companies inside your funds, you have at least "
-            f"{describe_stake(answer, total_value, total_weight)}, in it."
-        )
+        answer.add_sentence(f"I found nothing in {sector} among your holdings.")
     if weight > SECTOR_WEIGHT_LIMIT:
         answer.add_sentence(
             "Companies in one sector tend to fall together, so owning several is less protection than it looks."
         )
     answer.add_step(
         f"Added up {sector}",
-        f"{answer.format_amount(value)} held directly and {answer.format_amount(total_value - value)} through funds, "
+        f"{answer.format_amount(value)} held directly and {answer.format_amount(fund_value)} through funds, "
         f"out of {answer.format_amount(answer.portfolio.total_value)}.",
     )
     answer.follow_ups.insert(0, f"What if {sector} falls 20%?")
@@ -71,7 +79,8 @@ def answer_sectors(answer: AnswerBuilder) -> None:
     answer.add_sentence(f"{prefix} {'largest' if following else 'only'} sector is {parts[0]}{following}.")
     if not is_mostly_funds and sectors[0].weight > SECTOR_WEIGHT_LIMIT:
         answer.add_sentence(
-            f"That’s above the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} at which I flag a sector, because "
+            f"{get_slice_label(sectors[0])} is above the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} at which I flag "
+            "a sector, because "
             "companies "
             "in one line of business tend to fall together."
         )
@@ -138,7 +147,7 @@ def answer_asset_mix(answer: AnswerBuilder) -> None:
 
 def add_top_sector_sentence(answer: AnswerBuilder) -> None:
     sector = answer.portfolio.concentration.top_sector
-    if sector is None or len(answer.portfolio.holdings) == 1:
+    if sector is None or sector.weight < NOTABLE_SECTOR_WEIGHT or len(answer.portfolio.holdings) == 1:
         return
     weight, limit = answer.format_weight(sector.weight, SECTOR_WEIGHT_LIMIT), answer.format_percent(SECTOR_WEIGHT_LIMIT)
     label = get_slice_label(sector)

@@ -27,8 +27,8 @@ def list_period_points(
     return points, period.code != Period.ALL and points[0].date > calendar_start
 
 
-def describe_instrument_return(answer: AnswerBuilder, symbol: str, period: RequestedPeriod) -> str:
-    """Return the sentence, and add its reasoning step and its chart."""
+def describe_instrument_return(answer: AnswerBuilder, symbol: str, period: RequestedPeriod, subject: str) -> str:
+    """Return the sentence, which starts with subject, and add its reasoning step and its chart."""
     name, period_phrase = answer.get_name(symbol), describe_period(period)
     points, is_partial_period = list_period_points(answer, symbol, period)
     if not points:
@@ -42,7 +42,8 @@ def describe_instrument_return(answer: AnswerBuilder, symbol: str, period: Reque
     answer.add_step(
         f"Measured {name}’s return",
         f"The price went from {answer.format_price(first_point.price, currency)} on {start_date} to "
-        f"{answer.format_price(last_point.price, currency)} on {answer.format_date(last_point.date)}, adjusted for "
+        f"{answer.format_price(last_point.price, currency)} on "
+        f"{answer.format_date(last_point.date, first_point.date)}, adjusted for "
         f"splits. With dividends reinvested, that’s {answer.format_percent(last_point.total_return)}.",
     )
     chart_points = [ChartCardPoint(point.date, point.total_return, point.benchmark_return) for point in points]
@@ -55,4 +56,4 @@ def describe_instrument_return(answer: AnswerBuilder, symbol: str, period: Reque
             f"{own_move}, while the S&P 500 {index_move}."
         )
     covered_phrase = f"since {start_date}" if period.code == Period.ALL else period_phrase
-    return f"{name} {own_move} {covered_phrase} including dividends, while the S&P 500 {index_move}."
+    return f"{subject} {own_move} {covered_phrase} including dividends, while the S&P 500 {index_move}."

@@ -1,5 +1,6 @@
 """Words one option: its title, its effect, and the case for and against it."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT
@@ -17,8 +18,8 @@ KEEP_ARGUMENTS = {
     Situation.ABOVE_LIMIT: ("You keep all of any further rise.", "One holding still drives your results."),
     Situation.SMALL: ("At this size, a bad year would barely dent your total.", "A good year won’t add much either."),
     Situation.MODERATE: (
-        "You keep all of any further rise, at a size that doesn’t dominate.",
-        "You also take all of any fall.",
+        "You keep all of any further rise.",
+        "You also bear all of any fall.",
     ),
     Situation.SHORT: ("You gain if the price falls.", "A short position’s possible loss has no limit."),
     Situation.NOT_HELD: ("Your cash stays free for other uses.", "You miss out if it rises."),
@@ -149,12 +150,28 @@ def add_trade_step(answer: AnswerBuilder, subject: OptionSubject, option: Holdin
         detail += (
             f" At your average cost those shares cost {answer.format_amount(value - option.realized_gain)}, a "
             f"{'gain' if option.realized_gain >= 0 else 'loss'} of "
-            f"{answer.format_amount(option.realized_gain, 'never')}. "
-            "Your broker’s figure can differ, depending on which shares it sells."
+            f"{answer.format_amount(option.realized_gain, 'never')}."
         )
     answer.add_step(
         {"trim": "Sized the trim", "add": "Sized the purchase"}.get(option.action, "Priced the exit"), detail
     )
+
+
+def add_sale_limits_step(answer: AnswerBuilder, subject: OptionSubject, options: Sequence[HoldingOption]) -> None:
+    if not any(option.cash_change > 0 and option.realized_gain is not None for option in options):
+        return
+    detail = "They use your average cost. Your broker’s figure can differ, depending on which shares it sells."
+    if len({account.is_taxable for account in subject.inputs.accounts if account.quantity}) > 1:
+        detail += " I took shares from the account where a sale isn’t taxed first, though that cash then stays in it."
+    answer.add_step("Treated the gains as estimates", detail)
+
+
+def describe_remainder(answer: AnswerBuilder, option: HoldingOption) -> str | None:
+    """Explain the gap between the amount that the user named and the value of a whole number of shares."""
+    amount = answer.request.amount
+    if not amount or answer.request.quantity or amount - abs(option.cash_change) < 1:
+        return None
+    return f"That’s as close to {answer.format_amount(amount)} as whole shares allow without going over."
 
 
 def _get_title(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> str:
@@ -194,7 +211,10 @@ def _list_arguments(subject: OptionSubject, option: HoldingOption) -> tuple[str,
         return "It ends a risk that has no limit.", "You gain nothing if the price falls later."
     missed_move = "recovery" if is_at_loss else "further rise"
     if option.action == "exit":
-        return f"{subject.name} can no longer cost you anything on these shares.", f"You give up any {missed_move}."
+        return (
+            "A fall can no longer hurt these shares, and the cash is free for something else.",
+            f"You give up any {missed_move}.",
+        )
     if situation is Situation.BROAD_FUND:
         return (
             "It raises cash if you need some.",
@@ -217,7 +237,7 @@ def _list_add_arguments(subject: OptionSubject, option: HoldingOption, *, is_at_
     case_for = (
         "It lowers your average cost, and a recovery would earn you more."
         if is_at_loss
-        else "A rise would earn you more."
+        else "You gain more from any rise."
     )
     if subject.position is None:
         case_for = "You share in any rise."

@@ -34,8 +34,10 @@ def answer_gain_ranking(answer: AnswerBuilder, *, is_worst: bool) -> None:
     changes = [answer.describe_amount_change(item.gain or Decimal(0), item.gain_return) for item in positions[:2]]
     first_name = answer.get_name(positions[0].symbol)
     rank = word if len(answer.portfolio.holdings) > 1 else "only"
+    is_contrary = rank == word and ((positions[0].gain or 0) > 0) == is_worst
     answer.add_sentence(
-        f"{first_name} is your {rank} holding{answer.account_phrase}, {changes[0]} since you bought it."
+        f"{first_name} is your {rank} holding{answer.account_phrase}, "
+        f"{'though it’s still ' if is_contrary else ''}{changes[0]} since you bought it."
     )
     if len(positions) > 1:
         answer.add_sentence(f"Next is {answer.get_name(positions[1].symbol)}, {changes[1]}.")
@@ -83,7 +85,7 @@ def add_contribution_ranking(
     known_returns = [(item.price_return, item) for item in contributions if item.price_return is not None]
     if known_returns:
         price_return, leader = (min if is_worst else max)(known_returns, key=lambda pair: pair[0])
-        if leader is not first:
+        if leader not in contributions[:2]:
             answer.add_sentence(
                 f"By share price alone, {answer.get_name(leader.symbol)} did {'worst' if is_worst else 'best'}: "
                 f"it {answer.describe_return(price_return)}."

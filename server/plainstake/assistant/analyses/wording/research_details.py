@@ -25,9 +25,8 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
     first_sentence = re.split(r"(?<=[a-z)]\.) (?=[A-Z])", profile.description)[0]
     name = profile.short_name if profile.short_name == profile.symbol else f"{profile.short_name} ({profile.symbol})"
     # Providers write descriptions as full sentences or as a verb phrase such as "Designs chips."
-    if (
-        re.match(r"(?!This|Its)[A-Z][a-z]+s\b,? [a-z0-9]", first_sentence)
-        and profile.name.split()[0] not in first_sentence
+    if re.match(r"(?!This|Its)[A-Z][a-z]+s\b,? [a-z0-9]", first_sentence) and not first_sentence.startswith(
+        profile.short_name
     ):
         answer.add_sentence(f"{name} {first_sentence[0].lower()}{first_sentence[1:]}")
     else:
@@ -39,7 +38,9 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
 
 def _add_news(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     name = answer.get_name(instrument.profile.symbol)
-    for story in instrument.news[:MAX_STORY_COUNT]:
+    latest_by_title = {story.title: story for story in reversed(instrument.news)}
+    stories = [story for story in instrument.news if story is latest_by_title[story.title]]
+    for story in stories[:MAX_STORY_COUNT]:
         answer.add_sentence(describe_news(answer, story), build_news_source(story))
     if not instrument.news:
         answer.add_sentence(f"I found no news on {name} in the past month.")
@@ -165,7 +166,7 @@ def _add_price(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
         answer.add_sentence(f"{name}’s last price was {price}, on {answer.format_date(quote.trading_day)}.")
     else:
         move = answer.describe_return(quote.day_return, digits=2)
-        answer.add_sentence(f"{name} is at {price} a share, and {move} {answer.trading_day_phrase}.")
+        answer.add_sentence(f"{name} {move} {answer.trading_day_phrase}, to {price} a share.")
 
 
 DETAIL_WRITERS: dict[str | None, Callable[[AnswerBuilder, InstrumentDetail], None]] = {

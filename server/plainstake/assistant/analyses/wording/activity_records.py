@@ -1,0 +1,54 @@
+"""Reads the account activity of a period, and says how far back the records reach."""
+
+from datetime import date, timedelta
+
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.requests import RequestedPeriod
+from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
+from plainstake.portfolio.results.changes import PortfolioActivity
+from plainstake.portfolio.selectors.activities import list_activities
+
+
+def load_activities(answer: AnswerBuilder, period: RequestedPeriod) -> list[PortfolioActivity]:
+    """Return the activities of period, newest first, limited to the question's symbols if it has any."""
+    if not is_measurable(period, answer.portfolio.trading_day):
+        return []
+    date_range = resolve_date_range(period, answer.portfolio.trading_day)
+    activities = list_activities(answer.snapshot, date_range.first_date, date_range.last_date)
+    answer.add_step(
+        "Read your account activity",
+        f"{answer.format_count(len(activities), 'entry', 'entries')} {describe_activity_period(answer, period)}. "
+        "Brokers can take a few days to post the latest.",
+    )
+    return [activity for activity in activities if not answer.symbols or activity.symbol in answer.symbols]
+
+
+def describe_activity_period(answer: AnswerBuilder, period: RequestedPeriod) -> str:
+    if period.code != Period.ALL:
+        return describe_period(period)
+    return f"since my records start on {answer.format_date(min(_list_first_dates(answer)))}"
+
+
+def add_coverage_limit(answer: AnswerBuilder, period: RequestedPeriod) -> None:
+    """Say where the records become complete, if that is later than the answer implies."""
+    if not is_measurable(period, answer.portfolio.trading_day):
+        return
+    first_dates = _list_first_dates(answer)
+    implied_date = (
+        min(first_dates)
+        if period.code == Period.ALL
+        else resolve_date_range(period, answer.portfolio.trading_day).first_date
+    )
+    if implied_date < max(first_dates):
+        first_date = answer.format_date(max(first_dates))
+        answer.add_sentence(f"My records are only complete from {first_date}, so anything earlier may be missing.")
+
+
+def _list_first_dates(answer: AnswerBuilder) -> list[date]:
+    """Return the first day of complete records for each account."""
+    accounts = [state.account for state in answer.snapshot.states]
+    return [
+        account.activity_start_date + timedelta(days=1) if account.activity_start_date else account.created_at.date()
+        for account in accounts
+    ]
