@@ -12,6 +12,7 @@ from plainstake.analytics.balances import (
     apply_transactions,
     apply_unreported_trades,
     find_overdrawn_symbols,
+    remove_unexplained_changes,
     revert_day,
 )
 from plainstake.analytics.market_history import MarketHistory
@@ -27,6 +28,34 @@ class AccountLedger:
     market: MarketHistory
 
 
+def get_first_day_balances(ledger: AccountLedger, first_sync_balances: Balances, days: Sequence[date]) -> Balances:
+    """Return the balances from which to revert the transactions of days[0], the day of the first sync.
+
+    They must include exactly that day's known trades, although a broker posts a trade and its shares at different
+    times. days are the trading days from then on.
+    """
+    first_day = days[0]
+    transactions = ledger.transactions.get(first_day, ())
+    balances = remove_unexplained_changes(first_sync_balances, ledger.reports[first_day], transactions)
+    next_report_day = min((day for day in days[1:] if day in ledger.reports), default=None)
+    if next_report_day is None:
+        return balances
+
+    # The next report, reverted to the first day's close, shows which trades followed that day's last sync.
+    closing = ledger.reports[next_report_day]
+    for day in reversed(days[1 : days.index(next_report_day) + 1]):
+        closing = _revert_ledger_day(ledger, closing, day)
+    with_trades = apply_transactions(balances, transactions)
+    unreported_trades = [
+        trade
+        for trade in transactions
+        if trade.symbol
+        and with_trades.quantities.get(trade.symbol) == closing.quantities.get(trade.symbol)
+        and with_trades.quantities.get(trade.symbol) != balances.quantities.get(trade.symbol)
+    ]
+    return apply_transactions(balances, unreported_trades)
+
+
 def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence[date]) -> tuple[date, Balances]:
     """Revert transactions from balances, held at the close of days[-1], to the earliest of days that reconciles.
 
@@ -40,7 +69,7 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
 
     start = (days[-1], balances)
     for day, previous_day in pairwise(reversed(days)):
-        previous_balances = revert_day(balances, ledger.transactions.get(day, ()), market.splits_by_day.get(day, {}))
+        previous_balances = _revert_ledger_day(ledger, balances, day)
         is_priced = previous_day >= first_rate_date and all(
             first_priced_dates.get(symbol, date.max) <= previous_day
             for symbol in previous_balances.quantities.keys() - unvalued_symbols
@@ -55,7 +84,7 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
 
 def estimate_previous_balances(ledger: AccountLedger, balances: Balances, day: date) -> Balances:
     """Return balances less the transactions of day, for a first day that has no history before it."""
-    previous_balances = revert_day(balances, ledger.transactions.get(day, ()), ledger.market.splits_by_day.get(day, {}))
+    previous_balances = _revert_ledger_day(ledger, balances, day)
     overdrawn_symbols = find_overdrawn_symbols(balances, previous_balances)
     quantities = {key: value for key, value in previous_balances.quantities.items() if key not in overdrawn_symbols}
     return Balances(previous_balances.cash, quantities)
@@ -87,6 +116,10 @@ def value_day(ledger: AccountLedger, opening: AccountClose, balances: Balances, 
     symbols = {*opening.balances.quantities, *balances.quantities, *traded_symbols}
     day_prices = ledger.market.get_day_prices(day, symbols, opening.prices)
     return calculate_daily_valuation(opening, balances, transactions, day_prices)
+
+
+def _revert_ledger_day(ledger: AccountLedger, balances: Balances, day: date) -> Balances:
+    return revert_day(balances, ledger.transactions.get(day, ()), ledger.market.splits_by_day.get(day, {}))
 
 
 def _is_empty(balances: Balances) -> bool:

@@ -8,12 +8,13 @@ from itertools import chain
 from django.db import connection, transaction
 from django.db.models import Q
 
-from plainstake.analytics.balances import remove_unexplained_changes, revert_transactions
+from plainstake.analytics.balances import revert_transactions
 from plainstake.analytics.history import (
     AccountLedger,
     calculate_valuations,
     estimate_previous_balances,
     find_history_start,
+    get_first_day_balances,
     open_history,
 )
 from plainstake.analytics.valuation import ZERO, AccountClose, DailyValuation
@@ -134,9 +135,8 @@ def _rebuild_history(account: Account, first_report_date: date, market: MarketCo
     ledger = ledger_set.ledgers[account.id]
     history.symbols_without_closes = sorted(ledger_set.symbols_without_closes)
 
-    balances = remove_unexplained_changes(
-        first_balances, ledger.reports[first_report_date], ledger.transactions.get(first_report_date, ())
-    )
+    later_days = market.list_days_after(first_report_date, market.current_day)
+    balances = get_first_day_balances(ledger, first_balances, [first_report_date, *later_days])
     history.start_date, start_balances = find_history_start(ledger, balances, days)
     if history.start_date < first_report_date:
         opening = open_history(ledger, start_balances, history.start_date)

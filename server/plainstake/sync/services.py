@@ -6,10 +6,10 @@ from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
+from django.db.models import Q
 from django.utils import timezone
 
 from plainstake.brokers.interface import (
-    BrokerAccount,
     BrokerAuthenticationError,
     BrokerError,
     BrokerRateLimitError,
@@ -48,20 +48,23 @@ def sync_connection(connection_id: UUID) -> None:
     with _lock_active_connection(connection_id) as connection:
         if connection is None:
             return
-        stored_accounts: list[tuple[Account, BrokerAccount]] = []
+        updated_ids = []
         with _record_broker_failure(connection):
             reading = _read_connection(connection)
             stored_accounts = store_reading(connection, reading)
+            updated_ids = [account.id for account, _ in stored_accounts]
             token = get_connection_token(connection)
             for account, broker_account in stored_accounts:
                 sync_activities(token, account, broker_account, reading.trading_day)
                 set_history_progress(account, ACTIVITIES_STORED_PROGRESS)
             _schedule_next_sync(connection)
 
-        for account, _ in stored_accounts:
+        # A first sync ends even after a failure, with a history that starts today until activities arrive.
+        needs_update = Q(id__in=updated_ids) | Q(history__progress__isnull=False)
+        for account in connection.accounts.filter(needs_update).select_related("sync_state"):
             ensure_market_data(_list_symbols(account))
             set_history_progress(account, MARKET_DATA_STORED_PROGRESS)
-            record_balances(account, reading.trading_day)
+            record_balances(account, account.sync_state.balances_date)
             update_history(account)
 
 
