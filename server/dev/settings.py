@@ -29,6 +29,7 @@ CELERY_BROKER_URL = REDIS_URL
 BROKER_GATEWAY = "dev.fakes.broker_gateway.FakeBrokerGateway"
 MARKET_DATA = "dev.fakes.market_data.FakeMarketData"
 PUSH_SENDER = "dev.fakes.push_sender.FakePushSender"
+ASSISTANT = env.str("ASSISTANT", default="dev.fakes.assistant.FakeAssistant")
 EMAIL_BACKEND = "dev.fakes.email_backend.FakeEmailBackend"
 DEFAULT_FROM_EMAIL = "Plainstake <sign-in@plainstake.example>"
 

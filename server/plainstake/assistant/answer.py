@@ -58,6 +58,8 @@ class Answer:
 
 def compose_answer(results: Sequence[AnalysisResult], requests: Sequence[AnalysisRequest] = ()) -> Answer:
     """Join results, one section each. requests, where given, are the ones that produced them, in the same order."""
+    # Two questions in one message can have the same answer.
+    results = list({tuple(result.sentences): result for result in results}.values())
     sources = list(dict.fromkeys(source for result in results for source in result.sources))
     interleaved_follow_ups = chain.from_iterable(zip_longest(*(result.follow_ups for result in results)))
     first_period = requests[0].period if requests else None
@@ -70,7 +72,7 @@ def compose_answer(results: Sequence[AnalysisResult], requests: Sequence[Analysi
         steps=list(dict.fromkeys(step for result in results for step in result.steps)),
         sources=sources,
         follow_ups=list(dict.fromkeys(filter(None, interleaved_follow_ups)))[:MAX_FOLLOW_UP_COUNT],
-        last_request=replace(requests[-1], symbols=tuple(results[-1].symbols)) if requests else None,
+        last_request=requests[-1] if requests else None,
     )
 
 

@@ -23,6 +23,7 @@ class AssistantTimeoutError(AssistantError):
 class EarlierTurn:
     question_text: str
     answer_text: str
+    symbols: tuple[str, ...]
     # None where no analysis ran, as for a clarification.
     request: AnalysisRequest | None
 

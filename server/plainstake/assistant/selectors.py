@@ -32,10 +32,14 @@ def list_earlier_turns(answer: Message) -> list[EarlierTurn]:
     earlier_answers = answer.conversation.messages.filter(
         role=MessageRole.ASSISTANT, status=MessageStatus.COMPLETE, created_at__lt=answer.created_at
     )
-    rows = earlier_answers.order_by("-created_at").values_list("question__text", "text", "last_request")
-    return [
-        EarlierTurn(
-            question_text or "", text.removesuffix(DISCLAIMER).strip(), REQUEST_ADAPTER.validate_python(request)
-        )
-        for question_text, text, request in reversed(rows[:MAX_EARLIER_TURN_COUNT])
-    ]
+    latest_answers = earlier_answers.select_related("question").defer("sections").order_by("-created_at")
+    return [_build_turn(message) for message in reversed(latest_answers[:MAX_EARLIER_TURN_COUNT])]
+
+
+def _build_turn(answer: Message) -> EarlierTurn:
+    return EarlierTurn(
+        question_text=answer.question.text if answer.question else "",
+        answer_text=answer.text.removesuffix(DISCLAIMER).strip(),
+        symbols=tuple(answer.symbols),
+        request=REQUEST_ADAPTER.validate_python(answer.last_request),
+    )

@@ -17,12 +17,16 @@ def test_citations_of_a_second_result_are_renumbered():
 
 
 def test_source_and_step_shared_by_two_results_appear_once():
-    answer = compose_answer([AnalysisResultFactory(), AnalysisResultFactory()])
+    answer = compose_answer([AnalysisResultFactory(), AnalysisResultFactory(sentences=["Nvidia rose.[1]"])])
 
-    assert (len(answer.sources), len(answer.steps)) == (1, 1)
+    assert (len(answer.sections), len(answer.sources), len(answer.steps)) == (2, 1, 1)
+
+
+def test_identical_results_give_one_section():
+    assert len(compose_answer([AnalysisResultFactory(), AnalysisResultFactory()]).sections) == 1
 
 
 def test_follow_ups_alternate_between_results():
-    results = [AnalysisResultFactory(follow_ups=["a", "b", "c"]), AnalysisResultFactory(follow_ups=["x"])]
+    results = [AnalysisResultFactory(follow_ups=["a", "b", "c"]), AnalysisResultFactory(sentences=["Yes."], follow_ups=["x"])]
 
     assert compose_answer(results).follow_ups == ["a", "x", "b"]

@@ -106,7 +106,7 @@ def test_assistant_receives_earlier_turns(ask_question, stub_assistant):
     ask_question("and this week?")
 
     [turn] = stub_assistant.questions[1].earlier_turns
-    assert (turn.question_text, turn.request.symbols) == ("why am I up?", ("NVDA",))
+    assert (turn.question_text, turn.symbols, turn.request.intent) == ("why am I up?", ("NVDA",), "daily_movers")
 
 
 @pytest.mark.parametrize(

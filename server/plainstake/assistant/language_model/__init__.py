@@ -1,0 +1,1 @@
+"""The assistant for an operator's own chat-completions server."""

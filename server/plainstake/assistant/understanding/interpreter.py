@@ -1,0 +1,107 @@
+"""Chooses the analyses that answer a message."""
+
+import re
+from dataclasses import dataclass, replace
+
+from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
+from plainstake.assistant.analyses.results import AnalysisResult
+from plainstake.assistant.understanding import clarification, follow_ups
+from plainstake.assistant.understanding.classifier import IntentClassifier
+from plainstake.assistant.understanding.follow_ups import Antecedent
+from plainstake.assistant.understanding.mentions import SYMBOL_PLACEHOLDER, Mentions, find_mentions
+from plainstake.assistant.understanding.requests import GENERAL_INTENTS, SUBJECT_REQUIRING_INTENTS, build_request
+from plainstake.assistant.understanding.splitting import split_questions
+from plainstake.assistant.understanding.vocabulary import UserVocabulary
+from plainstake.market_data.search import search_instruments
+
+MAX_FRAGMENT_WORD_COUNT = 5
+# A cashtag, or capitalized words after the first word.
+PROPER_NAME_PATTERN = re.compile(r"\$[A-Za-z]{1,5}\b|(?<=[\w,] )[A-Z][A-Za-z]+(?: [A-Z][A-Za-z]+){0,2}\b|^[A-Z]{3,5}\b")
+
+# An analysis to run, or the clarifying question to show in its place.
+Interpretation = AnalysisRequest | AnalysisResult
+
+
+@dataclass(frozen=True)
+class Interpreter:
+    classifier: IntentClassifier
+    vocabulary: UserVocabulary
+
+    def interpret_message(self, text: str, antecedent: Antecedent | None) -> list[Interpretation]:
+        """Return one interpretation for each thing that text asks."""
+        questions = split_questions(text)
+        requests = self._interpret_separately(questions, antecedent) if len(questions) > 1 else []
+        return [*requests] or [self.interpret_question(text, antecedent)]
+
+    def interpret_question(self, text: str, antecedent: Antecedent | None) -> Interpretation:
+        mentions = find_mentions(text, self.vocabulary)
+        if antecedent and not mentions.has_subject:
+            mentions = self._resolve_pronoun(mentions, antecedent)
+        if unknown_name_result := self._ask_about_unknown_name(mentions):
+            return unknown_name_result
+        interpretation = self._classify(mentions, antecedent)
+        needs_account = isinstance(interpretation, AnalysisRequest) and interpretation.intent not in GENERAL_INTENTS
+        if needs_account and mentions.account and mentions.account.account_id is None:
+            return clarification.ask_for_account(mentions, self.vocabulary)
+        return interpretation
+
+    def _interpret_separately(self, questions: list[str], antecedent: Antecedent | None) -> list[AnalysisRequest]:
+        """Return no requests unless every question is understood on its own."""
+        requests: list[AnalysisRequest] = []
+        for question in questions:
+            request = self.interpret_question(question, antecedent)
+            if not isinstance(request, AnalysisRequest) or request.intent == Intent.UNSUPPORTED:
+                return []
+            requests.append(request)
+            antecedent = Antecedent(request, request.symbols)
+        # A message creates one alert at most. The alert parser asks for confirmation of a text that names two.
+        alert_count = sum(request.intent == Intent.CREATE_ALERT for request in requests)
+        return requests if alert_count <= 1 else []
+
+    def _classify(self, mentions: Mentions, antecedent: Antecedent | None) -> Interpretation:
+        if antecedent and follow_ups.is_fragment(mentions):
+            return follow_ups.continue_request(antecedent.request, mentions)
+        prediction = self.classifier.predict_intent(mentions.masked_text)
+        is_short = len(mentions.remaining_text.split()) <= MAX_FRAGMENT_WORD_COUNT
+        if antecedent and is_short and follow_ups.has_connective(mentions):
+            is_another_term = antecedent.request.intent == Intent.DEFINITION and " my " not in mentions.text
+            if is_another_term or not prediction.is_confident or prediction.intent in GENERAL_INTENTS:
+                return follow_ups.continue_request(antecedent.request, mentions)
+        if not prediction.is_confident:
+            return clarification.ask_for_intent(mentions, prediction.intents)
+        request = build_request(prediction.intent, mentions)
+        return self._inherit_subject(request, mentions, antecedent) if antecedent else request
+
+    def _resolve_pronoun(self, mentions: Mentions, antecedent: Antecedent) -> Mentions:
+        resolved_text = follow_ups.replace_pronoun(mentions.text, antecedent)
+        if resolved_text == mentions.text:
+            return mentions
+        # "What does it mean?" is not about the symbol.
+        prediction = self.classifier.predict_intent(mentions.masked_text)
+        is_definition = prediction.is_confident and prediction.intent == Intent.DEFINITION
+        return mentions if is_definition else find_mentions(resolved_text, self.vocabulary)
+
+    def _inherit_subject(self, request: AnalysisRequest, mentions: Mentions, antecedent: Antecedent) -> AnalysisRequest:
+        """Apply a question such as "and the dividend?" or "should I sell?" to the holding under discussion."""
+        is_continuation = request.intent in SUBJECT_REQUIRING_INTENTS or (
+            follow_ups.has_connective(mentions) and request.intent in clarification.SYMBOL_QUESTIONS
+        )
+        has_own_subject = mentions.has_subject or follow_ups.WHOLE_PORTFOLIO_PATTERN.search(mentions.text)
+        # An unknown word can be the name of a company that is not in the catalog.
+        if not is_continuation or has_own_subject or self.classifier.list_unknown_words(mentions.masked_text):
+            return request
+        return replace(request, symbols=antecedent.symbols, holding_reference=antecedent.request.holding_reference)
+
+    def _ask_about_unknown_name(self, mentions: Mentions) -> AnalysisResult | None:
+        """Without this, a question about a company that is not in the catalog is answered for the whole portfolio."""
+        names = [] if mentions.has_subject else PROPER_NAME_PATTERN.findall(mentions.masked_text)
+        name = next((name for name in names if name[0] == "$" or self.classifier.list_unknown_words(name)), None)
+        if name is None:
+            return None
+        literal_prediction = self.classifier.predict_intent(mentions.masked_text)
+        prediction = self.classifier.predict_intent(mentions.masked_text.replace(name, SYMBOL_PLACEHOLDER))
+        is_general = literal_prediction.intent in GENERAL_INTENTS and literal_prediction.score > 0 and name[0] != "$"
+        if is_general or prediction.intent not in clarification.SYMBOL_QUESTIONS:
+            return None
+        similar_symbols = [instrument.symbol for instrument in search_instruments(name.lstrip("$"), limit=2)]
+        return clarification.ask_for_instrument(name, prediction.intent, similar_symbols)
