@@ -7,7 +7,7 @@ import { getTint, useTintColors } from '@/hooks/useColors';
 
 import { Text } from './Text';
 
-const FONT_SIZES_BY_LENGTH = [16, 16, 13, 11, 10.5, 9];
+const FONT_SIZES_BY_LENGTH = [16, 16, 13, 11, 10, 9];
 const MAX_LENGTH = FONT_SIZES_BY_LENGTH.length - 1;
 
 export function SymbolTile({ symbol, tint }: { symbol: string; tint?: Tint }): ReactElement {

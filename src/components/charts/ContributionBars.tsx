@@ -8,7 +8,7 @@ import { Text } from '@/components/base/Text';
 import { type Numeric, formatCurrency, toNumber } from '@/formatting/numbers';
 
 // Below this size, rounding to whole units would hide most of every amount.
-const MIN_WHOLE_AMOUNT = 100;
+export const MIN_WHOLE_AMOUNT = 100;
 const CHARACTER_WIDTH = 9;
 
 interface ContributionBarsProps {

@@ -14,10 +14,11 @@ import { type ThemeColors, useColors } from '@/hooks/useColors';
 import { getAxisLabels } from './axisLabels';
 import type { ScrubState } from './useScrubbing';
 
-export const PLOT_HEIGHT = 132;
+export const PLOT_HEIGHT = 124;
 const DOT_RADIUS = 4.5;
 const PLOT_PADDING = { top: 8, bottom: 6, left: 1, right: DOT_RADIUS + 1 };
 const Y_KEYS: ('value' | 'benchmark')[] = ['value', 'benchmark'];
+const DOMAIN: { y: [number, number] } = { y: [0, 1] };
 const HIDDEN_X_AXIS = { lineWidth: 0, labelOffset: 0 };
 const HIDDEN_Y_AXES = [{ lineWidth: 0, labelOffset: 0 }];
 // A horizontal drag scrubs at once, and a vertical one scrolls the screen.
@@ -38,6 +39,18 @@ interface LinePlotProps {
   markerDate?: string;
 }
 
+/** Scales both lines to the range 0 to 1. The chart rounds its domain outwards, which would flatten raw values. */
+function normalizePoints(points: PlotPoint[]): { index: number; value: number; benchmark: number | null }[] {
+  const values = points.flatMap(({ value, benchmark }) => [value, benchmark ?? value]);
+  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
+  const normalize = (value: number) => (minimum === maximum ? 0.5 : (value - minimum) / (maximum - minimum));
+  return points.map(({ value, benchmark }, index) => ({
+    index,
+    value: normalize(value),
+    benchmark: benchmark === null ? null : normalize(benchmark),
+  }));
+}
+
 function ScrubCursor(props: { scrubState: ScrubState; bounds: ChartBounds; colors: ThemeColors }): ReactElement {
   const { scrubState, bounds, colors } = props;
   const { isActive, x, y } = scrubState;
@@ -55,9 +68,8 @@ function ScrubCursor(props: { scrubState: ScrubState; bounds: ChartBounds; color
 export function LinePlot({ points, summary, scrubState, markerDate }: LinePlotProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const data = useMemo(() => points.map(({ value, benchmark }, index) => ({ index, value, benchmark })), [points]);
-  const domain = useMemo(() => getDomain(points), [points]);
-  const [firstPoint, secondPoint] = points;
+  const data = useMemo(() => normalizePoints(points), [points]);
+  const [firstPoint, secondPoint] = data;
   const markerIndex = markerDate === undefined ? -1 : points.findIndex(({ date }) => date >= markerDate);
 
   if (!firstPoint || !secondPoint) {
@@ -76,7 +88,7 @@ export function LinePlot({ points, summary, scrubState, markerDate }: LinePlotPr
           data={data}
           xKey="index"
           yKeys={Y_KEYS}
-          domain={domain}
+          domain={DOMAIN}
           padding={PLOT_PADDING}
           xAxis={HIDDEN_X_AXIS}
           yAxis={HIDDEN_Y_AXES}
@@ -105,10 +117,16 @@ export function LinePlot({ points, summary, scrubState, markerDate }: LinePlotPr
                   colors={[applyOpacity(colors.accent, 0.22), applyOpacity(colors.accent, 0)]}
                 />
               </Area>
-              <Line points={series.benchmark} color={colors.chartBenchmark} strokeWidth={1.5} connectMissingData>
+              <Line points={series.benchmark} color={colors.chartBenchmark} strokeWidth={1.2} connectMissingData>
                 <DashPathEffect intervals={[4, 3]} />
               </Line>
-              <Line points={series.value} color={colors.accent} strokeWidth={2} strokeJoin="round" strokeCap="round" />
+              <Line
+                points={series.value}
+                color={colors.accent}
+                strokeWidth={1.8}
+                strokeJoin="round"
+                strokeCap="round"
+              />
               <Circle cx={bounds.right} cy={series.value.at(-1)?.y ?? 0} r={DOT_RADIUS} color={colors.accent} />
               <ScrubCursor scrubState={scrubState} bounds={bounds} colors={colors} />
             </>
@@ -126,11 +144,4 @@ export function LinePlot({ points, summary, scrubState, markerDate }: LinePlotPr
       </View>
     </View>
   );
-}
-
-/** Fits the lines exactly; the chart's own domain is rounded outwards and would flatten them. */
-function getDomain(points: PlotPoint[]): { y: [number, number] } {
-  const values = points.flatMap(({ value, benchmark }) => [value, benchmark ?? value]);
-  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-  return { y: minimum === maximum ? [minimum - 1, maximum + 1] : [minimum, maximum] };
 }

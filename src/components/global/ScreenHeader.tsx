@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Divider } from '@/components/base/Divider';
 import { type IconAction, IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { COMPACT_FONT_SCALE_LIMIT, HEADER_HEIGHT } from '@/constants/layout';
@@ -48,6 +49,7 @@ export function ScreenHeader(props: ScreenHeaderProps & { isScrolled?: boolean }
     <View pointerEvents="box-none" className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
       <Animated.View pointerEvents={isBarVisible ? 'auto' : 'none'} style={[StyleSheet.absoluteFill, barStyle]}>
         <BlurBackground />
+        <Divider className="mt-auto opacity-60" />
       </Animated.View>
       <View pointerEvents="box-none" className="flex-row items-center px-1" style={{ height: HEADER_HEIGHT }}>
         {!isTab && <DismissButton variant={variant} onBack={onBack} />}
@@ -70,7 +72,12 @@ export function ScreenHeader(props: ScreenHeaderProps & { isScrolled?: boolean }
         )}
         <View className={isTab ? 'ml-auto flex-row pr-2' : 'ml-auto flex-row'}>
           {actions.map((action) => (
-            <IconButton key={action.label} variant={isTab ? 'circle' : 'plain'} {...action} />
+            <IconButton
+              key={action.label}
+              variant={isBarVisible ? 'plain' : 'circle'}
+              iconSize={isTab ? 22 : undefined}
+              {...action}
+            />
           ))}
         </View>
       </View>

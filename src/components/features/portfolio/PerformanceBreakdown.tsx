@@ -10,12 +10,13 @@ import { ProgressBar } from '@/components/base/ProgressBar';
 import { RowGroup } from '@/components/base/RowGroup';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
-import { formatCurrency, formatPercent } from '@/formatting/numbers';
+import { formatCurrency } from '@/formatting/numbers';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Contribution, PerformanceDetail } from '@/services/api/generated';
 
 import { Reconciliation } from './Reconciliation';
 import { Term } from './Term';
+import { getContributionSubtitle } from './labels';
 
 const CONTRIBUTOR_COUNT = 3;
 
@@ -51,28 +52,24 @@ interface ContributorsProps {
 }
 
 function Contributors({ title, contributions, currency, accountId }: ContributorsProps): ReactElement | null {
-  const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
   if (contributions.length === 0) return null;
+
+  const openContribution = ({ symbol, closing_value }: Contribution) =>
+    Number(closing_value) === 0
+      ? navigation.push('Research', { symbol })
+      : navigation.push('HoldingDetail', { symbol, accountId });
   return (
     <Card title={title}>
       <RowGroup>
-        {contributions.slice(0, CONTRIBUTOR_COUNT).map(({ symbol, name, gain, price_return, closing_value }) => (
+        {contributions.slice(0, CONTRIBUTOR_COUNT).map((contribution) => (
           <ListRow
-            key={symbol}
-            leading={<SymbolTile symbol={symbol} />}
-            title={name}
-            subtitle={
-              price_return === null
-                ? t('performance.heldPartly')
-                : t('performance.priceMove', { change: formatPercent(price_return, { signed: true }) })
-            }
-            trailing={<ChangeText amount={gain} currency={currency} />}
-            onPress={() =>
-              Number(closing_value) === 0
-                ? navigation.push('Research', { symbol })
-                : navigation.push('HoldingDetail', { symbol, accountId })
-            }
+            key={contribution.symbol}
+            leading={<SymbolTile symbol={contribution.symbol} />}
+            title={contribution.name}
+            subtitle={getContributionSubtitle(contribution)}
+            trailing={<ChangeText amount={contribution.gain} currency={currency} />}
+            onPress={() => openContribution(contribution)}
           />
         ))}
       </RowGroup>

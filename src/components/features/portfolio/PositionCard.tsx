@@ -23,12 +23,12 @@ import { RateNote } from './RateNote';
 import { Term } from './Term';
 import { joinDetails } from './labels';
 
-const MIN_WHOLE_AMOUNT = 10_000;
+const MIN_ROUNDED_VALUE = 10_000;
 
 export function PositionCard({ holding }: { holding: HoldingDetail }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { position, currency, average_cost, is_above_limit } = holding;
-  const whole = Math.abs(Number(position.value)) >= MIN_WHOLE_AMOUNT;
+  const whole = Math.abs(Number(position.value)) >= MIN_ROUNDED_VALUE;
   const gainText = formatCurrency(position.gain, currency, { whole, signed: true });
   const direction = getDirection(gainText);
   const stats: Stat[] = [

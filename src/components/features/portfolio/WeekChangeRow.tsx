@@ -4,6 +4,7 @@ import { ChangeText } from '@/components/base/ChangeText';
 import { IconTile } from '@/components/base/IconTile';
 import { ListRow } from '@/components/base/ListRow';
 import { Text } from '@/components/base/Text';
+import { MIN_WHOLE_AMOUNT } from '@/components/charts/ContributionBars';
 import { formatCurrency, toNumber } from '@/formatting/numbers';
 import type { WeekChange } from '@/services/api/generated';
 
@@ -19,7 +20,7 @@ function ChangeAmount({ change, currency }: WeekChangeRowProps): ReactElement | 
   const amount = toNumber(change.amount);
   if (!amount) return null;
   if (change.kind === 'price_move') {
-    return <ChangeText amount={amount} currency={currency} whole={Math.abs(amount) >= 100} />;
+    return <ChangeText amount={amount} currency={currency} whole={Math.abs(amount) >= MIN_WHOLE_AMOUNT} />;
   }
   return (
     <Text variant="label" tabular>

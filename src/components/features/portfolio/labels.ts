@@ -1,7 +1,7 @@
 import { countDaysUntil, formatShortDate, formatWeekday } from '@/formatting/dates';
 import { type Numeric, formatPercent, toNumber } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
-import type { AllocationSlice, ConcentrationWarning, PortfolioNotice } from '@/services/api/generated';
+import type { AllocationSlice, ConcentrationWarning, Contribution, PortfolioNotice } from '@/services/api/generated';
 
 const MAX_NOTICE_NAME_COUNT = 3;
 const DAYS_PER_WEEK = 7;
@@ -50,6 +50,15 @@ export function getWarningText({ kind, name, weight, limit, is_fund }: Concentra
   const values = { name, weight: formatWeightAgainstLimit(weight, limit), limit: formatWholePercent(limit) };
   if (kind === 'sector') return i18n.t('portfolio:concentration.sectorWarning', values);
   return i18n.t(is_fund ? 'portfolio:concentration.fundWarning' : 'portfolio:concentration.positionWarning', values);
+}
+
+/** Explains a gain whose sign differs from the price move's, which only trades in a long position can cause. */
+export function getContributionSubtitle({ price_return, gain, opening_value }: Contribution): string {
+  if (price_return === null) return i18n.t('portfolio:performance.heldPartly');
+  const isOffsetByTrades = Number(opening_value) > 0 && price_return * Number(gain) < 0;
+  return i18n.t(isOffsetByTrades ? 'portfolio:performance.offsetByTrades' : 'portfolio:performance.priceMove', {
+    change: formatPercent(price_return, { signed: true }),
+  });
 }
 
 export function getNoticeText({ kind, names }: PortfolioNotice): string {

@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/base/Icon';
 import type { Tint } from '@/constants/colors';
 import { formatRelativeDay } from '@/formatting/dates';
-import { formatPercent, formatShareCount } from '@/formatting/numbers';
+import { formatPercent, formatShares } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { WeekChange } from '@/services/api/generated';
 
@@ -40,8 +40,12 @@ export function getChangeTitle(change: WeekChange): string {
   const { kind, price_return, quantity, limit } = change;
   const name = change.name ?? change.symbol ?? i18n.t('portfolio:holdings.cash');
   if (kind !== 'price_move') {
-    const shares = formatShareCount(Math.abs(Number(quantity)));
-    return i18n.t(`portfolio:week.changes.${kind}`, { name, shares, limit: formatWholePercent(limit) });
+    return i18n.t(`portfolio:week.changes.${kind}`, {
+      name,
+      symbol: change.symbol ?? name,
+      quantity: formatShares(quantity && Math.abs(Number(quantity))),
+      limit: formatWholePercent(limit),
+    });
   }
   // A holding bought or sold during the week has a gain but no price move over the whole week.
   if (!price_return) return name;

@@ -1,0 +1,92 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { replyWithError, stubApi } from '@test/api';
+import { buildHoldingDetail, buildPortfolio, buildPosition } from '@test/factories/portfolio';
+import { buildInstrumentDetail, buildPriceChart } from '@test/factories/research';
+import { renderScreen, setOnline } from '@test/render';
+
+function renderHolding(reply: object = buildHoldingDetail()) {
+  stubApi('GET /portfolio/holdings/NVDA', reply);
+  return renderScreen('HoldingDetail', { params: { symbol: 'NVDA' } });
+}
+
+beforeEach(() => {
+  stubApi('GET /portfolio', buildPortfolio());
+  stubApi('GET /instruments/NVDA', buildInstrumentDetail());
+  stubApi('GET /instruments/NVDA/chart', buildPriceChart());
+});
+
+describe('HoldingDetailScreen', () => {
+  it('shows analyst targets with their source and date', async () => {
+    await renderHolding();
+
+    expect(await screen.findByText('Mean $42')).toBeVisible();
+    expect(screen.getByText('Source: Example Research · Jan 6, 2026 · 12 analysts')).toBeVisible();
+  });
+
+  it('leaves out the analyst card without targets', async () => {
+    stubApi('GET /instruments/NVDA', buildInstrumentDetail({ analyst_view: null }));
+    await renderHolding();
+    await screen.findByText('+75.0% since Mar 3, 2025');
+
+    expect(screen.queryByText('Analyst targets')).toBeNull();
+  });
+
+  it('says why the gain is unknown without a cost basis', async () => {
+    await renderHolding(
+      buildHoldingDetail({ position: buildPosition({ cost_basis: null, gain: null, gain_return: null }) }),
+    );
+
+    expect(await screen.findByText(/didn’t report what you paid/)).toBeVisible();
+  });
+
+  it('asks for the options of the holding', async () => {
+    const { getCurrentRoute } = await renderHolding();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Explore options' }));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Thread', params: { question: 'What are my options for NVDA?' } });
+  });
+
+  it('has no order button on a read-only connection', async () => {
+    await renderHolding();
+    await screen.findByText('Your position');
+
+    expect(screen.queryByRole('button', { name: 'Prepare order' })).toBeNull();
+  });
+
+  it('prepares an order in the account that can trade', async () => {
+    const { getCurrentRoute } = await renderHolding(buildHoldingDetail({ can_trade: true }));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Prepare order' }));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'OrderForm', params: { symbol: 'NVDA', accountId: 'account-1' } });
+  });
+
+  it('starts an alert for the holding', async () => {
+    const { getCurrentRoute } = await renderHolding();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Create an alert for NVDA' }));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'AlertForm', params: { symbol: 'NVDA' } });
+  });
+
+  it.each(['Explore options', 'Prepare order', 'Create an alert for NVDA'])(
+    'disables "%s" while offline',
+    async (name) => {
+      await renderHolding(buildHoldingDetail({ can_trade: true }));
+      await screen.findByText('Your position');
+
+      setOnline(false);
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
+
+  it('offers research for a symbol that is no longer held', async () => {
+    await renderHolding(replyWithError(404, 'not_found'));
+
+    expect(await screen.findByText('You don’t hold NVDA')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Research NVDA' })).toBeVisible();
+  });
+});
