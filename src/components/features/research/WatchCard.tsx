@@ -26,7 +26,6 @@ const TILES: Record<WatchPoint['kind'], { icon: IconName; tint: Tint }> = {
   volatility: { icon: 'pulse', tint: 'pink' },
   drawdown: { icon: 'trending-down', tint: 'pink' },
   concentration: { icon: 'chart-pie', tint: 'amber' },
-  performance: { icon: 'chart-line-variant', tint: 'indigo' },
 };
 
 export function WatchCard({ symbol }: { symbol: string }): ReactElement {
