@@ -86,6 +86,7 @@ export class AppDriver {
   }
 
   async openScreen<Name extends keyof ParamList>(name: Name, params?: ParamList[Name]): Promise<void> {
+    await this.page.waitForFunction(() => window.devNavigation?.isReady());
     const payload = TAB_NAMES.includes(name) ? { name: 'Tabs', params: { screen: name }, pop: true } : { name, params };
     await this.page.evaluate(
       (json) => window.devNavigation?.dispatch(JSON.parse(json)),

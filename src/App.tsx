@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 
 import { ErrorBoundary } from '@/components/global/ErrorBoundary';
+import { OverlayProvider } from '@/components/global/OverlayProvider';
 import { FONT_FILES } from '@/constants/fonts';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createSession } from '@/services/api/createSession';
@@ -17,7 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 export interface AppProps {
   apiUrl: string;
   services: DeviceServices;
-  /** Rendered after the screens, inside every provider. */
+  /** Rendered after the screens, inside AppProviders. */
   children?: ReactNode;
 }
 
@@ -41,7 +42,9 @@ export function App({ apiUrl, services, children }: AppProps) {
     <AppProviders services={services} session={session}>
       <StatusBar style="auto" />
       <ErrorBoundary>
-        <RootNavigator />
+        <OverlayProvider>
+          <RootNavigator />
+        </OverlayProvider>
       </ErrorBoundary>
       {children}
     </AppProviders>

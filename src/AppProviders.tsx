@@ -7,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
-import { OverlayProvider } from '@/components/global/OverlayProvider';
 import { SessionContext } from '@/hooks/auth/session';
 import { DeviceServicesContext } from '@/hooks/useDeviceServices';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
@@ -40,7 +39,7 @@ export function AppProviders({ services, session, children }: AppProvidersProps)
             <SessionContext value={session}>
               <QueryClientProvider client={session.queryClient}>
                 <NavigationContainer theme={theme} linking={linkingOptions}>
-                  <OverlayProvider>{children}</OverlayProvider>
+                  {children}
                 </NavigationContainer>
               </QueryClientProvider>
             </SessionContext>

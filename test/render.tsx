@@ -5,6 +5,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 
 import { AppProviders } from '@/AppProviders';
+import { OverlayProvider } from '@/components/global/OverlayProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { TabNavigator } from '@/navigation/TabNavigator';
 import { signedInRoutes } from '@/navigation/routes';
@@ -61,7 +62,7 @@ async function renderInProviders(element: ReactElement, services: FakeServices, 
   let navigation: NavigationRef;
   render(
     <AppProviders services={services} session={session}>
-      {element}
+      <OverlayProvider>{element}</OverlayProvider>
       <NavigationProbe onMount={(mountedNavigation) => void (navigation = mountedNavigation)} />
     </AppProviders>,
   );

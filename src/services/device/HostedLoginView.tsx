@@ -22,7 +22,7 @@ export function createHostedLoginView(apiUrl: string): DeviceServices['HostedLog
         // A URL outside this list would be passed to the system browser instead of handleLoadRequest.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={handleLoadRequest}
-        onLoad={onLoad}
+        onLoad={isAllowedUrl(url) ? onLoad : onError}
         onError={onError}
         setSupportMultipleWindows={false}
         incognito
