@@ -19,10 +19,10 @@ import { invalidateOperations } from '@/services/api/invalidation';
 const POLL_INTERVAL_MS = 60_000;
 
 export function useAlertOverviewQuery() {
-  const isFocused = useIsFocused();
   return useQuery({
     ...getAlertOverviewOptions(),
-    refetchInterval: isFocused && POLL_INTERVAL_MS,
+    subscribed: useIsFocused(),
+    refetchInterval: POLL_INTERVAL_MS,
     // A conversation creates alerts, and a price check fires them, without a request from the app.
     staleTime: 0,
   });
