@@ -2,7 +2,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { ServerDriver } from './ServerDriver';
 
-X_ZONE = 'Pacific/Kiritimati';
+const FIRST_TIME_ZONE = 'Pacific/Kiritimati';
 const LAST_TIME_ZONE = 'Pacific/Pago_Pago';
 const MILLISECONDS_PER_HOUR = 3_600_000;
 
