@@ -68,7 +68,7 @@ test('creation', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: "Don't allow" }).click();
 
   await submitAlertText(page, 'ABC under 160');
-  await expect(page.getByText(/already true/)).toBeVisible();
+  await expect(page.getByText(/is already below/)).toBeVisible();
   await capture('denied-and-already-met');
   await submitAlertText(page, 'tell me when Nvidia hits 200');
   await expect(page.getByLabel('Price')).toHaveValue('200');

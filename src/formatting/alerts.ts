@@ -67,5 +67,9 @@ export function formatTriggerDetail({ fired_at, price, currency }: AlertTriggerS
 export function formatAlertConfirmation(alert: AlertSummary): string {
   const title = formatAlertTitle(alert);
   if (alert.status === 'paused') return i18n.t('alerts:toasts.paused', { title });
-  return i18n.t(alert.is_condition_met ? 'alerts:toasts.alreadyMet' : 'alerts:toasts.saved', { title });
+  if (alert.kind === 'recap' || !alert.is_condition_met) return i18n.t('alerts:toasts.saved', { title });
+  return i18n.t(`alerts:toasts.alreadyMet.${alert.kind}`, {
+    symbol: alert.symbol ?? '',
+    threshold: formatThreshold(alert),
+  });
 }

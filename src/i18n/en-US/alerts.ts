@@ -20,8 +20,8 @@ export const alerts = {
     message: 'Say what to watch in your own words, and we’ll tell you when it happens.',
     examplesTitle: 'Try one',
     examples: {
-      price_below: 'Let me know if Nvidia drops below 150',
-      pct_move: 'Tell me if Tesla moves 5% in a day',
+      price_below: 'Tell me if Nvidia drops below 150',
+      pct_move: 'Ping me if Tesla moves 5% in a day',
       recap: 'Send me a recap every Friday at 5pm',
     },
   },
@@ -74,7 +74,11 @@ export const alerts = {
   },
   toasts: {
     saved: 'Alert set: {{title}}',
-    alreadyMet: '{{title}} is already true. You’ll hear at the next check while the market is open.',
+    alreadyMet: {
+      price_below: '{{symbol}} is already below {{threshold}}, so this goes off at the next check.',
+      price_above: '{{symbol}} is already above {{threshold}}, so this goes off at the next check.',
+      pct_move: '{{symbol}} has already moved {{threshold}}, so this goes off if that holds at the next check.',
+    },
     paused: 'Paused: {{title}}',
     deleted: 'Alert deleted',
   },
@@ -111,7 +115,7 @@ export const alerts = {
   form: {
     editTitle: 'Edit alert',
     quote: '“{{text}}”',
-    kindLabel: 'Alert me about',
+    kindLabel: 'Kind of alert',
     kinds: { price_below: 'Drops below', price_above: 'Rises above', pct_move: 'Big move', recap: 'Recap' },
     kindRequired: 'Choose the kind of alert.',
     symbolLabel: 'Stock or fund',

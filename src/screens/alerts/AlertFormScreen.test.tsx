@@ -18,7 +18,7 @@ function selectOption(name: string) {
 
 async function saveNewAlert() {
   pressButton('Set alert');
-  await screen.findByText(/^Alert set|already true/);
+  await screen.findByText(/^Alert set/);
   return createHandler.mock.lastCall?.[0].body;
 }
 
@@ -68,7 +68,7 @@ it('says so when the condition already holds', async () => {
 
   pressButton('Set alert');
 
-  expect(await screen.findByText(/already true/)).toBeOnTheScreen();
+  expect(await screen.findByText(/NVDA is already below/)).toBeOnTheScreen();
 });
 
 it('fills the price from a preset', async () => {

@@ -34,9 +34,9 @@ beforeEach(() => stubOverview());
 it('fills the composer with a selected example', async () => {
   await renderScreen('Alerts');
 
-  fireEvent.press(await screen.findByText('Tell me if Tesla moves 5% in a day'));
+  fireEvent.press(await screen.findByText('Ping me if Tesla moves 5% in a day'));
 
-  expect(screen.getByLabelText('Describe an alert')).toHaveDisplayValue('Tell me if Tesla moves 5% in a day');
+  expect(screen.getByLabelText('Describe an alert')).toHaveDisplayValue('Ping me if Tesla moves 5% in a day');
 });
 
 it('lists an alert created from text and clears the composer', async () => {

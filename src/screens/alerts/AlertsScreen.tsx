@@ -61,6 +61,11 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>): ReactEle
         maxLength={MAX_TEXT_LENGTH}
       />
       <OfflineBanner message={t('offline')} />
+      {(!isOnline || overviewQuery.isError) && alerts.length > 0 && (
+        <Note icon="clock-outline">
+          {t('asOf', { time: formatAsOf(new Date(overviewQuery.dataUpdatedAt).toISOString()) })}
+        </Note>
+      )}
       {isAtLimit && <Banner message={t('limit', { limit })} />}
       <PermissionBanner hasAlerts={alerts.length > 0} />
       <QueryState query={overviewQuery} skeleton={<SkeletonRows count={4} />}>
@@ -72,11 +77,6 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>): ReactEle
           )
         }
       </QueryState>
-      {(!isOnline || overviewQuery.isError) && alerts.length > 0 && (
-        <Note icon="clock-outline">
-          {t('asOf', { time: formatAsOf(new Date(overviewQuery.dataUpdatedAt).toISOString()) })}
-        </Note>
-      )}
       {alertToDelete && (
         <DeleteAlertSheet alert={alertToDelete} isOpen={deleteSheet.isOpen} onClose={deleteSheet.close} />
       )}

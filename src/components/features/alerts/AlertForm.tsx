@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -52,6 +52,8 @@ export function AlertForm(props: AlertFormProps): ReactElement {
   const createMutation = useCreateAlertMutation();
   const updateMutation = useUpdateAlertMutation();
   const mutation = alert ? updateMutation : createMutation;
+  // The other fields make way during a symbol search, so that its results fit above the keyboard.
+  const [isSearching, setIsSearching] = useState(false);
 
   const formik = useFormik({
     initialValues: createInitialValues(props),
@@ -87,7 +89,7 @@ export function AlertForm(props: AlertFormProps): ReactElement {
     <FormikProvider value={formik}>
       <Screen variant="modal" title={alert ? t('form.editTitle') : t('add')} footer={footer}>
         <OfflineBanner message={t('offline')} />
-        {draft?.reason && (
+        {draft?.reason && !isSearching && (
           <Banner
             icon="message-question"
             title={t('form.quote', { text: draft.source_text })}
@@ -95,9 +97,13 @@ export function AlertForm(props: AlertFormProps): ReactElement {
           />
         )}
         <View className="gap-4">
-          <KindField />
-          {formik.values.kind === 'recap' ? <RecapFields /> : <PriceFields />}
-          {alert && <SavedAlertActions alert={alert} onDeleted={discardGuard.closeScreen} />}
+          {!isSearching && <KindField />}
+          {formik.values.kind === 'recap' ? (
+            <RecapFields />
+          ) : (
+            <PriceFields isSearching={isSearching} onSearchingChange={setIsSearching} />
+          )}
+          {alert && !isSearching && <SavedAlertActions alert={alert} onDeleted={discardGuard.closeScreen} />}
         </View>
         <DiscardChangesSheet guard={discardGuard} />
       </Screen>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -42,12 +42,17 @@ function SelectedSymbolFields({ symbol, onChange }: { symbol: string; onChange: 
   );
 }
 
-export function PriceFields(): ReactElement {
+interface PriceFieldsProps {
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
+}
+
+export function PriceFields(props: PriceFieldsProps): ReactElement {
+  const { isSearching, onSearchingChange } = props;
   const { t } = useTranslation('alerts');
   const { values, errors, submitCount, setFieldValue } = useFormikContext<AlertFormValues>();
-  const [isChangingSymbol, setIsChangingSymbol] = useState(false);
   const setSymbol = (symbol: string) => {
-    setIsChangingSymbol(symbol === '');
+    onSearchingChange(symbol === '');
     void setFieldValue('symbol', symbol);
   };
 
@@ -58,12 +63,12 @@ export function PriceFields(): ReactElement {
       ) : (
         <>
           <FieldGroup label={t('form.symbolLabel')} error={submitCount > 0 ? errors.symbol : undefined}>
-            <SymbolSearch autoFocus={isChangingSymbol} onSelect={setSymbol} />
+            <SymbolSearch {...props} onSelect={setSymbol} />
           </FieldGroup>
-          <ThresholdField />
+          {!isSearching && <ThresholdField />}
         </>
       )}
-      <Note>{t('form.priceNote')}</Note>
+      {!isSearching && <Note>{t('form.priceNote')}</Note>}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ListRow } from '@/components/base/ListRow';
 import { Note } from '@/components/base/Note';
@@ -15,23 +16,33 @@ import { MAX_SEARCH_LENGTH, useInstrumentSearchQuery } from '@/hooks/research/in
 const RESULT_COUNT = 4;
 
 interface SymbolSearchProps {
-  autoFocus: boolean;
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
   onSelect: (symbol: string) => void;
 }
 
-export function SymbolSearch({ autoFocus, onSelect }: SymbolSearchProps): ReactElement {
+export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: SymbolSearchProps): ReactElement {
   const { t } = useTranslation('alerts');
   const [text, setText] = useState('');
   const searchQuery = useInstrumentSearchQuery(text);
+
+  const changeText = (newText: string) => {
+    setText(newText);
+    // The clear button can be pressed after the keyboard has closed, when no blur event follows.
+    if (newText === '' && !Keyboard.isVisible()) onSearchingChange(false);
+    if (newText !== '') onSearchingChange(true);
+  };
 
   return (
     <>
       <SearchField
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         placeholder={t('form.search')}
         maxLength={MAX_SEARCH_LENGTH}
-        autoFocus={autoFocus}
+        autoFocus={isSearching}
+        onFocus={() => onSearchingChange(true)}
+        onBlur={() => onSearchingChange(text.trim() !== '')}
       />
       {text.trim() !== '' && (
         <QueryState query={searchQuery} skeleton={<SkeletonRows count={2} />}>
