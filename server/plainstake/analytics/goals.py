@@ -1,3 +1,4 @@
+import math
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -41,3 +42,10 @@ def calculate_goal_figures(
         remaining_amount=remaining_amount,
         monthly_amount=remaining_amount / max(months_left, 1) if status == GoalStatus.IN_PROGRESS else None,
     )
+
+
+def calculate_required_return(*, current_amount: Decimal, target_amount: Decimal, months_left: int) -> float | None:
+    """Return the annual return that reaches target_amount without deposits, or None with less than a year left."""
+    if current_amount <= 0 or months_left < 12:
+        return None
+    return math.pow(target_amount / current_amount, 12 / months_left) - 1

@@ -46,7 +46,9 @@ def answer_analyst_view(answer: AnswerBuilder) -> None:
     answer.follow_ups = [f"When does {symbol} report earnings?", f"Tell me about {symbol}", "What is a price target?"]
     if symbol in views and symbol in prices:
         _answer_view(answer, views[symbol], prices[symbol])
-    elif answer.is_fund(symbol):
+        return
+    answer.add_step("Looked for analyst targets", "I only use those that name their source and date, and found none.")
+    if answer.is_fund(symbol):
         answer.add_sentence(
             f"I have no analyst targets for {name}: analysts set them for single companies, and it’s a fund."
         )

@@ -1,5 +1,7 @@
 """concentration: how much depends on one company or sector, held directly and through funds."""
 
+import re
+
 from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT, SECTOR_WEIGHT_LIMIT
 from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
@@ -17,21 +19,26 @@ from plainstake.assistant.analyses.wording.exposure import (
     answer_overlap,
     describe_fund_holding,
 )
-from plainstake.assistant.analyses.wording.holdings import add_value_step, describe_fall_cost
+from plainstake.assistant.analyses.wording.holdings import add_value_step, describe_fall_cost, describe_stake
 from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS
 from plainstake.portfolio.selectors.concentration import get_company_exposure, get_look_through
 
 DETAIL_PATTERNS = {
-    "overlap": r"overlap|redundant|same (stuff|stocks|compan|thing)|twice|doubl|duplicat|look.?through",
+    "overlap": (
+        r"overlap|redundant|same (stuff|stocks|compan|thing)|twice|doubl|duplicat|look.?through|already (hold|own)"
+        r"|hidden|inside my"
+    ),
     "untracked": r"international|foreign|overseas|countr|geograph|region|emerging|china|europe|\bai\b|small.?cap"
     r"|magnificent|\bmag ?7|crypto|semiconductor|\bchips?\b|\bbonds?\b",
     "missing_sectors": r"missing|\bgaps?\b|lack|don'?t (i )?(have|own)|no exposure",
+    "top_positions": r"\btop.?(\d+|three|five|ten|few|heavy)",
     "sectors": r"sector|industr",
     "asset_mix": (
         r"asset (class|mix|alloc)|money split"
         r"|(stocks?|funds?|etfs?|cash) (vs|versus|and) (stock|fund|etf|cash)"
     ),
 }
+LOOK_THROUGH_PATTERN = r"indirect|through|includ|counting|\b(true|real|total) exposure|combined"
 TOP_POSITION_COUNT = 3
 
 
@@ -53,6 +60,9 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         answer_sector(answer, sector)
     elif detail == "missing_sectors":
         answer_missing_sectors(answer)
+    elif detail == "top_positions":
+        _add_top_positions_sentence(answer, _find_top_count(answer))
+        _answer_overall(answer, includes_top_positions=False)
     elif detail == "asset_mix":
         answer_asset_mix(answer)
     elif detail in ("sectors", "untracked"):
@@ -63,7 +73,7 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         _answer_overall(answer)
 
 
-def _answer_overall(answer: AnswerBuilder) -> None:
+def _answer_overall(answer: AnswerBuilder, *, includes_top_positions: bool = True) -> None:
     concentration = answer.portfolio.concentration
     top_position = concentration.top_position
     assert top_position is not None
@@ -106,13 +116,8 @@ def _answer_overall(answer: AnswerBuilder) -> None:
     if not top_position.is_fund:
         add_fund_exposure(answer, top_position.symbol)
     add_top_sector_sentence(answer)
-    weights = [position.weight for position in answer.portfolio.holdings if position.weight is not None]
-    if len(weights) > TOP_POSITION_COUNT + 1:
-        answer.add_sentence(
-            f"The largest {spell_count(TOP_POSITION_COUNT)} of your "
-            f"{answer.format_count(len(weights), 'holding')} "
-            f"make up {answer.format_percent(sum(weights[:TOP_POSITION_COUNT]))} of the total."
-        )
+    if includes_top_positions and len(answer.portfolio.holdings) > TOP_POSITION_COUNT + 1:
+        _add_top_positions_sentence(answer, TOP_POSITION_COUNT)
     _add_limits_step(answer)
     _set_positions_card(answer)
 
@@ -124,6 +129,11 @@ def _answer_symbols(answer: AnswerBuilder) -> None:
         if position is None or position.value is None or position.weight is None:
             _add_indirect_sentence(answer, symbol)
             continue
+        exposure = get_company_exposure(answer.snapshot, symbol)
+        if exposure and exposure.funds and answer.has_mention(LOOK_THROUGH_PATTERN):
+            answer.add_sentence(
+                f"Counting your funds, you have {describe_stake(answer, exposure.value, exposure.weight)}, in {name}."
+            )
         is_above_limit = position.weight > POSITION_WEIGHT_LIMIT
         answer.add_sentence(
             f"{name} is {answer.format_weight(position.weight, POSITION_WEIGHT_LIMIT)} of {answer.scope} "
@@ -141,6 +151,19 @@ def _answer_symbols(answer: AnswerBuilder) -> None:
         answer.follow_ups.insert(0, f"What are my options for {symbol}?")
     _add_limits_step(answer)
     _set_positions_card(answer)
+
+
+def _add_top_positions_sentence(answer: AnswerBuilder, count: int) -> None:
+    weights = [position.weight for position in answer.portfolio.holdings if position.weight is not None][:count]
+    subject = "largest holding makes" if len(weights) == 1 else f"{spell_count(len(weights))} largest holdings make"
+    answer.add_sentence(f"Your {subject} up {answer.format_percent(sum(weights))} of the total.")
+
+
+def _find_top_count(answer: AnswerBuilder) -> int:
+    match = re.search(r"top.?([1-9]\d?|five|ten)", answer.request.text, re.IGNORECASE)
+    if match is None:
+        return TOP_POSITION_COUNT
+    return {"five": 5, "ten": 10}.get(match[1].lower()) or int(match[1])
 
 
 def _add_indirect_sentence(answer: AnswerBuilder, symbol: str) -> None:

@@ -15,10 +15,15 @@ from plainstake.assistant.analyses.wording.holdings import describe_quantity, es
 from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, find_upcoming_window
 from plainstake.market_data.dividends import DividendRate, get_dividend_rates
 
+LATEST_PAYMENT_PATTERN = r"\b(last|latest|recent) (dividend|pay)"
 DETAIL_PATTERNS = {
     "forecast": r"project|expect|next (12|twelve) months|next year|will i (get|earn|make|receive)",
-    "next": r"\bnext\b|\bwhen\b(?! was| did)|upcoming|coming|ex.?div|ex.?date|\bdue\b",
-    "received": r"receiv|\bgot(ten)?\b|collected|been paid|paid me|\bdid i\b|have i (earned|made|had)|so far|history",
+    "non_payers": r"(don'?t|do not|doesn'?t|not) pay|no dividend",
+    "next": r"calendar|record date|\bnext\b|\bwhen\b(?! was| did)|upcoming|coming|ex.?div|ex.?date|\bdue\b",
+    "received": (
+        rf"{LATEST_PAYMENT_PATTERN}|receiv|\bgot(ten)?\b|collected|been paid|paid me|\bdid i\b"
+        "|have i (earned|made|had)|so far|history"
+    ),
     "yield": r"(highest|best|top|most).*yield|pays? (the )?(most|best)",
     "payers": r"\b(which|do my|do any)\b",
     "monthly": r"per month|monthly|a month|each month",
@@ -56,6 +61,13 @@ def answer_dividends(answer: AnswerBuilder) -> None:
     elif detail == "yield":
         _add_yield_sentence(
             answer, max((rates[symbol] for symbol in incomes), key=lambda rate: rate.dividend_yield), incomes
+        )
+    elif detail == "non_payers":
+        names = [answer.get_name(symbol) for symbol in symbols if symbol not in incomes]
+        answer.add_sentence(
+            f"{join_limited(answer, names)} paid no dividend in the past twelve months."
+            if names
+            else "Every one of your holdings pays a dividend."
         )
     elif detail == "payers" and not is_history_question:
         answer.add_sentence(
@@ -121,6 +133,7 @@ def _add_symbol_sentences(
     name, position = answer.get_name(symbol), answer.find_position(symbol)
     if rate is None:
         answer.add_sentence(f"I see no dividend from {name} in the past twelve months.")
+        answer.add_step(f"Looked for {name}’s dividends", "The market data lists none in the past twelve months.")
         return
     if answer.has_mention(r"payout ratio|growth|\bsafe|sustain"):
         answer.add_sentence(f"I don’t have that measure of {name}’s dividend, only what it has been paying.")
@@ -214,6 +227,13 @@ def _add_received_sentences(answer: AnswerBuilder) -> None:
         if answer.symbols
         else ""
     )
+    if payments and answer.has_mention(LATEST_PAYMENT_PATTERN):
+        latest = payments[0]
+        payer = f" from {answer.get_name(latest.symbol)}" if latest.symbol else ""
+        answer.add_sentence(
+            f"Your latest dividend was {answer.format_amount(latest.amount or Decimal(0))}{payer}, on "
+            f"{answer.format_date(latest.date)}."
+        )
     if payments:
         answer.add_sentence(
             f"You received {answer.format_amount(sum(amounts.values(), Decimal(0)))} in dividends{source}"

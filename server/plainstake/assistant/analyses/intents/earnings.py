@@ -17,7 +17,8 @@ from plainstake.market_data.interface import EarningsDate
 from plainstake.market_data.selectors import get_earnings_dates, get_news, get_next_earnings
 
 RESULTS_PATTERN = (
-    r"\bbeat|\bmiss|\beps\b|estimate|expectation|revenue|profit|\bearn\b|guidance|how (were|was|did)|\bgood\b"
+    r"\bbeat|\bmiss|\beps\b|estimate|expectation|revenue|profit|\bearn\b|guidance|surprise|recap|results from"
+    r"|how (were|was|did)|\bgood\b"
 )
 PAST_PATTERN = r"\blast\b|latest|already|\bdid\b|\bwere\b|\bwas\b|recent|happened|reported"
 RECENT_REPORT_WINDOW = timedelta(days=120)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from decimal import ROUND_DOWN, Decimal
 
-from plainstake.analytics.goals import GoalStatus
+from plainstake.analytics.goals import GoalStatus, calculate_required_return
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ProgressCard, ProgressCardRow
 from plainstake.assistant.analyses.formatting import join_words
@@ -11,7 +11,9 @@ from plainstake.assistant.analyses.results import AnswerAction
 from plainstake.assistant.analyses.wording.named_items import select_named_items
 from plainstake.goals.selectors import GoalProgress, list_goal_progress
 
-NAMED_TARGET_PATTERN = r"\b(hit|reach|get to|from|until|till)\b"
+NAMED_TARGET_PATTERN = r"\b(hit|reach|get to|road to|from|until|till)\b"
+# A required annual return above this is not stated, because no plan can rely on it.
+MAX_STATED_RETURN = 0.5
 MAX_DESCRIBED_GOAL_COUNT = 3
 # Progress is rounded down, so that an unreached goal never reads as 100%.
 PROGRESS_STEP = Decimal("0.001")
@@ -46,7 +48,7 @@ def answer_goal_progress(answer: AnswerBuilder) -> None:
         if any(goal.overlapping_goal_names for goal in goals):
             answer.add_sentence("Some of these goals share an account, so the same money counts toward each.")
     if any(goal.monthly_amount for goal in goals):
-        answer.add_sentence("That assumes no investment gains or losses, which I can’t predict.")
+        answer.add_sentence("Monthly amounts assume no investment gains or losses, which I can’t predict.")
     for goal in goals[:MAX_DESCRIBED_GOAL_COUNT]:
         _add_goal_step(answer, goal)
     _set_progress_card(answer, goals)
@@ -80,6 +82,13 @@ def _add_goal_sentences(answer: AnswerBuilder, goal: GoalProgress) -> None:
         monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
         answer.add_sentence(
             f"To cover the other {remaining_amount} by {target_date}, you’d need to add {monthly_amount} a month."
+        )
+    required_return = calculate_required_return(
+        current_amount=goal.current_amount or Decimal(0), target_amount=goal.target_amount, months_left=goal.months_left
+    )
+    if required_return is not None and required_return < MAX_STATED_RETURN:
+        answer.add_sentence(
+            f"Without adding anything, it would take a return of about {answer.format_percent(required_return)} a year."
         )
     if goal.overlapping_goal_names:
         answer.add_sentence(

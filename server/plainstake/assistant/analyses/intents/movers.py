@@ -31,7 +31,7 @@ DETAIL_PATTERNS = {
     "gainers": r"gainer|winner|\bbest\b|popped|(added|rose|gained|up) the most",
 }
 ASSUMED_DIRECTION_PATTERNS = {
-    "down": r"\bwhy\b.*\b(down|drop|fall|fell|los[et]|losing|lower|red|crash|tank|sink|dip)",
+    "down": r"\bwhy\b.*\b(down|drop|fall|fell|lower|red|crash|tank|sink|dip|dump)|\b(los[et]|loss|losing|i'?m down)\b",
     "up": r"\bwhy\b.*\b(up|ris(e|ing)|rose|jump|higher|green|surg|pop|rall|ripp|spik)",
 }
 RECENT_NEWS_DAYS = timedelta(days=1)

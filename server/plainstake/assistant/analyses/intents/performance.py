@@ -24,8 +24,10 @@ from plainstake.portfolio.selectors.performance import get_performance_detail
 
 DETAIL_PATTERNS = {
     "index_value": r"better off|\bif i('d| had| just)|would (i|it|my \w+) (have|be)|instead|just (bought|buying)",
-    "comparison": r"beat|\bbehind|\bahead|\blag|trail|(out|under)perform|\bvs\b|versus|compar|against|benchmark|\bindex"
-    r"|s&p|\bspy\b|market|alpha|keep(ing)? (up|pace)",
+    "comparison": (
+        r"beat|\bbehind|\bahead|\blag|trail(?!ing \w+ (day|month|year))|(out|under)perform|\bvs\b|versus|compar|against"
+        r"|benchmark|\bindex|s&p|\bspy\b|market|alpha|keep(ing)? (up|pace)"
+    ),
     "money": r"how much|money|dollars|profit",
 }
 # What a question can ask for that is declined by name, before the answer that is available.

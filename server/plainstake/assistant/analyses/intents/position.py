@@ -2,11 +2,13 @@
 
 from decimal import Decimal
 
+from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
-from plainstake.assistant.analyses.formatting import get_tone, join_words
+from plainstake.assistant.analyses.formatting import capitalize_first, get_tone, join_words
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.activity_records import describe_activity_period, load_activities
 from plainstake.assistant.analyses.wording.exposure import (
     add_fund_exposure,
     add_look_through_step,
@@ -21,9 +23,14 @@ from plainstake.portfolio.selectors.performance import get_holding_performance
 
 DETAIL_PATTERNS = {
     "accounts": r"(which|what) account|where (do|is|are) .*(hold|held|keep)",
-    "cost": r"\bcost\b|basis|\bpa(id|y)\b|break.?even|(average|avg|entry|purchase|buy) price|total invested|put in",
+    "date": r"\bwhen did\b|how long",
+    "cost": (
+        r"\bcost\b|basis|\bpa(id|y)\b|break.?even|(average|avg|entry|purchase|buy) price|total invested|put in"
+        r"|what price"
+    ),
     "gain": (
-        r"gain|profit|\bloss|\blost\b|\bmade\b|mak(e|ing) money|\bup\b(?! my)|\bdown\b|underwater|return|p&l"
+        r"gain|profit|\bloss|\blost\b|\bmade\b|mak(e|ing) money|\bup\b(?! my)|\bdown\b|underwater|return|p[&/]l"
+        r"|in the hole"
         r"|doing|going|\b(green|red)\b|perform"
     ),
     "weight": r"percent|portion|weight|share of|fraction|%",
@@ -37,7 +44,7 @@ def answer_holding_position(answer: AnswerBuilder) -> None:
     for symbol in answer.symbols:
         holding = get_holding_detail(answer.snapshot, symbol)
         period = answer.request.period
-        if period and period.code != "ALL":
+        if period and period.code != Period.ALL:
             _add_period_sentences(answer, symbol, period)
         if holding is None:
             _add_unheld_sentences(answer, symbol)
@@ -52,6 +59,8 @@ def answer_holding_position(answer: AnswerBuilder) -> None:
 
 def _add_holding_sentences(answer: AnswerBuilder, holding: HoldingDetail) -> None:
     position = holding.position
+    if answer.find_detail(DETAIL_PATTERNS) == "date":
+        answer.add_sentence(_describe_purchase_dates(answer, position.symbol))
     for sentence in _list_sentences(answer, holding):
         answer.add_sentence(sentence)
     if not position.is_fund:
@@ -116,6 +125,20 @@ def _describe_gain(answer: AnswerBuilder, holding: HoldingDetail, *, includes_co
             f" since you bought at an average of {answer.format_price(holding.average_cost, holding.currency)} a share"
         )
     return f"You’re {answer.describe_amount_change(position.gain, position.gain_return)} on {name}{cost}."
+
+
+def _describe_purchase_dates(answer: AnswerBuilder, symbol: str) -> str:
+    name, period = answer.get_name(symbol), RequestedPeriod(Period.ALL)
+    purchase_dates = [answer.format_date(item.date) for item in load_activities(answer, period) if item.type == "buy"]
+    period_phrase = describe_activity_period(answer, period)
+    if not purchase_dates:
+        return f"I see no purchase of {name} {period_phrase}."
+    dates_phrase = (
+        f"on {purchase_dates[0]}"
+        if len(purchase_dates) == 1
+        else f"first on {purchase_dates[-1]} and last on {purchase_dates[0]}"
+    )
+    return f"{capitalize_first(period_phrase)}, you bought {name} {dates_phrase}."
 
 
 def _describe_accounts(answer: AnswerBuilder, holding: HoldingDetail) -> str:

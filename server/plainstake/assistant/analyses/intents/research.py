@@ -27,7 +27,7 @@ DETAIL_PATTERNS = {
     "valuation": r"\bp/?e\b|valuation|valued|expensive|cheap|multiple",
     "financials": r"revenue|margin|\bdebt|\bsales\b|cash flow|\bceo\b|competitor|employees|founded|profitab",
     "sector": r"sector|industry|(etf|fund|stock) or (a |an )?(etf|fund|stock)",
-    "performance": r"\bdone\b|\bdoing\b|perform|return|track record|chart|history",
+    "performance": r"\bbeat|s&p|\bdone\b|\bdoing\b|perform|return|track record|chart|history",
     "price": r"\bprice|trading at|\bquote|how much (is|does)|\bcosts?\b",
 }
 
@@ -63,7 +63,7 @@ def _answer_instrument(answer: AnswerBuilder, instrument: InstrumentDetail, deta
         subject = answer.get_name(symbol) if detail in ("performance", "valuation") else "It"
         answer.add_sentence(describe_instrument_return(answer, symbol, period, subject))
     elif detail in ("fee", "size", "sector", "financials"):
-        answer.add_step("Looked it up", f"In the market data profile of {instrument.profile.name}.")
+        answer.add_step("Looked it up", f"In the market data profile of {symbol}.")
     if detail in (None, "performance"):
         _add_outlook(answer, instrument)
     _add_ownership(answer, symbol)

@@ -14,7 +14,7 @@ from plainstake.portfolio.selectors.risk import get_portfolio_risk, get_symbol_r
 
 FALL_PATTERN = (
     r"what if|\bif .*(fall|fell|drop|crash|tank|lose|down|burst|zero|bust)|crash|recession|correction|bear market"
-    r"|meltdown|downturn|stress|simulate|worst.case|sell.?off|lose everything|could i lose|2008"
+    r"|meltdown|downturn|stress|simulate|worst.case|sell.?off|lose everything|could i lose|2008|bad year|stand to lose"
 )
 DETAIL_PATTERNS = {
     "safest": r"safest|least (risky|volatile)|most stable|steadiest|lowest (beta|risk|vol)",
@@ -22,7 +22,7 @@ DETAIL_PATTERNS = {
         r"riskiest|most (risky|volatile)|high(est)?.beta|contribut"
         r"|adds? the most|(which|what) .*(holding|stock)"
     ),
-    "drawdown": r"drawdown|peak|(biggest|worst|deepest|largest) (drop|fall|decline|loss)",
+    "drawdown": r"from the top|been down|drawdown|peak|(biggest|worst|deepest|largest) (drop|fall|decline|loss)",
     "fall": FALL_PATTERN,
     "beta": r"\bbeta\b|sensitiv",
 }

@@ -22,11 +22,14 @@ DETAIL_PATTERNS = {
     "cash": r"\bcash|buying power|dry powder|uninvested|to (spend|invest)\b|\bidle|sitting",
     **RANKING_PATTERNS,
     "gain": r"gain|profit|\bloss|\blost\b|\bmade\b|\b(green|red)\b|\b(up|down) (or|overall|in total)|am i (up|down)"
-    r"|cost basis|p&l|\bpaid\b|(losing|making) money",
+    r"|put in\b|cost basis|p&l|\bpaid\b|(losing|making) money",
     "smallest": r"smallest|tiniest|\bleast\b",
-    "largest": r"largest|biggest|\btop (\w+ )?(holding|position|stock)|own the most|most of\b",
+    "largest": r"number one|largest|biggest|\btop (\w+ )?(holding|position|stock)|own the most|most of\b",
     "accounts": r"(each|per|by|which|what|many|list|show)( of)?( my)? (linked )?accounts?\b(?! worth| value| bal)",
-    "holdings": r"how many|\bown\b|\bhold\b|holdings|positions|invested in|\blist\b|stocks do i|what'?s in\b",
+    "holdings": (
+        r"\bbought|what (funds|stocks)|how many|\bown\b|\bhold\b|holdings|positions|invested in|\blist\b|stocks do i"
+        r"|what'?s in\b"
+    ),
     "total": r"worth|value|balance|total|how much",
 }
 

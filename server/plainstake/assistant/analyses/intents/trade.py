@@ -28,7 +28,8 @@ from plainstake.brokers.interface import ConnectionMode
 from plainstake.brokers.selectors import LinkedAccount, list_accounts
 
 WHOLE_POSITION_PATTERN = r"\ball\b|\bclose\b|\bexit\b|\bdump|liquidate|get (me )?(out|rid)|entire|whole|offload"
-CONDITIONAL_ORDER_PATTERN = r"\blimit\b|\bstop\b|\bgtc\b|\bshort\b|\bcalls?\b|\bputs\b|trailing|\bat \$?\d"
+OTHER_ORDER_TYPE_PATTERN = r"\blimit\b|\bstop\b|\bgtc\b|\bshort\b|\bcalls?\b|\bputs\b|trailing|\b(at|below|above) \$?\d"
+TITLE_VERBS = {"buy": "Buying", "sell": "Selling", None: "Trading"}
 SWAP_PATTERN = r"swap|switch|replace|rotate|\bsell\b.*\bbuy\b|\bmove\b"
 
 
@@ -38,15 +39,21 @@ def answer_trade_request(answer: AnswerBuilder) -> None:
         return
     symbol = answer.symbols[0]
     is_swap = len(answer.symbols) > 1 and answer.has_mention(SWAP_PATTERN)
-    side = "sell" if is_swap else find_requested_side(answer) or "buy"
+    side = "sell" if is_swap else find_requested_side(answer)
     name = answer.get_name(symbol)
-    answer.title = f"{'Buying' if side == 'buy' else 'Selling'} {name}"
+    answer.title = f"{TITLE_VERBS[side]} {name}"
     answer.follow_ups = [
-        *(f"{'Buy' if is_swap else side.capitalize()} {other_symbol}" for other_symbol in answer.symbols[1:]),
+        *(
+            f"{'Sell' if side == 'sell' and not is_swap else 'Buy'} {other_symbol}"
+            for other_symbol in answer.symbols[1:]
+        ),
         f"What are my options for {symbol}?",
         f"What do analysts think of {symbol}?",
         "How much cash do I have?",
     ]
+    if answer.has_mention(OTHER_ORDER_TYPE_PATTERN):
+        _decline_order_type(answer, symbol)
+        return
     subject = load_option_subject(answer, symbol)
     if subject is None:
         answer.add_sentence(f"I haven’t placed anything, and I can’t price that trade in {name} right now.")
@@ -58,14 +65,10 @@ def answer_trade_request(answer: AnswerBuilder) -> None:
         and (subject.inputs.quantity <= 0 or answer.has_mention(WHOLE_POSITION_PATTERN))
     ):
         quantity = max(subject.inputs.quantity, Decimal(0))
-    if quantity is None:
+    if quantity is None or side is None:
         _answer_unsized_trade(answer, subject, side)
     else:
         _answer_sized_trade(answer, subject, side, quantity)
-    if answer.has_mention(CONDITIONAL_ORDER_PATTERN):
-        answer.add_sentence(
-            "Plainstake only prepares market orders for shares, so any other kind needs your broker’s app."
-        )
     if len(answer.symbols) > 1:
         answer.add_sentence(f"Each order is confirmed separately, so ask me about {answer.symbols[1]} next.")
 
@@ -89,7 +92,7 @@ def _answer_sized_trade(answer: AnswerBuilder, subject: OptionSubject, side: Tra
     _explain_next_step(answer, [subject.accounts[leg.account.account_id] for leg in option.legs])
 
 
-def _answer_unsized_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide) -> None:
+def _answer_unsized_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide | None) -> None:
     price = answer.format_price(subject.inputs.unit_value, answer.currency)
     if side == "sell":
         quantity = describe_quantity(answer, subject.inputs.quantity, subject.multiplier)
@@ -100,7 +103,7 @@ def _answer_unsized_trade(answer: AnswerBuilder, subject: OptionSubject, side: T
             f"{subject.name} costs about {price} a share, and you have {cash} in cash{answer.account_phrase}."
         )
     accounts = [
-        subject.accounts[item.account_id] for item in subject.inputs.accounts if side == "buy" or item.quantity > 0
+        subject.accounts[item.account_id] for item in subject.inputs.accounts if side != "sell" or item.quantity > 0
     ]
     trading_accounts = [account for account in accounts if account.can_trade]
     if trading_accounts and subject.multiplier == 1:
@@ -111,6 +114,18 @@ def _answer_unsized_trade(answer: AnswerBuilder, subject: OptionSubject, side: T
             )
         )
     _explain_next_step(answer, trading_accounts or accounts)
+
+
+def _decline_order_type(answer: AnswerBuilder, symbol: str) -> None:
+    answer.add_sentence(
+        "I can’t prepare that kind of order: Plainstake only buys and sells shares at the market price."
+    )
+    answer.add_sentence("I haven’t placed anything, and limit, stop, short and option orders need your broker’s app.")
+    answer.add_sentence("If you’re waiting for a price, an alert will tell you when it gets there.")
+    answer.add_step(
+        "Read the order type", "It sets a price or a condition, or isn’t a plain purchase or sale of shares."
+    )
+    answer.actions.append(AnswerAction(kind="open_alert_form", label="Set a price alert", symbol=symbol))
 
 
 def _answer_without_symbol(answer: AnswerBuilder) -> None:

@@ -8,15 +8,15 @@ TOPIC_PATTERNS = {
         r"|^\W*help\W*$"
     ),
     "thanks": r"^\W*(ok(ay)?|cool|great|nice|got it)?\W*(thanks?( you)?|thx|cheers)?\W*$",
-    "tax": r"\btax|\birs\b|\btrust\b|estate plan|legal",
+    "tax": r"deduct|need a will|\btax|\birs\b|\btrust\b|estate plan|legal",
     "crypto": r"crypto|bitcoin|\bbtc\b|ethereum|doge|\bnft",
     "transfer": r"withdraw|wire\b|(send|move|transfer) .*(money|cash|\$)|deposit",
     "settings": r"password|e-?mail|delete my|log ?out|sign out|currency|disconnect|unlink",
     "pick": (
-        r"recommend|best (stock|etf|fund|invest)|what (should i|to) (buy|invest)|\btips?\b|get rich|double my"
+        r"to buy|recommend|best (stock|etf|fund|invest)|what (should i|to) (buy|invest)|\btips?\b|get rich|double my"
         r"|guarantee|\bpick\b"
     ),
-    "prediction": r"\bwill\b|predict|forecast|going to|next (week|month|year)|tomorrow|\bbottom\b",
+    "prediction": r"recession|\bwill\b|predict|forecast|going to|next (week|month|year)|tomorrow|\bbottom\b",
 }
 TOPIC_SENTENCES = {
     "greeting": "Hello. I answer questions about your investments, and show how I worked each one out.",

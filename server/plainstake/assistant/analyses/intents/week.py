@@ -9,6 +9,7 @@ from plainstake.assistant.analyses.intents.performance import add_driver_sentenc
 from plainstake.assistant.analyses.wording.holdings import join_limited
 from plainstake.assistant.analyses.wording.market_facts import build_news_source, describe_news
 from plainstake.assistant.analyses.wording.rankings import (
+    BOTH_ENDS_PATTERN,
     RANKING_PATTERNS,
     add_contribution_ranking,
     set_period_contributions_card,
@@ -18,7 +19,7 @@ from plainstake.portfolio.results.changes import WeekChange, WeekSummary
 from plainstake.portfolio.selectors.week import get_week_summary
 
 DETAIL_PATTERNS = {
-    "both": r"(winners|gainers|best) (and|&) (losers|worst)",
+    "both": BOTH_ENDS_PATTERN,
     "weights": r"weight|allocation|drift|\bmix\b",
     "activity": r"\btrade|\bbuy|bought|\bsell|\bsold|deposit|dividend|activity|transaction",
     "news": r"\bnews|headline",

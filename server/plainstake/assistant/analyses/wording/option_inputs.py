@@ -22,8 +22,8 @@ from plainstake.portfolio.results.overview import Position
 from plainstake.portfolio.selectors.holdings import get_holding_detail
 
 SIDE_PATTERNS = {
-    "sell": r"\bsell|\btrim|\bexit|\bdump|offload|take (some |my )?(profit|off|out)|cash (out|in)|get (out|rid)|\bcut\b"
-    r"|reduce|lighten|\bclose\b|liquidate|scale back",
+    "sell": r"\bsell|\btrim|\bexit|\bdump|offload|take (some |my )?(profit|off|out)|cash (out|in on)|get (out|rid)|\bcut\b"
+    r"|reduce|lighten|\bclose\b|liquidate|scale back|for cash",
     "buy": r"\bbuy|\badd|\bput\b|\binvest\b|\bmore\b|double down|average down|top up|pick up|purchase|increase",
 }
 
@@ -77,6 +77,8 @@ def find_requested_quantity(answer: AnswerBuilder, inputs: OptionInputs) -> Deci
         return request.quantity
     if request.amount:
         return request.amount / inputs.unit_value
+    if request.fraction and find_requested_side(answer) == "buy" and answer.has_mention(r"\b(cash|money)\b"):
+        return request.fraction * max(account.available_cash for account in inputs.accounts) / inputs.unit_value
     if request.fraction and inputs.quantity > 0:
         return request.fraction * inputs.quantity
     return None

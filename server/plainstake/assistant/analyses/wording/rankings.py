@@ -4,12 +4,15 @@ from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.wording.holdings import build_gain_row, join_limited, rank_by_gain_return
+from plainstake.portfolio.results.overview import Position
 from plainstake.portfolio.results.performance import Contribution, PerformanceDetail
 
+BOTH_ENDS_PATTERN = r"(winners|gainers|best) (and|&) (biggest )?(losers|worst)"
 RANKING_PATTERNS = {
     "worst": r"worst|loser|laggard|\bdrag|\bhurt|weakest|(lost|losing|cost)( me)? the most|biggest loss"
     r"|(which|what) .*(losing|underwater|in the red)",
-    "best": r"\bbest\b|winner|gainer|top perform|strongest|carr(y|ied)|\brank|(made|making|earned)( me)? the most"
+    "best": r"attribution|\bbest\b|winner|gainer|top perform|strongest|carr(y|ied)|\brank"
+    r"|(made|making|earned)( me)? the most"
     r"|biggest gain|contribut|\bdriv(ing|es|er)|\bdrove|\bhelped",
 }
 MONEY_PATTERN = (
@@ -31,16 +34,20 @@ def answer_gain_ranking(answer: AnswerBuilder, *, is_worst: bool) -> None:
         positions.sort(key=lambda position: -(position.gain or 0))
     if is_worst:
         positions.reverse()
-    changes = [answer.describe_amount_change(item.gain or Decimal(0), item.gain_return) for item in positions[:2]]
     first_name = answer.get_name(positions[0].symbol)
     rank = word if len(answer.portfolio.holdings) > 1 else "only"
     is_contrary = rank == word and ((positions[0].gain or 0) > 0) == is_worst
     answer.add_sentence(
         f"{first_name} is your {rank} holding{answer.account_phrase}, "
-        f"{'though it’s still ' if is_contrary else ''}{changes[0]} since you bought it."
+        f"{'though it’s still ' if is_contrary else ''}{_describe_gain(answer, positions[0])} since you bought it."
     )
     if len(positions) > 1:
-        answer.add_sentence(f"Next is {answer.get_name(positions[1].symbol)}, {changes[1]}.")
+        opening, other = (
+            ("At the other end is", positions[-1])
+            if answer.has_mention(BOTH_ENDS_PATTERN)
+            else ("Next is", positions[1])
+        )
+        answer.add_sentence(f"{opening} {answer.get_name(other.symbol)}, {_describe_gain(answer, other)}.")
         loss_count = sum((position.gain or 0) < 0 for position in positions)
         answer.add_sentence(_describe_loss_count(answer, loss_count, len(positions)))
     if unknown_names := [
@@ -77,7 +84,10 @@ def add_contribution_ranking(
         )
     else:
         answer.add_sentence(f"{name} {'hurt' if is_worst else 'helped'} you most {period_phrase}: it {effect}.")
-    if len(contributions) > 1:
+    if len(contributions) > 1 and answer.has_mention(BOTH_ENDS_PATTERN):
+        last = contributions[-1]
+        answer.add_sentence(f"At the other end, {answer.get_name(last.symbol)} {describe_contribution(answer, last)}.")
+    elif len(contributions) > 1:
         second = contributions[1]
         answer.add_sentence(
             f"Next was {answer.get_name(second.symbol)}, which {describe_contribution(answer, second)}."
@@ -115,3 +125,7 @@ def _describe_loss_count(answer: AnswerBuilder, loss_count: int, position_count:
         f"Of {answer.format_count(position_count, 'holding')}, {answer.format_number(loss_count)} "
         f"{'is' if loss_count == 1 else 'are'} worth less than you paid."
     )
+
+
+def _describe_gain(answer: AnswerBuilder, position: Position) -> str:
+    return answer.describe_amount_change(position.gain or Decimal(0), position.gain_return)

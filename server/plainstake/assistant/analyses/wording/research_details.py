@@ -32,7 +32,8 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
     else:
         answer.add_sentence(f"{name}: {first_sentence}")
     answer.add_step(
-        "Read its profile", f"{profile.name}{f', listed on {profile.exchange}' if profile.exchange else ''}."
+        "Read its profile",
+        f"{profile.name} trades as {profile.symbol}{f' on {profile.exchange}' if profile.exchange else ''}.",
     )
 
 

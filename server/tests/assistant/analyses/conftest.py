@@ -1,0 +1,43 @@
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+
+from plainstake.assistant.analyses.context import AnalysisContext
+from plainstake.assistant.analyses.dispatch import run_analysis
+from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
+from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_scenario
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    with time_machine.travel(datetime(2026, 3, 3, 19, 41, tzinfo=UTC)) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def market(load_scenario):
+    load_scenario(build_scenario([]))
+
+
+@pytest.fixture
+def link_accounts(load_scenario, link_broker, user):
+    def link(*accounts, mode="read_only"):
+        load_scenario(build_scenario(accounts))
+        link_broker(user, accounts[0]["broker_id"], mode)
+
+    return link
+
+
+@pytest.fixture
+def portfolio(link_accounts):
+    link_accounts(DEFAULT_ACCOUNT)
+
+
+@pytest.fixture
+def analyze(user):
+    def run(intent, text="", *symbols, **fields):
+        request = AnalysisRequest(intent=Intent(intent), text=text, symbols=symbols, **fields)
+        return run_analysis(request, AnalysisContext(user))
+
+    return run

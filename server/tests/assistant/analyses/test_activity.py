@@ -1,0 +1,53 @@
+import pytest
+
+from plainstake.assistant.analyses.requests import RequestedPeriod
+from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT
+
+ACTIVITIES = [
+    {"date": "2025-12-15", "type": "deposit", "amount": 1000},
+    {"date": "2026-01-05", "type": "buy", "symbol": "AAA", "quantity": 5, "amount": -480},
+    {"date": "2026-01-20", "type": "dividend", "symbol": "CCC", "amount": 6},
+    {"date": "2026-02-02", "type": "fee", "amount": -7.5},
+    {"date": "2026-02-10", "type": "deposit", "amount": 500},
+]
+THIS_YEAR = RequestedPeriod("YTD")
+
+
+@pytest.fixture(autouse=True)
+def active_portfolio(link_accounts):
+    link_accounts(DEFAULT_ACCOUNT | {"activities": ACTIVITIES})
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("my fees", "You paid $7.50 in fees so far this year, in 1 payment."),
+        ("how much have I deposited", "You deposited $500 so far this year, in 1 payment."),
+        ("any withdrawals", "I see no withdrawals so far this year."),
+        ("when was my last trade", "Your latest trade was on January 5: a purchase of 5 shares of Alpha for $480."),
+    ],
+)
+def test_first_sentence_covers_the_requested_type_and_period(analyze, text, expected):
+    assert analyze("activity_history", text, period=THIS_YEAR).sentences[0] == expected
+
+
+def test_total_without_a_period_says_where_the_records_start(analyze):
+    assert analyze("activity_history", "deposits").sentences[0] == (
+        "You deposited $1,500 since my records start on November 26, 2025, in 2 payments."
+    )
+
+
+def test_period_longer_than_the_records_is_a_stated_limit(analyze):
+    result = analyze("activity_history", "deposits", period=RequestedPeriod("1Y"))
+
+    assert result.sentences[-1].startswith("My records are only complete from November 26, 2025")
+
+
+def test_received_dividends_come_from_the_activities(analyze):
+    result = analyze("dividends", "how much did I receive", period=THIS_YEAR)
+
+    assert result.sentences[0] == "You received $6 in dividends so far this year, in 1 payment."
+
+
+def test_purchase_date_comes_from_the_activities(analyze):
+    assert analyze("holding_position", "when did I buy", "AAA").sentences[0].endswith("you bought Alpha on January 5.")
