@@ -43,7 +43,7 @@ export const test = baseTest.extend<Fixtures>({
         await page.waitForTimeout(REPAINT_DELAY_MS);
         await page.screenshot({
           path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
-          style: '[data-testid="dev-tools"] { display: none }',
+          style: '[data-testid="dev-tools"], .__expo_fast_refresh { display: none }',
         });
       }
     });

@@ -41,7 +41,7 @@ export const brokers = {
     accountCount_one: '{{count}} account',
     accountCount_other: '{{count}} accounts',
     noAccounts: 'Your broker hasn’t shared any accounts yet.',
-    accountSummary: '{{type}} · {{amount}} in cash',
+    cash: '{{amount}} in cash',
     viewPortfolio: 'See my portfolio',
     connectAnother: 'Connect another broker',
   },

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
 import { Note } from '@/components/base/Note';
-import { SkeletonRows } from '@/components/base/SkeletonRows';
-import { GoalCard } from '@/components/features/goals/GoalCard';
+import { GoalCard, GoalCardSkeleton } from '@/components/features/goals/GoalCard';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { QueryState } from '@/components/global/QueryState';
 import { Screen } from '@/components/global/Screen';
@@ -19,7 +18,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>) {
   const isOnline = useIsOnline();
   const goalsQuery = useGoalsQuery();
   const addAction = { label: t('add'), disabled: !isOnline, onPress: () => navigation.navigate('GoalEditor') };
-  const skeleton = [0, 1, 2].map((index) => <SkeletonRows key={index} count={1} className="h-[128px]" />);
+  const skeleton = [0, 1, 2].map((index) => <GoalCardSkeleton key={index} />);
 
   function renderGoals(goals: GoalProgress[]) {
     if (goals.length === 0) {

@@ -45,7 +45,7 @@ describe('Goal editor', () => {
     const createGoal = stubApi('POST /goals', buildGoal());
     const { getCurrentRoute } = await fillNewGoal(' House deposit ', '$150,000.50');
     fireEvent(screen.getByLabelText('Target date'), 'change', new Date(2099, 5, 15));
-    fireEvent(screen.getByLabelText('Roth IRA'), 'valueChange', false);
+    fireEvent.press(screen.getByRole('checkbox', { name: /Roth IRA/ }));
     pressButton('Save goal');
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Origin'));

@@ -7,20 +7,29 @@ import { Section } from '@/components/base/Section';
 import { formatCurrency } from '@/formatting/numbers';
 import type { LinkedAccount } from '@/services/api/generated';
 
+export function AccountTile({ account }: { account: LinkedAccount }) {
+  return account.is_taxable ? <IconTile icon="wallet" /> : <IconTile icon="piggy-bank" tint="teal" />;
+}
+
 export function AccountList({ accounts }: { accounts: LinkedAccount[] }) {
   const { t } = useTranslation('brokers');
   if (accounts.length === 0) return <Note>{t('linked.noAccounts')}</Note>;
 
+  function describeAccount({ name, type, cash_balance, currency }: LinkedAccount): string {
+    const cashText = t('linked.cash', { amount: formatCurrency(cash_balance, currency) });
+    return type && type !== name ? `${type} · ${cashText}` : cashText;
+  }
+
   return (
     <Section title={t('linked.accountCount', { count: accounts.length })}>
-      {accounts.map(({ id, name, type, is_taxable, cash_balance, currency }) => (
+      {accounts.map((account) => (
         <ListRow
-          key={id}
+          key={account.id}
           className="py-3"
-          leading={<IconTile icon={is_taxable ? 'wallet' : 'piggy-bank'} tint={is_taxable ? 'indigo' : 'teal'} />}
-          title={name}
+          leading={<AccountTile account={account} />}
+          title={account.name}
           titleLines={2}
-          subtitle={t('linked.accountSummary', { type, amount: formatCurrency(cash_balance, currency) })}
+          subtitle={describeAccount(account)}
         />
       ))}
     </Section>

@@ -1,9 +1,10 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { Icon } from '@/components/base/Icon';
 import { ListRow } from '@/components/base/ListRow';
 import { Section } from '@/components/base/Section';
-import { SwitchRow } from '@/components/base/SwitchRow';
+import { AccountTile } from '@/components/features/brokers/AccountList';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { GoalProgress, LinkedAccount } from '@/services/api/generated';
 
@@ -39,17 +40,29 @@ export function GoalAccountsField({ accounts, otherGoals }: GoalAccountsFieldPro
 
   return (
     <Section title={t('editor.accounts')} footer={t('editor.accountsNote')}>
-      {accounts.map((account) => (
-        <SwitchRow
-          key={account.id}
-          title={account.name}
-          subtitle={describeAccount(account)}
-          value={selectedIds.includes(account.id)}
-          onValueChange={(isSelected) =>
-            setValue(isSelected ? [...selectedIds, account.id] : selectedIds.filter((id) => id !== account.id))
-          }
-        />
-      ))}
+      {accounts.map((account) => {
+        const isSelected = selectedIds.includes(account.id);
+        return (
+          <ListRow
+            key={account.id}
+            role="checkbox"
+            aria-checked={isSelected}
+            leading={<AccountTile account={account} />}
+            title={account.name}
+            subtitle={describeAccount(account)}
+            trailing={
+              <Icon
+                name={isSelected ? 'check-circle' : 'circle-outline'}
+                size={24}
+                color={isSelected ? 'accent' : 'secondary'}
+              />
+            }
+            onPress={() =>
+              setValue(isSelected ? selectedIds.filter((id) => id !== account.id) : [...selectedIds, account.id])
+            }
+          />
+        );
+      })}
     </Section>
   );
 }

@@ -7,6 +7,8 @@ import { IconTile } from '@/components/base/IconTile';
 import { ListRow } from '@/components/base/ListRow';
 import { Note } from '@/components/base/Note';
 import { ProgressBar } from '@/components/base/ProgressBar';
+import { Skeleton } from '@/components/base/Skeleton';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { Text } from '@/components/base/Text';
 import type { Tint } from '@/constants/colors';
 import { formatCurrency, toNumber } from '@/formatting/numbers';
@@ -81,6 +83,16 @@ export function GoalCard({ goal, tint, onPress }: GoalCardProps) {
           )}
         </View>
       )}
+    </Card>
+  );
+}
+
+export function GoalCardSkeleton() {
+  return (
+    <Card>
+      <SkeletonRows count={1} className="p-0" />
+      <Skeleton className="h-[7px]" />
+      <Skeleton className="h-3 w-1/2" />
     </Card>
   );
 }
