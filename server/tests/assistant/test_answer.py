@@ -27,6 +27,9 @@ def test_identical_results_give_one_section():
 
 
 def test_follow_ups_alternate_between_results():
-    results = [AnalysisResultFactory(follow_ups=["a", "b", "c"]), AnalysisResultFactory(sentences=["Yes."], follow_ups=["x"])]
+    results = [
+        AnalysisResultFactory(follow_ups=["a", "b", "c"]),
+        AnalysisResultFactory(sentences=["Yes."], follow_ups=["x"]),
+    ]
 
     assert compose_answer(results).follow_ups == ["a", "x", "b"]

@@ -20,7 +20,8 @@ NUMBER_PATTERN = re.compile(
     r"(?P<inner_sign>(?<=[$€£¥₹₩₪])[\-−])?"
     r"(?P<number>\d+(?:,\d{3})*(?:\.\d+)?|(?<!\w)\.\d+)"
     rf"(?i: ?(?P<scale>{'|'.join(SCALES)})\b)?"
-    r"(?i:[ -]?(?:(?P<percent>%|per ?cent\b|(?:percentage )?points?\b|pts\b)|(?P<quantity>(?:more )?(?:share|contract)s?\b)"
+    r"(?i:[ -]?(?:(?P<percent>%|per ?cent\b|(?:percentage )?points?\b|pts\b)"
+    r"|(?P<quantity>(?:more )?(?:share|contract)s?\b)"
     rf"|(?P<currency_word>{'|'.join(CURRENCY_SYMBOLS_BY_WORD)})\b))?"
 )
 DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?\b(?![.,]\d|%)"

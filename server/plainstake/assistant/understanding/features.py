@@ -13,6 +13,8 @@ STEM_LENGTH = 5
 MAX_PAIR_DISTANCE = 4
 # Only the kind of a period is a feature, so any date serves as the current one.
 REFERENCE_DATE = date(2030, 12, 31)
+# "Sell NVDA?" asks for options, and "sell NVDA" for an order.
+TENTATIVE_COMMAND_PATTERN = re.compile(r"(?:.*, )?(?:sell|buy|trim|dump|add|exit)\b[^,]*\?", re.IGNORECASE)
 WORD_CLASSES_TEXT = (Path(__file__).parent / "word_classes.toml").read_text(encoding="utf-8")
 CLASSES_BY_WORD = {
     word: f"#{name}" for name, words in tomllib.loads(WORD_CLASSES_TEXT).items() for word in words.split()
@@ -22,7 +24,7 @@ CLASSES_BY_WORD = {
 def split_words(text: str) -> list[str]:
     """Return lower-case words without apostrophes. Every number becomes "0"."""
     text = BENCHMARK_PATTERN.sub("benchmark", text.lower()).replace("'", "")
-    return re.findall(r"[\w/&]+|[%$]", re.sub(r"\d[\d,.]*", "0", text))
+    return re.findall(r"p/[el]\b|[\w&]+|[%$]", re.sub(r"\d[\d,.]*", "0", text))
 
 
 def join_words(text: str) -> str:
@@ -61,7 +63,14 @@ def list_mention_kinds(text: str) -> list[str]:
     """Return each combination of: the kind of period, whether a symbol is named, and whether the user is."""
     classes = list_word_classes(text)
     kinds = [_get_period_kind(text), f"symbol={'#symbol' in classes}", f"owner={'#owner' in classes}"]
-    return [" ".join(subset) for size in range(1, len(kinds) + 1) for subset in combinations(kinds, size)]
+    subsets = [" ".join(subset) for size in range(1, len(kinds) + 1) for subset in combinations(kinds, size)]
+    return [*subsets, "tentative command"] if TENTATIVE_COMMAND_PATTERN.fullmatch(text) else subsets
+
+
+def list_symbol_contexts(text: str) -> list[tuple[str, str]]:
+    """Return the word before and the word after each symbol."""
+    words = ["<start>", *split_words(text), "<end>"]
+    return [(words[index - 1], words[index + 1]) for index, word in enumerate(words) if word == "ticker"]
 
 
 def _list_bigrams(words: list[str]) -> list[str]:

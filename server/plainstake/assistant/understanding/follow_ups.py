@@ -1,7 +1,8 @@
 """Completes a follow-up question from the one before it."""
 
 import re
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
+from decimal import Decimal
 
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
 from plainstake.assistant.understanding.mentions import Mentions
@@ -12,6 +13,7 @@ from plainstake.assistant.understanding.requests import (
     build_request,
     fit_intent_to_period,
 )
+from plainstake.assistant.understanding.sizes import Size, find_size
 
 CONNECTIVE_PATTERN = re.compile(
     r"(?:(?:ok|okay|so|hmm|now|cool|thanks|but)\W+)*(?:and|(?:what|how|wat) ?a?bout|same|also|wbu)\b", re.IGNORECASE
@@ -25,10 +27,15 @@ FILLER_WORDS = frozenset(FILLER_TEXT.split())
 SIZE_PATTERN = re.compile(r"[\d$€£%.,]+k?|\b(?:half|all|third|quarter|shares?|percent|dollars|sold|bought|sell|buy)\b")
 # "It" refers to nothing in "is it time to rebalance" or "how's it going".
 PRONOUN_PATTERN = re.compile(
-    r"\b(?:(?:that|this) (?:stock|one|company|fund|position|holding|etf)|it's|its|their|they|them"
+    r"\b(?:(?:that|this) (?:stock|one|company|fund|position|holding|etf)|the (?:stock(?! market)|company|fund)"
+    r"|it's|its|their|they|them"
     r"|it(?! (?:time|going|all|been|take|make sense|normal|wise|smart|ok|okay|bad|a good (?:time|idea)|too late)\b))\b",
     re.IGNORECASE,
 )
+COMPARISON_PATTERN = re.compile(r"\b(?:vs|versus|compared?|than|against|overlap)\b", re.IGNORECASE)
+REASON_PATTERN = re.compile(r"(?:but )?(?:why|how come|how so)(?: is that| though)?\W*", re.IGNORECASE)
+DEFINITION_WORDS = r"\b(?:what'?s|what|about|and|is|are|does|means?|define|explain|an?|the)\b"
+OWN_FIGURE_PATTERN = re.compile(r"(?:and |so |ok )?(?:(?:what|how)(?: about|'?s| is) )?mine\W*", re.IGNORECASE)
 WHOLE_PORTFOLIO_PATTERN = re.compile(
     r"\b(?:portfolio|holdings|stocks|positions|investments|companies|funds|everything|anything|overall|which|any of)\b",
     re.IGNORECASE,
@@ -54,6 +61,8 @@ def has_connective(mentions: Mentions) -> bool:
 
 def is_fragment(mentions: Mentions) -> bool:
     """Whether the text only names another symbol, period, account or size: "and this year?", "what about 20%?"."""
+    if REASON_PATTERN.fullmatch(mentions.text):
+        return True
     remaining_text = mentions.remaining_text
     has_size = has_connective(mentions) and SIZE_PATTERN.search(remaining_text) is not None
     words = re.findall(r"\w+", SIZE_PATTERN.sub(" ", remaining_text) if has_size else remaining_text)
@@ -67,10 +76,9 @@ def continue_request(previous: AnalysisRequest, mentions: Mentions) -> AnalysisR
     intent = _choose_continued_intent(previous, mentions)
     named = build_request(intent, mentions)
     subject = named if mentions.has_subject else previous
-    size = named if named.amount or named.quantity or named.fraction else previous
-    is_comparison = re.search(r"\b(?:vs|versus|compared)\b", mentions.remaining_text) is not None
-    request = replace(
-        size,
+    size = _continue_size(previous, named, mentions)
+    is_comparison = COMPARISON_PATTERN.search(mentions.text) is not None
+    request = AnalysisRequest(
         intent=intent,
         text=mentions.text,
         previous_text=previous.previous_text or previous.text,
@@ -78,17 +86,36 @@ def continue_request(previous: AnalysisRequest, mentions: Mentions) -> AnalysisR
         holding_reference=subject.holding_reference,
         period=None if intent in TIMELESS_INTENTS else mentions.period or previous.period,
         account_id=named.account_id or previous.account_id,
+        amount=size.amount,
+        quantity=size.quantity,
+        fraction=size.fraction,
         side=named.side or previous.side,
     )
     return fit_intent_to_period(request)
 
 
-def replace_pronoun(text: str, antecedent: Antecedent) -> str:
-    """Return text with its first pronoun replaced by the symbols that it refers to."""
-    if not antecedent.symbols or WHOLE_PORTFOLIO_PATTERN.search(text):
+def replace_pronoun(mentions: Mentions, antecedent: Antecedent) -> str:
+    """Return the question with its first pronoun replaced by what it refers to."""
+    text = mentions.text
+    if antecedent.request.intent == Intent.DEFINITION and OWN_FIGURE_PATTERN.fullmatch(text):
+        term = re.sub(DEFINITION_WORDS, "", antecedent.request.text, flags=re.IGNORECASE).strip(" ?")
+        return f"what is my portfolio's {term}"
+    has_own_subject = mentions.has_subject and not COMPARISON_PATTERN.search(text)
+    if not antecedent.symbols or has_own_subject or WHOLE_PORTFOLIO_PATTERN.search(text):
         return text
     symbols = " and ".join(f"${symbol}" for symbol in antecedent.symbols)
     return PRONOUN_PATTERN.sub(lambda _: symbols, text, count=1)
+
+
+def _continue_size(previous: AnalysisRequest, named: AnalysisRequest, mentions: Mentions) -> Size:
+    """A bare number has the unit of the earlier size: "and if it's 40?" after "10%" is 40%."""
+    number = find_size(mentions.remaining_text).quantity if "share" not in mentions.remaining_text else None
+    if number and previous.amount:
+        return Size(amount=number)
+    if number and previous.intent == Intent.RISK:
+        return Size(fraction=min(number / 100, Decimal(1)))
+    source = named if named.amount or named.quantity or named.fraction else previous
+    return Size(source.amount, source.quantity, source.fraction)
 
 
 def _choose_continued_intent(previous: AnalysisRequest, mentions: Mentions) -> Intent:

@@ -1,6 +1,5 @@
 """Chooses the analyses that answer a message."""
 
-import re
 from dataclasses import dataclass, replace
 
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
@@ -8,15 +7,21 @@ from plainstake.assistant.analyses.results import AnalysisResult
 from plainstake.assistant.understanding import clarification, follow_ups
 from plainstake.assistant.understanding.classifier import IntentClassifier
 from plainstake.assistant.understanding.follow_ups import Antecedent
-from plainstake.assistant.understanding.mentions import SYMBOL_PLACEHOLDER, Mentions, find_mentions
+from plainstake.assistant.understanding.mentions import Mentions, find_mentions
 from plainstake.assistant.understanding.requests import GENERAL_INTENTS, SUBJECT_REQUIRING_INTENTS, build_request
-from plainstake.assistant.understanding.splitting import split_questions
+from plainstake.assistant.understanding.splitting import split_questions, split_topics
+from plainstake.assistant.understanding.unknown_names import ask_about_unknown_name
 from plainstake.assistant.understanding.vocabulary import UserVocabulary
-from plainstake.market_data.search import search_instruments
 
 MAX_FRAGMENT_WORD_COUNT = 5
-# A cashtag, or capitalized words after the first word.
-PROPER_NAME_PATTERN = re.compile(r"\$[A-Za-z]{1,5}\b|(?<=[\w,] )[A-Z][A-Za-z]+(?: [A-Z][A-Za-z]+){0,2}\b|^[A-Z]{3,5}\b")
+MIN_TOPIC_SCORE = 0.5
+# The intents that a noun can name, as in "my dividends and fees".
+TOPIC_INTENTS = frozenset(
+    {
+        *(Intent.PERFORMANCE, Intent.CONCENTRATION, Intent.RISK, Intent.ANALYST_VIEW, Intent.EARNINGS),
+        *(Intent.DIVIDENDS, Intent.GOAL_PROGRESS, Intent.BASKET_STATUS, Intent.ACTIVITY_HISTORY),
+    }
+)
 
 # An analysis to run, or the clarifying question to show in its place.
 Interpretation = AnalysisRequest | AnalysisResult
@@ -31,13 +36,13 @@ class Interpreter:
         """Return one interpretation for each thing that text asks."""
         questions = split_questions(text)
         requests = self._interpret_separately(questions, antecedent) if len(questions) > 1 else []
-        return [*requests] or [self.interpret_question(text, antecedent)]
+        return [*(requests or self._interpret_topics(text))] or [self.interpret_question(text, antecedent)]
 
     def interpret_question(self, text: str, antecedent: Antecedent | None) -> Interpretation:
         mentions = find_mentions(text, self.vocabulary)
-        if antecedent and not mentions.has_subject:
+        if antecedent:
             mentions = self._resolve_pronoun(mentions, antecedent)
-        if unknown_name_result := self._ask_about_unknown_name(mentions):
+        if unknown_name_result := ask_about_unknown_name(mentions, self.classifier):
             return unknown_name_result
         interpretation = self._classify(mentions, antecedent)
         needs_account = isinstance(interpretation, AnalysisRequest) and interpretation.intent not in GENERAL_INTENTS
@@ -58,6 +63,17 @@ class Interpreter:
         alert_count = sum(request.intent == Intent.CREATE_ALERT for request in requests)
         return requests if alert_count <= 1 else []
 
+    def _interpret_topics(self, text: str) -> list[AnalysisRequest]:
+        """Return two requests for "the price target and earnings date for NVDA", and none for a single topic."""
+        mentions = find_mentions(text, self.vocabulary) if " and " in text else None
+        if mentions is None or (mentions.account and mentions.account.account_id is None):
+            return []
+        predictions = [self.classifier.predict_intent(topic) for topic in split_topics(mentions.masked_text)]
+        intents = [prediction.intent for prediction in predictions if prediction.score >= MIN_TOPIC_SCORE]
+        if len(set(intents) & TOPIC_INTENTS) < 2:
+            return []
+        return [build_request(intent, mentions) for intent in intents]
+
     def _classify(self, mentions: Mentions, antecedent: Antecedent | None) -> Interpretation:
         if antecedent and follow_ups.is_fragment(mentions):
             return follow_ups.continue_request(antecedent.request, mentions)
@@ -73,7 +89,7 @@ class Interpreter:
         return self._inherit_subject(request, mentions, antecedent) if antecedent else request
 
     def _resolve_pronoun(self, mentions: Mentions, antecedent: Antecedent) -> Mentions:
-        resolved_text = follow_ups.replace_pronoun(mentions.text, antecedent)
+        resolved_text = follow_ups.replace_pronoun(mentions, antecedent)
         if resolved_text == mentions.text:
             return mentions
         # "What does it mean?" is not about the symbol.
@@ -91,17 +107,3 @@ class Interpreter:
         if not is_continuation or has_own_subject or self.classifier.list_unknown_words(mentions.masked_text):
             return request
         return replace(request, symbols=antecedent.symbols, holding_reference=antecedent.request.holding_reference)
-
-    def _ask_about_unknown_name(self, mentions: Mentions) -> AnalysisResult | None:
-        """Without this, a question about a company that is not in the catalog is answered for the whole portfolio."""
-        names = [] if mentions.has_subject else PROPER_NAME_PATTERN.findall(mentions.masked_text)
-        name = next((name for name in names if name[0] == "$" or self.classifier.list_unknown_words(name)), None)
-        if name is None:
-            return None
-        literal_prediction = self.classifier.predict_intent(mentions.masked_text)
-        prediction = self.classifier.predict_intent(mentions.masked_text.replace(name, SYMBOL_PLACEHOLDER))
-        is_general = literal_prediction.intent in GENERAL_INTENTS and literal_prediction.score > 0 and name[0] != "$"
-        if is_general or prediction.intent not in clarification.SYMBOL_QUESTIONS:
-            return None
-        similar_symbols = [instrument.symbol for instrument in search_instruments(name.lstrip("$"), limit=2)]
-        return clarification.ask_for_instrument(name, prediction.intent, similar_symbols)

@@ -58,7 +58,7 @@ def find_period(text: str, today: date) -> PeriodMatch | None:
 
 
 def _parse_undated(match: re.Match[str], today: date) -> RequestedPeriod:
-    return RequestedPeriod(UNDATED_CODE, match[0])
+    return RequestedPeriod(UNDATED_CODE, f"over {match[0]}" if match[0][0].isdigit() else match[0])
 
 
 def _create_dated_period(label: str, start_date: date, end_date: date | None = None) -> RequestedPeriod:
@@ -209,7 +209,7 @@ PARSERS_BY_PATTERN: dict[str, PeriodParser | str] = {
     r"next month": _parse_next_month,
     r"(?:next|coming) (?P<count>)(?P<unit>quarter|year)": _parse_coming_length,
     r"tomorrow": _parse_tomorrow,
-    r"(?:five|5) (?:trading days|sessions)": "1W",
+    r"(?:five|5) (?:(?:trading )?days?|sessions)|since (?:the|last) weekend": "1W",
     r"2day|24 ?(?:hours|hrs|h)": "1D",
     r"half(?: a)?[ -]year": _parse_half_year,
     r"decade": _parse_decade,

@@ -41,6 +41,8 @@ def fit_intent_to_period(request: AnalysisRequest) -> AnalysisRequest:
         return request
     if period is None or (request.intent == Intent.WEEKLY_CHANGES and WEEKDAY_LABEL_PATTERN.fullmatch(period.label)):
         return replace(request, period=FIXED_PERIODS_BY_INTENT[request.intent])
+    if period.start_date and period.start_date == period.end_date:
+        return replace(request, intent=Intent.DAILY_MOVERS)
     return replace(request, intent=INTENTS_BY_FIXED_PERIOD.get(period.code, Intent.PERFORMANCE))
 
 

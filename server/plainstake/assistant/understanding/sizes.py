@@ -12,9 +12,8 @@ FRACTIONS_BY_PATTERN = {
     r"half|halves?|halved": Decimal("0.5"),
     r"(?:a|one) third": Decimal(1) / 3,
     r"(?:a|one) quarter": Decimal("0.25"),
-    r"(?<!go )all(?! in\b)|everything|entire|whole|the lot|exit|liquidate|(?:close|cash|sell|get|me) out|to zero": Decimal(
-        1
-    ),
+    r"(?<!go )all(?! in\b)|everything|entire|whole|the lot|to zero": Decimal(1),
+    r"exit|liquidate|(?:close|cash|sell|get|me) out|rid of": Decimal(1),
 }
 SCALED_NUMBER = rf"(?P<number>{NUMBER}|\ba(?= grand))(?: ?(?P<multiplier>{'|'.join(MULTIPLIERS)})\b)?"
 # A number after one of these words is a price or a target weight, not a size.
@@ -28,9 +27,7 @@ AMOUNT_PATTERNS = [
     rf"{SCALED_NUMBER} (?:a|per|each|every) month",
     rf"{NOT_A_LEVEL}(?<![$€£])(?P<number>{NUMBER}|\ba) ?(?P<multiplier>k|grand)\b",
 ]
-BARE_QUANTITY_PATTERNS = [
-    rf"{NOT_A_LEVEL}(?<![$€£\w])(?P<number>{NUMBER})(?P<multiplier>)(?! ?(?:%|percent|third|quarter))"
-]
+BARE_QUANTITY_PATTERNS = [rf"{NOT_A_LEVEL}(?<![$€£\w])(?P<number>{NUMBER})(?P<multiplier>)(?! ?(?:%|percent))"]
 PERCENT_PATTERN = re.compile(
     rf"(?<!\bto )(?<!\bi'm up )(?<!\bi'm down )(?<!\bim up )(?<!\bim down )(?P<number>{NUMBER}) ?(?:%|per ?cent\b|pct\b)"
 )

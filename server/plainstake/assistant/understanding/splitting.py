@@ -2,6 +2,8 @@
 
 import re
 
+from plainstake.assistant.understanding.mentions import SYMBOL_PLACEHOLDER
+
 MAX_QUESTION_COUNT = 3
 MIN_QUESTION_WORD_COUNT = 3
 QUESTION_START = (
@@ -26,9 +28,19 @@ def split_questions(text: str) -> list[str]:
     return [*questions, text[start:]]
 
 
+def split_topics(masked_text: str) -> list[str]:
+    """Return the two sides of a single "and", each with the symbol that they share. Otherwise return none."""
+    sides = masked_text.split(" and ")
+    if len(sides) != 2:
+        return []
+    has_symbol = SYMBOL_PLACEHOLDER in masked_text
+    return [f"{side} {SYMBOL_PLACEHOLDER}" if has_symbol and SYMBOL_PLACEHOLDER not in side else side for side in sides]
+
+
 def _is_question(clause: str) -> bool:
     has_question_start = re.search(rf"(?:^|[,.!] ){QUESTION_START}", clause, re.IGNORECASE) is not None
-    return has_question_start and _has_enough_words(clause)
+    is_condition = clause.lower().startswith("what if")
+    return has_question_start and not is_condition and _has_enough_words(clause)
 
 
 def _has_enough_words(clause: str) -> bool:
