@@ -33,9 +33,9 @@ PERCENT_PATTERN = re.compile(
 )
 SIDE_PATTERN = re.compile(
     r"\b(?:(?P<sell>sell?|selling|sold|trim\w*|dump\w*|exit\w*|reduc\w+|cut\w*|(?:un|off)load\w*|liquidat\w+|ditch|short"
-    r"|rid of|out|close|flatten|profits?|lighten|swap|switch|replace)"
-    r"|(?P<buy>buy\w*|bought|purchas\w+|add\w*|invest\w*|put(?! in (?:an?|my) )|acquire|grab|pick up|top up|load up"
-    r"|increas\w+|doubl\w+|into|get me(?! out)|long))\b"
+    r"|rid of|out|close|flatten|profits?|lighten|swap|switch|replace|unwind|halve|shave|stop loss|for cash)"
+    r"|(?P<buy>buy\w*|bought|purchas\w+|add\w*|invest\w*|put(?! in (?:an?|my) )|spend|acquire|grab|pick up|top up|load up"
+    r"|increas\w+|doubl\w+|into|get me(?! out)|go long))\b"
 )
 
 
