@@ -6,7 +6,7 @@ import { type ListMessagesResponse, type Message, listMessagesInfiniteQueryKey }
 /** Pages and their messages are ordered newest first. */
 export type MessagePages = InfiniteData<ListMessagesResponse>;
 
-const EMPTY_PAGES: MessagePages = { pages: [{ results: [], next: null }], pageParams: [{}] };
+const EMPTY_PAGES: MessagePages = { pages: [{ results: [], next: null }], pageParams: [undefined] };
 
 export function getMessagesKey(conversationId: string) {
   return listMessagesInfiniteQueryKey({ path: { conversation_id: conversationId } });

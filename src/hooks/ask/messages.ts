@@ -10,7 +10,7 @@ import {
   askQuestion,
   createConversation,
   getConversationQueryKey,
-  listMessagesInfiniteOptions,
+  listMessages,
   retryAnswerMutation,
 } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
@@ -34,11 +34,12 @@ export interface Question {
 }
 
 export function useMessagesQuery(conversationId: string, isStored: boolean) {
-  const path = { conversation_id: conversationId };
   return useInfiniteQuery({
-    ...listMessagesInfiniteOptions({ path }),
+    queryKey: getMessagesKey(conversationId),
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listMessages({ path: { conversation_id: conversationId }, query: { cursor }, signal })).data,
     enabled: isStored,
-    initialPageParam: { path },
+    initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     structuralSharing: (cachedData, newData) =>
       keepNewestRevisions(cachedData as MessagePages | undefined, newData as MessagePages),
