@@ -4,3 +4,8 @@
   margin: 0 auto;
   box-shadow: 0 0 0 1px rgb(128 128 128 / 25%);
 }
+
+/* A multiline field grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -2,7 +2,8 @@ from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
 
-from plainstake.baskets.selectors import ConnectionUsage, get_connection_usage
+from plainstake.baskets.results import ConnectionUsage
+from plainstake.baskets.selectors import get_connection_usage
 from plainstake.brokers.models import BrokerConnection
 from plainstake.goals.selectors import list_connection_goal_names
 from plainstake.users.models import User

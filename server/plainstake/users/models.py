@@ -11,7 +11,7 @@ from plainstake.common.models import BaseModel
 class User(BaseModel, AbstractBaseUser):
     # Sign-in is by one-time code or identity token only.
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     email = models.EmailField(unique=True, help_text="Lower case.")
     display_currency = models.CharField(max_length=3, default="USD")

@@ -47,10 +47,11 @@ def request_email_change(*, user: User, email: str) -> None:
 
 def confirm_email_change(*, user: User, email: str, code: str) -> None:
     consume_email_code(email=email, user=user, code=code)
+    previous_email = user.email
     try:
         with transaction.atomic():
             User.objects.filter(id=user.id).update(email=email)
-            notify_previous_email.delay_on_commit(user.email)
+            transaction.on_commit(lambda: notify_previous_email.delay(previous_email), robust=True)
     except IntegrityError as error:
         raise InvalidFieldError("email", "email_in_use", "email belongs to another user.") from error
     user.email = email

@@ -1,6 +1,8 @@
 import { Fragment, type ReactElement, useEffect, useState } from 'react';
 
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { twMerge } from 'tailwind-merge';
 
 import { Text } from '@/components/base/Text';
 import type { AnswerSection } from '@/services/api/generated';
@@ -31,33 +33,44 @@ function sumLengths(sentences: AnswerSection['sentences']): number {
   return sentences.reduce((length, { text }) => length + text.length, 0);
 }
 
-/** One paragraph. Text not yet revealed is transparent, so that the cards below it do not move. */
+/** Text beyond `revealedLength` is transparent, so that the cards below it do not move. */
+function Sentences({ sentences, revealedLength }: Pick<AnswerTextProps, 'sentences'> & { revealedLength: number }) {
+  return sentences.map(({ text, source_numbers }, index) => {
+    const visibleLength = Math.max(revealedLength - sumLengths(sentences.slice(0, index)), 0);
+    const isRevealed = visibleLength >= text.length;
+    return (
+      <Fragment key={index}>
+        {index > 0 && ' '}
+        <Text variant="span">{text.slice(0, visibleLength)}</Text>
+        {!isRevealed && (
+          <Text variant="span" className="text-transparent">
+            {text.slice(visibleLength)}
+          </Text>
+        )}
+        {source_numbers.map((number) => (
+          <NumberBadge key={number} number={number} className={twMerge('ml-0.5 h-4 w-4', !isRevealed && 'opacity-0')} />
+        ))}
+      </Fragment>
+    );
+  });
+}
+
+/** The first sentence, which answers the question, stands above the rest. */
 export function AnswerText({ sentences, isLive }: AnswerTextProps): ReactElement | null {
   const revealedLength = useRevealedLength(sumLengths(sentences), isLive);
   if (sentences.length === 0) return null;
+  const [headline, details] = [sentences.slice(0, 1), sentences.slice(1)];
 
   return (
-    <Text className="px-1 text-[16px] leading-[24px]">
-      {sentences.map(({ text, source_numbers }, index) => {
-        const visibleLength = Math.max(revealedLength - sumLengths(sentences.slice(0, index)), 0);
-        const isRevealed = visibleLength >= text.length;
-        return (
-          <Fragment key={index}>
-            {index > 0 && ' '}
-            <Text variant="span" className={index === 0 ? 'font-semibold' : undefined}>
-              {text.slice(0, visibleLength)}
-              {!isRevealed && (
-                <Text variant="span" className="text-transparent">
-                  {text.slice(visibleLength)}
-                </Text>
-              )}
-            </Text>
-            {source_numbers.map((number) => (
-              <NumberBadge key={number} number={number} className={`ml-0.5 h-4 w-4 ${isRevealed ? '' : 'opacity-0'}`} />
-            ))}
-          </Fragment>
-        );
-      })}
-    </Text>
+    <View className="gap-1.5 px-1">
+      <Text className="text-[16px] font-semibold leading-[23px]">
+        <Sentences sentences={headline} revealedLength={revealedLength} />
+      </Text>
+      {details.length > 0 && (
+        <Text>
+          <Sentences sentences={details} revealedLength={revealedLength - sumLengths(headline)} />
+        </Text>
+      )}
+    </View>
   );
 }

@@ -13,6 +13,8 @@ import { createWebPageOpener } from '@/services/device/webPages';
 
 import { NumberBadge } from './NumberBadge';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function Reasoning({ steps }: { steps: ReasoningStep[] }): ReactElement {
   const { t } = useTranslation('ask');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -63,7 +65,7 @@ function SourceRow({ source, number }: { source: AnswerSource; number: number })
         <Text variant="span" tone="primary">
           {title}
         </Text>
-        {` · ${publisher} · ${formatShortDate(date)}`}
+        {` · ${publisher} · ${formatShortDate(date).replaceAll(' ', NO_BREAK_SPACE)}`}
       </Text>
       {openPage ? <Icon name="open-in-new" size={16} color="secondary" /> : null}
     </Touchable>
