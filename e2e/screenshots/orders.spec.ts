@@ -3,13 +3,13 @@ import type { APIRequestContext } from '@playwright/test';
 import { expect, test } from '../fixtures';
 import { confirmOnDevice, createDraft, getFirstAccount } from '../orderSteps';
 
-async function createRebalance(api: APIRequestContext): Promise<string> {
+async function createRebalance(api: APIRequestContext, overrides: object = {}): Promise<string> {
   const items = [
     { symbol: 'NVDA', target_weight: '0.4', assigned_quantity: '8' },
     { symbol: 'AMD', target_weight: '0.3' },
     { symbol: 'TSM', target_weight: '0.3' },
   ];
-  const data = { name: 'Chip makers', account_id: (await getFirstAccount(api)).id, items };
+  const data = { name: 'Chip makers', account_id: (await getFirstAccount(api)).id, items, ...overrides };
   const basket = await (await api.post('/baskets', { data })).json();
   return (await (await api.post(`/baskets/${basket.id}/rebalance`)).json()).id;
 }
@@ -141,10 +141,49 @@ test('orders of a lost connection', async ({ app, page, server, capture }) => {
   await capture('status-unknown');
 });
 
+test.describe('hard content', () => {
+  const day = '2026-03-03';
+  test.use({
+    viewport: { width: 320, height: 640 },
+    scenario: {
+      benchmark: { [day]: 1000 },
+      fx_rates: { JPY: { [day]: 150 } },
+      instruments: ['GOOGL', 'BRK.B'].map((symbol) => ({ symbol, closes: { [day]: 1234.56 } })),
+      accounts: [
+        {
+          broker_id: 'cedar',
+          name: 'Joint retirement savings account',
+          currency: 'JPY',
+          holdings: [{ symbol: 'GOOGL', quantity: 1234.000123, cost_basis: 300_000_000 }],
+        },
+      ],
+    },
+  });
+
+  test('rebalance in two steps', async ({ app, page, capture }) => {
+    const api = await app.signIn({ brokerIds: ['cedar'], mode: 'trading' });
+    const items = ['GOOGL', 'BRK.B'].map((symbol) => ({ symbol, target_weight: '0.5' }));
+    const name = 'Companies that I plan to keep for a very long time';
+    await app.openScreen('OrderReview', {
+      batchId: await createRebalance(api, { name, items, include_owned_shares: true }),
+    });
+    await expect(page.getByText('Cash afterwards')).toBeVisible();
+    await capture('narrow-review');
+
+    await confirmOnDevice(page);
+    await expect(page.getByText('See your orders')).toBeVisible();
+    await capture('narrow-status');
+
+    await page.getByText('See your orders').click();
+    await expect(page.getByText('Placed')).toBeVisible();
+    await capture('narrow-list');
+  });
+});
+
 test('loading and failed review', async ({ app, page, capture }) => {
   await app.signIn({ brokerIds: [] });
   await app.openScreen('OrderReview', { batchId: crypto.randomUUID() });
-  await expect(page.getByText('These orders no longer exist.')).toBeVisible();
+  await expect(page.getByText('These orders no longer exist')).toBeVisible();
   await capture('review-missing');
 
   await app.stubPending('order-batches/*');

@@ -62,7 +62,10 @@ export function buildPlacedBatch(order: Partial<OrderDetail>, overrides: Partial
   return buildDraftBatch({ confirmed_at: CREATED_AT, draft_totals: null, orders: [buildOrder(order)], ...overrides });
 }
 
-export function buildOrderAccount(account: Partial<LinkedAccount> = {}, overrides: Partial<OrderAccount> = {}): OrderAccount {
+export function buildOrderAccount(
+  account: Partial<LinkedAccount> = {},
+  overrides: Partial<OrderAccount> = {},
+): OrderAccount {
   return {
     account: buildAccount({ mode: 'trading', can_trade: true, ...account }),
     restriction: null,

@@ -57,6 +57,11 @@ export function useOrderBatchQuery(batchId: string) {
     wasFinished.current = isFinished;
   }, [isFinished, queryClient]);
 
+  const eventCount = query.data?.orders.flatMap(({ events }) => events).length;
+  useEffect(() => {
+    if (eventCount !== undefined) void invalidateOperations(queryClient, ['listOrderBatches']);
+  }, [eventCount, queryClient]);
+
   return query;
 }
 

@@ -76,7 +76,7 @@ export const orders = {
     },
     noAccount: {
       title: 'Connect a broker first',
-      message: 'Orders are placed at a broker that you already use.',
+      message: 'Orders go to the broker you already use.',
       action: 'Connect a broker',
     },
     readOnlyBroker: {
@@ -88,17 +88,19 @@ export const orders = {
     title_one: 'Review order',
     title_other: 'Review orders',
     loadingTitle: 'Orders',
-    notFound: 'These orders no longer exist.',
+    notFound: { title: 'These orders no longer exist', message: 'Your other drafts and past orders are still there.' },
+    openOrders: 'See your orders',
     offline: 'You can confirm when you’re back online. Nothing is sent in the meantime.',
-    estimatedCost: 'Estimated cost of buys',
+    estimatedCost: 'Estimated cost',
+    estimatedCostOfBuys: 'Estimated cost of buys',
     estimatedProceeds: 'Estimated proceeds',
     cashAfterwards: 'Cash afterwards',
-    gain: 'Realizes a gain of about {{amount}}',
-    loss: 'Realizes a loss of about {{amount}}',
-    unknownGain: 'Gain unknown: no cost from your broker',
+    gain: 'Estimated gain {{amount}}',
+    loss: 'Estimated loss {{amount}}',
+    unknownGain: 'Gain or loss unknown',
     previousDraft: 'Was {{shares}} at {{price}}',
     priceNote: 'Prices are estimates from {{time}}. Nothing goes to your broker until you confirm.',
-    taxNote: 'Gains use your average cost. In this account they may be taxed.',
+    taxNote: 'Selling realizes the gain or loss on your average cost. In this account, gains may be taxed.',
     secondStepNote:
       'Your cash doesn’t cover every buy yet. Once the sales fill, we’ll prepare the rest for you to review.',
     marketClosed: {
@@ -166,6 +168,7 @@ export const orders = {
       unknown: 'No answer from your broker',
     },
     brokerReference: 'Broker’s reference: {{id}}',
+    secondStep: 'The buys that waited for these sales get their own review.',
     holdingsUpdated: 'Your holdings are up to date.',
     cancel: {
       action: 'Cancel order',
@@ -191,13 +194,13 @@ export const orders = {
   },
   enableTrading: {
     title: 'Trading',
-    heading: 'Turn on trading at {{broker}}',
-    message: 'Today Plainstake can only read your accounts. With trading on, it can also send orders that you approve.',
+    heading: 'Turn on trading',
+    message: 'Plainstake will be able to send orders that you approve to {{broker}}.',
     offline: 'You can turn on trading when you’re back online.',
     points: {
       confirmation: {
         title: 'You confirm every order',
-        text: 'Each one needs your review and your face, fingerprint or passcode. That includes recurring investments.',
+        text: 'Even recurring ones need your face, fingerprint or passcode.',
       },
       custody: {
         title: 'Your money stays at your broker',
@@ -205,7 +208,7 @@ export const orders = {
       },
       risk: {
         title: 'Orders use real money',
-        text: 'They fill at the market price, which can differ from our estimate. A filled order can’t be undone.',
+        text: 'They fill at the market price, not at our estimate, and a fill can’t be undone.',
       },
       control: { title: 'You can stop at any time', text: 'Remove the connection in Settings to end all access.' },
     },

@@ -1,9 +1,9 @@
-import { stubApi } from '@test/api';
-import { buildConnection } from '@test/factories/brokers';
-import { renderScreen, setOnline } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { LinkedConnection } from '@/services/api/generated';
+import { stubApi } from '@test/api';
+import { buildConnection } from '@test/factories/brokers';
+import { renderScreen, setOnline } from '@test/render';
 
 const CONTINUE_BUTTON = { name: 'Continue to Alder Securities' };
 

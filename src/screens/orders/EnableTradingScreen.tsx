@@ -70,8 +70,8 @@ export function EnableTradingScreen({ navigation, route }: ScreenProps<'EnableTr
       }
     >
       <OfflineBanner message={t('enableTrading.offline')} />
-      <ScreenIntro icon="swap-horizontal" title={t('enableTrading.heading', { broker })}>
-        {t('enableTrading.message')}
+      <ScreenIntro icon="swap-horizontal" title={t('enableTrading.heading')}>
+        {t('enableTrading.message', { broker })}
       </ScreenIntro>
       <Section>
         {POINTS.map(({ key, icon, tint }) => (

@@ -1,12 +1,15 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { OrdersParamList } from '@/navigation/routes/orders';
 import { replyWithError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { buildOrder, buildOrderAccount } from '@test/factories/orders';
 import { renderScreen, setOnline } from '@test/render';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { OrdersParamList } from '@/navigation/routes/orders';
-
-async function renderForm(params: Partial<OrdersParamList['OrderForm']> = {}, accounts = [buildOrderAccount({ id: 'account-1' })]) {
+async function renderForm(
+  params: Partial<OrdersParamList['OrderForm']> = {},
+  accounts = [buildOrderAccount({ id: 'account-1' })],
+) {
   stubApi('GET /connections', { results: [buildConnection()] });
   stubApi('GET /orders/context', { symbol: 'AMD', name: 'Advanced Micro Devices', accounts });
   const createOrder = stubApi('POST /orders', buildOrder());
@@ -16,7 +19,8 @@ async function renderForm(params: Partial<OrdersParamList['OrderForm']> = {}, ac
 }
 
 const pressText = (text: string) => act(async () => fireEvent.press(screen.getByText(text)));
-const fillField = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const fillField = (label: string, text: string) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 it('drafts the prefilled order and opens its review', async () => {
   const { getRequestBody, getCurrentRoute } = await renderForm({ side: 'sell', quantity: '3' });

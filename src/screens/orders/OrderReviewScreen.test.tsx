@@ -1,12 +1,17 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { OrderBatchDetail } from '@/services/api/generated';
 import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { buildDraftBatch, buildOrder, buildPlacedBatch } from '@test/factories/orders';
 import { renderScreen, setOnline } from '@test/render';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { OrderBatchDetail } from '@/services/api/generated';
-
-const FILLED_ORDER = { status: 'filled', filled_quantity: '5', average_fill_price: '101', filled_value: '505' } as const;
+const FILLED_ORDER = {
+  status: 'filled',
+  filled_quantity: '5',
+  average_fill_price: '101',
+  filled_value: '505',
+} as const;
 
 async function renderReview(batch: OrderBatchDetail = buildDraftBatch()) {
   stubApi('GET /connections', { results: [buildConnection({ id: 'connection-1', mode: 'trading' })] });
@@ -28,9 +33,9 @@ describe('drafts', () => {
   });
 
   it.each([
-    ['200', 'Realizes a gain of about $200.00'],
-    ['-50', 'Realizes a loss of about $50.00'],
-    [null, 'Gain unknown: no cost from your broker'],
+    ['200', 'Estimated gain $200.00'],
+    ['-50', 'Estimated loss $50.00'],
+    [null, 'Gain or loss unknown'],
   ])('describes a realized gain of %s', async (gain, expectedText) => {
     await renderReview(buildDraftBatch({ orders: [buildOrder({ side: 'sell', estimated_realized_gain: gain })] }));
 

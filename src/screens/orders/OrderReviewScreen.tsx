@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
 import { Skeleton } from '@/components/base/Skeleton';
 import { SkeletonCard } from '@/components/base/SkeletonCard';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
@@ -19,12 +20,28 @@ export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderRevie
   const query = useOrderBatchQuery(route.params.batchId);
   const batch = query.data;
 
+  if (getErrorStatus(query.error) === 404) {
+    const action = { label: t('review.openOrders'), onPress: () => navigation.popTo('Orders') };
+    return (
+      <Screen variant="modal" title={t('review.loadingTitle')}>
+        <EmptyState
+          icon="receipt-text"
+          title={t('review.notFound.title')}
+          message={t('review.notFound.message')}
+          action={action}
+        />
+      </Screen>
+    );
+  }
   if (batch?.draft_totals) {
+    const drafts = listDrafts(batch);
     return (
       <Screen
+        // Replacement drafts start a new review, scrolled to the notice that explains them.
+        key={drafts[0]?.id}
         variant="modal"
-        title={t('review.title', { count: listDrafts(batch).length })}
-        footer={<DraftActions key={batch.id} batch={batch} onDiscarded={navigation.goBack} />}
+        title={t('review.title', { count: drafts.length })}
+        footer={<DraftActions batch={batch} onDiscarded={navigation.goBack} />}
       >
         <DraftReview batch={batch} totals={batch.draft_totals} />
       </Screen>
@@ -39,7 +56,6 @@ export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderRevie
     >
       <QueryState
         query={query}
-        errorMessage={getErrorStatus(query.error) === 404 ? t('review.notFound') : undefined}
         skeleton={
           <>
             <Skeleton className="mx-1 my-3 h-7 w-3/5" />

@@ -1,9 +1,9 @@
-import { replyWithError, stubApi } from '@test/api';
-import { buildDraftBatch, buildPlacedBatch } from '@test/factories/orders';
-import { renderScreen } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OrderBatchSummary } from '@/services/api/generated';
+import { replyWithError, stubApi } from '@test/api';
+import { buildDraftBatch, buildPlacedBatch } from '@test/factories/orders';
+import { renderScreen } from '@test/render';
 
 function renderOrders(batchesByStage: Record<string, OrderBatchSummary[]>) {
   stubApi('GET /order-batches', ({ query }) => ({ results: batchesByStage[query.stage ?? ''] ?? [], next: null }));
@@ -11,7 +11,9 @@ function renderOrders(batchesByStage: Record<string, OrderBatchSummary[]>) {
 }
 
 it('reopens a draft', async () => {
-  const { getCurrentRoute } = await renderOrders({ draft: [buildDraftBatch({ kind: 'recurring', basket_name: 'Chips' })] });
+  const { getCurrentRoute } = await renderOrders({
+    draft: [buildDraftBatch({ kind: 'recurring', basket_name: 'Chips' })],
+  });
 
   fireEvent.press(await screen.findByText('Recurring investment in Chips'));
 

@@ -11,6 +11,7 @@ import { Banner } from '@/components/global/Banner';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { Sheet } from '@/components/global/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OrderBatchDetail, OrderDetail } from '@/services/api/generated';
 
 import { CancelOrderButton } from './CancelOrderButton';
@@ -58,6 +59,14 @@ function OrderList({ batch }: { batch: OrderBatchDetail }) {
   );
 }
 
+function SecondStepNotice({ isWaiting }: { isWaiting: boolean }) {
+  const { t } = useTranslation('orders');
+  const navigation = useAppNavigation();
+  if (isWaiting) return <Note icon="debug-step-over">{t('review.secondStepNote')}</Note>;
+  const action = { label: t('review.openOrders'), onPress: () => navigation.popTo('Orders') };
+  return <Banner icon="debug-step-over" message={t('progress.secondStep')} action={action} />;
+}
+
 /** The live status of a batch that has no drafts left. `isStale` means that the latest poll failed. */
 export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isStale: boolean }) {
   const { t } = useTranslation('orders');
@@ -92,9 +101,7 @@ export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isS
         </>
       )}
       {orders.length === 1 ? <OrderDetails order={firstOrder} batch={batch} /> : <OrderList batch={batch} />}
-      {batch.has_second_step && hasActiveSell && batch.is_in_progress && (
-        <Note icon="debug-step-over">{t('review.secondStepNote')}</Note>
-      )}
+      {batch.has_second_step && hasActiveSell && <SecondStepNotice isWaiting={batch.is_in_progress} />}
       {orders.some(hasFill) && !batch.is_in_progress && batch.account_id !== null && (
         <Note icon="check-circle">{t('progress.holdingsUpdated')}</Note>
       )}

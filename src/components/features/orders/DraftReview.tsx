@@ -58,7 +58,10 @@ export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals
       <Section>
         <ValueRow label={t('availableCash')} value={formatCurrency(totals.available_cash, currency)} />
         {hasBuys && (
-          <ValueRow label={t('review.estimatedCost')} value={formatCurrency(totals.estimated_cost, currency)} />
+          <ValueRow
+            label={t(hasSells ? 'review.estimatedCostOfBuys' : 'review.estimatedCost')}
+            value={formatCurrency(totals.estimated_cost, currency)}
+          />
         )}
         {hasSells && (
           <ValueRow label={t('review.estimatedProceeds')} value={formatCurrency(totals.estimated_proceeds, currency)} />
