@@ -1,9 +1,10 @@
 """Collects the parts of one answer."""
 
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
 from functools import cached_property
+from itertools import islice
 
 from babel import dates
 
@@ -136,11 +137,13 @@ class AnswerBuilder(FigureFormatter):
             self.format_date(source.date)
         return f"[{self._sources.index(source) + 1}]"
 
-    def set_list_card(self, title: str, rows: Sequence[ListCardRow]) -> None:
-        if len(rows) > MAX_LIST_ROW_COUNT:
-            title = f"{title} ({self.format_number(MAX_LIST_ROW_COUNT)} of {self.format_number(len(rows))})"
-        if rows:
-            self.card = AnswerCard(list=ListCard(title, list(rows[:MAX_LIST_ROW_COUNT])))
+    def set_list_card(self, title: str, rows: Iterable[ListCardRow]) -> None:
+        """Pass a generator for a long list: only the rows that are shown, and one more, are formatted."""
+        first_rows = list(islice(rows, MAX_LIST_ROW_COUNT + 1))
+        if len(first_rows) > MAX_LIST_ROW_COUNT:
+            title = f"{title} ({self.format_number(MAX_LIST_ROW_COUNT)} shown)"
+        if first_rows:
+            self.card = AnswerCard(list=ListCard(title, first_rows[:MAX_LIST_ROW_COUNT]))
 
     def set_contributions_card(self, amounts: Mapping[str, Decimal], other_amount: Decimal = Decimal(0)) -> None:
         """Show the largest amounts by symbol, and one row for the rest, so that the rows add up to the total."""

@@ -58,7 +58,7 @@ class FigureFormatter:
     def format_points(self, difference: Number) -> str:
         """Format the size of a difference between two returns."""
         points = _to_decimal(difference) * 100
-        text = self._format_decimal("percent", points, 1 if abs(points) >= 1 else 2, "never")
+        text = self._format_decimal("percent", points, 1 if _round(points, 1) else 2, "never")
         return f"{text} percentage point{'' if text == '1' else 's'}"
 
     def format_number(self, value: Number, digits: int = 1) -> str:

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT
+from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_instrument, build_scenario
 
 
 def test_day_move_cites_the_news_on_its_main_cause(portfolio, analyze):
@@ -31,6 +31,19 @@ def test_losers_question_starts_with_the_largest_loss(portfolio, analyze):
 
 def test_move_without_news_says_so(portfolio, analyze):
     assert analyze("daily_movers", "why", "BBB").sentences[-1] == "I found no news on Bravo to explain it."
+
+
+def test_news_of_the_previous_day_is_dated(load_scenario, link_broker, user, analyze):
+    news = [{"date": "2026-03-02", "title": "Alpha slips", "publisher": "Example Wire"}]
+    load_scenario(
+        build_scenario([DEFAULT_ACCOUNT]) | {"instruments": [build_instrument("AAA", "Alpha", 96, news=news)]}
+    )
+    link_broker(user)
+
+    assert (
+        analyze("daily_movers", "why", "AAA").sentences[-1]
+        == "I found no news that day, but on March 2 Example Wire reported “Alpha slips.”[1]"
+    )
 
 
 def test_weekend_names_the_last_trading_day(portfolio, analyze, clock):

@@ -86,9 +86,11 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
     answer.follow_ups = ["How much have I deposited?", "What have I paid in fees?", "What were my last trades?"]
     period = answer.request.period or RequestedPeriod(Period.ALL)
     activities = [item for item in load_activities(answer, period) if not topic.types or item.type in topic.types]
+    preposition = "of" if topic_key in ("purchases", "sales") else "for"
     names = join_words([answer.get_name(symbol) for symbol in answer.symbols])
     scope_phrase = (
-        f"{f' for {names}' if names else ''}{answer.account_phrase} {describe_activity_period(answer, period)}"
+        f"{f' {preposition} {names}' if names else ''}{answer.account_phrase} "
+        f"{describe_activity_period(answer, period)}"
     )
     if answer.has_mention(r"reali[sz]ed"):
         answer.add_sentence("I don’t have the realized gain on past sales; your broker’s statement shows that.")
@@ -110,7 +112,7 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
     add_coverage_limit(answer, period)
     if topic_key == "fees" and any(position.is_fund for position in answer.portfolio.holdings):
         answer.add_sentence("Funds also take a yearly fee out of their price, which never shows up as a charge.")
-    answer.set_list_card(capitalize_first(f"{topic.noun}s"), [_build_row(answer, item) for item in activities])
+    answer.set_list_card(f"Latest {topic.noun}s", (_build_row(answer, item) for item in activities))
 
 
 def _describe_total(

@@ -156,7 +156,7 @@ def _answer_comparison(
         "Compared each target with its price",
         "Average target ÷ latest price − 1, for each target that has a source and a date.",
     )
-    rows = [
+    rows = (
         ListCardRow(
             label=answer.get_name(symbol),
             value=answer.format_percent(gaps[symbol], "always"),
@@ -165,6 +165,6 @@ def _answer_comparison(
             symbol=symbol,
         )
         for symbol in ranked_symbols
-    ]
+    )
     answer.set_list_card("Average target against the price", rows)
     answer.follow_ups = [f"What do analysts think of {ranked_symbols[0]}?", "What is a price target?"]

@@ -65,7 +65,7 @@ def _answer_basket(answer: AnswerBuilder, summary: BasketSummary, detail: str | 
         if sentence := sentences[key]:
             answer.add_sentence(sentence)
     if detail in ("drift", "items"):
-        answer.set_list_card("Weights now", [_build_item_row(answer, item) for item in basket.items])
+        answer.set_list_card("Weights now", (_build_item_row(answer, item) for item in basket.items))
 
 
 def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], detail: str | None) -> None:
@@ -86,7 +86,7 @@ def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], det
             f"{join_limited(answer, off_target_names)} {'has' if len(off_target_names) == 1 else 'have'} drifted from "
             "the target weights."
         )
-    rows = [
+    rows = (
         ListCardRow(
             label=basket.name,
             value="Unknown" if basket.basket_return is None else answer.format_percent(basket.basket_return, "always"),
@@ -94,7 +94,7 @@ def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], det
             tone=get_tone(basket.basket_return),
         )
         for basket in baskets
-    ]
+    )
     answer.set_list_card("Return of the target weights over the past year", rows)
 
 

@@ -95,7 +95,7 @@ def _add_income_sentence(
     top_symbol = next(iter(incomes))
     _add_income_step(answer, rates[top_symbol], incomes[top_symbol])
     if answer.card is None:
-        rows = [
+        rows = (
             ListCardRow(
                 label=answer.get_name(symbol),
                 value=answer.format_amount(income),
@@ -103,7 +103,7 @@ def _add_income_sentence(
                 symbol=symbol,
             )
             for symbol, income in incomes.items()
-        ]
+        )
         answer.set_list_card("Dividends a year", rows)
 
 
@@ -181,7 +181,7 @@ def _add_next_sentences(answer: AnswerBuilder, rates: list[DividendRate]) -> Non
     if window and not due_rates:
         answer.add_sentence(f"None of your holdings has a dividend date {window.phrase}.")
     answer.add_sentence(_describe_next_dividend(answer, (due_rates or announced_rates)[0]))
-    rows = [
+    rows = (
         ListCardRow(
             answer.get_name(rate.symbol),
             answer.format_date(rate.next_ex_date),
@@ -190,7 +190,7 @@ def _add_next_sentences(answer: AnswerBuilder, rates: list[DividendRate]) -> Non
         )
         for rate in announced_rates
         if rate.next_ex_date and rate.next_amount
-    ]
+    )
     answer.set_list_card("Coming ex-dividend dates", rows)
 
 
@@ -242,10 +242,10 @@ def _add_received_sentences(answer: AnswerBuilder) -> None:
     else:
         answer.add_sentence(f"I see no dividends paid to you{source}{answer.account_phrase} {period_phrase}.")
     add_coverage_limit(answer, period)
-    rows = [
+    rows = (
         ListCardRow(answer.get_name(symbol) if symbol else "Other", answer.format_amount(amount), symbol=symbol)
         for symbol, amount in sorted(amounts.items(), key=lambda item: -item[1])
-    ]
+    )
     answer.set_list_card("Dividends received, before tax", rows)
 
 

@@ -114,7 +114,7 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
         if later_dates:
             answer.add_sentence(f"After that: {join_limited(answer, _list_dates(answer, later_dates[:2]))}.")
     _add_stake_sentence(answer, first.symbol)
-    rows = [
+    rows = (
         ListCardRow(
             answer.get_name(item.symbol),
             answer.format_date(item.date),
@@ -122,7 +122,7 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
             symbol=item.symbol,
         )
         for item in upcoming_dates
-    ]
+    )
     answer.set_list_card("Coming earnings", rows)
 
 

@@ -129,7 +129,8 @@ def _add_news_sentences(answer: AnswerBuilder, daily: DailyMovers, movers: Seque
     stories = [(mover, source) for mover in movers if (source := find_news(mover))]
     for mover, source in stories[:MAX_NAMED_COUNT]:
         answer.add_sentence(
-            f"{answer.get_name(mover.symbol)} {describe_effect(answer, mover)}, and the news was “{source.title}.”",
+            f"{answer.get_name(mover.symbol)} {describe_effect(answer, mover)}, and its latest news is "
+            f"“{source.title}.”",
             source,
         )
     if not stories:

@@ -130,7 +130,7 @@ def _answer_comparison(answer: AnswerBuilder, symbols: list[str], detail: str | 
             add_description(answer, instrument)
     answer.add_sentence("Past returns don’t show which will do better next.")
     answer.add_step("Compared total returns", "Each one’s price change plus reinvested dividends, over the same dates.")
-    rows = [
+    rows = (
         ListCardRow(
             answer.get_name(symbol),
             answer.format_percent(returns[symbol], "always"),
@@ -138,6 +138,6 @@ def _answer_comparison(answer: AnswerBuilder, symbols: list[str], detail: str | 
             symbol=symbol,
         )
         for symbol in ranked_symbols
-    ]
+    )
     answer.set_list_card(f"Return {describe_period(period)}", rows)
     answer.follow_ups = [f"How risky is {symbol}?" for symbol in symbols]

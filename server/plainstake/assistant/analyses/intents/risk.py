@@ -169,7 +169,7 @@ def _answer_ranking(answer: AnswerBuilder, risk: PortfolioRisk, *, is_safest: bo
             f"{answer.get_name(driver.symbol)} moves your total more, because it’s "
             f"{answer.format_percent(driver.weight)} of it."
         )
-    rows = [
+    rows = (
         ListCardRow(
             label=answer.get_name(position.symbol),
             value=answer.format_percent(position.statistics.volatility or 0),
@@ -179,7 +179,7 @@ def _answer_ranking(answer: AnswerBuilder, risk: PortfolioRisk, *, is_safest: bo
             symbol=position.symbol,
         )
         for position in positions
-    ]
+    )
     answer.set_list_card("Volatility", rows)
     answer.follow_ups.insert(0, f"What if {first.symbol} falls 30%?")
 

@@ -140,7 +140,7 @@ def _answer_gain(answer: AnswerBuilder) -> None:
         answer.add_sentence(f"The biggest part comes from {answer.get_name(main_position.symbol)}, {change}.")
     if unknown_names := [answer.get_name(item.symbol) for item in answer.portfolio.holdings if item.gain is None]:
         answer.add_sentence(f"I left out {join_limited(answer, unknown_names)}, where the gain is unknown.")
-    answer.set_list_card("Gain since you bought", [build_gain_row(answer, item) for item in ranked_positions])
+    answer.set_list_card("Gain since you bought", (build_gain_row(answer, item) for item in ranked_positions))
 
 
 def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> None:
@@ -179,7 +179,7 @@ def _answer_accounts(answer: AnswerBuilder) -> None:
         f"{answer.format_count(len(accounts), 'account')}: {join_limited(answer, parts)}."
     )
     _add_split_sentence(answer)
-    rows = [ListCardRow(item.name, value, item.broker_name) for item, value in zip(accounts, values, strict=True)]
+    rows = (ListCardRow(item.name, value, item.broker_name) for item, value in zip(accounts, values, strict=True))
     answer.set_list_card("Accounts", rows)
 
 
@@ -233,7 +233,7 @@ def _add_total_step(answer: AnswerBuilder) -> None:
 
 
 def _set_holdings_card(answer: AnswerBuilder) -> None:
-    rows = [
+    rows = (
         ListCardRow(
             label=answer.get_name(position.symbol),
             value="No price" if position.value is None else answer.format_amount(position.value),
@@ -242,5 +242,5 @@ def _set_holdings_card(answer: AnswerBuilder) -> None:
             symbol=position.symbol,
         )
         for position in answer.portfolio.holdings
-    ]
+    )
     answer.set_list_card("Holdings", rows)

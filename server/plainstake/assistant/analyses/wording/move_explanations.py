@@ -38,7 +38,11 @@ def add_event_sentences(answer: AnswerBuilder, mover: Mover) -> None:
         if event.kind != "news":
             answer.add_sentence(_describe_event(answer, mover, event))
     if source := find_news(mover):
-        answer.add_sentence(f"That came as {source.publisher} reported “{source.title}.”", source)
+        is_same_day = source.date == answer.portfolio.trading_day
+        opening = (
+            "That came as" if is_same_day else f"I found no news that day, but on {answer.format_date(source.date)}"
+        )
+        answer.add_sentence(f"{opening} {source.publisher} reported “{source.title}.”", source)
     elif not mover.explanation.events and not answer.is_fund(mover.symbol):
         answer.add_sentence(f"I found no news on {answer.get_name(mover.symbol)} to explain it.")
 

@@ -22,8 +22,10 @@ from plainstake.portfolio.results.overview import Position
 from plainstake.portfolio.selectors.holdings import get_holding_detail
 
 SIDE_PATTERNS = {
-    "sell": r"\bsell|\btrim|\bexit|\bdump|offload|take (some |my )?(profit|off|out)|cash (out|in on)|get (out|rid)|\bcut\b"
-    r"|reduce|lighten|\bclose\b|liquidate|scale back|for cash",
+    "sell": (
+        r"\bsell|\btrim|\bexit|\bdump|offload|take (some |my )?(profit|off|out)|cash (out|in on)|get (out|rid)|\bcut\b"
+        r"|reduce|lighten|\bclose\b|liquidate|scale back|for cash"
+    ),
     "buy": r"\bbuy|\badd|\bput\b|\binvest\b|\bmore\b|double down|average down|top up|pick up|purchase|increase",
 }
 

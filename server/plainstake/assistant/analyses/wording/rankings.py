@@ -60,7 +60,7 @@ def answer_gain_ranking(answer: AnswerBuilder, *, is_worst: bool) -> None:
         f"{answer.format_amount(positions[0].cost_basis or Decimal(0))} paid = "
         f"{answer.format_amount(positions[0].gain or Decimal(0))}. Dividends aren’t included.",
     )
-    answer.set_list_card("Gain since you bought", [build_gain_row(answer, position) for position in positions])
+    answer.set_list_card("Gain since you bought", (build_gain_row(answer, position) for position in positions))
     answer.follow_ups = [
         f"What are my options for {positions[0].symbol}?",
         f"Which is my {'best' if is_worst else 'worst'} holding?",
