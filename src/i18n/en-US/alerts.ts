@@ -119,8 +119,6 @@ export const alerts = {
     kinds: { price_below: 'Drops below', price_above: 'Rises above', pct_move: 'Big move', recap: 'Recap' },
     kindRequired: 'Choose the kind of alert.',
     symbolLabel: 'Stock or fund',
-    search: 'Search by name or symbol',
-    noMatches: 'Nothing matches “{{query}}”. Check the spelling, or try its symbol.',
     symbolRequired: 'Choose a stock or fund.',
     quoteLine: 'Now {{price}} · {{change}} today',
     changeSymbol: 'Change',

@@ -39,4 +39,16 @@ export const errors = {
   price_unavailable: 'We have no current price for this right now, so nothing was sent. Please try again soon.',
   review_outdated: 'These orders changed. Check them before you confirm.',
   order_in_transit: 'This order is still on its way to your broker. Try again in a moment.',
+
+  basket_limit_reached: 'You’ve reached the limit on baskets. Delete one to add another.',
+  basket_has_open_orders: 'The account can’t change while this basket has open orders.',
+  basket_has_no_account: 'Choose an account for this basket first.',
+  basket_in_other_account: 'This basket’s shares are in another account, so it has to invest there.',
+  basket_changed: 'This basket changed in the meantime. Please try again.',
+  too_many_assigned_shares: 'Some of those shares are no longer free. Check which shares count.',
+  rebalance_in_progress: 'A rebalance is already under way.',
+  nothing_to_trade: 'Prices have moved, and there’s nothing left to trade.',
+  unknown_symbol: 'We no longer have prices for one of these holdings.',
+  insufficient_cash: 'That’s more than the cash you have available.',
+  amount_too_small: 'That isn’t enough to buy a share.',
 } as const;

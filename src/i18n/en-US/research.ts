@@ -1,4 +1,8 @@
 export const research = {
+  picker: {
+    placeholder: 'Search by name or symbol',
+    noMatches: 'Nothing matches “{{query}}”. Check the spelling, or try its symbol.',
+  },
   search: {
     title: 'Search',
     placeholder: 'Company, fund or symbol',

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { FieldGroup } from '@/components/base/FieldGroup';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { AlertIcon, type AlertKind } from './AlertIcon';
-import { FieldGroup } from './FieldGroup';
 import type { AlertFormValues } from './alertFormValues';
 
 const KINDS: AlertKind[] = ['price_below', 'price_above', 'pct_move', 'recap'];

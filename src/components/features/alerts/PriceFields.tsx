@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { FieldGroup } from '@/components/base/FieldGroup';
 import { Note } from '@/components/base/Note';
 import { Section } from '@/components/base/Section';
 import { SymbolTile } from '@/components/base/SymbolTile';
+import { SymbolSearch } from '@/components/features/research/SymbolSearch';
 import { formatPercent, formatPrice } from '@/formatting/numbers';
 import { useInstrumentQuery } from '@/hooks/research/instruments';
 
 import { ActionRow } from './ActionRow';
-import { FieldGroup } from './FieldGroup';
-import { SymbolSearch } from './SymbolSearch';
 import { ThresholdField } from './ThresholdField';
 import type { AlertFormValues } from './alertFormValues';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { FieldGroup } from '@/components/base/FieldGroup';
 import { ListRow } from '@/components/base/ListRow';
 import { Note } from '@/components/base/Note';
 import { Section } from '@/components/base/Section';
@@ -11,7 +12,6 @@ import { parseDate } from '@/formatting/dates';
 import { DAY_CODES, type ScheduleDays, isWeekly, toLocalTimestamp, toScheduleTime } from '@/formatting/schedules';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 
-import { FieldGroup } from './FieldGroup';
 import type { AlertFormValues } from './alertFormValues';
 
 export function RecapFields(): ReactElement {

@@ -18,11 +18,11 @@ const RESULT_COUNT = 4;
 interface SymbolSearchProps {
   isSearching: boolean;
   onSearchingChange: (isSearching: boolean) => void;
-  onSelect: (symbol: string) => void;
+  onSelect: (symbol: string, name: string) => void;
 }
 
 export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: SymbolSearchProps): ReactElement {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation('research');
   const [text, setText] = useState('');
   const searchQuery = useInstrumentSearchQuery(text);
 
@@ -38,7 +38,7 @@ export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: Symbo
       <SearchField
         value={text}
         onChangeText={changeText}
-        placeholder={t('form.search')}
+        placeholder={t('picker.placeholder')}
         maxLength={MAX_SEARCH_LENGTH}
         autoFocus={isSearching}
         onFocus={() => onSearchingChange(true)}
@@ -48,7 +48,7 @@ export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: Symbo
         <QueryState query={searchQuery} skeleton={<SkeletonRows count={2} />}>
           {({ results }) =>
             results.length === 0 ? (
-              <Note>{t('form.noMatches', { query: text.trim() })}</Note>
+              <Note>{t('picker.noMatches', { query: text.trim() })}</Note>
             ) : (
               <Section>
                 {results.slice(0, RESULT_COUNT).map(({ symbol, short_name, name }) => (
@@ -57,7 +57,7 @@ export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: Symbo
                     title={short_name}
                     subtitle={name}
                     leading={<SymbolTile symbol={symbol} />}
-                    onPress={() => onSelect(symbol)}
+                    onPress={() => onSelect(symbol, short_name)}
                   />
                 ))}
               </Section>

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { View } from 'react-native';
 
-import { Text } from '@/components/base/Text';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
 
 interface FieldGroupProps {
   label: string;
@@ -18,11 +19,7 @@ export function FieldGroup({ label, error, children }: FieldGroupProps): ReactEl
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text variant="secondary" tone="loss" role="alert" className="px-1">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

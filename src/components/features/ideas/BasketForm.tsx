@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+
+import { FormikProvider, useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/base/Button';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { Banner } from '@/components/global/Banner';
+import { DiscardChangesSheet } from '@/components/global/DiscardChangesSheet';
+import { OfflineBanner } from '@/components/global/OfflineBanner';
+import { QueryState } from '@/components/global/QueryState';
+import { Screen } from '@/components/global/Screen';
+import { useAssignableSharesQuery, useSaveBasketMutation } from '@/hooks/ideas/baskets';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { getErrorMessage } from '@/services/api/errors';
+import type { BasketDetail } from '@/services/api/generated';
+
+import { OwnedSharesFields } from './OwnedSharesFields';
+import { type BasketFormValues, createBasketSchema, findFormError, toBasketRequest } from './basketFormValues';
+
+interface BasketFormProps {
+  title: string;
+  /** Undefined for a new basket. */
+  basket?: BasketDetail;
+  initialValues: BasketFormValues;
+  /** Shown in the footer, above the save button. */
+  summary?: ReactNode;
+  /** The fields above the owned shares. */
+  children?: ReactNode;
+}
+
+export function BasketForm({ title, basket, summary, children, ...props }: BasketFormProps) {
+  const { t } = useTranslation('ideas');
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const saving = useSaveBasketMutation(basket?.id);
+  const [initialValues] = useState(props.initialValues);
+  // The schema is a function because it depends on a query that depends on the form's account.
+  const formik = useFormik({ initialValues, validationSchema: createSchema, onSubmit: saveBasket });
+  const sharesQuery = useAssignableSharesQuery(formik.values.accountId, basket?.id);
+  const guard = useDiscardGuard(formik.dirty);
+
+  function createSchema(): ReturnType<typeof createBasketSchema> {
+    return createBasketSchema(sharesQuery.data ?? []);
+  }
+
+  function handleSaved({ id }: BasketDetail): void {
+    guard.closeScreen();
+    if (basket) return;
+    navigation.popTo('Tabs', { screen: 'Ideas' });
+    navigation.navigate('BasketDetail', { basketId: id });
+  }
+
+  function saveBasket(values: BasketFormValues): void {
+    if (!findFormError(values, {})) saving.mutate(toBasketRequest(values), { onSuccess: handleSaved });
+  }
+
+  const formError = formik.submitCount > 0 ? findFormError(formik.values, formik.errors) : undefined;
+  const errorMessage = formError ?? (saving.isError ? getErrorMessage(saving.error) : undefined);
+  const footer = (
+    <>
+      {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {summary}
+      <Button
+        label={t(basket ? 'editor.save' : 'editor.create')}
+        disabled={!isOnline}
+        isLoading={saving.isPending}
+        onPress={formik.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <FormikProvider value={formik}>
+      <Screen variant="modal" title={title} footer={footer}>
+        <OfflineBanner message={t('editor.offline')} />
+        {children}
+        {formik.values.accountId !== null && formik.values.items.length > 0 && (
+          <QueryState query={sharesQuery} skeleton={<SkeletonRows count={2} />}>
+            {(assignableShares) => <OwnedSharesFields basket={basket} assignableShares={assignableShares} />}
+          </QueryState>
+        )}
+        <DiscardChangesSheet guard={guard} />
+      </Screen>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/base/IconTile';
+import { ListRow } from '@/components/base/ListRow';
+import { Section } from '@/components/base/Section';
+import { SectionLabel } from '@/components/base/SectionLabel';
+import { SkeletonRows } from '@/components/base/SkeletonRows';
+import { Text } from '@/components/base/Text';
+import { TextLink } from '@/components/base/TextLink';
+import { QueryState } from '@/components/global/QueryState';
+import { formatCurrency, formatLead, formatPercent, getDirection, toNumber } from '@/formatting/numbers';
+import { useBasketsQuery } from '@/hooks/ideas/baskets';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { BasketSummary } from '@/services/api/generated';
+
+import { getThemeStyle } from './themeStyles';
+
+function BasketRow({ basket }: { basket: BasketSummary }) {
+  const { t } = useTranslation('ideas');
+  const navigation = useAppNavigation();
+  const { value, currency, basket_return: basketReturn, benchmark_return: benchmarkReturn } = basket;
+  const details: string[] = [t('holdingCount', { count: basket.item_count })];
+  if (basket.is_off_target) details.push(t('tab.offTarget'));
+  const lead = basketReturn === null || benchmarkReturn === null ? null : basketReturn - benchmarkReturn;
+
+  return (
+    <ListRow
+      leading={<IconTile icon={getThemeStyle(basket.theme).icon} />}
+      title={basket.name}
+      subtitle={details.join(' · ')}
+      onPress={() => navigation.navigate('BasketDetail', { basketId: basket.id })}
+      trailing={
+        <View className="items-end gap-0.5">
+          {toNumber(value) === 0 ? (
+            <Text variant="secondary">{t('tab.notInvested')}</Text>
+          ) : (
+            <Text variant="label" tabular>
+              {formatCurrency(value, currency, { whole: true })}
+            </Text>
+          )}
+          {lead !== null && (
+            <Text variant="secondary" tone={getDirection(formatPercent(lead, { signed: true })) ?? 'secondary'}>
+              {formatLead(lead)}
+            </Text>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+export function BasketList() {
+  const { t } = useTranslation('ideas');
+  const navigation = useAppNavigation();
+  const query = useBasketsQuery();
+  const openEditor = () => navigation.navigate('BasketEditor');
+
+  return (
+    <View>
+      <View className="flex-row items-center justify-between pr-4">
+        <SectionLabel title={t('tab.baskets')} className="shrink" />
+        <TextLink label={t('tab.newBasket')} className="self-center" onPress={openEditor} />
+      </View>
+      <QueryState query={query} skeleton={<SkeletonRows count={1} />}>
+        {(baskets) => (
+          <Section>
+            {baskets.map((basket) => (
+              <BasketRow key={basket.id} basket={basket} />
+            ))}
+            {baskets.length === 0 && (
+              <ListRow
+                leading={<IconTile icon="basket-plus" />}
+                title={t('tab.noBaskets')}
+                subtitle={t('tab.noBasketsHint')}
+                onPress={openEditor}
+              />
+            )}
+          </Section>
+        )}
+      </QueryState>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { useField } from 'formik';
+import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { FieldError } from '@/components/base/FieldError';
+import { Input } from '@/components/base/Input';
+import { ListRow, type ListRowProps } from '@/components/base/ListRow';
+import { SymbolTile } from '@/components/base/SymbolTile';
+import { Text } from '@/components/base/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
+interface NumberFieldRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
+  symbol: string;
+  /** The Formik path of the field. */
+  name: string;
+  label: string;
+  /** Shown while the field's value is null. */
+  defaultText?: string;
+  suffix?: string;
+  accessory?: ReactNode;
+}
+
+/** A holding with a number input at its right. The error takes the row's full width. */
+export function NumberFieldRow(props: NumberFieldRowProps) {
+  const { symbol, name, label, defaultText, suffix, accessory, ...rowProps } = props;
+  const [{ value }, { error, touched }, { setValue, setTouched }] = useField<string | null>(name);
+  const visibleError = touched ? error : undefined;
+
+  return (
+    <View className={visibleError && 'pb-2.5'}>
+      <ListRow
+        {...rowProps}
+        titleLines={2}
+        leading={<SymbolTile symbol={symbol} />}
+        trailing={
+          <View className="flex-row items-center">
+            <View
+              className={twMerge(
+                'flex-row items-center gap-1 rounded-control border border-background bg-background px-2.5',
+                useHasLargeText() ? 'w-[150px]' : 'w-[92px]',
+                visibleError && 'border-loss',
+              )}
+            >
+              <Input
+                aria-label={label}
+                inputMode="decimal"
+                placeholder="0"
+                selectTextOnFocus
+                className="min-h-[44px] py-2 text-right font-semibold"
+                value={value ?? defaultText}
+                onChangeText={(text) => void setValue(text)}
+                onBlur={() => void setTouched(true)}
+              />
+              {suffix ? <Text tone="secondary">{suffix}</Text> : null}
+            </View>
+            {accessory}
+          </View>
+        }
+      />
+      <FieldError message={visibleError} />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/base/Button';
+import { ListRow } from '@/components/base/ListRow';
+import { Section } from '@/components/base/Section';
+import { SymbolTile } from '@/components/base/SymbolTile';
+import { Text } from '@/components/base/Text';
+import { formatCashChange, formatOrderTitle } from '@/components/features/orders/orderText';
+import { useToast } from '@/components/global/Toast';
+import { formatPrice } from '@/formatting/numbers';
+import type { InvestmentProposal, ProposedTrade, RebalanceProposal } from '@/services/api/generated';
+
+import { formatWeight } from './basketText';
+
+interface TradeListProps {
+  title: string;
+  trades: ProposedTrade[];
+  currency: string;
+}
+
+export function TradeList({ title, trades, currency }: TradeListProps) {
+  const { t } = useTranslation(['ideas', 'orders']);
+  return (
+    <Section title={title}>
+      {trades.map((trade) => (
+        <ListRow
+          key={trade.symbol}
+          leading={<SymbolTile symbol={trade.symbol} />}
+          title={formatOrderTitle(trade)}
+          titleLines={0}
+          subtitle={t('orders:estimatedPrice', { price: formatPrice(trade.estimated_price, currency) })}
+          trailing={
+            <Text variant="label" tabular>
+              {formatCashChange(trade, trade.estimated_value, currency)}
+            </Text>
+          }
+        >
+          <Text variant="secondary">
+            {t('trades.weightChange', {
+              current: formatWeight(trade.current_weight ?? 0),
+              resulting: formatWeight(trade.resulting_weight),
+              target: formatWeight(trade.target_weight),
+            })}
+          </Text>
+        </ListRow>
+      ))}
+    </Section>
+  );
+}
+
+/** The trades of a proposal: orders to review, or a list for the broker's own app where the account cannot trade. */
+export function ProposalTradeList({ proposal }: { proposal: RebalanceProposal | InvestmentProposal }) {
+  const { t } = useTranslation('ideas');
+  const { trades, currency, restriction, account } = proposal;
+  const title = restriction
+    ? t('trades.brokerList', { broker: account.broker_name })
+    : t('trades.count', { count: trades.length });
+  return <TradeList title={title} trades={trades} currency={currency} />;
+}
+
+export function CopyTradesButton({ trades }: { trades: ProposedTrade[] }) {
+  const { t } = useTranslation('ideas');
+  const showToast = useToast();
+
+  async function copyTrades(): Promise<void> {
+    await setStringAsync(trades.map(formatOrderTitle).join('\n'));
+    showToast({ message: t('trades.copied') });
+  }
+
+  return (
+    <Button
+      icon="content-copy"
+      label={t('trades.copy')}
+      disabled={trades.length === 0}
+      onPress={() => void copyTrades()}
+    />
+  );
+}

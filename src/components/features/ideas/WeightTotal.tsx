@@ -1,0 +1,38 @@
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/base/Chip';
+import { Icon } from '@/components/base/Icon';
+import { Text } from '@/components/base/Text';
+
+import type { BasketFormValues } from './basketFormValues';
+import { formatWeight } from './basketText';
+import { PERCENT_DECIMALS, equalizeWeights, sumWeights } from './weights';
+
+export function WeightTotal() {
+  const { t } = useTranslation('ideas');
+  const { values, setFieldValue } = useFormikContext<BasketFormValues>();
+  const { total, isComplete } = sumWeights(values.items);
+  if (values.items.length === 0) return null;
+
+  const amount = formatWeight(Math.abs(1 - total), PERCENT_DECIMALS);
+  return (
+    <View className="flex-row items-center gap-2 px-1 py-1">
+      <Icon name={isComplete ? 'check-circle' : 'alert-circle'} size={20} color={isComplete ? 'gain' : 'warning'} />
+      <Text variant="label" aria-live="polite" className="flex-1">
+        {t('editor.total', { total: formatWeight(total, PERCENT_DECIMALS) })}
+        {!isComplete && (
+          <Text variant="span" tone="warning" className="font-normal">
+            {` · ${t(total < 1 ? 'editor.remaining' : 'editor.excess', { amount })}`}
+          </Text>
+        )}
+      </Text>
+      <Chip
+        icon="equal"
+        label={t('editor.evenOut')}
+        onPress={() => void setFieldValue('items', equalizeWeights(values.items))}
+      />
+    </View>
+  );
+}

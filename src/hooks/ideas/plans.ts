@@ -1,0 +1,46 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  type PreviewRecurringPlanData,
+  type RecurringPlanDetail,
+  type RecurringPlanInputRequest,
+  deleteRecurringPlan,
+  previewRecurringPlanOptions,
+  saveRecurringPlan,
+  setRecurringPlanStatus,
+} from '@/services/api/generated';
+
+import { invalidateBaskets, storeBasket } from './baskets';
+
+export function usePlanPreviewQuery(basketId: string, schedule: PreviewRecurringPlanData['query']) {
+  return useQuery({
+    ...previewRecurringPlanOptions({ path: { basket_id: basketId }, query: schedule }),
+    placeholderData: keepPreviousData,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useSavePlanMutation(basketId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: RecurringPlanInputRequest) => saveRecurringPlan({ path: { basket_id: basketId }, body }),
+    onSuccess: ({ data }) => storeBasket(queryClient, data),
+  });
+}
+
+export function usePlanStatusMutation(basketId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (status: RecurringPlanDetail['status']) =>
+      setRecurringPlanStatus({ path: { basket_id: basketId }, body: { status } }),
+    onSuccess: ({ data }) => storeBasket(queryClient, data),
+  });
+}
+
+export function useDeletePlanMutation(basketId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteRecurringPlan({ path: { basket_id: basketId } }),
+    onSuccess: () => void invalidateBaskets(queryClient),
+  });
+}

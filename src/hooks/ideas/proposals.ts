@@ -1,0 +1,48 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  createInvestmentOrders,
+  createRebalanceOrders,
+  discardSecondStep,
+  getRebalanceOptions,
+  previewInvestmentOptions,
+} from '@/services/api/generated';
+
+import { getPollInterval, invalidateBaskets } from './baskets';
+
+export function useRebalanceQuery(basketId: string) {
+  return useQuery({
+    ...getRebalanceOptions({ path: { basket_id: basketId } }),
+    staleTime: 0,
+    refetchInterval: ({ state }) => getPollInterval(state.data?.state === 'orders_open'),
+  });
+}
+
+export function useInvestmentQuery(basketId: string, amount: string) {
+  return useQuery({
+    ...previewInvestmentOptions({ path: { basket_id: basketId }, query: { amount } }),
+    staleTime: 0,
+    placeholderData: keepPreviousData,
+    meta: { isPersisted: false },
+  });
+}
+
+/** A refusal means that the proposal on screen is out of date, so both outcomes invalidate it. */
+function useProposalMutation<Result, Input = void>(mutationFn: (input: Input) => Promise<Result>) {
+  const queryClient = useQueryClient();
+  return useMutation({ mutationFn, onSettled: () => void invalidateBaskets(queryClient) });
+}
+
+export function useDraftRebalanceMutation(basketId: string) {
+  return useProposalMutation(async () => (await createRebalanceOrders({ path: { basket_id: basketId } })).data);
+}
+
+export function useDraftInvestmentMutation(basketId: string) {
+  return useProposalMutation(
+    async (amount: string) => (await createInvestmentOrders({ path: { basket_id: basketId }, body: { amount } })).data,
+  );
+}
+
+export function useDiscardSecondStepMutation(basketId: string) {
+  return useProposalMutation(() => discardSecondStep({ path: { basket_id: basketId } }));
+}
