@@ -50,9 +50,11 @@ def group_by_trading_day(
 
 def apply_splits(balances: Balances, splits: Mapping[str, Decimal]) -> Balances:
     """splits holds new shares per old share, by symbol."""
+    if not splits:
+        return balances
     quantities = balances.quantities
     split_quantities = {symbol: quantities[symbol] * ratio for symbol, ratio in splits.items() if symbol in quantities}
-    return Balances(balances.cash, {**quantities, **split_quantities}) if split_quantities else balances
+    return Balances(balances.cash, {**quantities, **split_quantities})
 
 
 def apply_transactions(balances: Balances, transactions: Sequence[Transaction]) -> Balances:
@@ -69,12 +71,15 @@ def revert_day(balances: Balances, transactions: Sequence[Transaction], splits: 
     return apply_splits(revert_transactions(balances, transactions), inverse_splits)
 
 
-def find_overdrawn_symbols(balances: Balances, previous_balances: Balances) -> set[str]:
-    """Return the symbols that are short in previous_balances only, which means that transactions are missing."""
+def find_overdrawn_symbols(
+    balances: Balances, previous_balances: Balances, transactions: Sequence[Transaction]
+) -> set[str]:
+    """Return the symbols that are short only once transactions is reverted, which means that others are missing."""
     return {
-        symbol
-        for symbol, quantity in previous_balances.quantities.items()
-        if quantity < 0 and balances.quantities.get(symbol, 0) >= 0
+        item.symbol
+        for item in transactions
+        if item.symbol
+        and previous_balances.quantities.get(item.symbol, 0) < 0 <= balances.quantities.get(item.symbol, 0)
     }
 
 

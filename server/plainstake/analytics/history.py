@@ -1,6 +1,6 @@
 """An account's daily valuations: rebuilt backwards from the first sync, and carried forward between syncs."""
 
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence, Set
 from dataclasses import dataclass
 from datetime import date
 from itertools import pairwise
@@ -64,17 +64,22 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
     market = ledger.market
     first_priced_dates = market.first_priced_dates
     first_rate_date = market.rates.get_first_date(market.account_currency) or date.max
-    # These are left out of today's value too, so they need no earlier price.
+    # A symbol that is held without any price is left out of today's value too, so it needs no earlier one.
     unvalued_symbols = balances.quantities.keys() - first_priced_dates.keys()
+    later_priced_dates = {
+        symbol: first_date
+        for symbol in market.closes.keys() - unvalued_symbols
+        if (first_date := first_priced_dates.get(symbol, date.max)) > days[0]
+    }
 
     start = (days[-1], balances)
     for day, previous_day in pairwise(reversed(days)):
         previous_balances = _revert_ledger_day(ledger, balances, day)
-        is_priced = previous_day >= first_rate_date and all(
-            first_priced_dates.get(symbol, date.max) <= previous_day
-            for symbol in previous_balances.quantities.keys() - unvalued_symbols
+        is_unpriced = previous_day < first_rate_date or any(
+            previous_day < first_date and symbol in previous_balances.quantities
+            for symbol, first_date in later_priced_dates.items()
         )
-        if not is_priced or find_overdrawn_symbols(balances, previous_balances):
+        if is_unpriced or find_overdrawn_symbols(balances, previous_balances, ledger.transactions.get(day, ())):
             break
         if not (_is_empty(balances) and _is_empty(previous_balances)):
             start = (previous_day, previous_balances)
@@ -85,13 +90,13 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
 def estimate_previous_balances(ledger: AccountLedger, balances: Balances, day: date) -> Balances:
     """Return balances less the transactions of day, for a first day that has no history before it."""
     previous_balances = _revert_ledger_day(ledger, balances, day)
-    overdrawn_symbols = find_overdrawn_symbols(balances, previous_balances)
+    overdrawn_symbols = find_overdrawn_symbols(balances, previous_balances, ledger.transactions.get(day, ()))
     quantities = {key: value for key, value in previous_balances.quantities.items() if key not in overdrawn_symbols}
     return Balances(previous_balances.cash, quantities)
 
 
 def open_history(ledger: AccountLedger, balances: Balances, day: date) -> AccountClose:
-    return value_balances(balances, ledger.market.get_day_prices(day, balances.quantities, {}))
+    return value_balances(balances, ledger.market.get_day_prices(day, balances.quantities.keys(), {}))
 
 
 def calculate_valuations(
@@ -112,8 +117,10 @@ def calculate_valuations(
 
 def value_day(ledger: AccountLedger, opening: AccountClose, balances: Balances, day: date) -> DailyValuation:
     transactions = ledger.transactions.get(day, ())
-    traded_symbols = (transaction.symbol for transaction in transactions if transaction.symbol and transaction.quantity)
-    symbols = {*opening.balances.quantities, *balances.quantities, *traded_symbols}
+    symbols: Set[str] = balances.quantities.keys()
+    if balances is not opening.balances:
+        traded_symbols = (item.symbol for item in transactions if item.symbol and item.quantity)
+        symbols = {*symbols, *opening.balances.quantities, *traded_symbols}
     day_prices = ledger.market.get_day_prices(day, symbols, opening.prices)
     return calculate_daily_valuation(opening, balances, transactions, day_prices)
 

@@ -1,7 +1,7 @@
 """Closes, splits and FX rates over a range of days, as one account sees them."""
 
 from bisect import bisect_right
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -49,20 +49,23 @@ class MarketHistory:
     currencies: Mapping[str, str]
     multipliers: Mapping[str, Decimal]
 
-    def get_day_prices(self, day: date, symbols: Iterable[str], previous_prices: Mapping[str, Decimal]) -> DayPrices:
+    def get_day_prices(self, day: date, symbols: Set[str], previous_prices: Mapping[str, Decimal]) -> DayPrices:
         """A symbol without a close on day keeps its previous price."""
-        splits = self.splits_by_day.get(day, {})
-        factors = self._get_factors(day)
-        prices = {}
-        for symbol in symbols:
-            if symbol not in factors:
-                continue
-            if price := self.closes[symbol].get(day):
-                prices[symbol] = price
-            elif symbol in previous_prices:
+        closes, splits = self.closes, self.splits_by_day.get(day, {})
+        prices = {symbol: close for symbol in symbols if (close := closes[symbol].get(day))}
+        for symbol in symbols - prices.keys() if len(prices) < len(symbols) else ():
+            if symbol in previous_prices:
                 prices[symbol] = previous_prices[symbol] / splits.get(symbol, ONE)
-            elif price := self._find_earlier_close(symbol, day):
-                prices[symbol] = price
+            elif earlier_close := self._find_earlier_close(symbol, day):
+                prices[symbol] = earlier_close
+
+        factors = dict(self.multipliers)
+        fx_rates = {currency: self._get_cross_rate(currency, day) for currency in set(self.currencies.values())}
+        for symbol, currency in self.currencies.items():
+            if fx_rate := fx_rates[currency]:
+                factors[symbol] = factors.get(symbol, ONE) * fx_rate
+            else:
+                prices.pop(symbol, None)
         return DayPrices(day, prices, factors, splits)
 
     @cached_property
@@ -83,20 +86,10 @@ class MarketHistory:
                 first_dates[symbol] = max(min(closes), first_rate_date)
         return first_dates
 
-    @cached_property
-    def _domestic_factors(self) -> dict[str, Decimal]:
-        return {symbol: self.multipliers.get(symbol, ONE) for symbol in self.closes if symbol not in self.currencies}
-
-    def _get_factors(self, day: date) -> Mapping[str, Decimal]:
-        account_rate = self.rates.get_rate(self.account_currency, day)
-        if not self.currencies or not account_rate:
-            return self._domestic_factors
-        rates = {currency: self.rates.get_rate(currency, day) for currency in set(self.currencies.values())}
-        return self._domestic_factors | {
-            symbol: self.multipliers.get(symbol, ONE) * account_rate / rate
-            for symbol, currency in self.currencies.items()
-            if (rate := rates[currency]) and symbol in self.closes
-        }
+    def _get_cross_rate(self, currency: str, day: date) -> Decimal | None:
+        """Return units of account_currency per unit of currency."""
+        account_rate, rate = self.rates.get_rate(self.account_currency, day), self.rates.get_rate(currency, day)
+        return account_rate / rate if account_rate and rate else None
 
     def _find_earlier_close(self, symbol: str, day: date) -> Decimal | None:
         close_date = max((close_date for close_date in self.closes[symbol] if close_date < day), default=None)

@@ -10,7 +10,7 @@ from plainstake.analytics.valuation import AccountClose
 
 
 def encode_amounts(amounts: Mapping[str, Decimal]) -> dict[str, str]:
-    return {symbol: str(amount.normalize()) for symbol, amount in amounts.items()}
+    return {symbol: str(amount) for symbol, amount in amounts.items()}
 
 
 def decode_amounts(amounts: Mapping[str, str]) -> dict[str, Decimal]:
@@ -18,7 +18,7 @@ def decode_amounts(amounts: Mapping[str, str]) -> dict[str, Decimal]:
 
 
 def encode_balances(balances: Balances) -> dict[str, Any]:
-    return {"cash": str(balances.cash.normalize()), "quantities": encode_amounts(balances.quantities)}
+    return {"cash": str(balances.cash), "quantities": encode_amounts(balances.quantities)}
 
 
 def decode_balances(fields: Mapping[str, Any]) -> Balances:
@@ -30,8 +30,9 @@ def encode_close(close: AccountClose) -> dict[str, Any]:
         "balances": encode_balances(close.balances),
         "prices": encode_amounts(close.prices),
         "values": encode_amounts(close.values),
+        "value": str(close.value),
         "total_gain": str(close.total_gain),
-        "symbol_gains": encode_amounts(close.symbol_gains),
+        "symbol_flows": encode_amounts(close.symbol_flows),
         "symbol_income": encode_amounts(close.symbol_income),
     }
 
@@ -42,7 +43,8 @@ def decode_close(day: date, fields: Mapping[str, Any]) -> AccountClose:
         balances=decode_balances(fields["balances"]),
         prices=decode_amounts(fields["prices"]),
         values=decode_amounts(fields["values"]),
+        value=Decimal(fields["value"]),
         total_gain=Decimal(fields["total_gain"]),
-        symbol_gains=decode_amounts(fields["symbol_gains"]),
+        symbol_flows=decode_amounts(fields["symbol_flows"]),
         symbol_income=decode_amounts(fields["symbol_income"]),
     )

@@ -1,12 +1,13 @@
 """Records what each sync reports, and keeps the valuations up to date."""
 
+import json
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import chain
 
 from django.db import connection, transaction
-from django.db.models import Q
+from django.db.models import Model, Q
 
 from plainstake.analytics.balances import revert_transactions
 from plainstake.analytics.history import (
@@ -140,7 +141,7 @@ def _rebuild_history(account: Account, first_report_date: date, market: MarketCo
     history.start_date, start_balances = find_history_start(ledger, balances, days)
     if history.start_date < first_report_date:
         opening = open_history(ledger, start_balances, history.start_date)
-        first_valuations = [DailyValuation(opening, opening.value, ZERO, opening.value, ZERO, {})]
+        first_valuations = [DailyValuation(opening, gain=ZERO, flow=opening.value, gross_income=ZERO)]
     else:
         previous_balances = estimate_previous_balances(ledger, balances, first_report_date)
         opening = open_history(ledger, previous_balances, market.get_day_before(first_report_date))
@@ -170,16 +171,17 @@ def _store_valuations(account: Account, recalculation: _Recalculation, market: M
     is_replaced = Q(date__gt=recalculation.replaced_after)
     Valuation.objects.filter(is_replaced, account=account).delete()
     Checkpoint.objects.filter(is_replaced | Q(is_permanent=False, date__lt=recent_date), account=account).delete()
-    _copy_valuation_rows(rows)
-    Checkpoint.objects.bulk_create(
-        Checkpoint(account=account, date=day, close=close, is_permanent=day in permanent_days)
-        for day, close in checkpoints.items()
+    _copy_rows(Valuation, "account_id, date, value, flow, gross_income, usd_rate", rows)
+    _copy_rows(
+        Checkpoint,
+        "account_id, date, close, is_permanent",
+        ((account.id, day, json.dumps(close), day in permanent_days) for day, close in checkpoints.items()),
     )
 
 
-def _copy_valuation_rows(rows: Iterable[tuple[object, ...]]) -> None:
+def _copy_rows(model: type[Model], column_names: str, rows: Iterable[tuple[object, ...]]) -> None:
     """COPY stores years of rows several times faster than bulk_create."""
-    statement = f"COPY {Valuation._meta.db_table} (account_id, date, value, flow, gross_income, usd_rate) FROM STDIN"
+    statement = f"COPY {model._meta.db_table} ({column_names}) FROM STDIN"
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for row in rows:
             copy.write_row(row)

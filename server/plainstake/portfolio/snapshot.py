@@ -12,6 +12,7 @@ from django.http import Http404
 from plainstake.analytics.concentration import calculate_concentration, calculate_weight
 from plainstake.analytics.currencies import BASE_CURRENCY, CurrencyConverter, RoundedParts, round_parts
 from plainstake.analytics.returns import calculate_daily_returns
+from plainstake.analytics.valuation import calculate_symbol_gains
 from plainstake.brokers.models import Account, BrokerConnection, ConnectionStatus
 from plainstake.market_data.selectors import InstrumentPrice, InstrumentSummary, get_instruments, get_latest_fx_rates
 from plainstake.portfolio.account_states import AccountState, load_account_states
@@ -68,7 +69,10 @@ class Snapshot:
 
     @cached_property
     def day_change(self) -> RoundedParts:
-        gains = ((state.account.currency, state.today.gains) for state in self.valued_states)
+        gains = (
+            (state.account.currency, calculate_symbol_gains(state.previous_close, state.today.close))
+            for state in self.valued_states
+        )
         return round_parts(self.sum_amounts(lambda state: state.today.gain), sum_by_symbol(gains, self.converter))
 
     @cached_property

@@ -19,6 +19,7 @@ from plainstake.analytics.returns import (
     combine_accounts,
 )
 from plainstake.analytics.total_returns import calculate_growth
+from plainstake.analytics.valuation import calculate_symbol_gains
 
 DAY_COUNT = 8
 DAYS = [date(2026, 3, 2) + timedelta(days=index) for index in range(DAY_COUNT)]
@@ -122,9 +123,10 @@ def test_trades_are_never_a_flow(closes, trade_rows):
 
 @given(price_series, trades)
 def test_gains_by_symbol_add_up_to_the_change_in_value(closes, trade_rows):
-    close = list_valuations(build_ledger(closes, [build_trade(*row) for row in trade_rows]))[-1].close
+    ledger = build_ledger(closes, [build_trade(*row) for row in trade_rows])
+    opening, closing = open_history(ledger, OPENING_BALANCES, DAYS[0]), list_valuations(ledger)[-1].close
 
-    assert close.symbol_gains["AAA"] == close.value - OPENING_BALANCES.quantities["AAA"] * closes[0]
+    assert calculate_symbol_gains(opening, closing) == {"AAA": closing.value - opening.value}
 
 
 @given(price_series, amounts, quantities)

@@ -10,7 +10,7 @@ from plainstake.analytics.market_history import calculate_split_ratio
 from plainstake.analytics.periods import Period
 from plainstake.analytics.returns import calculate_benchmark_value, calculate_daily_returns
 from plainstake.analytics.total_returns import calculate_growth
-from plainstake.analytics.valuation import ZERO, AccountClose
+from plainstake.analytics.valuation import ZERO, AccountClose, calculate_symbol_gains, subtract_amounts
 from plainstake.market_data.selectors import get_splits
 from plainstake.market_data.symbols import normalize_symbol
 from plainstake.portfolio.account_states import AccountState, load_closes
@@ -82,7 +82,7 @@ def build_performance_detail(
     closing_value = round_to_cent(sum_amounts(snapshot, accounts, lambda item: item.closing.value))
     gain = round_parts(
         sum_amounts(snapshot, accounts, lambda item: item.closing.total_gain - item.opening.total_gain),
-        _sum_symbol_changes(snapshot, accounts, lambda close: close.symbol_gains),
+        sum_symbol_amounts(snapshot, accounts, lambda item: calculate_symbol_gains(item.opening, item.closing)),
     )
     benchmark_value = Decimal(calculate_benchmark_value(series.combined, series.benchmark_returns))
     return PerformanceDetail(
@@ -144,15 +144,13 @@ def _list_contributions(
     opening_accounts: list[AccountPeriod],
     gains: Mapping[str, Decimal],
 ) -> list[Contribution]:
-    income = _sum_symbol_changes(snapshot, accounts, lambda close: close.symbol_income)
+    income = sum_symbol_amounts(
+        snapshot, accounts, lambda item: subtract_amounts(item.closing.symbol_income, item.opening.symbol_income)
+    )
     opening_values = sum_symbol_amounts(snapshot, opening_accounts, lambda item: item.opening.values)
     closing_values = sum_symbol_amounts(snapshot, accounts, lambda item: item.closing.values)
     price_returns = _calculate_price_returns(opening_accounts)
-    symbols = {
-        *opening_values,
-        *closing_values,
-        *(key for key in {*gains, *income} if gains.get(key) or income.get(key)),
-    }
+    symbols = {*gains, *income}
     names = snapshot.get_names(symbols)
     contributions = [
         Contribution(
@@ -167,16 +165,6 @@ def _list_contributions(
         for symbol in symbols
     ]
     return sorted(contributions, key=lambda contribution: (-contribution.gain, contribution.symbol))
-
-
-def _sum_symbol_changes(
-    snapshot: Snapshot, accounts: list[AccountPeriod], get_totals: Callable[[AccountClose], Mapping[str, Decimal]]
-) -> dict[str, Decimal]:
-    def get_changes(account: AccountPeriod) -> dict[str, Decimal]:
-        opening_totals = get_totals(account.opening)
-        return {symbol: total - opening_totals.get(symbol, 0) for symbol, total in get_totals(account.closing).items()}
-
-    return sum_symbol_amounts(snapshot, accounts, get_changes)
 
 
 def _calculate_price_returns(accounts: list[AccountPeriod]) -> dict[str, float]:
