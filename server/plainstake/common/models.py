@@ -1,5 +1,7 @@
 import uuid
+from typing import Any
 
+from django.core.exceptions import EmptyResultSet
 from django.db import models
 from django.utils import timezone
 
@@ -14,3 +16,19 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+@models.TextField.register_lookup
+class AnyLookup(models.Lookup[Any]):
+    """field__any=values matches like field__in, with one array parameter, which is faster for hundreds of values."""
+
+    lookup_name = "any"
+
+    def get_prep_lookup(self) -> list[str]:
+        return list(self.rhs)
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
+        if not self.rhs:
+            raise EmptyResultSet
+        column_sql, parameters = self.process_lhs(compiler, connection)
+        return f"{column_sql} = ANY(%s)", (*parameters, self.rhs)

@@ -1,4 +1,5 @@
 from decimal import Decimal
+from functools import cache
 from typing import Any, TypeVar
 
 from drf_spectacular.utils import extend_schema_field
@@ -45,6 +46,19 @@ class OutputSerializer(DataclassSerializer[DataclassT]):  # type: ignore[type-va
             field.required = True
             field.default = serializers.empty
         return fields
+
+    def to_representation(self, instance: DataclassT) -> dict[str, Any]:
+        # Cached fields and direct attribute access are several times faster than DRF's generic lookup.
+        dataclass_type: type = self.dataclass_definition.dataclass_type
+        return {
+            name: None if (value := getattr(instance, name)) is None else field.to_representation(value)
+            for name, field in _get_output_fields(dataclass_type).items()
+        }
+
+
+@cache
+def _get_output_fields(dataclass_type: type) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+    return dict(OutputSerializer[Any](dataclass=dataclass_type).fields)
 
 
 def validate_input(serializer_class: type[serializers.Serializer[Any]], data: object) -> dict[str, Any]:

@@ -116,7 +116,7 @@ def get_trading_days(start_date: datetime.date | None = None) -> list[datetime.d
 
 
 def get_instruments(symbols: Iterable[str]) -> dict[str, InstrumentSummary]:
-    rows = Instrument.objects.filter(symbol__in=symbols).values_list(
+    rows = Instrument.objects.filter(symbol__any=symbols).values_list(
         "symbol", "name", "short_name", "asset_type", "currency", "sector"
     )
     return {
@@ -141,13 +141,13 @@ def get_profiles(symbols: Iterable[str]) -> dict[str, InstrumentProfile]:
             price_earnings_ratio=instrument.price_earnings_ratio,
             expense_ratio=instrument.expense_ratio,
         )
-        for instrument in Instrument.objects.filter(symbol__in=symbols).defer("search_vector")
+        for instrument in Instrument.objects.filter(symbol__any=symbols).defer("search_vector")
     }
 
 
 def get_quotes(symbols: Iterable[str]) -> dict[str, InstrumentPrice]:
     current_trading_day = get_market_status().trading_day
-    rows = LatestQuote.objects.filter(symbol__in=symbols).values_list(
+    rows = LatestQuote.objects.filter(symbol__any=symbols).values_list(
         "symbol", "price", "previous_close", "currency", "quoted_at", "trading_day"
     )
     return {row[0]: InstrumentPrice(*row, is_stale=row[-1] < current_trading_day) for row in rows}
@@ -158,7 +158,7 @@ def get_prices(symbols: Iterable[str]) -> dict[str, InstrumentPrice]:
     requested_symbols = set(symbols)
     prices = get_quotes(requested_symbols)
     unquoted_symbols = requested_symbols - {symbol for symbol, quote in prices.items() if not quote.is_stale}
-    rows = Instrument.objects.filter(symbol__in=unquoted_symbols).values_list(
+    rows = Instrument.objects.filter(symbol__any=unquoted_symbols).values_list(
         "symbol", "currency", "last_close", "last_close_date"
     )
     for symbol, currency, close, close_date in rows:
@@ -214,7 +214,7 @@ def get_fund_constituents(symbols: Iterable[str]) -> dict[str, FundConstituents]
     """Weights are in descending order."""
     return {
         fund.symbol: FundConstituents(fund.as_of_date, dict(zip(fund.constituent_symbols, fund.weights, strict=True)))
-        for fund in FundComposition.objects.filter(symbol__in=symbols)
+        for fund in FundComposition.objects.filter(symbol__any=symbols)
     }
 
 
@@ -230,7 +230,7 @@ def get_analyst_views(symbols: Iterable[str]) -> dict[str, AnalystTargets]:
             source=view.source,
             as_of_date=view.as_of_date,
         )
-        for view in AnalystView.objects.filter(symbol__in=symbols)
+        for view in AnalystView.objects.filter(symbol__any=symbols)
     }
 
 
@@ -238,7 +238,7 @@ def get_earnings_dates(
     symbols: Iterable[str], start_date: datetime.date, end_date: datetime.date
 ) -> list[EarningsDate]:
     """Return the dates from start_date to end_date inclusive, earliest first."""
-    events = EarningsEvent.objects.filter(symbol__in=symbols, date__range=(start_date, end_date))
+    events = EarningsEvent.objects.filter(symbol__any=symbols, date__range=(start_date, end_date))
     return [
         EarningsDate(event.symbol, event.date, EarningsTiming(event.timing))
         for event in events.order_by("date", "symbol")
@@ -253,7 +253,7 @@ def get_next_earnings(symbols: Iterable[str], start_date: datetime.date | None =
 
 def get_news(symbols: Iterable[str], start_date: datetime.date) -> list[NewsItem]:
     """Return the news from start_date on, newest first."""
-    articles = NewsArticle.objects.filter(symbol__in=symbols, date__gte=start_date).order_by("-date", "id")
+    articles = NewsArticle.objects.filter(symbol__any=symbols, date__gte=start_date).order_by("-date", "id")
     return [
         NewsItem(article.symbol, article.title, article.publisher, article.date, article.summary, article.url or None)
         for article in articles

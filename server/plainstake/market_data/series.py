@@ -18,7 +18,7 @@ def read_series(
 ) -> dict[str, DailyValues]:
     start_date = start_date or date.min
     years = (start_date.year, end_date.year)
-    rows = SeriesYear.objects.filter(kind=kind, key__in=keys, year__range=years).order_by("year")
+    rows = SeriesYear.objects.filter(kind=kind, key__any=keys, year__range=years).order_by("year")
     series_by_key: dict[str, DailyValues] = defaultdict(dict)
     for key, dates, amounts in rows.values_list("key", "dates", "amounts"):
         in_range = slice(bisect_left(dates, start_date), bisect_right(dates, end_date))

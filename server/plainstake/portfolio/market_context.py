@@ -49,7 +49,8 @@ class MarketContext:
     def get_benchmark_returns(self, days: list[date]) -> ReturnSeries:
         """Return the daily returns for days[1:]. Only the current day can lack a close; its return is then 0."""
         closes = np.array([float(self.benchmark_closes.get(day, "nan")) for day in days])
-        return np.nan_to_num(closes[1:] / closes[:-1] - 1)
+        daily_returns: ReturnSeries = closes[1:] / closes[:-1] - 1
+        return np.nan_to_num(daily_returns)
 
 
 def create_converter(currency: str, fx_rates: Mapping[str, ExchangeRate]) -> CurrencyConverter:

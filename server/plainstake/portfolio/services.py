@@ -71,8 +71,11 @@ def record_balances(account: Account, trading_day: date) -> None:
         history.first_report_date, history.first_balances = trading_day, balances
     history.save()
 
-    if not BalanceReport.objects.filter(account=account, date=trading_day, balances=balances).exists():
-        invalidate_history(account, trading_day)
+    reports = BalanceReport.objects.filter(account=account)
+    if not reports.filter(date=trading_day, balances=balances).exists():
+        # The second day's report shows which of the first day's trades the first report included.
+        has_second_report = reports.filter(date__gt=history.first_report_date).exists()
+        invalidate_history(account, trading_day if has_second_report else history.first_report_date)
     report_fields = {"balances": balances, "prices": encode_amounts(get_broker_prices(holdings))}
     BalanceReport.objects.update_or_create(account=account, date=trading_day, defaults=report_fields)
 

@@ -88,6 +88,15 @@ def test_trade_after_the_only_sync_of_the_first_day_keeps_the_history(link_portf
     assert list_stored_values() == [1900, 1950, 2000]
 
 
+def test_trade_posted_before_its_shares_on_the_first_day_keeps_the_history(link_portfolio, sync_portfolio):
+    buy = build_activity(20, "buy", -1000, "AAA", 10)
+    link_portfolio({"AAA": [90] * 20 + [100]}, build_account({"AAA": 10}, [buy], cash=1000))
+
+    sync_portfolio({"AAA": [90] * 20 + [100, 110]}, build_account({"AAA": 20}, [buy]))
+
+    assert list_stored_values() == [1900] * 20 + [2000]
+
+
 def test_late_dividend_corrects_the_return(link_portfolio, sync_portfolio, get_return):
     link_portfolio({"AAA": [100] * 2}, build_account({"AAA": 10}))
     sync_portfolio({"AAA": [100] * 31}, build_account({"AAA": 10}, cash=20))

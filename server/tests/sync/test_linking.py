@@ -1,9 +1,15 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+from django.db import connections
 
 from dev.failures import Failure, set_failure
 from dev.fakes.hosted_login import get_callback_url
+from dev.sessions import connect_broker
 from plainstake.brokers.interface import ConnectionMode
 from plainstake.brokers.models import Account
+from plainstake.portfolio.models import Valuation
+from plainstake.sync.services import sync_connection
 from tests.portfolio.scenarios import DAYS, build_account, build_activity, select_fields
 
 CLOSES = {"AAA": [100, 105, 110]}
@@ -64,6 +70,23 @@ def test_account_linked_twice_counts_once(link_portfolio, link_broker, user, get
     portfolio = get_portfolio()
     assert portfolio["total_value"] == "1100"
     assert [connection["id"] for connection in portfolio["connections"]] == [str(new_connection.id)]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_first_syncs_store_one_account_and_one_history(update_providers, user):
+    update_providers(CLOSES, ACCOUNT)
+    connection = connect_broker(user, "alder", ConnectionMode.READ_ONLY)
+
+    def sync_in_thread(_):
+        try:
+            sync_connection(connection.id)
+        finally:
+            connections.close_all()
+
+    with ThreadPoolExecutor(4) as executor:
+        list(executor.map(sync_in_thread, range(4)))
+
+    assert (Account.objects.count(), Valuation.objects.count()) == (1, 2)
 
 
 def test_relinking_keeps_the_account_and_its_history(link_portfolio, update_providers, link_broker, user, get_return):

@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from plainstake.analytics.moves import split_move
 from plainstake.analytics.valuation import ZERO
-from plainstake.market_data.selectors import get_corporate_actions, get_earnings_dates, get_news
+from plainstake.market_data.selectors import InstrumentPrice, get_corporate_actions, get_earnings_dates, get_news
 from plainstake.portfolio.positions import sum_by_symbol
 from plainstake.portfolio.results.changes import DailyMovers, MoveEvent, MoveExplanation, Mover
 from plainstake.portfolio.selectors.risk import get_symbol_risks
@@ -55,22 +55,27 @@ def _list_movers(snapshot: Snapshot) -> list[Mover]:
         quote = latest_price if latest_price and not latest_price.is_stale else None
         if not quote and not amount:
             continue
-        priced_item = position or latest_price
-        movers.append(
-            Mover(
-                symbol=symbol,
-                name=names[symbol],
-                amount=amount,
-                quantity=position.quantity if position else ZERO,
-                price=priced_item.price if priced_item else None,
-                price_change=quote.day_change if quote else None,
-                price_currency=position.price_currency if position else quote.currency if quote else snapshot.currency,
-                day_return=float(quote.day_return) if quote and quote.day_return is not None else None,
-                is_traded_today=symbol in traded_symbols,
-                explanation=None,
-            )
+        mover = Mover(
+            symbol=symbol,
+            name=names[symbol],
+            amount=amount,
+            quantity=position.quantity if position else ZERO,
+            price=position.price if position else None,
+            price_change=None,
+            price_currency=position.price_currency if position else snapshot.currency,
+            day_return=None,
+            is_traded_today=symbol in traded_symbols,
+            explanation=None,
         )
+        movers.append(_add_quote(mover, quote) if quote else mover)
     return sorted(movers, key=lambda mover: (-abs(mover.amount), mover.symbol))
+
+
+def _add_quote(mover: Mover, quote: InstrumentPrice) -> Mover:
+    day_return = None if quote.day_return is None else float(quote.day_return)
+    return replace(
+        mover, price=quote.price, price_change=quote.day_change, price_currency=quote.currency, day_return=day_return
+    )
 
 
 def _explain_moves(

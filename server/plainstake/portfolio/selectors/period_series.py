@@ -1,10 +1,10 @@
 """Resolves a period to trading days, and reads the valuations of those days."""
 
-from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import FloatField
 from django.db.models.functions import Cast
 
@@ -54,7 +54,7 @@ def load_period_series(snapshot: Snapshot, period: Period | DateRange) -> Period
         is_partial=period is not Period.ALL and calendar_start < history_start,
         states=states,
         combined=combine_accounts(
-            [_build_series(state, stored_rows[state.account.id], days) for state in states], len(days)
+            [_build_series(state, stored_rows.get(state.account.id, {}), days) for state in states], len(days)
         ),
         benchmark_returns=market.get_benchmark_returns(days),
     )
@@ -64,11 +64,12 @@ def _load_stored_rows(states: list[AccountState], days: list[date]) -> dict[UUID
     valuations = Valuation.objects.filter(
         account_id__in=[state.account.id for state in states], date__range=(days[0], days[-1])
     )
-    columns = [Cast(column, FloatField()) for column in SERIES_COLUMNS]
-    rows: dict[UUID, dict[date, ValuationRow]] = defaultdict(dict)
-    for row in valuations.values_list("account_id", "date", *columns):
-        rows[row[0]][row[1]] = row[2:]
-    return rows
+    # One array per column reads several times faster than one row per day. The arrays of a group share one order.
+    arrays = {f"{column}_array": ArrayAgg(Cast(column, FloatField())) for column in SERIES_COLUMNS}
+    rows = valuations.values_list("account_id").annotate(dates=ArrayAgg("date"), **arrays)
+    return {
+        account_id: dict(zip(dates, zip(*columns, strict=True), strict=True)) for account_id, dates, *columns in rows
+    }
 
 
 def _build_series(state: AccountState, stored_rows: dict[date, ValuationRow], days: list[date]) -> ValuationSeries:
