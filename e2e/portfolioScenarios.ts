@@ -1,4 +1,4 @@
-// Small markets whose figures can be checked by hand. The format is described in docs/providers.md.
+// Small markets whose figures can be checked by hand.
 
 const [PREVIOUS_DAY, CURRENT_DAY] = ['2026-03-02', '2026-03-03'];
 

@@ -67,12 +67,12 @@ test('no connection', async ({ app, page, capture }) => {
   await capture('no-connection');
 });
 
-test('loading and slow', async ({ app, page, capture }) => {
+test('loading and timeout', async ({ app, page, capture }) => {
   await app.stubPending('/portfolio');
   await app.signIn();
   await capture('loading');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await capture('slow');
+  await capture('timeout');
 });
 
 test('failed card', async ({ app, page, capture }) => {
@@ -105,9 +105,9 @@ test('offline', async ({ app, page, capture }) => {
 test('needs re-authentication, in euros', async ({ app, page, server, capture }) => {
   const api = await app.signIn();
   await api.patch('/me', { data: { display_currency: 'EUR' } });
-  await server.request.patch('/dev/failures', { data: { broker_refusal: true } });
+  await server.setFailures({ broker_refusal: true });
   await server.runJob('sync_connections');
-  await app.signIn({ brokerIds: [] });
+  await app.reloadWithoutCache();
   await expect(page.getByText(/In EUR at the rate of/)).toBeVisible();
   await expect(page.getByLabel('Loading')).toHaveCount(0);
   await capture('needs-reauth');
@@ -121,7 +121,7 @@ test.describe('hard content', () => {
       const prefix = `hard-${currency.toLowerCase()}`;
       const api = await app.signIn({ mode: 'trading' });
       await api.patch('/me', { data: { display_currency: currency } });
-      await app.signIn({ brokerIds: [] });
+      await app.reloadWithoutCache();
       await expect(page.getByText('Performance details')).toBeVisible();
       await expect(page.getByLabel('Loading')).toHaveCount(0);
       for (const pageNumber of [1, 2, 3]) {
@@ -150,6 +150,7 @@ for (const holdingCount of [1, 500]) {
       await expect(page.getByText('Performance details')).toBeVisible();
       await expect(page.getByLabel('Loading')).toHaveCount(0);
       await app.scrollBy(SCROLL_DISTANCE_PX);
+      await expect(page.getByText('Company S001').first()).toBeAttached();
       await capture(`holdings-${holdingCount}`);
     });
   });

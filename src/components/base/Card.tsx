@@ -22,7 +22,7 @@ export function CardHeader({ title, accessory, onPress }: CardHeaderProps): Reac
   return (
     <View className="flex-row items-center justify-between gap-3">
       {onPress ? (
-        <Touchable onPress={onPress} className="-my-2.5 min-h-[44px] flex-1 flex-row items-center gap-0.5">
+        <Touchable onPress={onPress} className="-my-2.5 flex-1 flex-row items-center gap-0.5 py-2.5">
           {heading}
           <Icon name="chevron-right" color="secondary" />
         </Touchable>

@@ -19,7 +19,7 @@ export function TextLink({ label, onPress, icon, accessibilityLabel, className }
     <Touchable
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      className={twMerge('-my-3 min-h-[44px] max-w-full flex-row items-center gap-1 self-start', className)}
+      className={twMerge('-my-3 min-h-[44px] max-w-full flex-row items-center gap-1 self-start py-3', className)}
     >
       <Text variant="secondary" tone="accent" className="shrink font-medium">
         {label}

@@ -38,7 +38,7 @@ export function AnalystRange({ price, currency, ...targets }: AnalystRangeProps)
       <View aria-hidden className="h-4 justify-center">
         <View className="h-0.5 rounded-full bg-control" />
         <View
-          className="absolute h-2 rounded-full bg-accent opacity-20"
+          className="absolute h-2 rounded-full bg-accent-soft"
           style={{
             left: `${getPosition(Math.min(...knownTargets))}%`,
             right: `${100 - getPosition(Math.max(...knownTargets))}%`,

@@ -40,7 +40,8 @@ function Legend(props: { label: string; points: PlotPoint[]; scrubState: ScrubSt
   const { label, points, scrubState } = props;
   const { t } = useTranslation();
   const scrubIndex = useScrubIndex(scrubState);
-  const point = points.at(scrubIndex ?? -1);
+  // A single point is the starting line, not a return of zero.
+  const point = points.length > 1 ? points.at(scrubIndex ?? -1) : undefined;
   return (
     <View className="flex-row items-start justify-between gap-2">
       <View className="shrink flex-row flex-wrap gap-x-4">
@@ -48,7 +49,7 @@ function Legend(props: { label: string; points: PlotPoint[]; scrubState: ScrubSt
         <LegendItem label={t('benchmark')} value={point?.benchmark} dotClass="bg-chart-benchmark" />
       </View>
       {point && scrubIndex !== null && <Chip tone="neutral" label={formatDate(point.date)} />}
-      {point && scrubIndex === null && point.benchmark !== null && points.length > 1 && (
+      {point && scrubIndex === null && point.benchmark !== null && (
         <Chip label={formatLead(point.value - point.benchmark)} />
       )}
     </View>

@@ -42,7 +42,10 @@ export function Banner({ tone = 'info', icon, title, message, action, className 
           {message}
         </Text>
         {action && (
-          <Touchable onPress={() => action.onPress()} className="-my-2.5 min-h-[44px] flex-row items-center self-start">
+          <Touchable
+            onPress={() => action.onPress()}
+            className="-my-2.5 min-h-[44px] flex-row items-center self-start py-2.5"
+          >
             <Text variant="secondary" tone={color} className="shrink font-bold">
               {action.label}
             </Text>

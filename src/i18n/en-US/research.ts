@@ -31,7 +31,7 @@ export const research = {
   watch: {
     title: 'What to watch',
     nothing: 'Nothing stands out right now.',
-    disclaimer: 'For information only. This is not personal investment advice.',
+    disclaimer: 'For information only, not personal advice.',
   },
   position: { title: 'You hold {{shares}}', subtitle: 'See your position' },
   analysts: {

@@ -7,6 +7,7 @@ import {
   buildConcentration,
   buildDailyMovers,
   buildPerformance,
+  buildPerformanceDetail,
   buildPortfolio,
   buildPortfolioAccount,
   buildPosition,
@@ -168,6 +169,14 @@ describe('cards', () => {
     expect(screen.queryByText('8.2 pts ahead')).toBeNull();
   });
 
+  it('does not call the week quiet on the first day of history', async () => {
+    const performance = buildPerformance({ start_date: '2026-03-03', end_date: '2026-03-03' });
+    stubApi('GET /portfolio/week', { ...buildWeekSummary([]), detail: buildPerformanceDetail({ performance }) });
+    await renderPortfolio();
+
+    expect(await screen.findByText(/changes will appear here after the next trading day/)).toBeVisible();
+  });
+
   it('says when no limit is passed', async () => {
     await renderPortfolio(buildPortfolio({ concentration: buildConcentration({ warnings: [] }) }));
 
@@ -194,6 +203,12 @@ describe('holdings', () => {
 
     expect(await screen.findByText('No price')).toBeVisible();
     expect(screen.getByText('—')).toBeVisible();
+  });
+
+  it('does not round a tiny weight to zero', async () => {
+    await renderPortfolio(buildPortfolio({ holdings: [buildPosition({ quantity: '0.000123', weight: '0.00001' })] }));
+
+    expect(await screen.findByText('0.000123 shares · <0.1%')).toBeVisible();
   });
 
   it('opens a holding', async () => {

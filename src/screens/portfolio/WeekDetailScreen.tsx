@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/base/EmptyState';
 import { GroupedItem } from '@/components/base/GroupedItem';
 import { Note } from '@/components/base/Note';
 import { SectionLabel } from '@/components/base/SectionLabel';
@@ -10,6 +11,7 @@ import { ChangeHeadline } from '@/components/features/portfolio/ChangeHeadline';
 import { DetailNotices, DetailSkeleton } from '@/components/features/portfolio/DetailParts';
 import { Reconciliation } from '@/components/features/portfolio/Reconciliation';
 import { WeekChangeRow } from '@/components/features/portfolio/WeekChangeRow';
+import { hasElapsedDays } from '@/components/features/portfolio/labels';
 import { WEEK_GROUPS, getChangeStyle } from '@/components/features/portfolio/weekChanges';
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
@@ -45,19 +47,23 @@ export function WeekDetailScreen({ route }: ScreenProps<'WeekDetail'>): ReactEle
         <>
           <DetailNotices accountId={accountId} />
           <QueryState query={query} skeleton={<DetailSkeleton />}>
-            {({ detail, changes }) => (
-              <>
-                <ChangeHeadline
-                  amount={detail.gain}
-                  currency={detail.currency}
-                  portfolioReturn={detail.performance.portfolio_return}
-                  benchmarkReturn={detail.performance.benchmark_return}
-                  periodLabel={t('week.since', { date: formatShortDate(detail.performance.start_date) })}
-                />
-                <Reconciliation title={t('week.reconciliation')} detail={detail} />
-                {changes.length === 0 && <Note>{t('week.nothing')}</Note>}
-              </>
-            )}
+            {({ detail, changes }) =>
+              hasElapsedDays(detail.performance) ? (
+                <>
+                  <ChangeHeadline
+                    amount={detail.gain}
+                    currency={detail.currency}
+                    portfolioReturn={detail.performance.portfolio_return}
+                    benchmarkReturn={detail.performance.benchmark_return}
+                    periodLabel={t('week.since', { date: formatShortDate(detail.performance.start_date) })}
+                  />
+                  <Reconciliation title={t('week.reconciliation')} detail={detail} />
+                  {changes.length === 0 && <Note>{t('week.nothing')}</Note>}
+                </>
+              ) : (
+                <EmptyState icon="calendar-clock" title={t('week.tooShortTitle')} message={t('week.tooShort')} />
+              )
+            }
           </QueryState>
         </>
       }

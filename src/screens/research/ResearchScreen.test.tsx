@@ -68,6 +68,13 @@ describe('ResearchScreen', () => {
     expect(screen.queryByRole('link')).toBeNull();
   });
 
+  it('shows a headline once when it is also a point to watch', async () => {
+    await renderResearch(buildInstrumentDetail({ news: [{ ...NEWS_ITEM, title: 'Earnings on March 4', url: null }] }));
+    await screen.findByText('After the close');
+
+    expect(screen.getAllByText('Earnings on March 4')).toHaveLength(1);
+  });
+
   it('says that there is no price instead of showing zero', async () => {
     await renderResearch(buildInstrumentDetail({ quote: null }));
 

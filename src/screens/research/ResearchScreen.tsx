@@ -43,9 +43,9 @@ function ResearchContent({ instrument }: { instrument: InstrumentDetail }): Reac
       <HeldPositionLink symbol={profile.symbol} />
       <WatchCard symbol={profile.symbol} />
       <AnalystCard instrument={instrument} />
-      <ConstituentsCard instrument={instrument} />
-      <NewsCard news={instrument.news} />
       <AboutCard instrument={instrument} />
+      <ConstituentsCard instrument={instrument} />
+      <NewsCard instrument={instrument} />
       {quote && (
         <Text variant="caption" className="px-4">
           {t('priceAsOf', { time: formatAsOf(quote.as_of) })}

@@ -7,6 +7,7 @@ import { Card } from '@/components/base/Card';
 import { Note } from '@/components/base/Note';
 import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Concentration } from '@/services/api/generated';
 
@@ -61,15 +62,16 @@ export function ConcentrationCard(props: { accountId?: string; concentration: Co
   const { top_position, top_sector, position_limit, sector_limit, slices } = concentration;
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       title={t('concentration.title')}
       accessory={<AskChip question={t('questions.concentration')} />}
       onPress={() => navigation.navigate('ConcentrationDetail', { accountId })}
     >
-      <View className="flex-row items-center gap-5">
+      <View className={hasLargeText ? 'items-center gap-3' : 'flex-row items-center gap-5'}>
         <AllocationDonut slices={slices} />
-        <View className="flex-1 gap-2">
+        <View className={hasLargeText ? 'gap-2 self-stretch' : 'flex-1 gap-2'}>
           <TopWeight
             label={t('concentration.topPosition')}
             name={top_position?.symbol}

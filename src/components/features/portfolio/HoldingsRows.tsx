@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AmountRow } from '@/components/base/AmountRow';
 import { CardHeader } from '@/components/base/Card';
 import { ChangeText } from '@/components/base/ChangeText';
 import { GroupedItem } from '@/components/base/GroupedItem';
 import { IconTile } from '@/components/base/IconTile';
-import { ListRow } from '@/components/base/ListRow';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { TextLink } from '@/components/base/TextLink';
 import { OptionSheet } from '@/components/global/OptionSheet';
-import { formatCurrency, formatPercent, formatShareCount } from '@/formatting/numbers';
+import { formatCurrency, formatShareCount } from '@/formatting/numbers';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Portfolio, Position } from '@/services/api/generated';
 
 import { SORT_ORDERS, type SortOrder } from './holdingsList';
-import { joinDetails } from './labels';
+import { formatWeight, joinDetails } from './labels';
 
 export function HoldingsHeader(props: { order: SortOrder; onOrderChange: (order: SortOrder) => void }): ReactElement {
   const { t } = useTranslation('portfolio');
@@ -67,18 +67,12 @@ export function PositionRow({ position, currency, order, onPress }: PositionRowP
   const { symbol, name, quantity, weight, value } = position;
   return (
     <GroupedItem isFirst={false} isLast={false}>
-      <ListRow
+      <AmountRow
         leading={<SymbolTile symbol={symbol} />}
         title={name}
-        subtitle={joinDetails(formatShareCount(quantity), weight !== null && formatPercent(weight))}
-        trailing={
-          <View className="items-end gap-0.5">
-            <Text variant="label" tabular>
-              {formatCurrency(value, currency)}
-            </Text>
-            <PositionChange position={position} order={order} />
-          </View>
-        }
+        amount={formatCurrency(value, currency)}
+        subtitle={joinDetails(formatShareCount(quantity), weight !== null && formatWeight(weight))}
+        change={<PositionChange position={position} order={order} />}
         onPress={onPress}
       />
     </GroupedItem>
@@ -88,19 +82,14 @@ export function PositionRow({ position, currency, order, onPress }: PositionRowP
 export function CashRow({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { cash, cash_weight, currency } = portfolio;
-  const weightText = cash_weight && t('holdings.weightOfPortfolio', { weight: formatPercent(cash_weight) });
+  const weightText = cash_weight && t('holdings.weightOfPortfolio', { weight: formatWeight(cash_weight) });
   return (
     <GroupedItem isFirst={false} isLast className="pb-1.5">
-      <ListRow
-        accessible
+      <AmountRow
         leading={<IconTile icon="cash" tint="gray" />}
         title={t('holdings.cash')}
+        amount={formatCurrency(cash, currency)}
         subtitle={Number(cash) < 0 ? t('holdings.borrowed') : weightText}
-        trailing={
-          <Text variant="label" tabular>
-            {formatCurrency(cash, currency)}
-          </Text>
-        }
       />
     </GroupedItem>
   );

@@ -8,15 +8,16 @@ import { RowGroup } from '@/components/base/RowGroup';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { formatDate } from '@/formatting/dates';
-import { formatPercent } from '@/formatting/numbers';
 import type { CompanyExposure, LookThrough } from '@/services/api/generated';
+
+import { formatWeight } from './labels';
 
 const COMPANY_COUNT = 6;
 
 function CompanyRow({ company }: { company: CompanyExposure }): ReactElement {
   const { t } = useTranslation('portfolio');
   const funds = company.funds
-    .map(({ symbol, weight }) => t('concentration.throughFund', { symbol, weight: formatPercent(weight) }))
+    .map(({ symbol, weight }) => t('concentration.throughFund', { symbol, weight: formatWeight(weight) }))
     .join(', ');
   const isHeldDirectly = Number(company.direct_value) !== 0;
   return (
@@ -26,12 +27,12 @@ function CompanyRow({ company }: { company: CompanyExposure }): ReactElement {
       title={company.name}
       subtitle={
         isHeldDirectly
-          ? t('concentration.directAndFunds', { weight: formatPercent(company.direct_weight), funds })
+          ? t('concentration.directAndFunds', { weight: formatWeight(company.direct_weight), funds })
           : funds
       }
       trailing={
         <Text variant="label" tabular>
-          {formatPercent(company.weight)}
+          {formatWeight(company.weight)}
         </Text>
       }
     />
@@ -52,7 +53,7 @@ export function LookThroughCard({ lookThrough }: { lookThrough: LookThrough }): 
           <CompanyRow key={company.symbol} company={company} />
         ))}
       </RowGroup>
-      <Text variant="caption">{t(noteKey, { date: formatDate(as_of), weight: formatPercent(uncovered_weight) })}</Text>
+      <Text variant="caption">{t(noteKey, { date: formatDate(as_of), weight: formatWeight(uncovered_weight) })}</Text>
     </Card>
   );
 }

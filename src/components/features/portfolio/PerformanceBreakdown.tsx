@@ -16,7 +16,7 @@ import type { Contribution, PerformanceDetail } from '@/services/api/generated';
 
 import { Reconciliation } from './Reconciliation';
 import { Term } from './Term';
-import { getContributionSubtitle } from './labels';
+import { getContributionSubtitle, hasElapsedDays } from './labels';
 
 const CONTRIBUTOR_COUNT = 3;
 
@@ -85,8 +85,12 @@ export function PerformanceBreakdown(props: { detail: PerformanceDetail; account
   const contributorProps = { currency: detail.currency, accountId };
   return (
     <>
-      <Reconciliation title={t('performance.inMoney')} detail={detail} />
-      <IndexComparison detail={detail} />
+      {hasElapsedDays(detail.performance) && (
+        <>
+          <Reconciliation title={t('performance.inMoney')} detail={detail} />
+          <IndexComparison detail={detail} />
+        </>
+      )}
       <Contributors title={t('performance.helped')} contributions={gains} {...contributorProps} />
       <Contributors title={t('performance.hurt')} contributions={losses} {...contributorProps} />
       <Card title={t('performance.method')}>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AmountRow } from '@/components/base/AmountRow';
 import { Card } from '@/components/base/Card';
 import { ChangeText } from '@/components/base/ChangeText';
-import { ListRow } from '@/components/base/ListRow';
 import { RowGroup } from '@/components/base/RowGroup';
 import { type Stat, StatGrid } from '@/components/base/StatGrid';
 import { Text } from '@/components/base/Text';
@@ -21,7 +21,7 @@ import type { HoldingDetail } from '@/services/api/generated';
 
 import { RateNote } from './RateNote';
 import { Term } from './Term';
-import { joinDetails } from './labels';
+import { formatWeight, joinDetails } from './labels';
 
 const MIN_ROUNDED_VALUE = 10_000;
 
@@ -34,7 +34,7 @@ export function PositionCard({ holding }: { holding: HoldingDetail }): ReactElem
   const stats: Stat[] = [
     { label: t('holding.value'), value: formatCurrency(position.value, currency, { whole }) },
     { label: t('holding.shares'), value: formatShares(position.quantity) },
-    { label: t('holding.weight'), value: formatPercent(position.weight), tone: is_above_limit ? 'warning' : 'primary' },
+    { label: t('holding.weight'), value: formatWeight(position.weight), tone: is_above_limit ? 'warning' : 'primary' },
     { label: t('holding.costBasis'), value: formatCurrency(position.cost_basis, currency, { whole }) },
     { label: t('holding.averageCost'), value: formatPrice(average_cost, currency) },
     { label: t(direction === 'loss' ? 'holding.loss' : 'holding.gain'), value: gainText, tone: direction ?? 'primary' },
@@ -62,19 +62,12 @@ export function AccountSplitCard({ holding }: { holding: HoldingDetail }): React
     <Card title={t('holding.accounts')}>
       <RowGroup>
         {holding.accounts.map(({ account_id, account_name, broker_name, quantity, value, gain }) => (
-          <ListRow
+          <AmountRow
             key={account_id}
-            accessible
             title={account_name}
+            amount={formatCurrency(value, holding.currency)}
             subtitle={joinDetails(formatShareCount(quantity), broker_name)}
-            trailing={
-              <View className="items-end gap-0.5">
-                <Text variant="label" tabular>
-                  {formatCurrency(value, holding.currency)}
-                </Text>
-                <ChangeText variant="secondary" amount={gain} currency={holding.currency} />
-              </View>
-            }
+            change={gain !== null && <ChangeText variant="secondary" amount={gain} currency={holding.currency} />}
           />
         ))}
       </RowGroup>

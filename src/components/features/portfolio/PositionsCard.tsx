@@ -7,12 +7,11 @@ import { ListRow } from '@/components/base/ListRow';
 import { RowGroup } from '@/components/base/RowGroup';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
-import { formatPercent } from '@/formatting/numbers';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ConcentrationDetail } from '@/services/api/generated';
 
 import { LimitBar } from './LimitBar';
-import { formatWholePercent } from './labels';
+import { formatWeight, formatWholePercent } from './labels';
 
 const POSITION_COUNT = 10;
 
@@ -39,7 +38,7 @@ export function PositionsCard({
             title={name}
             trailing={
               <Text variant="label" tabular className="min-w-[54px] text-right">
-                {formatPercent(weight)}
+                {formatWeight(weight)}
               </Text>
             }
             onPress={() => navigation.push('HoldingDetail', { symbol, accountId })}

@@ -11,9 +11,38 @@ import { QueryState } from '@/components/global/QueryState';
 import { formatShortDate } from '@/formatting/dates';
 import { useWeekSummaryQuery } from '@/hooks/portfolio/portfolio';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { WeekSummary } from '@/services/api/generated';
 
 import { AskChip } from './AskButtons';
 import { WeekChangeRow } from './WeekChangeRow';
+import { hasElapsedDays } from './labels';
+
+function WeekHighlights({ summary: { detail, highlights } }: { summary: WeekSummary }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  if (!hasElapsedDays(detail.performance)) return <Text variant="secondary">{t('week.tooShort')}</Text>;
+  return (
+    <>
+      <ChangeText
+        amount={detail.gain}
+        currency={detail.currency}
+        percent={detail.performance.portfolio_return}
+        suffix={t('week.since', { date: formatShortDate(detail.performance.start_date) })}
+        variant="secondary"
+        tabular={false}
+        className="-mt-2 font-semibold"
+      />
+      {highlights.length === 0 ? (
+        <Text variant="secondary">{t('week.nothing')}</Text>
+      ) : (
+        <RowGroup>
+          {highlights.map((change, index) => (
+            <WeekChangeRow key={index} change={change} currency={detail.currency} />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
 
 export function WeekCard({ accountId }: { accountId?: string }): ReactElement {
   const { t } = useTranslation('portfolio');
@@ -26,28 +55,7 @@ export function WeekCard({ accountId }: { accountId?: string }): ReactElement {
       onPress={() => navigation.navigate('WeekDetail', { accountId })}
     >
       <QueryState query={query} skeleton={<SkeletonRows count={2} className="p-0" />}>
-        {({ detail, highlights }) => (
-          <>
-            <ChangeText
-              amount={detail.gain}
-              currency={detail.currency}
-              percent={detail.performance.portfolio_return}
-              suffix={t('week.since', { date: formatShortDate(detail.performance.start_date) })}
-              variant="secondary"
-              tabular={false}
-              className="-mt-2 font-semibold"
-            />
-            {highlights.length === 0 ? (
-              <Text variant="secondary">{t('week.nothing')}</Text>
-            ) : (
-              <RowGroup>
-                {highlights.map((change, index) => (
-                  <WeekChangeRow key={index} change={change} currency={detail.currency} />
-                ))}
-              </RowGroup>
-            )}
-          </>
-        )}
+        {(summary) => <WeekHighlights summary={summary} />}
       </QueryState>
     </Card>
   );

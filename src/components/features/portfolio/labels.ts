@@ -1,10 +1,18 @@
 import { countDaysUntil, formatShortDate, formatWeekday } from '@/formatting/dates';
 import { type Numeric, formatPercent, toNumber } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
-import type { AllocationSlice, ConcentrationWarning, Contribution, PortfolioNotice } from '@/services/api/generated';
+import type {
+  AllocationSlice,
+  ConcentrationWarning,
+  Contribution,
+  Performance,
+  PortfolioNotice,
+} from '@/services/api/generated';
 
 const MAX_NOTICE_NAME_COUNT = 3;
 const DAYS_PER_WEEK = 7;
+const MIN_WEIGHT = 0.001;
+const MIN_WHOLE_WEIGHT = 0.01;
 
 /** Joins the parts of a subtitle that are known. */
 export function joinDetails(...details: (string | null | undefined | false)[]): string {
@@ -29,6 +37,11 @@ export function getMoversTitle(tradingDay: string | undefined): string {
   return day === null ? i18n.t('portfolio:movers.title') : i18n.t('portfolio:movers.titleOnDay', { day });
 }
 
+/** False on the day of linking a broker that offers no history, when there is no earlier close to compare with. */
+export function hasElapsedDays({ start_date, end_date }: Performance): boolean {
+  return start_date < end_date;
+}
+
 export function getSliceName({ kind, sector }: AllocationSlice): string {
   return kind === 'sector' ? (sector ?? '') : i18n.t(`portfolio:concentration.slices.${kind}`);
 }
@@ -37,8 +50,15 @@ export function formatWholePercent(fraction: Numeric): string {
   return formatPercent(fraction, { digits: 0 });
 }
 
+/** Formats a share of the portfolio. One that would round to zero reads "<0.1%". */
+export function formatWeight(weight: Numeric): string {
+  const fraction = toNumber(weight) ?? 0;
+  return fraction > 0 && fraction < MIN_WEIGHT ? `<${formatPercent(MIN_WEIGHT)}` : formatPercent(weight);
+}
+
 /** Uses as few decimals as tell the weight from its limit, so that no warning reads "20%, above 20%". */
 export function formatWeightAgainstLimit(weight: Numeric, limit: Numeric): string {
+  if (Number(weight) < MIN_WHOLE_WEIGHT) return formatWeight(weight);
   if (toNumber(weight) === toNumber(limit)) return formatWholePercent(weight);
   const digits = [0, 1].find(
     (count) => formatPercent(weight, { digits: count }) !== formatPercent(limit, { digits: count }),

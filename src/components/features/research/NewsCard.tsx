@@ -6,12 +6,16 @@ import { Card } from '@/components/base/Card';
 import { RowGroup } from '@/components/base/RowGroup';
 import { joinDetails } from '@/components/features/portfolio/labels';
 import { formatShortDate } from '@/formatting/dates';
-import type { NewsItem } from '@/services/api/generated';
+import { useResearchNotesQuery } from '@/hooks/research/instruments';
+import type { InstrumentDetail } from '@/services/api/generated';
 
 import { SourceRow } from './SourceRow';
 
-export function NewsCard({ news }: { news: NewsItem[] }): ReactElement | null {
+/** Lists the headlines that "What to watch" does not already show. */
+export function NewsCard({ instrument }: { instrument: InstrumentDetail }): ReactElement | null {
   const { t } = useTranslation('research');
+  const watchPoints = useResearchNotesQuery(instrument.profile.symbol).data?.watch_points ?? [];
+  const news = instrument.news.filter(({ title }) => !watchPoints.some((point) => point.title === title));
   if (news.length === 0) return null;
   return (
     <Card title={t('news.title')}>
