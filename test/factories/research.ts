@@ -57,6 +57,7 @@ export function buildInstrumentDetail(overrides: Partial<InstrumentDetail> = {})
 export function buildPriceChart(): PriceChart {
   return {
     currency: 'USD',
+    symbol: 'NVDA',
     start_date: '2025-03-03',
     is_partial_period: false,
     price_return: 0.75,
