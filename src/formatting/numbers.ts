@@ -55,7 +55,7 @@ export function toNumber(value: Numeric): number | null {
 }
 
 export function getDecimalSeparator(): string {
-  return getNumberFormat({}).format(1.5).charAt(1);
+  return getNumberFormat({}).format(1.5).includes(',') ? ',' : '.';
 }
 
 export function formatCurrency(value: Numeric, currency: string, options: CurrencyOptions = {}): string {
