@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,15 +16,16 @@ interface CardHeaderProps {
 }
 
 export function CardHeader({ title, accessory, onPress }: CardHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const heading = (
     <Text variant="cardTitle" role="heading" className="shrink">
       {title}
     </Text>
   );
   return (
-    <View className="flex-row items-center justify-between gap-3">
+    <View className={hasLargeText ? 'items-start gap-2' : 'flex-row items-center justify-between gap-3'}>
       {onPress ? (
-        <Touchable onPress={onPress} className="-my-2.5 flex-1 flex-row items-center gap-0.5 py-2.5">
+        <Touchable onPress={onPress} className="-my-2.5 max-w-full shrink grow flex-row items-center gap-0.5 py-2.5">
           {heading}
           <Icon name="chevron-right" color="secondary" />
         </Touchable>

@@ -33,9 +33,9 @@ function MoveParts({ mover, explanation, currency }: Omit<MoverCardProps, 'onPre
   ];
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {parts.map(({ label, amount }) => (
-          <View key={label} accessible className="flex-1 gap-0.5 rounded-control bg-background px-3 py-2.5">
+          <View key={label} accessible className="min-w-[48%] grow gap-0.5 rounded-control bg-background px-3 py-2.5">
             <Text variant="caption">{label}</Text>
             <ChangeText amount={amount} currency={currency} />
           </View>

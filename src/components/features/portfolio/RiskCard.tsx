@@ -8,13 +8,13 @@ import { RowGroup } from '@/components/base/RowGroup';
 import { Text } from '@/components/base/Text';
 import { formatDate } from '@/formatting/dates';
 import { formatCurrency, formatNumber, formatPercent, toNumber } from '@/formatting/numbers';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { PortfolioRisk, RiskStatistics } from '@/services/api/generated';
 
 import { AskChip } from './AskButtons';
 import { Term, type TermName } from './Term';
 import { formatWholePercent } from './labels';
 
-const COLUMN_CLASS = 'w-1/4 text-right';
 const MEASURES: { term: TermName; format: (statistics: RiskStatistics) => string }[] = [
   { term: 'volatility', format: ({ volatility }) => formatPercent(volatility) },
   { term: 'beta', format: ({ beta }) => formatNumber(beta, 2) },
@@ -41,6 +41,8 @@ function MarketFall({ risk, currency }: RiskCardProps): ReactElement {
 
 export function RiskCard({ risk, currency }: RiskCardProps): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
+  const hasLargeText = useHasLargeText();
+  const columnClass = hasLargeText ? 'w-1/2 text-right' : 'w-1/4 text-right';
   return (
     <Card
       title={t('risk.title')}
@@ -50,22 +52,22 @@ export function RiskCard({ risk, currency }: RiskCardProps): ReactElement {
       <MarketFall risk={risk} currency={currency} />
       <RowGroup>
         <View className="flex-row justify-end py-2">
-          <Text variant="caption" className={COLUMN_CLASS}>
+          <Text variant="caption" className={columnClass}>
             {t('risk.you')}
           </Text>
-          <Text variant="caption" className={COLUMN_CLASS}>
+          <Text variant="caption" className={columnClass}>
             {t('common:benchmark')}
           </Text>
         </View>
         {MEASURES.map(({ term, format }) => (
-          <View key={term} className="flex-row items-center py-3">
-            <View className="flex-1">
+          <View key={term} className="flex-row flex-wrap items-center py-3">
+            <View className={hasLargeText ? 'w-full' : 'flex-1'}>
               <Term name={term} />
             </View>
-            <Text variant="label" tabular className={COLUMN_CLASS}>
+            <Text variant="label" tabular className={columnClass}>
               {format(risk.statistics)}
             </Text>
-            <Text tone="secondary" tabular className={COLUMN_CLASS}>
+            <Text tone="secondary" tabular className={columnClass}>
               {format(risk.benchmark_statistics)}
             </Text>
           </View>
