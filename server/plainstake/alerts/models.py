@@ -27,7 +27,7 @@ class Alert(BaseModel):
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="alerts")
     kind = models.CharField(max_length=11, choices=Kind)
     status = models.CharField(max_length=9, choices=Status, default=Status.ACTIVE)
-    symbol = models.CharField(max_length=MAX_SYMBOL_LENGTH, blank=True, db_index=True)
+    symbol = models.CharField(max_length=MAX_SYMBOL_LENGTH, blank=True)
     threshold = models.DecimalField(
         max_digits=MAX_DIGITS,
         decimal_places=DECIMAL_PLACES,
@@ -42,7 +42,7 @@ class Alert(BaseModel):
     request_id = models.UUIDField(null=True, help_text="Makes creation from a chat message idempotent.")
 
     class Meta:
-        # No index contains status, so that firing an alert can update its row without touching an index.
+        # The price check reads every row, so an index on symbol or status would only slow its updates.
         indexes = [models.Index(fields=["next_recap_date"], condition=Q(kind="recap"), name="alert_next_recap_date")]
         constraints = [
             models.CheckConstraint(

@@ -19,27 +19,28 @@ from plainstake.market_data.services import refresh_market_status, refresh_quote
 from plainstake.notifications.services import NotificationRequest, queue_notifications
 
 MAX_QUOTE_AGE = timedelta(minutes=30)
+# Each batch commits separately, so that delivery starts before the last alert has fired.
+CONDITION_BATCH_SIZE = 10_000
 ALERTS_LINK = "plainstake://alerts"
 
-# One statement, so that firing many alerts costs no round trips. An alert fires only if it is still active and
-# unedited when its row is locked, which makes concurrent and repeated checks fire it once. A row that another
-# transaction holds is skipped, and is checked again in the next minute.
+# Any number that no other advisory lock in the database uses.
+PRICE_CHECK_LOCK_ID = 1_001
+
+# One statement, so that firing many alerts costs no round trips. PostgreSQL evaluates the WHERE clause again on a
+# row that changed meanwhile, so an alert that was just fired, paused or edited is left alone.
 FIRE_ALERTS_SQL = """
-    WITH due_alert AS (
-        SELECT alert.id, alert.user_id, condition.*
+    WITH fired_alert AS (
+        UPDATE alerts_alert AS alert SET status = 'triggered', last_fired_at = %(now)s
         FROM json_to_recordset(%(conditions)s)
             AS condition (index integer, symbol text, kind text, threshold numeric, price numeric, change numeric)
-        JOIN alerts_alert AS alert USING (symbol, kind, threshold)
-        WHERE alert.status = 'active'
-        FOR NO KEY UPDATE OF alert SKIP LOCKED
-    ), updated_alert AS (
-        UPDATE alerts_alert SET status = 'triggered', last_fired_at = %(now)s
-        WHERE id IN (SELECT id FROM due_alert)
+        WHERE (alert.symbol, alert.kind, alert.threshold) = (condition.symbol, condition.kind, condition.threshold)
+            AND alert.status = 'active'
+        RETURNING alert.id, alert.user_id, condition.*
     ), inserted_trigger AS (
         INSERT INTO alerts_alerttrigger (id, created_at, alert_id, kind, symbol, threshold, schedule, price, change)
-        SELECT gen_random_uuid(), %(now)s, id, kind, symbol, threshold, '', price, change FROM due_alert
+        SELECT gen_random_uuid(), %(now)s, id, kind, symbol, threshold, '', price, change FROM fired_alert
     )
-    SELECT user_id, index FROM due_alert
+    SELECT user_id::text, index FROM fired_alert
 """
 
 
@@ -63,8 +64,8 @@ def fire_price_alerts() -> None:
         for symbol, kind, threshold in active_alerts.values_list("symbol", "kind", "threshold").distinct()
         if threshold and symbol in quotes and is_condition_met(kind, threshold, quotes[symbol])
     ]
-    if met_conditions:
-        _fire_alerts(met_conditions, quotes)
+    for start_index in range(0, len(met_conditions), CONDITION_BATCH_SIZE):
+        _fire_alerts(met_conditions[start_index : start_index + CONDITION_BATCH_SIZE], quotes)
 
 
 def adjust_thresholds_for_splits(trading_day: date) -> None:
@@ -93,7 +94,7 @@ def _get_current_quotes(symbols: Sequence[str]) -> dict[str, InstrumentPrice]:
 def _fire_alerts(conditions: Sequence[Condition], quotes: dict[str, InstrumentPrice]) -> None:
     """Store the triggers and their notifications together, so that a crash loses neither."""
     quote_fields = {
-        symbol: {"price": str(quote.price), "change": None if quote.day_return is None else str(quote.day_return)}
+        symbol: {"price": str(quote.price), "change": None if quote.day_return is None else f"{quote.day_return:.10f}"}
         for symbol, quote in quotes.items()
     }
     records = [
@@ -101,6 +102,8 @@ def _fire_alerts(conditions: Sequence[Condition], quotes: dict[str, InstrumentPr
         for index, (symbol, kind, threshold) in enumerate(conditions)
     ]
     with connection.cursor() as cursor:
+        # Two checks that update the same rows in different orders would deadlock.
+        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [PRICE_CHECK_LOCK_ID])
         cursor.execute(FIRE_ALERTS_SQL, {"conditions": json.dumps(records), "now": timezone.now()})
         fired_rows = cursor.fetchall()
 

@@ -30,7 +30,7 @@ INSERT_NOTIFICATIONS_SQL = """
 class NotificationRequest(NamedTuple):
     """title and body appear on the lock screen, so they must not contain balances."""
 
-    user_id: UUID
+    user_id: str
     title: str
     body: str
     link: str
@@ -56,12 +56,12 @@ def remove_push_token(*, user_id: UUID, token: str) -> None:
 
 
 def queue_notification(*, user_id: UUID, title: str, body: str, link: str) -> None:
-    queue_notifications([NotificationRequest(user_id, title, body, link)])
+    queue_notifications([NotificationRequest(str(user_id), title, body, link)])
 
 
 def queue_notifications(requests: Sequence[NotificationRequest]) -> None:
     """Store each request for every device of its user in the caller's transaction, and start delivery on commit."""
-    requests_json = json.dumps([request._asdict() for request in requests], default=str)
+    requests_json = json.dumps([request._asdict() for request in requests])
     with connection.cursor() as cursor:
         cursor.execute(INSERT_NOTIFICATIONS_SQL, {"now": timezone.now(), "requests": requests_json})
         task_count = min(ceil(cursor.rowcount / NOTIFICATIONS_PER_DELIVERY_TASK), MAX_DELIVERY_TASK_COUNT)
