@@ -14,7 +14,6 @@ export function buildAlert(overrides: Partial<AlertSummary> = {}): AlertSummary 
     day_change: '0.007',
     distance: '0.0924',
     is_condition_met: false,
-    next_recap_at: null,
     last_fired_at: null,
     source_text: '',
     created_at: '2026-03-02T15:00:00Z',

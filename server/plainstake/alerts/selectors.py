@@ -1,11 +1,8 @@
 from collections.abc import Sequence
-from datetime import datetime
 from typing import cast
-from zoneinfo import ZoneInfo
 
 from plainstake.alerts.conditions import calculate_distance, is_condition_met
 from plainstake.alerts.models import Alert, AlertTrigger
-from plainstake.alerts.schedules import parse_schedule
 from plainstake.alerts.services import MAX_ACTIVE_ALERT_COUNT
 from plainstake.alerts.types import AlertKind, AlertOverview, AlertStatus, AlertSummary, AlertTriggerSummary
 from plainstake.market_data.selectors import InstrumentPrice, InstrumentSummary, get_instruments, get_prices
@@ -48,18 +45,10 @@ def _build_summary(alert: Alert, instrument: InstrumentSummary | None, quote: In
         day_change=quote.day_return if quote else None,
         distance=calculate_distance(alert.kind, threshold, quote) if threshold and quote else None,
         is_condition_met=bool(threshold and quote and is_condition_met(alert.kind, threshold, quote)),
-        next_recap_at=_get_next_recap_time(alert),
         last_fired_at=alert.last_fired_at,
         source_text=alert.source_text,
         created_at=alert.created_at,
     )
-
-
-def _get_next_recap_time(alert: Alert) -> datetime | None:
-    if alert.next_recap_date is None or alert.status != Alert.Status.ACTIVE:
-        return None
-    local_time = parse_schedule(alert.schedule).local_time
-    return datetime.combine(alert.next_recap_date, local_time, ZoneInfo(alert.user.time_zone))
 
 
 def _list_recent_triggers(user: User) -> list[AlertTriggerSummary]:

@@ -57,7 +57,6 @@ class AlertSummary:
     # The further move, as an unsigned fraction, that reaches threshold. Zero once the condition is met.
     distance: Decimal | None
     is_condition_met: bool
-    next_recap_at: datetime | None
     last_fired_at: datetime | None
     source_text: str
     created_at: datetime

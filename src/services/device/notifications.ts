@@ -25,6 +25,13 @@ function toPushNotification({ request }: ExpoNotifications.Notification): PushNo
   return { link: typeof link === 'string' ? link : null };
 }
 
+async function createAndroidChannel(): Promise<void> {
+  await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('settings:notifications.channelName'),
+    importance: ExpoNotifications.AndroidImportance.HIGH,
+  });
+}
+
 export function createNotifications(): Notifications {
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -39,15 +46,14 @@ export function createNotifications(): Notifications {
     getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
 
     async requestPermission() {
+      // Android 13 shows no permission prompt until a channel exists.
+      await createAndroidChannel();
       const { granted } = await ExpoNotifications.requestPermissionsAsync();
       return granted ? 'granted' : 'denied';
     },
 
     async getPushToken() {
-      await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: i18n.t('settings:notifications.channelName'),
-        importance: ExpoNotifications.AndroidImportance.HIGH,
-      });
+      await createAndroidChannel();
       return toPushToken(await ExpoNotifications.getDevicePushTokenAsync());
     },
 
