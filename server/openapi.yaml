@@ -2989,10 +2989,6 @@ components:
           nullable: true
         is_condition_met:
           type: boolean
-        next_recap_at:
-          type: string
-          format: date-time
-          nullable: true
         last_fired_at:
           type: string
           format: date-time
@@ -3012,7 +3008,6 @@ components:
       - kind
       - last_fired_at
       - name
-      - next_recap_at
       - price
       - schedule
       - source_text
