@@ -47,5 +47,7 @@ export const ask = {
     weightAfter: 'Weight afterwards',
     realizedGain: 'Est. realized gain',
     unknownGain: 'Unknown',
+    argumentFor: 'For',
+    argumentAgainst: 'Against',
   },
 } as const;

@@ -13,7 +13,7 @@ from plainstake.assistant.analyses.results import Figure, FigureKind
 LOCALE = "en_US"
 MINUS = "−"
 # Amounts from this size up are shown without minor units.
-WHOLE_AMOUNT_THRESHOLD = 100
+WHOLE_AMOUNT_THRESHOLD = 10
 QUANTITY_DIGITS = 6
 NUMBER_WORDS = ("no", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine")
 
@@ -41,7 +41,7 @@ class FigureFormatter:
         return _separate_currency_code(numbers.get_currency_symbol(currency, locale=LOCALE) + compact_text)
 
     def format_price(self, value: Decimal, currency: str, sign: SignDisplay = "negative") -> str:
-        """Format a per-share figure, with its minor units."""
+        """Format a per-share figure or one transaction, with its minor units."""
         return self._format_money(value, currency, numbers.get_currency_precision(currency), sign)
 
     def format_percent(self, fraction: Number, sign: SignDisplay = "negative", digits: int = 1) -> str:
@@ -69,7 +69,8 @@ class FigureFormatter:
         return f"{text} {unit}" if text == "1" else f"{text} {unit}s"
 
     def format_count(self, count: int, noun: str, plural_noun: str | None = None) -> str:
-        return f"{self.format_number(count)} {noun if count == 1 else plural_noun or f'{noun}s'}"
+        number = self.format_number(count)
+        return f"one {noun}" if count == 1 else f"{number} {plural_noun or f'{noun}s'}"
 
     def format_date(self, value: date, start_date: date | None = None) -> str:
         """The current year is left out, unless value ends a range whose start_date is in another."""

@@ -70,7 +70,10 @@ class AnswerOption:
     badge: str
     # One or two sentences under the title.
     summary: str
-    # The case for and the case against.
+    argument_for: str
+    argument_against: str
+    tax_note: str | None
+    # The three fields above as one text.
     reasoning: str
     # Shares traded; for "keep", shares held.
     quantity: Decimal

@@ -11,7 +11,7 @@ def test_day_move_cites_the_news_on_its_main_cause(portfolio, analyze):
 
 
 def test_day_move_shows_its_arithmetic(portfolio, analyze):
-    assert analyze("daily_movers").steps[1].detail == "Alpha: 35 shares × $4 = $140. Bravo: 10 shares × −$2 = −$20."
+    assert analyze("daily_movers").steps[1].detail == "Alpha: 35 shares × $4 = $140.\nBravo: 10 shares × −$2 = −$20."
 
 
 def test_contribution_bars_add_up_to_the_day_change(portfolio, analyze):

@@ -16,7 +16,7 @@ from tests.assistant.analyses.scenarios import build_account, build_holding
         ("how much is in tech", [], "You have 35% of your portfolio in technology, within the 40%"),
         ("sector breakdown", [], "Your largest sector is technology (35%), followed by energy (10%)"),
         ("which sectors am I missing", [], "You own no stocks directly in financials, consumer staples"),
-        ("any overlap", [], "You own 1 company in more than one way: Alpha."),
+        ("any overlap", [], "You own one company in more than one way: Alpha."),
         ("my top 2", [], "Your two largest holdings make up 55% of the total."),
         ("how is my money split", [], "Your portfolio is 48% individual stocks, 20% funds and 32% cash."),
         ("international exposure", [], "I can’t measure that"),

@@ -66,7 +66,7 @@ def test_sale_at_a_loss_is_worded_as_a_loss(portfolio, analyze):
 
 
 def test_broad_fund_is_called_diversified(portfolio, analyze):
-    assert "already diversified" in analyze("holding_options", "", "FFF").options[0].reasoning
+    assert "already diversified" in analyze("holding_options", "", "FFF").options[0].argument_for
 
 
 def test_named_amount_sizes_the_option(portfolio, analyze):

@@ -16,7 +16,7 @@ from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, b
         ("my biggest position", "Your largest holding is Alpha, at $3,500, or 35% of your portfolio."),
         ("my smallest holding", "Your smallest holding is Charlie, at $300, or 3% of your portfolio."),
         ("my worst stock", "Bravo is your worst holding, down $500 (33.3%) since you bought it."),
-        ("list my accounts", "You have $10,000 in 1 account: Individual ($10,000)."),
+        ("list my accounts", "You have $10,000 in one account: Individual ($10,000)."),
     ],
 )
 def test_first_sentence_gives_the_requested_detail(portfolio, analyze, text, expected):

@@ -38,7 +38,17 @@ function TradeFigures({ option }: { option: AnswerOption }): ReactElement {
   );
 }
 
+function Argument({ label, text }: { label: string; text: string }): ReactElement {
+  return (
+    <View accessible className="gap-0.5">
+      <Text variant="overline">{label}</Text>
+      <Text className="text-[14px] leading-[20px]">{text}</Text>
+    </View>
+  );
+}
+
 export function OptionCard({ option }: { option: AnswerOption }): ReactElement {
+  const { t } = useTranslation('ask');
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View className="rounded-card bg-card">
@@ -59,7 +69,9 @@ export function OptionCard({ option }: { option: AnswerOption }): ReactElement {
         <View className="gap-3 px-4 pb-4">
           <Divider />
           {option.action !== 'keep' && <TradeFigures option={option} />}
-          <Text className="text-[14px] leading-[20px]">{option.reasoning}</Text>
+          <Argument label={t('option.argumentFor')} text={option.argument_for} />
+          <Argument label={t('option.argumentAgainst')} text={option.argument_against} />
+          {option.tax_note !== null && <Text variant="secondary">{option.tax_note}</Text>}
           <ActionButtons actions={option.order_actions} />
         </View>
       )}

@@ -139,7 +139,7 @@ def _describe_group(answer: AnswerBuilder, group: Sequence[PortfolioActivity]) -
 def _describe_activity(answer: AnswerBuilder, activity: PortfolioActivity, topic: ActivityTopic) -> str:
     """Return "on March 3: a purchase of 10 shares of Apple for $2,301"."""
     label = TYPE_LABELS[activity.type]
-    amount = answer.format_amount(activity.amount, "never") if activity.amount else None
+    amount = answer.format_price(activity.amount, answer.currency, "never") if activity.amount else None
     name = answer.get_name(activity.symbol) if activity.symbol else None
     if activity.quantity and name:
         subject = f"{answer.format_shares(activity.quantity)} of {name}{f' for {amount}' if amount else ''}"
@@ -157,7 +157,7 @@ def _sum_amounts(activities: Sequence[PortfolioActivity]) -> Decimal:
 def _build_row(answer: AnswerBuilder, activity: PortfolioActivity) -> ListCardRow:
     return ListCardRow(
         label=" · ".join(filter(None, [capitalize_first(TYPE_LABELS[activity.type]), activity.symbol])),
-        value=answer.format_amount(activity.amount, "always") if activity.amount else "",
+        value=answer.format_price(activity.amount, answer.currency, "always") if activity.amount else "",
         detail=f"{answer.format_date(activity.date)} · {activity.account_name}",
         symbol=activity.symbol,
     )

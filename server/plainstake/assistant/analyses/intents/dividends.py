@@ -231,7 +231,7 @@ def _add_received_sentences(answer: AnswerBuilder) -> None:
         latest = payments[0]
         payer = f" from {answer.get_name(latest.symbol)}" if latest.symbol else ""
         answer.add_sentence(
-            f"Your latest dividend was {answer.format_amount(latest.amount or Decimal(0))}{payer}, on "
+            f"Your latest dividend was {answer.format_price(latest.amount or Decimal(0), answer.currency)}{payer}, on "
             f"{answer.format_date(latest.date)}."
         )
     if payments:

@@ -124,7 +124,7 @@ def _add_goal_step(answer: AnswerBuilder, goal: GoalProgress) -> None:
     )
     if goal.monthly_amount and goal.remaining_amount:
         detail += (
-            f" {_format_goal_amount(answer, goal, goal.remaining_amount)} to go ÷ "
+            f"\n{_format_goal_amount(answer, goal, goal.remaining_amount)} to go ÷ "
             f"{answer.format_count(max(goal.months_left, 1), 'month')} = "
             f"{_format_goal_amount(answer, goal, goal.monthly_amount)}."
         )

@@ -152,7 +152,7 @@ def _explain_next_step(answer: AnswerBuilder, accounts: Sequence[LinkedAccount])
         _explain_unavailable_trading(answer, blocked_account)
     answer.add_step(
         "Checked your connection",
-        " ".join(f"{item.name} {'can' if item.can_trade else 'can’t'} trade through Plainstake." for item in accounts),
+        "\n".join(f"{item.name} {'can' if item.can_trade else 'can’t'} trade through Plainstake." for item in accounts),
     )
 
 

@@ -84,7 +84,7 @@ def add_look_through_step(answer: AnswerBuilder, exposure: CompanyExposure) -> N
         total = (
             f"In all you have {answer.format_amount(exposure.value)} in it ({answer.format_percent(exposure.weight)})."
         )
-        answer.add_step("Looked inside your funds", " ".join([*parts, total]))
+        answer.add_step("Looked inside your funds", "\n".join([*parts, total]))
 
 
 def get_fund_value(exposure: CompanyExposure) -> Decimal:

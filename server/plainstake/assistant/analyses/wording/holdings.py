@@ -106,7 +106,7 @@ def add_value_step(answer: AnswerBuilder, position: Position) -> None:
     detail = f"{' × '.join(factors)} = {answer.format_amount(position.value)}"
     if position.weight is not None:
         total_value = answer.format_amount(answer.portfolio.total_value)
-        detail += f". Divided by your total of {total_value}, that’s {answer.format_percent(position.weight)}"
+        detail += f".\nDivided by your total of {total_value}, that’s {answer.format_percent(position.weight)}"
     answer.add_step(f"Valued your {answer.get_name(position.symbol)} position", f"{detail}.")
 
 
@@ -128,7 +128,7 @@ def add_data_limits(answer: AnswerBuilder) -> None:
             f"Amounts are in {portfolio.currency} at the rate of {answer.format_date(portfolio.fx_rate_date)}."
         )
     if limits:
-        answer.add_step("Noted the limits of the data", " ".join(limits))
+        answer.add_step("Noted the limits of the data", "\n".join(limits))
 
 
 def describe_fall_cost(answer: AnswerBuilder, value: Decimal, name: str) -> str:

@@ -88,7 +88,7 @@ def add_effect_step(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[
             parts.append(f"{name}: {answer.format_shares(mover.quantity)} × {price_change} = {amount}.")
     if daily.other_amount and not answer.symbols:
         parts.append(f"Income, fees and exchange rates: {answer.format_amount(daily.other_amount)}.")
-    answer.add_step("Worked out each one’s effect" if len(movers) > 1 else "Worked out its effect", " ".join(parts))
+    answer.add_step("Worked out each one’s effect" if len(movers) > 1 else "Worked out its effect", "\n".join(parts))
 
 
 def add_market_part_step(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> None:
@@ -102,7 +102,7 @@ def add_market_part_step(answer: AnswerBuilder, daily: DailyMovers, mover: Mover
         return
     answer.add_step(
         "Separated the market’s part",
-        f"{answer.get_name(mover.symbol)} usually moves {answer.format_number(explanation.beta, 2)}× the market. "
+        f"{answer.get_name(mover.symbol)} usually moves {answer.format_number(explanation.beta, 2)}× the market.\n"
         f"{answer.format_number(explanation.beta, 2)} × "
         f"{answer.format_percent(daily.benchmark_return or 0, digits=DAILY_DIGITS)} = "
         f"{answer.format_percent(explanation.market_return, digits=DAILY_DIGITS)}, which leaves "

@@ -30,7 +30,7 @@ def build_answer_option(answer: AnswerBuilder, subject: OptionSubject, option: H
     case_for, case_against = _list_arguments(subject, option)
     weight = answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)
     if option.action == "keep":
-        summary, tax_note = f"{case_for} {case_against}", _describe_kept_gain(answer, subject)
+        summary, tax_note = _describe_kept_position(answer, subject), None
     else:
         summary, tax_note = _describe_effect(answer, subject, option), _describe_tax(option)
     return AnswerOption(
@@ -39,6 +39,9 @@ def build_answer_option(answer: AnswerBuilder, subject: OptionSubject, option: H
         title=_get_title(answer, subject, option),
         badge=f"{'Stays' if option.action == 'keep' else 'To'} {weight}",
         summary=summary,
+        argument_for=case_for,
+        argument_against=case_against,
+        tax_note=tax_note,
         reasoning=" ".join(filter(None, [f"For: {case_for}", f"Against: {case_against}", tax_note])),
         quantity=option.quantity,
         currency=answer.currency,
@@ -104,7 +107,7 @@ def describe_uncovered_trade(answer: AnswerBuilder, subject: OptionSubject, side
         )
     return (
         f"{answer.format_amount(value)} is less than one share of {subject.name}, which costs "
-        f"{answer.format_amount(inputs.unit_value)}, and your broker only trades whole shares."
+        f"{answer.format_price(inputs.unit_value, answer.currency)}, and your broker only trades whole shares."
     )
 
 
@@ -145,10 +148,10 @@ def add_trade_step(answer: AnswerBuilder, subject: OptionSubject, option: Holdin
         f"leaving {subject.name} at {answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)}."
     )
     if option.realized_gain is None:
-        detail += " The gain is unknown, because I don’t have a usable cost for these shares."
+        detail += "\nThe gain is unknown, because I don’t have a usable cost for these shares."
     elif option.action != "add":
         detail += (
-            f" At your average cost those shares cost {answer.format_amount(value - option.realized_gain)}, a "
+            f"\nAt your average cost those shares cost {answer.format_amount(value - option.realized_gain)}, a "
             f"{'gain' if option.realized_gain >= 0 else 'loss'} of "
             f"{answer.format_amount(option.realized_gain, 'never')}."
         )
@@ -162,7 +165,7 @@ def add_sale_limits_step(answer: AnswerBuilder, subject: OptionSubject, options:
         return
     detail = "They use your average cost. Your broker’s figure can differ, depending on which shares it sells."
     if len({account.is_taxable for account in subject.inputs.accounts if account.quantity}) > 1:
-        detail += " I took shares from the account where a sale isn’t taxed first, though that cash then stays in it."
+        detail += "\nI took shares from the account where a sale isn’t taxed first, though that cash then stays in it."
     answer.add_step("Treated the gains as estimates", detail)
 
 
@@ -246,14 +249,17 @@ def _list_add_arguments(subject: OptionSubject, option: HoldingOption, *, is_at_
     return case_for, "You have more to lose if it falls, and less cash on hand."
 
 
-def _describe_kept_gain(answer: AnswerBuilder, subject: OptionSubject) -> str | None:
-    gain = subject.position.gain if subject.position else None
-    if not gain:
-        return None
-    if gain < 0:
-        return f"Your {answer.format_amount(gain, 'never')} loss stays on paper, and could shrink or grow."
+def _describe_kept_position(answer: AnswerBuilder, subject: OptionSubject) -> str:
+    position = subject.position
+    if position is None:
+        return f"Your {answer.format_amount(answer.portfolio.cash)} in cash stays as it is."
+    if not position.gain:
+        return "Nothing is bought or sold, and the position keeps moving with the price."
+    if position.gain < 0:
+        return f"Your {answer.format_amount(position.gain, 'never')} loss stays on paper, and could shrink or grow."
     is_taxable = any(account.is_taxable and account.quantity for account in subject.inputs.accounts)
-    return f"Your {answer.format_amount(gain)} gain stays on paper{', with no tax to pay now' if is_taxable else ''}."
+    tax_phrase = ", with no tax to pay now" if is_taxable else ""
+    return f"Your {answer.format_amount(position.gain)} gain stays on paper{tax_phrase}. It could still grow or shrink."
 
 
 def _describe_tax(option: HoldingOption) -> str | None:
