@@ -3335,6 +3335,13 @@ components:
           type: string
         summary:
           type: string
+        argument_for:
+          type: string
+        argument_against:
+          type: string
+        tax_note:
+          type: string
+          nullable: true
         reasoning:
           type: string
         quantity:
@@ -3358,6 +3365,8 @@ components:
             $ref: '#/components/schemas/AnswerAction'
       required:
       - action
+      - argument_against
+      - argument_for
       - badge
       - cash_change
       - currency
@@ -3367,6 +3376,7 @@ components:
       - reasoning
       - summary
       - symbol
+      - tax_note
       - title
       - weight_after
     AnswerSection:
