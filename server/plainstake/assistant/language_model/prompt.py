@@ -10,6 +10,7 @@ from plainstake.assistant.analyses.results import AnalysisResult
 from plainstake.assistant.answer import Answer, split_citations
 from plainstake.assistant.interface import Question
 from plainstake.assistant.understanding.vocabulary import UserVocabulary
+from plainstake.portfolio.results.overview import Portfolio
 
 MAX_LISTED_HOLDING_COUNT = 100
 EMAIL_PATTERN = r"[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+"
@@ -41,12 +42,13 @@ class Redactor:
 
 
 def build_opening_messages(
-    question: Question, vocabulary: UserVocabulary, redactor: Redactor
+    question: Question, portfolio: Portfolio, vocabulary: UserVocabulary, redactor: Redactor
 ) -> list[ChatCompletionMessageParam]:
+    """The snapshot names what the user has. Its figures come only from the tools, which makes them verifiable."""
     snapshot = {
         "today": vocabulary.today.isoformat(),
         "accounts": [f"{account.broker_name} {account.name}" for account in vocabulary.accounts],
-        "holdings": dict(sorted(vocabulary.holding_names.items())[:MAX_LISTED_HOLDING_COUNT]),
+        "holdings_largest_first": {item.symbol: item.name for item in portfolio.holdings[:MAX_LISTED_HOLDING_COUNT]},
         "baskets": vocabulary.basket_names,
         "goals": vocabulary.goal_names,
     }

@@ -41,7 +41,7 @@ def find_account(text: str, accounts: Sequence[LinkedAccount]) -> AccountMatch |
         if match["noun"] or re.search(rf"\b(?:{ACCOUNT_KIND})", name, re.IGNORECASE) or not is_followed_by_word:
             candidates = _list_candidates(name, accounts)
             is_every_account = len(candidates) == len(accounts) > 1
-            if not is_every_account and (candidates or match["noun"] or name.lower() != "retirement"):
+            if not is_every_account and (match["noun"] or name.lower() != "retirement"):
                 return AccountMatch(name, match.start("name"), match.start() + len(match[0].rstrip()), candidates)
     return None
 

@@ -49,7 +49,8 @@ def list_nearby_pairs(text: str) -> list[str]:
 
 
 def list_word_classes(text: str) -> list[str]:
-    return [CLASSES_BY_WORD[word] for word in split_words(text) if word in CLASSES_BY_WORD]
+    classes = [CLASSES_BY_WORD[word] for word in split_words(text) if word in CLASSES_BY_WORD]
+    return [*classes, "#deliberation", "#tentative"] if TENTATIVE_COMMAND_PATTERN.fullmatch(text) else classes
 
 
 def list_class_pairs(text: str) -> list[str]:
@@ -63,8 +64,7 @@ def list_mention_kinds(text: str) -> list[str]:
     """Return each combination of: the kind of period, whether a symbol is named, and whether the user is."""
     classes = list_word_classes(text)
     kinds = [_get_period_kind(text), f"symbol={'#symbol' in classes}", f"owner={'#owner' in classes}"]
-    subsets = [" ".join(subset) for size in range(1, len(kinds) + 1) for subset in combinations(kinds, size)]
-    return [*subsets, "tentative command"] if TENTATIVE_COMMAND_PATTERN.fullmatch(text) else subsets
+    return [" ".join(subset) for size in range(1, len(kinds) + 1) for subset in combinations(kinds, size)]
 
 
 def list_symbol_contexts(text: str) -> list[tuple[str, str]]:

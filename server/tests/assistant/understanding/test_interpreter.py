@@ -1,0 +1,175 @@
+from dataclasses import replace
+from datetime import date
+from decimal import Decimal
+from types import SimpleNamespace
+from uuid import uuid4
+
+import pytest
+
+from plainstake.assistant.built_in import get_classifier
+from plainstake.assistant.understanding.follow_ups import Antecedent
+from plainstake.assistant.understanding.interpreter import Interpreter
+from plainstake.assistant.understanding.vocabulary import UserVocabulary
+
+pytestmark = pytest.mark.django_db
+
+
+def build_account(name, account_type, is_taxable, broker_name="Alder"):
+    return SimpleNamespace(id=uuid4(), name=name, type=account_type, is_taxable=is_taxable, broker_name=broker_name)
+
+
+INDIVIDUAL_ACCOUNT = build_account("Individual", "brokerage", is_taxable=True)
+ROTH_ACCOUNT = build_account("Roth IRA", "roth_ira", is_taxable=False)
+VOCABULARY = UserVocabulary(
+    today=date(2026, 6, 17),
+    holding_names={"NVDA": "Nvidia", "AAPL": "Apple", "MSFT": "Microsoft", "COST": "Costco", "ALL": "Allstate"},
+    accounts=[INDIVIDUAL_ACCOUNT, ROTH_ACCOUNT],
+    basket_names=["Clean Power"],
+    goal_names=["Lake cabin"],
+)
+
+
+def interpret(*texts, vocabulary=VOCABULARY):
+    """Return the interpretations of the last of texts, each of which follows up the one before."""
+    antecedent = None
+    for text in texts:
+        interpretations = Interpreter(get_classifier(), vocabulary).interpret_message(text, antecedent)
+        antecedent = Antecedent(interpretations[-1], interpretations[-1].symbols)
+    return interpretations
+
+
+def summarize(requests):
+    return [(request.intent, *request.symbols) for request in requests]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("How many shares of Apple have I got?", ("holding_position", "AAPL")),
+        ("would it be unwise to sell all my nvidia now", ("holding_options", "NVDA")),
+        ("sell all my nvidia now", ("trade_request", "NVDA")),
+        ("sell $NVDA?", ("holding_options", "NVDA")),
+        ("what did all of it cost", ("portfolio_summary",)),
+        ("wat do anlysts think of microsfot", ("analyst_view", "MSFT")),
+        ("what is beta", ("definition",)),
+        ("what is my beta", ("risk",)),
+        ("will nvidia go up next month", ("unsupported", "NVDA")),
+        ("how is Clean Power doing", ("basket_status",)),
+        ("how is my lake cabin coming along", ("goal_progress",)),
+        ("I’m nervous. The news looks bad. How risky is my portfolio?", ("risk",)),
+        ("what moved today and why", ("daily_movers",)),
+    ],
+)
+def test_question_gets_one_intent_and_its_symbols(text, expected):
+    assert summarize(interpret(text)) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_reference"),
+    [("Should I trim my largest position?", "largest"), ("should I dump my biggest loser", "worst")],
+)
+def test_holding_is_referred_to_by_rank(text, expected_reference):
+    assert interpret(text)[0].holding_reference == expected_reference
+
+
+def test_benchmark_name_is_not_a_size():
+    assert interpret("what if the S&P 500 drops 15%")[0].fraction == Decimal("0.15")
+
+
+def test_time_of_a_recap_is_not_a_period():
+    assert interpret("send me a recap on monday at 8am")[0].period is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_account_id"),
+    [
+        ("how much cash is in my Roth", ROTH_ACCOUNT.id),
+        ("how has my taxable account done this year", INDIVIDUAL_ACCOUNT.id),
+        ("how risky are my individual stocks", None),
+        ("am I on track for my retirement", None),
+    ],
+)
+def test_account_is_found_by_name(text, expected_account_id):
+    assert interpret(text)[0].account_id == expected_account_id
+
+
+def test_unknown_account_is_asked_about():
+    [result] = interpret("how much is in my 401k")
+
+    assert result.follow_ups == ["how much is in my Individual account", "how much is in my Roth IRA account"]
+
+
+def test_choice_between_accounts_of_one_name_selects_one():
+    other_roth_account = build_account("Roth IRA", "roth_ira", is_taxable=False, broker_name="Cedar")
+    vocabulary = replace(VOCABULARY, accounts=[*VOCABULARY.accounts, other_roth_account])
+    [result] = interpret("how much is in my roth", vocabulary=vocabulary)
+
+    account_ids = [interpret(choice, vocabulary=vocabulary)[0].account_id for choice in result.follow_ups]
+
+    assert account_ids == [ROTH_ACCOUNT.id, other_roth_account.id]
+
+
+@pytest.mark.parametrize("name", ["Zorbex", "zorbex", "$ZRBX"])
+def test_unknown_company_is_not_answered_for_the_portfolio(name):
+    [result] = interpret(f"when does {name} report")
+
+    assert result.sentences[0].startswith(f"I couldn’t find a company or fund called “{name}”.")
+
+
+@pytest.mark.parametrize(
+    ("previous_text", "text", "expected"),
+    [
+        ("why is microsoft down today", "what about Apple?", ("daily_movers", "AAPL")),
+        ("what do I own", "and apple?", ("holding_position", "AAPL")),
+        ("what moved today", "and this week?", ("weekly_changes",)),
+        ("what moved today", "and this month?", ("performance",)),
+        ("how much tech do I own", "what about healthcare?", ("concentration",)),
+        ("what is beta", "and alpha?", ("definition",)),
+        ("what is beta", "what about mine?", ("risk",)),
+        ("tell me about Costco", "is it risky?", ("risk", "COST")),
+        ("tell me about Costco", "and the dividend?", ("dividends", "COST")),
+        ("tell me about Costco", "how does it compare to Apple?", ("ticker_research", "COST", "AAPL")),
+        ("how many NVDA shares do I have", "should I sell?", ("holding_options", "NVDA")),
+        ("tell me about Costco", "am I diversified?", ("concentration",)),
+        ("tell me about Costco", "what do analysts think of my holdings?", ("analyst_view",)),
+    ],
+)
+def test_follow_up_is_completed_from_the_previous_question(previous_text, text, expected):
+    assert summarize(interpret(previous_text, text)) == [expected]
+
+
+def test_chain_of_follow_ups_keeps_every_part():
+    [request] = interpret("how much have I made on nvidia in my roth", "and this year?", "what about apple")
+
+    assert (request.symbols, request.period.code, request.account_id) == (("AAPL",), "YTD", ROTH_ACCOUNT.id)
+    assert request.previous_text == "how much have I made on nvidia in my roth"
+
+
+def test_bare_number_in_a_follow_up_keeps_the_unit():
+    assert interpret("what if stocks fell 10 percent", "and if it's 40?")[0].fraction == Decimal("0.4")
+    assert interpret("what if I put $1000 in Costco", "what about 2500?")[0].amount == 2500
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("am I diversified and how risky is my portfolio", [("concentration",), ("risk",)]),
+        ("Should I trim NVDA? When does it report?", [("holding_options", "NVDA"), ("earnings", "NVDA")]),
+        ("price target and earnings date for Apple", [("analyst_view", "AAPL"), ("earnings", "AAPL")]),
+    ],
+)
+def test_message_that_asks_two_things_gets_two_requests(text, expected):
+    assert summarize(interpret(text)) == expected
+
+
+def test_two_alerts_in_one_message_are_one_request():
+    assert len(interpret("alert me if NVDA drops below 150 and alert me if AAPL goes above 300")) == 1
+
+
+def test_small_margin_offers_the_likeliest_questions(monkeypatch):
+    monkeypatch.setattr("plainstake.assistant.understanding.classifier.MIN_MARGIN", 100)
+
+    [result] = interpret("when does apple report")
+
+    assert (result.intent, len(result.follow_ups)) == ("clarification", 3)
+    assert result.follow_ups[0] == "When does AAPL report earnings?"
