@@ -13,6 +13,11 @@ from plainstake.assistant.selectors import REQUEST_ADAPTER
 from plainstake.assistant.serializers import AnswerSectionSerializer, AnswerSourceSerializer, ReasoningStepSerializer
 from plainstake.common.serializers import MAX_NAME_LENGTH
 
+# Shared instances, because building a serializer's nested fields takes longer than serializing an answer.
+SECTIONS_SERIALIZER = AnswerSectionSerializer(many=True)
+STEPS_SERIALIZER = ReasoningStepSerializer(many=True)
+SOURCES_SERIALIZER = AnswerSourceSerializer(many=True)
+
 
 def shorten_title(text: str) -> str:
     return Truncator(" ".join(text.split())).chars(MAX_NAME_LENGTH)[:MAX_NAME_LENGTH]
@@ -66,9 +71,9 @@ def _serialize_answer(answer: Answer) -> dict[str, Any]:
         "intent": answer.intent.value,
         "symbols": answer.symbols,
         "period": answer.period,
-        "sections": AnswerSectionSerializer(answer.sections, many=True).data,
-        "steps": ReasoningStepSerializer(answer.steps, many=True).data,
-        "sources": AnswerSourceSerializer(answer.sources, many=True).data,
+        "sections": SECTIONS_SERIALIZER.to_representation(answer.sections),
+        "steps": STEPS_SERIALIZER.to_representation(answer.steps),
+        "sources": SOURCES_SERIALIZER.to_representation(answer.sources),
         "follow_ups": answer.follow_ups,
         "last_request": REQUEST_ADAPTER.dump_python(answer.last_request, mode="json"),
     }

@@ -43,6 +43,9 @@ class SocketMessageEventSerializer(serializers.Serializer[Any]):
     message = MessageSerializer()
 
 
+MESSAGE_EVENT_SERIALIZER = SocketMessageEventSerializer()
+
+
 def parse_access_token(frame: str) -> str:
     try:
         return str(validate_input(SocketAuthenticationSerializer, json.loads(frame))["access_token"])
@@ -56,8 +59,8 @@ def get_answer_group_name(user_id: UUID) -> str:
 
 def publish_message(message: Message) -> None:
     """Send message on commit. A failure is only logged, because the app refetches a silent, unfinished message."""
-    event = SocketMessageEventSerializer({"type": "message", "conversation": message.conversation, "message": message})
-    frame = JSONRenderer().render(event.data).decode()
+    event = {"type": "message", "conversation": message.conversation, "message": message}
+    frame = JSONRenderer().render(MESSAGE_EVENT_SERIALIZER.to_representation(event)).decode()
     transaction.on_commit(partial(_send_frame, message.conversation.user_id, frame), robust=True)
 
 

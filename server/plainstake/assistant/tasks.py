@@ -1,3 +1,4 @@
+import gc
 from typing import Any
 from uuid import UUID
 
@@ -32,3 +33,5 @@ def warm_up_assistant(sender: Any, **kwargs: Any) -> None:
     """Runs before a prefork worker forks, so that its processes share one trained classifier."""
     if ANSWER_QUEUE in sender.app.amqp.queues.consume_from:
         get_assistant().warm_up()
+        # Otherwise each full collection walks scikit-learn's objects, and delays an answer.
+        gc.freeze()

@@ -65,7 +65,9 @@ class ModelExchange:
         previous_text = requests[0].previous_text if requests else ""
         self.toolbox = Toolbox(find_mentions(question.text, vocabulary), previous_text, vocabulary, requests)
         self.redactor = Redactor(account.name for account in vocabulary.accounts)
-        self.messages = build_opening_messages(question, self.context.get_snapshot().portfolio, vocabulary, self.redactor)
+        self.messages = build_opening_messages(
+            question, self.context.get_snapshot().portfolio, vocabulary, self.redactor
+        )
         self.results: dict[AnalysisRequest, AnalysisResult] = {}
 
     def stream_answer(self) -> Iterator[Answer]:

@@ -27,15 +27,15 @@ AMOUNT_PATTERNS = [
     rf"{SCALED_NUMBER} (?:a|per|each|every) month",
     rf"{NOT_A_LEVEL}(?<![$€£])(?P<number>{NUMBER}|\ba) ?(?P<multiplier>k|grand)\b",
 ]
-BARE_QUANTITY_PATTERNS = [rf"{NOT_A_LEVEL}(?<![$€£\w])(?P<number>{NUMBER})(?P<multiplier>)(?! ?(?:%|percent))"]
-PERCENT_PATTERN = re.compile(
-    rf"(?<!\bto )(?<!\bi'm up )(?<!\bi'm down )(?<!\bim up )(?<!\bim down )(?P<number>{NUMBER}) ?(?:%|per ?cent\b|pct\b)"
-)
+BARE_QUANTITY_PATTERNS = [rf"{NOT_A_LEVEL}(?<![$€£\w]){SCALED_NUMBER}(?! ?(?:%|percent))"]
+# Neither "trim to 20%" nor "I'm down 30%" gives a size.
+PERCENT_PATTERN = re.compile(rf"(?<!\bto )(?<!m up )(?<!m down )(?P<number>{NUMBER}) ?(?:%|per ?cent\b|pct\b)")
 SIDE_PATTERN = re.compile(
     r"\b(?:(?P<sell>sell?|selling|sold|trim\w*|dump\w*|exit\w*|reduc\w+|cut\w*|(?:un|off)load\w*|liquidat\w+|ditch|short"
-    r"|rid of|out|close|flatten|profits?|lighten|swap|switch|replace|unwind|halve|shave|stop loss|for cash)"
-    r"|(?P<buy>buy\w*|bought|purchas\w+|add\w*|invest\w*|put(?! in (?:an?|my) )|spend|acquire|grab|pick up|top up|load up"
-    r"|increas\w+|doubl\w+|into|get me(?! out)|go long))\b"
+    r"|rid of|out|close|flatten|profits?|lighten"
+    r"|swap|switch|replace|unwind|halve|shave|stop loss|for cash)"
+    r"|(?P<buy>buy\w*|bought|purchas\w+|add\w*|invest\w*|put(?! in (?:an?|my) )|spend"
+    r"|acquire|grab|pick up|top up|load up|increas\w+|doubl\w+|into|get me(?! out)|go long))\b"
 )
 
 
