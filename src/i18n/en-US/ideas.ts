@@ -173,6 +173,7 @@ export const ideas = {
     twoStepsAtBroker: 'Some buys need the cash from the sales. Place them once the sales have filled.',
     laterTrades: 'After the sales fill',
     skip: 'Skip these buys',
+    skipConfirm: 'Skip',
     skipTitle: 'Skip these buys?',
     skipMessage: 'The cash from your sales stays in your account, and the next rebalance starts from what’s left.',
     ordersOpenTitle: 'A rebalance is under way',

@@ -10,6 +10,7 @@ export function BasketItemSearchScreen({ navigation }: ScreenProps<'BasketItemSe
   return (
     <Screen variant="modal" title={t('editor.add')}>
       <SymbolSearch
+        isSearching
         onSelect={(symbol, name) => navigation.popTo('BasketEditor', { addedItem: { symbol, name } }, { merge: true })}
       />
       <Note>{t('editor.addHint')}</Note>

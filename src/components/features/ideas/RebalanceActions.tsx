@@ -43,7 +43,7 @@ export function RebalanceActions({ basketId, proposal }: { basketId: string; pro
         onClose={confirmation.close}
         title={t('rebalance.skipTitle')}
         message={t('rebalance.skipMessage')}
-        confirmLabel={t('rebalance.skip')}
+        confirmLabel={t('rebalance.skipConfirm')}
         mutation={discarding}
       />
     </>

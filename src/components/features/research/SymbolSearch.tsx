@@ -17,7 +17,7 @@ const RESULT_COUNT = 4;
 
 interface SymbolSearchProps {
   isSearching: boolean;
-  onSearchingChange: (isSearching: boolean) => void;
+  onSearchingChange?: (isSearching: boolean) => void;
   onSelect: (symbol: string, name: string) => void;
 }
 
@@ -29,8 +29,8 @@ export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: Symbo
   const changeText = (newText: string) => {
     setText(newText);
     // The clear button can be pressed after the keyboard has closed, when no blur event follows.
-    if (newText === '' && !Keyboard.isVisible()) onSearchingChange(false);
-    if (newText !== '') onSearchingChange(true);
+    if (newText === '' && !Keyboard.isVisible()) onSearchingChange?.(false);
+    if (newText !== '') onSearchingChange?.(true);
   };
 
   return (
@@ -41,8 +41,8 @@ export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: Symbo
         placeholder={t('picker.placeholder')}
         maxLength={MAX_SEARCH_LENGTH}
         autoFocus={isSearching}
-        onFocus={() => onSearchingChange(true)}
-        onBlur={() => onSearchingChange(text.trim() !== '')}
+        onFocus={() => onSearchingChange?.(true)}
+        onBlur={() => onSearchingChange?.(text.trim() !== '')}
       />
       {text.trim() !== '' && (
         <QueryState query={searchQuery} skeleton={<SkeletonRows count={2} />}>
