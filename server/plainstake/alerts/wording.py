@@ -9,7 +9,8 @@ from babel.numbers import get_currency_symbol
 from plainstake.alerts.schedules import DAY_CODES, parse_schedule
 from plainstake.alerts.services import MAX_ACTIVE_ALERT_COUNT
 from plainstake.alerts.types import AlertSummary, AlertTextResult
-from plainstake.market_data.selectors import BASE_CURRENCY, InstrumentPrice
+from plainstake.analytics.currencies import BASE_CURRENCY
+from plainstake.market_data.selectors import InstrumentPrice
 
 DAY_NAMES = {**dict(zip(DAY_CODES, calendar.day_name, strict=True)), "DAILY": "day", "WEEKDAYS": "weekday"}
 

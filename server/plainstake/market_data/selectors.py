@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
+from plainstake.analytics.currencies import BASE_CURRENCY
 from plainstake.analytics.market_history import calculate_split_ratio
 from plainstake.market_data.interface import (
     AssetType,
@@ -32,7 +33,6 @@ from plainstake.market_data.models import (
 )
 from plainstake.market_data.series import BENCHMARK_KEY, read_series
 
-BASE_CURRENCY = "USD"
 EXCHANGE_TIME_ZONE = ZoneInfo("America/New_York")
 CLOSING_TIME = datetime.time(16, tzinfo=EXCHANGE_TIME_ZONE)
 
