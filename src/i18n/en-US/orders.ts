@@ -165,7 +165,7 @@ export const orders = {
       filled: 'Filled',
       rejected: 'Rejected',
       cancelled: 'Cancelled',
-      unknown: 'No answer from your broker',
+      unknown: 'Outcome unknown',
     },
     brokerReference: 'Broker’s reference: {{id}}',
     secondStep: 'The buys that waited for these sales get their own review.',

@@ -35,7 +35,7 @@ function OrderUnavailable({ context }: { context: OrderContext }) {
   );
 }
 
-export function OrderFormScreen({ navigation, route }: ScreenProps<'OrderForm'>) {
+export function OrderFormScreen({ route }: ScreenProps<'OrderForm'>) {
   const { t } = useTranslation('orders');
   const query = useOrderContextQuery(route.params.symbol);
   const context = query.data;
@@ -48,7 +48,6 @@ export function OrderFormScreen({ navigation, route }: ScreenProps<'OrderForm'>)
         context={context}
         options={[firstOption, ...otherOptions]}
         initialValues={createInitialValues(route.params, options)}
-        onCreated={(batchId) => navigation.replace('OrderReview', { batchId })}
       />
     );
   }

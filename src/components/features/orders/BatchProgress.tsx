@@ -88,7 +88,7 @@ export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isS
           {formatAccountLine(batch)}
         </Text>
       </View>
-      {hasOpenOrder && (
+      {hasOpenOrder && batch.account_id !== null && (
         <>
           <OfflineBanner message={t('progress.offline')} />
           {isStale && <Banner tone="warning" message={t('progress.stale')} />}

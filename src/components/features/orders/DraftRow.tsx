@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow } from '@/components/base/ListRow';
 import { SymbolTile } from '@/components/base/SymbolTile';
@@ -7,6 +8,9 @@ import { formatCurrency, formatShareCount } from '@/formatting/numbers';
 import type { OrderDetail } from '@/services/api/generated';
 
 import { formatCashChange, formatOrderTitle } from './orderText';
+
+const MIN_INLINE_WINDOW_WIDTH = 360;
+const MAX_INLINE_AMOUNT_LENGTH = 12;
 
 interface DraftRowProps {
   order: OrderDetail;
@@ -24,21 +28,28 @@ function RealizedGain({ gain, currency }: { gain: string | null; currency: strin
 
 export function DraftRow({ order, previousOrder, currency }: DraftRowProps) {
   const { t } = useTranslation('orders');
+  const { width } = useWindowDimensions();
   const hasChanged =
     previousOrder &&
     (previousOrder.quantity !== order.quantity || previousOrder.estimated_price !== order.estimated_price);
+  const cashChangeText = formatCashChange(order, order.estimated_value, currency);
+  // Beside a wide amount, the quantity would break across lines.
+  const isStacked = width < MIN_INLINE_WINDOW_WIDTH || cashChangeText.length > MAX_INLINE_AMOUNT_LENGTH;
+  const cashChange = (
+    <Text variant="label" tabular>
+      {cashChangeText}
+    </Text>
+  );
   return (
     <ListRow
       leading={<SymbolTile symbol={order.symbol} />}
       title={formatOrderTitle(order)}
       titleLines={0}
       subtitle={t('estimatedPrice', { price: formatCurrency(order.estimated_price, currency) })}
-      trailing={
-        <Text variant="label" tabular>
-          {formatCashChange(order, order.estimated_value, currency)}
-        </Text>
-      }
+      trailing={!isStacked && cashChange}
+      className={isStacked ? 'items-start' : undefined}
     >
+      {isStacked && cashChange}
       {order.side === 'sell' && <RealizedGain gain={order.estimated_realized_gain} currency={currency} />}
       {hasChanged && (
         <Text variant="secondary" tone="warning">

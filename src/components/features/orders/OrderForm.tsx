@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +17,7 @@ import { formatCurrency } from '@/formatting/numbers';
 import { useCreateOrderMutation } from '@/hooks/orders/orders';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import type { OrderAccount, OrderContext } from '@/services/api/generated';
 
@@ -26,11 +29,11 @@ interface OrderFormProps {
   context: OrderContext;
   options: [OrderAccount, ...OrderAccount[]];
   initialValues: OrderFormValues;
-  onCreated: (batchId: string) => void;
 }
 
-export function OrderForm({ context, options, initialValues, onCreated }: OrderFormProps) {
+export function OrderForm({ context, options, initialValues }: OrderFormProps) {
   const { t } = useTranslation('orders');
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const mutation = useCreateOrderMutation();
   const findOption = ({ accountId }: OrderFormValues) =>
@@ -43,8 +46,7 @@ export function OrderForm({ context, options, initialValues, onCreated }: OrderF
       const option = findOption(values);
       setStatus(undefined);
       try {
-        const order = await mutation.mutateAsync({ body: buildOrderRequest(context.symbol, values, option) });
-        onCreated(order.batch_id);
+        await mutation.mutateAsync({ body: buildOrderRequest(context.symbol, values, option) });
       } catch (error) {
         const sizeError = describeSizeError(getErrorCode(error), option);
         if (sizeError) setFieldError('size', sizeError);
@@ -52,7 +54,14 @@ export function OrderForm({ context, options, initialValues, onCreated }: OrderF
       }
     },
   });
-  const guard = useDiscardGuard(formik.values.size !== formik.initialValues.size && !formik.isSubmitting);
+  const guard = useDiscardGuard(formik.values.size !== formik.initialValues.size && !mutation.isSuccess);
+
+  // In an effect, because the guard lets the screen close only after a render with isSuccess.
+  const batchId = mutation.data?.batch_id;
+  useEffect(() => {
+    if (batchId) navigation.replace('OrderReview', { batchId });
+  }, [batchId, navigation]);
+
   const selectedOption = findOption(formik.values);
   const { account, price, restriction } = selectedOption;
 
