@@ -101,7 +101,8 @@ class Evidence:
         assert isinstance(figure.value, Decimal)
         worded = {number.direction for number in self.worded_numbers if _has_magnitude(figure, number)}
         if figure.value < 0:
-            return {"down"}
+            # The analysis can state a negative figure as a size: "1 purchase ($608)".
+            return {"down", "none"} if "none" in worded else {"down"}
         if figure.kind in ("quantity", "number") or figure.value == 0:
             return {"up", "down", "none"}
         return worded if worded == {"down"} else worded | {"up", "none"}

@@ -105,6 +105,12 @@ def test_text_outside_the_rules_of_an_answer_is_refused(text):
         verify(text)
 
 
+def test_negative_figure_is_accepted_as_a_size_where_the_analysis_words_it_so():
+    result = AnalysisResultFactory(sentences=["You had a purchase ($608)."], figures=[Figure("amount", Decimal(-608))])
+
+    assert len(verify_text("You spent $608.", "what did I buy?", [result])) == 1
+
+
 def test_figure_of_the_question_is_accepted():
     assert len(verify("You asked about $500.", question_text="what if I add $500?")) == 1
 
