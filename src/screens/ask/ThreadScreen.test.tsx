@@ -174,6 +174,15 @@ describe('an answer', () => {
     expect(screen.getByText('240 shares × $187.30 = $44,952.')).toBeOnTheScreen();
   });
 
+  it('shows the case for and the case against an expanded option', async () => {
+    await openConversation(buildAnswer({ sections: [buildSection(HEADLINE, { options: [buildTrimOption()] })] }));
+
+    await userEvent.press(screen.getByRole('button', { name: /Trim 103 shares/ }));
+
+    expect(screen.getByText('Less rides on one company.')).toBeOnTheScreen();
+    expect(screen.getByText('You give up part of any rise.')).toBeOnTheScreen();
+  });
+
   it('shows an unknown realized gain as unknown', async () => {
     const options = [buildTrimOption({ realized_gain: null })];
     await openConversation(buildAnswer({ sections: [buildSection(HEADLINE, { options })] }));
