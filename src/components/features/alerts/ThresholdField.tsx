@@ -57,7 +57,7 @@ export function ThresholdField({ currency, currentPrice }: ThresholdFieldProps):
             <Chip
               key={label}
               label={label}
-              className="min-w-[44px]"
+              className="min-w-[44px] items-center"
               onPress={() => void setFieldValue('threshold', formatNumberInput(threshold))}
             />
           ))}
