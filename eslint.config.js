@@ -39,7 +39,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', 'scripts/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

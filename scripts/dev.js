@@ -23,10 +23,9 @@ const { values: options } = parseArgs({
   },
 });
 const hasApp = !options['server-only'];
-const publicAddress = options.phone ? getLanAddress() : LOOPBACK_ADDRESS;
-const listenAddress = options.phone ? '0.0.0.0' : LOOPBACK_ADDRESS;
-const apiUrl = `http://${publicAddress}:${API_PORT}`;
-const appUrl = `http://${options.phone ? publicAddress : 'localhost'}:${APP_PORT}`;
+const hostAddress = options.phone ? getLanAddress() : LOOPBACK_ADDRESS;
+const apiUrl = `http://${hostAddress}:${API_PORT}`;
+const appUrl = `http://${options.phone ? hostAddress : 'localhost'}:${APP_PORT}`;
 const serverEnvironment = { ...developmentEnvironment, API_URL: apiUrl, DJANGO_SETTINGS_MODULE: 'dev.settings' };
 
 function exitWithMessage(message) {
@@ -45,7 +44,7 @@ function getLanAddress() {
 
 function isPortInUse(port) {
   return new Promise((resolve) => {
-    const socket = net.connect(port, 'localhost');
+    const socket = net.connect(port, options.phone ? hostAddress : 'localhost');
     socket.once('error', () => resolve(false));
     socket.once('connect', () => socket.end(() => resolve(true)));
   });
@@ -82,7 +81,7 @@ function getServerCommands(python) {
   // The prefork pool fails on macOS. Each queue has its own worker, so that answers never wait behind syncs.
   const worker = `${celery} worker --pool threads --concurrency 4 --without-mingle --without-gossip`;
   const commands = {
-    api: `uvicorn config.asgi:application --host ${listenAddress} --port ${API_PORT} --log-level warning ${options.e2e ? '' : '--reload'}`,
+    api: `uvicorn config.asgi:application --host ${hostAddress} --port ${API_PORT} --log-level warning ${options.e2e ? '' : '--reload'}`,
     worker: `${worker} --queues default --hostname default@%h`,
     answers: `${worker} --queues answers --hostname answers@%h`,
     ...(!options.e2e && { scheduler: `${celery} beat` }),
@@ -101,7 +100,7 @@ function getAppCommand() {
     name: 'app',
     command: `setup-skia-web dev/public && expo start ${hostOptions} --port ${APP_PORT} dev`,
     cwd: ROOT_DIRECTORY,
-    env: { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: publicAddress },
+    env: { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: hostAddress },
   };
 }
 
