@@ -9,8 +9,7 @@ const config: ExpoConfig = {
   slug: 'plainstake',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  // Google returns from sign-in to the application id as a scheme.
-  scheme: ['plainstake', APPLICATION_ID],
+  scheme: 'plainstake',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -18,11 +17,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: process.env.BUILD_NUMBER ?? '1',
     appStoreUrl: process.env.APP_STORE_URL,
-    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    // Google returns from sign-in to this scheme. On iOS, Expo registers it by itself.
+    scheme: APPLICATION_ID,
     versionCode: Number(process.env.BUILD_NUMBER ?? '1'),
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
