@@ -111,9 +111,10 @@ class FakeBrokerGateway:
 
     @transaction.atomic(using=FAKES_DATABASE_ALIAS)
     def get_order(self, token: str, account_id: str, client_order_id: str) -> BrokerOrder | None:
-        orders = list(filter_orders(authenticate_token(token), client_order_id).select_for_update())
+        connection = authenticate_token(token)
+        orders = list(filter_orders(connection, client_order_id).select_for_update())
         for order in orders:
-            fill_order(order)
+            fill_order(order, get_account(connection, account_id)[1])
         return describe_order(orders[0]) if orders else None
 
     def cancel_order(self, token: str, account_id: str, client_order_id: str) -> BrokerOrder | None:

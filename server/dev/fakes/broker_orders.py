@@ -9,18 +9,25 @@ from dev.market_controls import is_market_open
 from dev.models import FakeConnection, FakeOrder
 from dev.scenarios.store import get_scenario
 from dev.scenarios.types import ScenarioAccount
+from plainstake.analytics.currencies import BASE_CURRENCY, CurrencyConverter
 from plainstake.brokers.interface import BrokerOrder, BrokerOrderStatus, ConnectionMode, OrderRequest, OrderSide
 from plainstake.market_data.storage import clean_price, get_major_unit
 
 
-def get_market_price(symbol: str) -> Decimal | None:
+def get_market_price(symbol: str, account: ScenarioAccount) -> Decimal | None:
+    """Return the quote in the account's currency, at the scenario's latest rates."""
     scenario = get_scenario()
     quote = build_quotes(scenario, [symbol]).get(symbol) if scenario else None
-    return clean_price(quote.price, get_major_unit(quote.currency)[1]) if quote else None
+    if scenario is None or quote is None:
+        return None
+    currency, price_divisor = get_major_unit(quote.currency)
+    rates = {code: series[max(series)] for code, series in scenario.fx_rates.items()} | {BASE_CURRENCY: Decimal(1)}
+    converter = CurrencyConverter(account.details.currency, rates)
+    return converter.convert_if_known(clean_price(quote.price, price_divisor), currency)
 
 
 def find_rejection_reason(connection: FakeConnection, account: ScenarioAccount, request: OrderRequest) -> str | None:
-    price = get_market_price(request.symbol)
+    price = get_market_price(request.symbol, account)
     holding = find_holding(account, request.symbol)
     if is_failure_enabled(Failure.ORDER_REJECTION):
         return f"Trading in {request.symbol} is halted at the moment."
@@ -37,11 +44,11 @@ def find_rejection_reason(connection: FakeConnection, account: ScenarioAccount, 
     return None
 
 
-def fill_order(order: FakeOrder) -> None:
+def fill_order(order: FakeOrder, account: ScenarioAccount) -> None:
     """Fill an open order at the current quote, as far as the market and the failure switches allow."""
     failures = get_enabled_failures()
     scenario = get_scenario()
-    price = get_market_price(order.symbol)
+    price = get_market_price(order.symbol, account)
     is_held = Failure.ORDER_NO_FILL in failures or not is_market_open()
     if order.status != BrokerOrderStatus.OPEN or is_held or scenario is None or price is None:
         return

@@ -80,7 +80,7 @@ class BasketRun(BaseModel):
 
 
 class SecondStep(BaseModel):
-    """The buys of a rebalance that wait for its sells. It is deleted once they are bought or no longer possible."""
+    """The buys of a rebalance that wait for its sells. The basket's next rebalance replaces it."""
 
     basket = models.OneToOneField(Basket, models.CASCADE, related_name="second_step")
     first_batch = models.OneToOneField(OrderBatch, models.CASCADE, related_name="+")

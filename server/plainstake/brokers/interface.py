@@ -174,7 +174,10 @@ class OrderRequest:
 
 @dataclass(frozen=True)
 class BrokerOrder:
-    """filled_quantity is cumulative. A partly filled order is open, or cancelled."""
+    """filled_quantity is cumulative. A partly filled order is open, or cancelled.
+
+    average_fill_price is in the account's currency.
+    """
 
     id: str
     client_order_id: str

@@ -11,7 +11,7 @@ from dev.models import FakeOrder
 from plainstake.brokers.interface import BrokerOrder, BrokerOrderStatus
 from plainstake.orders.tasks import reconcile_orders
 from plainstake.orders.tracking import record_broker_order
-from tests.orders.trading_client import get_error, list_broker_orders
+from tests.orders.trading_client import build_scenario, get_error, list_broker_orders
 
 
 @pytest.fixture
@@ -41,6 +41,16 @@ def test_filled_quantity_is_cumulative(trader, submit_order):
     reconcile_orders()
 
     assert [event["filled_quantity"] for event in trader.get_order(batch)["events"]] == ["0", "0", "0", "5", "10"]
+
+
+def test_fill_is_in_the_account_currency(create_trading_client):
+    scenario = build_scenario(cash=1000, holdings={})
+    scenario["accounts"][0]["currency"] = "EUR"
+    trader = create_trading_client(scenario=scenario)
+
+    trader.execute(trader.draft(quantity="10"))
+
+    assert trader.get_limits() == ("200", "10")
 
 
 def test_late_response_does_not_reopen_a_filled_order(trader):
