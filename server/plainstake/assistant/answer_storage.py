@@ -14,9 +14,9 @@ from plainstake.assistant.serializers import AnswerSectionSerializer, AnswerSour
 from plainstake.common.serializers import MAX_NAME_LENGTH
 
 # Shared instances, because building a serializer's nested fields takes longer than serializing an answer.
-SECTIONS_SERIALIZER = AnswerSectionSerializer(many=True)
-STEPS_SERIALIZER = ReasoningStepSerializer(many=True)
-SOURCES_SERIALIZER = AnswerSourceSerializer(many=True)
+SECTION_SERIALIZER = AnswerSectionSerializer()
+STEP_SERIALIZER = ReasoningStepSerializer()
+SOURCE_SERIALIZER = AnswerSourceSerializer()
 
 
 def shorten_title(text: str) -> str:
@@ -71,9 +71,9 @@ def _serialize_answer(answer: Answer) -> dict[str, Any]:
         "intent": answer.intent.value,
         "symbols": answer.symbols,
         "period": answer.period,
-        "sections": SECTIONS_SERIALIZER.to_representation(answer.sections),
-        "steps": STEPS_SERIALIZER.to_representation(answer.steps),
-        "sources": SOURCES_SERIALIZER.to_representation(answer.sources),
+        "sections": list(map(SECTION_SERIALIZER.to_representation, answer.sections)),
+        "steps": list(map(STEP_SERIALIZER.to_representation, answer.steps)),
+        "sources": list(map(SOURCE_SERIALIZER.to_representation, answer.sources)),
         "follow_ups": answer.follow_ups,
         "last_request": REQUEST_ADAPTER.dump_python(answer.last_request, mode="json"),
     }
