@@ -1,7 +1,9 @@
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import get_resolver
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 http_application = get_asgi_application()
@@ -10,3 +12,7 @@ http_application = get_asgi_application()
 from plainstake.assistant.routing import websocket_urlpatterns  # noqa: E402
 
 application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_urlpatterns)})
+
+# Import every view now, and exempt the loaded modules from garbage collection: scanning them pauses a request.
+get_resolver().check()
+gc.freeze()

@@ -118,12 +118,13 @@ def remove_unexplained_changes(first: Balances, latest: Balances, transactions: 
 def _add_transactions(balances: Balances, transactions: Sequence[Transaction], sign: int) -> Balances:
     if not transactions:
         return balances
-    cash = balances.cash
+    cash = balances.cash + sign * sum(transaction.amount for transaction in transactions)
+    changes = [(item.symbol, sign * item.quantity) for item in transactions if item.symbol and item.quantity]
+    if not changes:
+        return Balances(cash, balances.quantities)
     quantities = dict(balances.quantities)
-    for transaction in transactions:
-        cash += sign * transaction.amount
-        if transaction.symbol and transaction.quantity:
-            quantity = quantities.pop(transaction.symbol, 0) + sign * transaction.quantity
-            if abs(quantity) >= QUANTITY_TOLERANCE:
-                quantities[transaction.symbol] = quantity
+    for symbol, change in changes:
+        quantity = quantities.pop(symbol, 0) + change
+        if abs(quantity) >= QUANTITY_TOLERANCE:
+            quantities[symbol] = quantity
     return Balances(cash, quantities)

@@ -1,5 +1,6 @@
 """Daily total returns of one instrument, from unadjusted closes."""
 
+from bisect import bisect_left
 from collections.abc import Mapping, Sequence
 from datetime import date
 from decimal import Decimal
@@ -12,7 +13,7 @@ ReturnSeries = NDArray[np.float64]
 
 def calculate_daily_total_returns(
     trading_days: Sequence[date],
-    closes: Mapping[date, Decimal],
+    closes: Mapping[date, Decimal] | Mapping[date, float],
     splits: Mapping[date, Decimal],
     dividends: Mapping[date, Decimal],
 ) -> ReturnSeries:
@@ -20,21 +21,26 @@ def calculate_daily_total_returns(
 
     splits holds new shares per old share, and dividends the amount per share by ex-date.
     """
-    daily_returns = []
-    previous_close: float | None = None
-    for day in trading_days:
-        split_ratio = float(splits.get(day, 1))
-        dividend = float(dividends.get(day, 0))
-        if previous_close is None:
-            daily_returns.append(np.nan)
-            previous_close = float(closes[day]) if day in closes else None
-            continue
-        close = float(closes[day]) if day in closes else previous_close / split_ratio - dividend
-        daily_returns.append((close + dividend) * split_ratio / previous_close - 1)
-        previous_close = close if close > 0 else None
-    return np.array(daily_returns[1:], dtype=np.float64)
+    prices = np.array([closes.get(day, np.nan) for day in trading_days], dtype=np.float64)
+    split_ratios = _spread_events(splits, trading_days, default=1)
+    dividend_amounts = _spread_events(dividends, trading_days, default=0)
+    for index in np.flatnonzero(np.isnan(prices[1:])) + 1:
+        carried_price = prices[index - 1] / split_ratios[index] - dividend_amounts[index]
+        prices[index] = carried_price if carried_price > 0 else np.nan
+    daily_returns: ReturnSeries = ((prices + dividend_amounts) * split_ratios)[1:] / prices[:-1] - 1
+    return daily_returns
 
 
 def calculate_growth(daily_returns: ReturnSeries) -> ReturnSeries:
     """Return the value of 1 invested, starting with 1 itself. NaN counts as a return of 0."""
     return np.concatenate(([1.0], np.nancumprod(1 + daily_returns)))
+
+
+def _spread_events(amounts: Mapping[date, Decimal], trading_days: Sequence[date], default: float) -> ReturnSeries:
+    """Return one amount for each of trading_days."""
+    series = np.full(len(trading_days), default, dtype=np.float64)
+    for day, amount in amounts.items():
+        index = bisect_left(trading_days, day)
+        if index < len(trading_days) and trading_days[index] == day:
+            series[index] = amount
+    return series

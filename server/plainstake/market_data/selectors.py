@@ -31,7 +31,7 @@ from plainstake.market_data.models import (
     NewsArticle,
     SeriesKind,
 )
-from plainstake.market_data.series import BENCHMARK_KEY, read_series
+from plainstake.market_data.series import BENCHMARK_KEY, read_series, read_series_as
 
 EXCHANGE_TIME_ZONE = ZoneInfo("America/New_York")
 CLOSING_TIME = datetime.time(16, tzinfo=EXCHANGE_TIME_ZONE)
@@ -145,19 +145,22 @@ def get_profiles(symbols: Iterable[str]) -> dict[str, InstrumentProfile]:
     }
 
 
-def get_quotes(symbols: Iterable[str]) -> dict[str, InstrumentPrice]:
-    current_trading_day = get_market_status().trading_day
+def get_quotes(symbols: Iterable[str], current_day: datetime.date | None = None) -> dict[str, InstrumentPrice]:
+    """current_day is the current trading day. Passing it saves a query."""
+    current_day = current_day or get_market_status().trading_day
     rows = LatestQuote.objects.filter(symbol__any=symbols).values_list(
         "symbol", "price", "previous_close", "currency", "quoted_at", "trading_day"
     )
-    return {row[0]: InstrumentPrice(*row, is_stale=row[-1] < current_trading_day) for row in rows}
+    return {row[0]: InstrumentPrice(*row, is_stale=row[-1] < current_day) for row in rows}
 
 
-def get_prices(symbols: Iterable[str]) -> dict[str, InstrumentPrice]:
+def get_prices(symbols: Iterable[str], current_day: datetime.date | None = None) -> dict[str, InstrumentPrice]:
     """Return each symbol's quote, or its last close where that is newer or there is no quote."""
     requested_symbols = set(symbols)
-    prices = get_quotes(requested_symbols)
+    prices = get_quotes(requested_symbols, current_day)
     unquoted_symbols = requested_symbols - {symbol for symbol, quote in prices.items() if not quote.is_stale}
+    if not unquoted_symbols:
+        return prices
     rows = Instrument.objects.filter(symbol__any=unquoted_symbols).values_list(
         "symbol", "currency", "last_close", "last_close_date"
     )
@@ -173,6 +176,18 @@ def get_daily_closes(
 ) -> dict[str, DailyValues]:
     """Return unadjusted closes."""
     return read_series(SeriesKind.CLOSE, symbols, start_date, end_date)
+
+
+def get_float_closes(
+    symbols: Iterable[str], start_date: datetime.date, end_date: datetime.date
+) -> dict[str, dict[datetime.date, float]]:
+    """Return unadjusted closes for statistics, which need no Decimal."""
+    return read_series_as(float, SeriesKind.CLOSE, symbols, start_date, end_date)
+
+
+def get_float_benchmark_closes(start_date: datetime.date) -> dict[datetime.date, float]:
+    closes = read_series_as(float, SeriesKind.BENCHMARK, [BENCHMARK_KEY], start_date, datetime.date.max)
+    return closes.get(BENCHMARK_KEY, {})
 
 
 def get_splits(symbols: Iterable[str]) -> dict[str, DailyValues]:
@@ -202,7 +217,7 @@ def adjust_for_splits(amounts: DailyValues, splits: DailyValues, end_date: datet
 
 
 def get_latest_fx_rates() -> dict[str, ExchangeRate]:
-    rates = {row.currency: ExchangeRate(row.currency, row.rate, row.date) for row in FxRate.objects.all()}
+    rates = {row[0]: ExchangeRate(*row) for row in FxRate.objects.values_list("currency", "rate", "date")}
     return rates | {BASE_CURRENCY: ExchangeRate(BASE_CURRENCY, Decimal(1), None)}
 
 

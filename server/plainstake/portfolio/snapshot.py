@@ -38,11 +38,11 @@ from plainstake.users.models import User
 
 @dataclass(frozen=True)
 class Snapshot:
-    """states holds the selected accounts, and connections all of the user's."""
+    """states holds the selected accounts."""
 
+    user: User
     market: MarketContext
     converter: CurrencyConverter
-    connections: list[BrokerConnection]
     states: list[AccountState]
     latest_prices: dict[str, InstrumentPrice]
 
@@ -53,6 +53,11 @@ class Snapshot:
     @property
     def trading_days(self) -> list[date]:
         return self.market.trading_days
+
+    @cached_property
+    def connections(self) -> list[BrokerConnection]:
+        """All of the user's, whichever accounts are selected."""
+        return list(BrokerConnection.objects.filter(user=self.user).order_by("created_at"))
 
     @cached_property
     def valued_states(self) -> list[AccountState]:
@@ -117,8 +122,7 @@ def load_snapshot(user: User, account_id: UUID | None = None) -> Snapshot:
     market = load_market_context(min((get_history(item).start_date or date.max for item in accounts), default=date.max))
     states, latest_prices = load_account_states(accounts, market)
     currency = user.display_currency if user.display_currency in market.fx_rates else BASE_CURRENCY
-    connections = list(BrokerConnection.objects.filter(user=user).order_by("created_at"))
-    return Snapshot(market, create_converter(currency, market.fx_rates), connections, states, latest_prices)
+    return Snapshot(user, market, create_converter(currency, market.fx_rates), states, latest_prices)
 
 
 def load_converter(currency: str) -> CurrencyConverter:
