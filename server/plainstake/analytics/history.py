@@ -1,8 +1,10 @@
 """An account's daily valuations: rebuilt backwards from the first sync, and carried forward between syncs."""
 
+from bisect import bisect_left
 from collections.abc import Iterable, Iterator, Mapping, Sequence, Set
 from dataclasses import dataclass
 from datetime import date
+from decimal import Decimal
 from itertools import pairwise
 
 from plainstake.analytics.balances import (
@@ -17,6 +19,9 @@ from plainstake.analytics.balances import (
 )
 from plainstake.analytics.market_history import MarketHistory
 from plainstake.analytics.valuation import AccountClose, DailyValuation, calculate_daily_valuation, value_balances
+
+# The largest share of an account that can be valued at a later price without stopping the history.
+MAX_EXTRAPOLATED_WEIGHT = Decimal("0.05")
 
 
 @dataclass(frozen=True)
@@ -79,8 +84,12 @@ def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence
             previous_day < first_date and symbol in previous_balances.quantities
             for symbol, first_date in later_priced_dates.items()
         )
-        if is_unpriced or find_overdrawn_symbols(balances, previous_balances, ledger.transactions.get(day, ())):
+        if is_unpriced or _exceeds_extrapolated_weight(ledger, previous_balances, previous_day):
             break
+        if short_symbols := find_overdrawn_symbols(balances, previous_balances, ledger.transactions.get(day, ())):
+            earlier_days = days[1 : bisect_left(days, day)]
+            if not all(_is_opened_within(ledger, previous_balances, symbol, earlier_days) for symbol in short_symbols):
+                break
         if not (_is_empty(balances) and _is_empty(previous_balances)):
             start = (previous_day, previous_balances)
         balances = previous_balances
@@ -123,6 +132,25 @@ def value_day(ledger: AccountLedger, opening: AccountClose, balances: Balances, 
         symbols = {*symbols, *opening.balances.quantities, *traded_symbols}
     day_prices = ledger.market.get_day_prices(day, symbols, opening.prices)
     return calculate_daily_valuation(opening, balances, transactions, day_prices)
+
+
+def _exceeds_extrapolated_weight(ledger: AccountLedger, balances: Balances, day: date) -> bool:
+    first_known_dates = ledger.market.first_known_dates
+    symbols = [symbol for symbol in first_known_dates.keys() & balances.quantities if day < first_known_dates[symbol]]
+    if not symbols:
+        return False
+    close = open_history(ledger, balances, day)
+    return sum(abs(close.values[symbol]) for symbol in symbols) > MAX_EXTRAPOLATED_WEIGHT * close.value
+
+
+def _is_opened_within(ledger: AccountLedger, balances: Balances, symbol: str, days: Sequence[date]) -> bool:
+    """Return whether the transactions of days explain all of the position, as a short sale or a written option does."""
+    position = Balances(balances.cash, {symbol: balances.quantities[symbol]})
+    for day in reversed(days):
+        position = _revert_ledger_day(ledger, position, day)
+        if position.quantities.get(symbol, 0) >= 0:
+            return symbol not in position.quantities
+    return False
 
 
 def _revert_ledger_day(ledger: AccountLedger, balances: Balances, day: date) -> Balances:

@@ -2,7 +2,7 @@
 
 from bisect import bisect_right
 from collections.abc import Mapping, Sequence, Set
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from functools import cached_property
@@ -39,7 +39,8 @@ class RateHistory:
 class MarketHistory:
     """closes are unadjusted, with an entry for each of the account's symbols.
 
-    currencies and multipliers hold only the exceptions to account_currency and to 1.
+    currencies and multipliers hold only the exceptions to account_currency and to 1. first_known_dates holds the
+    symbols with estimated closes: before its date, such a close only repeats the first known price.
     """
 
     account_currency: str
@@ -48,6 +49,7 @@ class MarketHistory:
     rates: RateHistory
     currencies: Mapping[str, str]
     multipliers: Mapping[str, Decimal]
+    first_known_dates: Mapping[str, date] = field(default_factory=dict)
 
     def get_day_prices(self, day: date, symbols: Set[str], previous_prices: Mapping[str, Decimal]) -> DayPrices:
         """A symbol without a close on day keeps its previous price."""

@@ -1,6 +1,5 @@
 """Loads the inputs of the history calculation for several accounts, in a fixed number of queries."""
 
-from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
@@ -13,24 +12,30 @@ from plainstake.analytics.balances import Balances, Transaction, group_by_tradin
 from plainstake.analytics.currencies import BASE_CURRENCY
 from plainstake.analytics.history import AccountLedger
 from plainstake.analytics.market_history import MarketHistory, RateHistory
+from plainstake.analytics.price_estimates import interpolate_prices
 from plainstake.analytics.valuation import AccountClose
-from plainstake.brokers.models import Account, Activity
+from plainstake.brokers.models import Account
 from plainstake.market_data.interface import DailyValues
 from plainstake.market_data.selectors import InstrumentPrice, get_daily_closes, get_fx_history, get_prices, get_splits
 from plainstake.portfolio.encoding import decode_amounts, decode_balances, decode_close
 from plainstake.portfolio.holdings import CurrentHolding, get_broker_prices, get_multipliers
+from plainstake.portfolio.known_prices import load_known_prices
 from plainstake.portfolio.market_context import TRADING_DAY_MARGIN, MarketContext
 from plainstake.portfolio.models import AccountHistory, BalanceReport, Checkpoint
+from plainstake.portfolio.transactions import load_transactions
 
 
 @dataclass(frozen=True)
 class LedgerRequest:
-    """Asks for the days after start_day, at whose close the account held opening_symbols."""
+    """Asks for the days after start_day, at whose close the account held opening_symbols.
+
+    current_holdings, where given, takes the place of the current day's report.
+    """
 
     account: Account
     start_day: date
     opening_symbols: Collection[str]
-    current_holdings: Sequence[CurrentHolding] = ()
+    current_holdings: Sequence[CurrentHolding] | None = None
 
 
 @dataclass(frozen=True)
@@ -66,7 +71,7 @@ def load_ledgers(requests: Sequence[LedgerRequest], market: MarketContext, end_d
     symbols = {symbol for account_records in records.values() for symbol in account_records.symbols}
     start_day = min((request.start_day for request in requests), default=end_day)
 
-    latest_prices = get_prices(symbols)
+    latest_prices = get_prices(symbols, market.current_day)
     splits = get_splits(symbols)
     # The latest prices cover the current and the previous day, which is all that most requests need.
     needs_closes = start_day < market.previous_day
@@ -79,12 +84,12 @@ def load_ledgers(requests: Sequence[LedgerRequest], market: MarketContext, end_d
     ledgers = {}
     for request in requests:
         account, account_records = request.account, records[request.account.id]
+        own_closes, first_known_dates = _load_own_closes(
+            request, account_records, account_records.symbols - closes.keys(), market
+        )
         market_history = MarketHistory(
             account_currency=account.currency,
-            closes={
-                symbol: closes.get(symbol) or _list_broker_prices(account_records, symbol)
-                for symbol in account_records.symbols
-            },
+            closes={symbol: closes.get(symbol) or own_closes[symbol] for symbol in account_records.symbols},
             splits={symbol: splits[symbol] for symbol in account_records.symbols & splits.keys()},
             rates=rates,
             currencies={
@@ -93,6 +98,7 @@ def load_ledgers(requests: Sequence[LedgerRequest], market: MarketContext, end_d
                 if latest_prices[symbol].currency != account.currency
             },
             multipliers=account_records.multipliers,
+            first_known_dates=first_known_dates,
         )
         transactions = group_by_trading_day(
             account_records.transactions, market.trading_days, market_history.splits_by_day
@@ -101,30 +107,17 @@ def load_ledgers(requests: Sequence[LedgerRequest], market: MarketContext, end_d
     return LedgerSet(ledgers, latest_prices, symbols_without_closes)
 
 
-def load_transactions(condition: Q, cash_symbols: Mapping[UUID, Collection[str]]) -> dict[UUID, list[Transaction]]:
-    """Return the matching activities, without moves into or out of a fund that the cash balance includes."""
-    transactions = defaultdict(list)
-    rows = Activity.objects.filter(condition).values_list("account_id", "date", "type", "symbol", "quantity", "amount")
-    for account_id, day, activity_type, symbol, quantity, amount in rows:
-        is_cash_fund = symbol in cash_symbols[account_id]
-        if not (is_cash_fund and quantity):
-            held_symbol = symbol if symbol and not is_cash_fund else None
-            transactions[account_id].append(Transaction(day, activity_type, held_symbol, quantity, amount))
-    return transactions
-
-
 def _load_records(
     requests: Sequence[LedgerRequest], market: MarketContext, end_day: date
 ) -> dict[UUID, _AccountRecords]:
-    is_in_range = _match_any(
-        [Q(account_id=request.account.id, date__gt=request.start_day, date__lte=end_day) for request in requests]
-    )
     histories = {request.account.id: get_history(request.account) for request in requests}
-    transactions = load_transactions(is_in_range, {key: history.cash_symbols for key, history in histories.items()})
+    transactions = load_transactions(
+        _match_days(requests, end_day), {key: history.cash_symbols for key, history in histories.items()}
+    )
 
     records = {}
     for request in requests:
-        account_id, holdings = request.account.id, request.current_holdings
+        account_id, holdings = request.account.id, request.current_holdings or ()
         traded_symbols = (item.symbol for item in transactions[account_id] if item.symbol and item.quantity)
         records[account_id] = _AccountRecords(
             symbols={*request.opening_symbols, *traded_symbols, *(holding.symbol for holding in holdings)},
@@ -132,7 +125,9 @@ def _load_records(
             transactions=transactions[account_id],
             broker_prices={market.current_day: get_broker_prices(holdings)} if holdings else {},
         )
-    for report in BalanceReport.objects.filter(is_in_range):
+    has_current_holdings = all(request.current_holdings is not None for request in requests)
+    last_report_day = min(end_day, market.previous_day) if has_current_holdings else end_day
+    for report in BalanceReport.objects.filter(_match_days(requests, last_report_day)):
         account_records = records[report.account_id]
         account_records.reports[report.date] = decode_balances(report.balances)
         account_records.symbols.update(report.balances["quantities"])
@@ -154,8 +149,27 @@ def _add_latest_prices(
             symbol_closes.setdefault(previous_day, previous_close * splits.get(symbol, {}).get(current_day, 1))
 
 
-def _list_broker_prices(records: _AccountRecords, symbol: str) -> DailyValues:
-    return {day: prices[symbol] for day, prices in records.broker_prices.items() if symbol in prices}
+def _load_own_closes(
+    request: LedgerRequest, records: _AccountRecords, symbols: set[str], market: MarketContext
+) -> tuple[dict[str, DailyValues], dict[str, date]]:
+    """Price symbols, which have no market data, from the broker's reports, and by estimate before the first report.
+
+    Also return MarketHistory.first_known_dates.
+    """
+    closes = {
+        symbol: {day: prices[symbol] for day, prices in records.broker_prices.items() if symbol in prices}
+        for symbol in symbols
+    }
+    history = get_history(request.account)
+    first_report_date = history.first_report_date
+    if not symbols or first_report_date is None or first_report_date <= request.start_day:
+        return closes, {}
+
+    known_prices = load_known_prices(history, first_report_date, symbols, market)
+    days = [request.start_day, *market.list_days_after(request.start_day, first_report_date)]
+    for symbol, prices in known_prices.items():
+        closes[symbol] = interpolate_prices(prices, days) | closes[symbol]
+    return closes, {symbol: min(prices) for symbol, prices in known_prices.items()}
 
 
 def _load_rates(currencies: set[str], market: MarketContext, start_day: date) -> RateHistory:
@@ -170,6 +184,17 @@ def _load_rates(currencies: set[str], market: MarketContext, start_day: date) ->
     return RateHistory(rates)
 
 
+def _match_days(requests: Sequence[LedgerRequest], end_day: date) -> Q:
+    """Match the rows of each account from the day after its start_day to end_day."""
+    return _match_any(
+        [
+            Q(account_id=request.account.id, date__gt=request.start_day, date__lte=end_day)
+            for request in requests
+            if request.start_day < end_day
+        ]
+    )
+
+
 def _match_any(conditions: Sequence[Q]) -> Q:
     """Unlike an empty Q, the result matches nothing where conditions is empty."""
-    return Q(Q(pk__in=[]), *conditions, _connector=Q.OR)
+    return Q(*conditions, _connector=Q.OR) if conditions else Q(pk__in=[])

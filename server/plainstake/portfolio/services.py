@@ -23,9 +23,10 @@ from plainstake.brokers.models import Account
 from plainstake.market_data.selectors import get_daily_closes
 from plainstake.portfolio.encoding import decode_balances, encode_amounts, encode_balances, encode_close
 from plainstake.portfolio.holdings import build_balances, get_broker_prices, get_multipliers, load_holdings
-from plainstake.portfolio.ledgers import LedgerRequest, load_checkpoints, load_ledgers, load_transactions
+from plainstake.portfolio.ledgers import LedgerRequest, load_checkpoints, load_ledgers
 from plainstake.portfolio.market_context import MarketContext, load_market_context
 from plainstake.portfolio.models import AccountHistory, BalanceReport, Checkpoint, Valuation
+from plainstake.portfolio.transactions import load_transactions
 
 # Every update recalculates this far back, because providers correct recent closes. It also covers the 1W period.
 RECENT_DAYS = timedelta(days=12)
