@@ -36,7 +36,7 @@ export function ThemePreviewScreen({ route }: ScreenProps<'ThemePreview'>) {
 
   return (
     <Screen
-      title={t('theme.title')}
+      title={theme.name}
       footer={<CreateBasketButton draft={{ name: theme.name, theme: theme.id, items: theme.items }} />}
     >
       <OfflineBanner message={t('tab.offline')} />

@@ -8,17 +8,25 @@ import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { Banner } from '@/components/global/Banner';
 import { DiscardChangesSheet } from '@/components/global/DiscardChangesSheet';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
+import { OptionSheet } from '@/components/global/OptionSheet';
 import { QueryState } from '@/components/global/QueryState';
 import { Screen } from '@/components/global/Screen';
 import { useAssignableSharesQuery, useSaveBasketMutation } from '@/hooks/ideas/baskets';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorMessage } from '@/services/api/errors';
 import type { BasketDetail } from '@/services/api/generated';
 
 import { OwnedSharesFields } from './OwnedSharesFields';
-import { type BasketFormValues, createBasketSchema, findFormError, toBasketRequest } from './basketFormValues';
+import {
+  type BasketFormValues,
+  createBasketSchema,
+  findFormError,
+  listUndecidedSymbols,
+  toBasketRequest,
+} from './basketFormValues';
 
 interface BasketFormProps {
   title: string;
@@ -38,9 +46,11 @@ export function BasketForm({ title, basket, summary, children, ...props }: Baske
   const saving = useSaveBasketMutation(basket?.id);
   const [initialValues] = useState(props.initialValues);
   // The schema is a function because it depends on a query that depends on the form's account.
-  const formik = useFormik({ initialValues, validationSchema: createSchema, onSubmit: saveBasket });
+  const formik = useFormik({ initialValues, validationSchema: createSchema, onSubmit: submitValues });
   const sharesQuery = useAssignableSharesQuery(formik.values.accountId, basket?.id);
   const guard = useDiscardGuard(formik.dirty);
+  const sharesQuestion = useDisclosure();
+  const undecidedSymbols = basket ? [] : listUndecidedSymbols(formik.values.items, sharesQuery.data ?? []);
 
   function createSchema(): ReturnType<typeof createBasketSchema> {
     return createBasketSchema(sharesQuery.data ?? []);
@@ -53,8 +63,15 @@ export function BasketForm({ title, basket, summary, children, ...props }: Baske
     navigation.navigate('BasketDetail', { basketId: id });
   }
 
-  function saveBasket(values: BasketFormValues): void {
-    if (!findFormError(values, {})) saving.mutate(toBasketRequest(values), { onSuccess: handleSaved });
+  function saveBasket(includeOwnedShares: boolean): void {
+    const body = { ...toBasketRequest(formik.values), include_owned_shares: includeOwnedShares };
+    saving.mutate(body, { onSuccess: handleSaved });
+  }
+
+  function submitValues(values: BasketFormValues): void {
+    if (findFormError(values, {})) return;
+    if (undecidedSymbols.length > 0) sharesQuestion.open();
+    else saveBasket(false);
   }
 
   const formError = formik.submitCount > 0 ? findFormError(formik.values, formik.errors) : undefined;
@@ -82,6 +99,21 @@ export function BasketForm({ title, basket, summary, children, ...props }: Baske
             {(assignableShares) => <OwnedSharesFields basket={basket} assignableShares={assignableShares} />}
           </QueryState>
         )}
+        <OptionSheet
+          isOpen={sharesQuestion.isOpen}
+          onClose={sharesQuestion.close}
+          title={t('shares.question')}
+          options={[
+            { value: false, icon: 'basket-outline', label: t('shares.exclude'), description: t('shares.excludeHint') },
+            {
+              value: true,
+              icon: 'basket-fill',
+              label: t('shares.include'),
+              description: t('shares.includeHint', { symbols: undecidedSymbols.join(', ') }),
+            },
+          ]}
+          onSelect={saveBasket}
+        />
         <DiscardChangesSheet guard={guard} />
       </Screen>
     </FormikProvider>

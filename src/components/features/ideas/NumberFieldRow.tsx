@@ -26,20 +26,22 @@ interface NumberFieldRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
 export function NumberFieldRow(props: NumberFieldRowProps) {
   const { symbol, name, label, defaultText, suffix, accessory, ...rowProps } = props;
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField<string | null>(name);
+  // A percentage has about five characters, and a share count up to ten.
+  const fieldWidthClass = suffix ? 'w-[92px]' : 'w-[116px]';
   const visibleError = touched ? error : undefined;
 
   return (
     <View className={visibleError && 'pb-2.5'}>
       <ListRow
         {...rowProps}
-        titleLines={2}
+        titleLines={1}
         leading={<SymbolTile symbol={symbol} />}
         trailing={
           <View className="flex-row items-center">
             <View
               className={twMerge(
                 'flex-row items-center gap-1 rounded-control border border-background bg-background px-2.5',
-                useHasLargeText() ? 'w-[150px]' : 'w-[92px]',
+                useHasLargeText() ? 'w-[150px]' : fieldWidthClass,
                 visibleError && 'border-loss',
               )}
             >

@@ -11,7 +11,7 @@ import { formatShareCount, formatShares } from '@/formatting/numbers';
 import type { AssignableShares, BasketDetail } from '@/services/api/generated';
 
 import { NumberFieldRow } from './NumberFieldRow';
-import type { BasketFormValues, ItemValues } from './basketFormValues';
+import { type BasketFormValues, type ItemValues, getAssignableQuantity } from './basketFormValues';
 
 interface OwnedSharesFieldsProps {
   basket?: BasketDetail;
@@ -21,11 +21,10 @@ interface OwnedSharesFieldsProps {
 export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesFieldsProps) {
   const { t } = useTranslation('ideas');
   const { values, setFieldValue } = useFormikContext<BasketFormValues>();
-  const sharesBySymbol = new Map(assignableShares.map((entry) => [entry.symbol, entry]));
   const savedItems = basket?.account?.id === values.accountId ? basket.items : [];
-  const getAssignableQuantity = (symbol: string) => Number(sharesBySymbol.get(symbol)?.assignable_quantity ?? 0);
   // An edited field stays visible when its shares stop being assignable, so that its error can be corrected.
-  const hasField = ({ symbol, shares }: ItemValues) => getAssignableQuantity(symbol) > 0 || shares !== null;
+  const hasField = ({ symbol, shares }: ItemValues) =>
+    getAssignableQuantity(assignableShares, symbol) > 0 || shares !== null;
 
   if (!values.items.some(hasField)) return <Note>{t('shares.nothingOwned')}</Note>;
 
@@ -37,8 +36,9 @@ export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesField
   }
 
   function describeShares(symbol: string): string {
-    const assignableQuantity = getAssignableQuantity(symbol);
-    const otherQuantity = Number(sharesBySymbol.get(symbol)?.held_quantity ?? 0) - assignableQuantity;
+    const assignableQuantity = getAssignableQuantity(assignableShares, symbol);
+    const otherQuantity =
+      Number(assignableShares.find((entry) => entry.symbol === symbol)?.held_quantity ?? 0) - assignableQuantity;
     const details: string[] = [t('shares.available', { shares: formatShareCount(assignableQuantity) })];
     if (otherQuantity > 0) details.push(t('shares.inOtherBaskets', { shares: formatShares(otherQuantity) }));
     return details.join('\n');
@@ -47,7 +47,10 @@ export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesField
   return (
     <Card title={t('shares.question')} subtitle={t('shares.explanation')}>
       <View className="flex-row flex-wrap gap-x-2 gap-y-5">
-        <Chip label={t('shares.all')} onPress={() => assignShares(getAssignableQuantity)} />
+        <Chip
+          label={t('shares.all')}
+          onPress={() => assignShares((symbol) => getAssignableQuantity(assignableShares, symbol))}
+        />
         <Chip label={t('shares.none')} onPress={() => assignShares(() => 0)} />
       </View>
       <RowGroup className="mt-0">

@@ -11,32 +11,36 @@ import type { RecurringPlanDetail } from '@/services/api/generated';
 
 import { MutationSheet } from './MutationSheet';
 
-interface PlanControlsProps {
-  basketId: string;
-  plan: RecurringPlanDetail;
-  onDeleted: () => void;
-}
-
-export function PlanControls({ basketId, plan, onDeleted }: PlanControlsProps) {
-  const { t } = useTranslation(['ideas', 'common']);
+export function PlanStatusSection({ basketId, plan }: { basketId: string; plan: RecurringPlanDetail }) {
+  const { t } = useTranslation('ideas');
   const isOnline = useIsOnline();
   const statusChange = usePlanStatusMutation(basketId);
+  const isPaused = plan.status === 'paused';
+
+  return (
+    <Section>
+      <ListRow
+        icon={isPaused ? 'play' : 'pause'}
+        title={t(isPaused ? 'plan.resume' : 'plan.pause')}
+        subtitle={isPaused ? t('plan.pausedMessage') : undefined}
+        disabled={!isOnline || statusChange.isPending}
+        onPress={() => statusChange.mutate(isPaused ? 'active' : 'paused')}
+      >
+        <FieldError message={statusChange.isError ? getErrorMessage(statusChange.error) : undefined} />
+      </ListRow>
+    </Section>
+  );
+}
+
+export function DeletePlanSection({ basketId, onDeleted }: { basketId: string; onDeleted: () => void }) {
+  const { t } = useTranslation(['ideas', 'common']);
+  const isOnline = useIsOnline();
   const deletion = useDeletePlanMutation(basketId);
   const confirmation = useDisclosure();
-  const isPaused = plan.status === 'paused';
 
   return (
     <>
       <Section>
-        <ListRow
-          icon={isPaused ? 'play' : 'pause'}
-          title={t(isPaused ? 'plan.resume' : 'plan.pause')}
-          subtitle={isPaused ? t('plan.pausedMessage') : undefined}
-          disabled={!isOnline || statusChange.isPending}
-          onPress={() => statusChange.mutate(isPaused ? 'active' : 'paused')}
-        >
-          <FieldError message={statusChange.isError ? getErrorMessage(statusChange.error) : undefined} />
-        </ListRow>
         <ListRow
           icon="delete"
           isDestructive

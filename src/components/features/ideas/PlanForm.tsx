@@ -29,7 +29,7 @@ import type { BasketDetail, LinkedAccount } from '@/services/api/generated';
 import { AccountRow } from './AccountRow';
 import { AmountField, checkAmount, parseAmount } from './AmountField';
 import { BasketIdentity } from './BasketIdentity';
-import { PlanControls } from './PlanControls';
+import { DeletePlanSection, PlanStatusSection } from './PlanControls';
 import { PlanRuns } from './PlanRuns';
 import { ScheduleFields } from './ScheduleFields';
 import { TradingBanner } from './TradingBanner';
@@ -112,6 +112,7 @@ export function PlanForm({ basket, basketAccount }: { basket: BasketDetail; bask
             action={{ label: t('common:actions.tryAgain'), onPress: previewQuery.refetch }}
           />
         )}
+        {plan && <PlanStatusSection basketId={basket.id} plan={plan} />}
         <AmountField currency={account.currency} minimumAmount={preview?.minimum_amount} />
         {amountWarning && <Banner tone="warning" message={amountWarning} />}
         <ScheduleFields />
@@ -127,8 +128,8 @@ export function PlanForm({ basket, basketAccount }: { basket: BasketDetail; bask
           />
         </Section>
         <Note>{t('plan.note')}</Note>
-        {plan && <PlanControls basketId={basket.id} plan={plan} onDeleted={guard.closeScreen} />}
         {plan && plan.recent_runs.length > 0 && <PlanRuns runs={plan.recent_runs} />}
+        {plan && <DeletePlanSection basketId={basket.id} onDeleted={guard.closeScreen} />}
         <DiscardChangesSheet guard={guard} />
       </Screen>
     </FormikProvider>

@@ -71,7 +71,7 @@ export function ThemeGrid() {
             {themes.map((theme) => (
               <ThemeTile key={theme.id} theme={theme} />
             ))}
-            <Note className="w-full">{t('tab.note')}</Note>
+            <Note className="w-full">{t(themes.length > 0 ? 'tab.note' : 'tab.noThemes')}</Note>
           </View>
         )}
       </QueryState>

@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
-import { ListRow } from '@/components/base/ListRow';
 import { Section } from '@/components/base/Section';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
@@ -24,26 +24,29 @@ export function TradeList({ title, trades, currency }: TradeListProps) {
   return (
     <Section title={title}>
       {trades.map((trade) => (
-        <ListRow
-          key={trade.symbol}
-          leading={<SymbolTile symbol={trade.symbol} />}
-          title={formatOrderTitle(trade)}
-          titleLines={0}
-          subtitle={t('orders:estimatedPrice', { price: formatPrice(trade.estimated_price, currency) })}
-          trailing={
-            <Text variant="label" tabular>
-              {formatCashChange(trade, trade.estimated_value, currency)}
+        <View key={trade.symbol} accessible className="flex-row items-center gap-3 py-2.5">
+          <SymbolTile symbol={trade.symbol} />
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row flex-wrap justify-between gap-x-3">
+              <Text variant="label" className="shrink">
+                {formatOrderTitle(trade)}
+              </Text>
+              <Text variant="label" tabular>
+                {formatCashChange(trade, trade.estimated_value, currency)}
+              </Text>
+            </View>
+            <Text variant="secondary">
+              {t('orders:estimatedPrice', { price: formatPrice(trade.estimated_price, currency) })}
             </Text>
-          }
-        >
-          <Text variant="secondary">
-            {t('trades.weightChange', {
-              current: formatWeight(trade.current_weight ?? 0),
-              resulting: formatWeight(trade.resulting_weight),
-              target: formatWeight(trade.target_weight),
-            })}
-          </Text>
-        </ListRow>
+            <Text variant="secondary">
+              {t('trades.weightChange', {
+                current: formatWeight(trade.current_weight ?? 0),
+                resulting: formatWeight(trade.resulting_weight),
+                target: formatWeight(trade.target_weight),
+              })}
+            </Text>
+          </View>
+        </View>
       ))}
     </Section>
   );

@@ -71,6 +71,16 @@ export function toBasketRequest({ name, theme, accountId, items }: BasketFormVal
   };
 }
 
+/** Returns the symbols with assignable shares, unless the user has already said which shares count. */
+export function listUndecidedSymbols(items: ItemValues[], assignableShares: AssignableShares[]): string[] {
+  if (items.some(({ shares }) => shares !== null)) return [];
+  return items.map(({ symbol }) => symbol).filter((symbol) => getAssignableQuantity(assignableShares, symbol) > 0);
+}
+
+export function getAssignableQuantity(assignableShares: AssignableShares[], symbol: string): number {
+  return Number(assignableShares.find((entry) => entry.symbol === symbol)?.assignable_quantity ?? 0);
+}
+
 function checkDecimals(value: number, limit: number): string | undefined {
   return Number(value.toFixed(limit)) === value ? undefined : i18n.t('ideas:editor.errors.tooManyDecimals', { limit });
 }
@@ -90,9 +100,7 @@ function checkShares(quantity: number, assignableQuantity: number): string | und
 
 export function createBasketSchema(assignableShares: AssignableShares[]) {
   const createItemSchema = ({ symbol, shares }: ItemValues) => {
-    const assignableQuantity = Number(
-      assignableShares.find((entry) => entry.symbol === symbol)?.assignable_quantity ?? 0,
-    );
+    const assignableQuantity = getAssignableQuantity(assignableShares, symbol);
     return object({
       weight: createNumberSchema(checkWeight),
       shares: shares?.trim()
