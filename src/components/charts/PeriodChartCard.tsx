@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { View } from 'react-native';
 
 import { Card } from '@/components/base/Card';
