@@ -40,6 +40,10 @@ export const test = baseTest.extend<Fixtures>({
     await use(async (name) => {
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
+        // The page learns of the new color scheme in its next frame, which can be late on a busy machine.
+        await page.evaluate(
+          () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+        );
         await page.waitForTimeout(REPAINT_DELAY_MS);
         await page.screenshot({
           path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
