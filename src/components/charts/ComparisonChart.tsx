@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { formatDate } from '@/formatting/dates';
 import { type Numeric, formatLead, formatPercent } from '@/formatting/numbers';
 
 import { LinePlot, type PlotPoint } from './LinePlot';
-import { type ChartPoint, toPlotPoints } from './plotPoints';
+import { type ChartPoint, usePlotPoints } from './plotPoints';
 import { type ScrubState, useScrubIndex, useScrubState } from './useScrubbing';
 
 interface ComparisonChartProps {
@@ -60,18 +60,15 @@ function Legend(props: { label: string; points: PlotPoint[]; scrubState: ScrubSt
 export function ComparisonChart({ label, points, markerDate }: ComparisonChartProps): ReactElement {
   const { t } = useTranslation();
   const scrubState = useScrubState();
-  const plotPoints = useMemo(() => toPlotPoints(points), [points]);
-  const [firstPoint, lastPoint] = [plotPoints[0], plotPoints.at(-1)];
-  const summary =
-    firstPoint && lastPoint
-      ? t('charts.comparisonSummary', {
-          label,
-          start: formatDate(firstPoint.date),
-          end: formatDate(lastPoint.date),
-          value: formatReturn(lastPoint.value),
-          benchmark: formatReturn(lastPoint.benchmark),
-        })
-      : '';
+  const { plotPoints, summary } = usePlotPoints(points, (firstPoint, lastPoint) =>
+    t('charts.comparisonSummary', {
+      label,
+      start: formatDate(firstPoint.date),
+      end: formatDate(lastPoint.date),
+      value: formatReturn(lastPoint.value),
+      benchmark: formatReturn(lastPoint.benchmark),
+    }),
+  );
   return (
     <View className="gap-2">
       <Legend label={label} points={plotPoints} scrubState={scrubState} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { formatDate } from '@/formatting/dates';
 import { type Numeric, formatPrice } from '@/formatting/numbers';
 
 import { LinePlot, type PlotPoint } from './LinePlot';
-import { type ChartPoint, toPlotPoints } from './plotPoints';
+import { type ChartPoint, usePlotPoints } from './plotPoints';
 import { type ScrubState, useScrubIndex, useScrubState } from './useScrubbing';
 
 interface PriceChartProps {
@@ -46,18 +46,15 @@ function Readout({ currency, change, points, scrubState }: ReadoutProps): ReactE
 export function PriceChart({ label, currency, points, change }: PriceChartProps): ReactElement {
   const { t } = useTranslation();
   const scrubState = useScrubState();
-  const plotPoints = useMemo(() => toPlotPoints(points), [points]);
-  const [firstPoint, lastPoint] = [plotPoints[0], plotPoints.at(-1)];
-  const summary =
-    firstPoint && lastPoint
-      ? t('charts.priceSummary', {
-          label,
-          start: formatDate(firstPoint.date),
-          end: formatDate(lastPoint.date),
-          first: formatPrice(firstPoint.value, currency),
-          last: formatPrice(lastPoint.value, currency),
-        })
-      : '';
+  const { plotPoints, summary } = usePlotPoints(points, (firstPoint, lastPoint) =>
+    t('charts.priceSummary', {
+      label,
+      start: formatDate(firstPoint.date),
+      end: formatDate(lastPoint.date),
+      first: formatPrice(firstPoint.value, currency),
+      last: formatPrice(lastPoint.value, currency),
+    }),
+  );
   return (
     <View className="gap-2">
       <Readout currency={currency} change={change} points={plotPoints} scrubState={scrubState} />
