@@ -13,7 +13,8 @@ jest.mock('expo-crypto', () => {
   return {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     randomUUID: crypto.randomUUID,
-    digestStringAsync: async (algorithm: string, text: string) => crypto.createHash(algorithm).update(text).digest('hex'),
+    digestStringAsync: async (algorithm: string, text: string) =>
+      crypto.createHash(algorithm).update(text).digest('hex'),
   };
 });
 
