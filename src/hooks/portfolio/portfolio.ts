@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+
 import { type QueryClient, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Period } from '@/components/charts/PeriodSelector';
@@ -11,7 +13,7 @@ import {
   getWeekSummaryOptions,
   syncConnectionsMutation,
 } from '@/services/api/generated';
-import type { Portfolio } from '@/services/api/generated';
+import type { Portfolio, PortfolioAccount } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
 const FIRST_SYNC_POLL_INTERVAL_MS = 2000;
@@ -39,6 +41,26 @@ export function usePortfolioQuery(accountId?: string) {
     refetchInterval: ({ state }) =>
       state.data && isFirstSyncRunning(state.data) ? FIRST_SYNC_POLL_INTERVAL_MS : false,
   });
+}
+
+/** Returns undefined for all accounts, and for an account whose connection was removed. */
+export function useSelectedAccount(accountId: string | undefined): PortfolioAccount | undefined {
+  const { data } = useQuery({
+    ...getPortfolioOptions({ query: { account_id: undefined } }),
+    enabled: accountId !== undefined,
+  });
+  return data?.accounts.find(({ id }) => id === accountId);
+}
+
+/** Reloads when a first sync ends, because figures loaded while it ran lack the new account's history. */
+export function useInvalidateAfterFirstSync(portfolio: Portfolio | undefined): void {
+  const queryClient = useQueryClient();
+  const isRunning = portfolio !== undefined && isFirstSyncRunning(portfolio);
+  const wasRunningRef = useRef(false);
+  useEffect(() => {
+    if (wasRunningRef.current && !isRunning) void invalidatePortfolio(queryClient);
+    wasRunningRef.current = isRunning;
+  }, [isRunning, queryClient]);
 }
 
 export function usePerformanceQuery(period: Period, accountId?: string) {

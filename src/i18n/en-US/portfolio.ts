@@ -46,6 +46,7 @@ export const portfolio = {
     movers: 'What moved my portfolio today, and why?',
     week: 'What changed this week?',
     options: 'What are my options for {{symbol}}?',
+    inAccount: 'In my {{name}} account: {{question}}',
   },
   performance: {
     title: 'Performance',
@@ -73,6 +74,8 @@ export const portfolio = {
     method: 'How it’s calculated',
     methodMessage:
       'We work out each day’s gain from prices, trades, dividends and fees, then chain the days together. Deposits and withdrawals never count as gain. The S&P 500 covers the same dates, with its dividends.',
+    estimateMessage:
+      'For a holding without market prices, such as an option, we estimate the days before you linked from your trade prices.',
   },
   concentration: {
     title: 'Concentration',
@@ -170,6 +173,8 @@ export const portfolio = {
     cash: 'Cash',
     borrowed: 'Borrowed on margin',
     weightOfPortfolio: '{{weight}} of your portfolio',
+    contractCount_one: '{{quantity}} contract',
+    contractCount_other: '{{quantity}} contracts',
     noPrice: 'No price',
     stalePrice: 'Last price',
     sortTitle: 'Sort holdings',
@@ -180,6 +185,7 @@ export const portfolio = {
     position: 'Your position',
     value: 'Value',
     shares: 'Shares',
+    contracts: 'Contracts',
     weight: 'Weight',
     costBasis: 'Cost basis',
     averageCost: 'Average cost',

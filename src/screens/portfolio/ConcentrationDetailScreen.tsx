@@ -24,7 +24,9 @@ export function ConcentrationDetailScreen({ route }: ScreenProps<'ConcentrationD
     <Screen
       title={t('concentration.title')}
       onRefresh={query.refetch}
-      footer={<AskButton label={t('concentration.ask')} question={t('questions.concentration')} />}
+      footer={
+        <AskButton label={t('concentration.ask')} question={t('questions.concentration')} accountId={accountId} />
+      }
     >
       <DetailNotices accountId={accountId} />
       <QueryState query={query} skeleton={<DetailSkeleton />}>
@@ -41,7 +43,7 @@ export function ConcentrationDetailScreen({ route }: ScreenProps<'ConcentrationD
               <SectorsCard detail={detail} />
               <PositionsCard detail={detail} accountId={accountId} />
               <LookThroughCard lookThrough={detail.look_through} />
-              <RiskCard risk={detail.risk} currency={detail.currency} />
+              <RiskCard risk={detail.risk} currency={detail.currency} accountId={accountId} />
               <RateNote amounts={detail} className="px-4" />
             </>
           )

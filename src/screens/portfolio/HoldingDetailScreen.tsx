@@ -72,18 +72,19 @@ function HoldingContent({ holding }: { holding: HoldingDetail }): ReactElement {
   );
 }
 
-function HoldingActions({ holding }: { holding: HoldingDetail }): ReactElement {
+function HoldingActions({ holding, accountId }: { holding: HoldingDetail; accountId?: string }): ReactElement {
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { symbol } = holding.position;
-  const accountId = holding.accounts.find(({ can_trade }) => can_trade)?.account_id;
+  const tradingAccountId = holding.accounts.find(({ can_trade }) => can_trade)?.account_id;
   return (
     <View className="flex-row flex-wrap gap-3">
       <AskButton
         className="grow-[2]"
         label={t('holding.exploreOptions')}
         question={t('questions.options', { symbol })}
+        accountId={accountId}
       />
       {holding.can_trade && holding.has_market_data && (
         <Button
@@ -91,7 +92,7 @@ function HoldingActions({ holding }: { holding: HoldingDetail }): ReactElement {
           variant="secondary"
           label={t('holding.prepareOrder')}
           disabled={!isOnline}
-          onPress={() => navigation.navigate('OrderForm', { symbol, accountId })}
+          onPress={() => navigation.navigate('OrderForm', { symbol, accountId: tradingAccountId })}
         />
       )}
     </View>
@@ -125,7 +126,7 @@ export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingD
       title={symbol}
       actions={query.data?.has_market_data ? [alertAction] : []}
       onRefresh={refreshInstrument}
-      footer={query.data && <HoldingActions holding={query.data} />}
+      footer={query.data && <HoldingActions holding={query.data} accountId={accountId} />}
     >
       <DetailNotices accountId={accountId} />
       <QueryState query={query} skeleton={<PortfolioSkeleton />}>

@@ -72,7 +72,7 @@ export function MoversDetailScreen({ navigation, route }: ScreenProps<'MoversDet
     <ListScreen
       title={getMoversTitle(data?.trading_day)}
       onRefresh={query.refetch}
-      footer={<AskButton label={t('movers.ask')} question={t('questions.movers')} />}
+      footer={<AskButton label={t('movers.ask')} question={t('questions.movers')} accountId={accountId} />}
       header={
         <>
           <DetailNotices accountId={accountId} />

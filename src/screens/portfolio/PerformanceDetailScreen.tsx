@@ -22,7 +22,9 @@ export function PerformanceDetailScreen({ route }: ScreenProps<'PerformanceDetai
     <Screen
       title={t('performance.title')}
       onRefresh={query.refetch}
-      footer={<AskButton label={t('performance.ask')} question={t(`questions.performance.${period}`)} />}
+      footer={
+        <AskButton label={t('performance.ask')} question={t(`questions.performance.${period}`)} accountId={accountId} />
+      }
     >
       <DetailNotices accountId={accountId} />
       <PeriodChartCard query={query} period={period} onPeriodChange={setPeriod}>

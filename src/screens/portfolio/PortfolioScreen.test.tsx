@@ -195,6 +195,32 @@ describe('cards', () => {
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Thread', params: { question } });
   });
+
+  it('names the selected account in the question', async () => {
+    const { getCurrentRoute } = await renderPortfolio(buildPortfolio({ accounts: TWO_ACCOUNTS }));
+    await userEvent.press(await screen.findByRole('button', { name: /Choose an account/ }));
+    await userEvent.press(await screen.findByRole('radio', { name: /Roth IRA/ }));
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Ask: What changed this week?' }));
+
+    expect(getCurrentRoute()).toMatchObject({
+      params: { question: 'In my Roth IRA account: What changed this week?' },
+    });
+  });
+
+  it('reloads the chart when the history of a newly linked account is complete', async () => {
+    stubApi('POST /sync', {});
+    await renderPortfolio();
+    await screen.findByText('8.2 pts ahead');
+    stubApi('GET /portfolio', buildPortfolio({ history_progress: 0.4 }));
+    await pullToRefresh();
+    await screen.findByText('Building your history');
+
+    stubApi('GET /portfolio/performance', buildPerformance({ is_partial_period: true, start_date: '2026-02-20' }));
+    stubApi('GET /portfolio', buildPortfolio());
+
+    expect(await screen.findByText(/Since Feb 20, 2026/, {}, { timeout: 10_000 })).toBeVisible();
+  });
 });
 
 describe('holdings', () => {
@@ -209,6 +235,12 @@ describe('holdings', () => {
     await renderPortfolio(buildPortfolio({ holdings: [buildPosition({ quantity: '0.000123', weight: '0.00001' })] }));
 
     expect(await screen.findByText('0.000123 shares · <0.1%')).toBeVisible();
+  });
+
+  it('counts an option in contracts', async () => {
+    await renderPortfolio(buildPortfolio({ holdings: [buildPosition({ quantity: '2', multiplier: '100' })] }));
+
+    expect(await screen.findByText(/^2 contracts/)).toBeVisible();
   });
 
   it('opens a holding', async () => {

@@ -21,7 +21,12 @@ import {
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
 import { useToast } from '@/components/global/Toast';
-import { usePortfolioQuery, useSyncMutation } from '@/hooks/portfolio/portfolio';
+import {
+  useInvalidateAfterFirstSync,
+  usePortfolioQuery,
+  useSelectedAccount,
+  useSyncMutation,
+} from '@/hooks/portfolio/portfolio';
 import type { TabScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Portfolio } from '@/services/api/generated';
@@ -65,8 +70,8 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): Re
   const [order, setOrder] = useState<SortOrder>('value');
 
   const fullQuery = usePortfolioQuery();
-  // The selection falls back to all accounts when its connection is removed.
-  const accountId = fullQuery.data?.accounts.find(({ id }) => id === selectedAccountId)?.id;
+  useInvalidateAfterFirstSync(fullQuery.data);
+  const accountId = useSelectedAccount(selectedAccountId)?.id;
   const portfolio = usePortfolioQuery(accountId).data;
   const items = useMemo(
     () => (portfolio?.as_of ? buildHoldingsItems(portfolio.holdings, order) : []),

@@ -42,7 +42,7 @@ export function WeekDetailScreen({ route }: ScreenProps<'WeekDetail'>): ReactEle
     <ListScreen
       title={t('week.title')}
       onRefresh={query.refetch}
-      footer={<AskButton label={t('week.ask')} question={t('questions.week')} />}
+      footer={<AskButton label={t('week.ask')} question={t('questions.week')} accountId={accountId} />}
       header={
         <>
           <DetailNotices accountId={accountId} />

@@ -30,6 +30,20 @@ class AccountMatch:
 def find_account(text: str, accounts: Sequence[LinkedAccount]) -> AccountMatch | None:
     if not accounts:
         return None
+    return _find_full_name(text, accounts) or _find_description(text, accounts)
+
+
+def _find_full_name(text: str, accounts: Sequence[LinkedAccount]) -> AccountMatch | None:
+    """Match "my <name> account", whatever words and punctuation the name has."""
+    names = {account.id: account.name.lower().removesuffix(" account") for account in accounts}
+    for name in names.values():
+        if match := re.search(rf"\bmy (?P<name>{re.escape(name)}) account\b", text, re.IGNORECASE):
+            candidates = [account for account in accounts if names[account.id] == name]
+            return AccountMatch(match["name"], match.start("name"), match.end(), candidates)
+    return None
+
+
+def _find_description(text: str, accounts: Sequence[LinkedAccount]) -> AccountMatch | None:
     own_words = {word for account in accounts for word in _split_words(f"{account.name} {account.broker_name}")}
     word = "|".join([ACCOUNT_KIND, ACCOUNT_ADJECTIVE, *map(re.escape, sorted(own_words - GENERIC_WORDS))])
     pattern = rf"\b(?:my|our|the|in|at) (?P<name>(?:(?:{word})(?!\w) ?)+)(?P<noun>account\b|acct\b)?"

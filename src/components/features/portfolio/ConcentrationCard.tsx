@@ -66,7 +66,7 @@ export function ConcentrationCard(props: { accountId?: string; concentration: Co
   return (
     <Card
       title={t('concentration.title')}
-      accessory={<AskChip question={t('questions.concentration')} />}
+      accessory={<AskChip question={t('questions.concentration')} accountId={accountId} />}
       onPress={() => navigation.navigate('ConcentrationDetail', { accountId })}
     >
       <View className={hasLargeText ? 'items-center gap-3' : 'flex-row items-center gap-5'}>

@@ -6,7 +6,7 @@ import { Note } from '@/components/base/Note';
 import { SkeletonCard } from '@/components/base/SkeletonCard';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
-import { usePortfolioQuery } from '@/hooks/portfolio/portfolio';
+import { useSelectedAccount } from '@/hooks/portfolio/portfolio';
 
 export function DetailSkeleton(): ReactElement {
   return (
@@ -20,7 +20,7 @@ export function DetailSkeleton(): ReactElement {
 /** Says when a detail screen shows cached figures, or those of one account. */
 export function DetailNotices({ accountId }: { accountId: string | undefined }): ReactNode {
   const { t } = useTranslation('portfolio');
-  const account = usePortfolioQuery().data?.accounts.find(({ id }) => id === accountId);
+  const account = useSelectedAccount(accountId);
   return (
     <>
       <OfflineBanner message={t('offlineDetail')} />

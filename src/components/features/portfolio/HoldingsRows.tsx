@@ -12,12 +12,12 @@ import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { TextLink } from '@/components/base/TextLink';
 import { OptionSheet } from '@/components/global/OptionSheet';
-import { formatCurrency, formatShareCount } from '@/formatting/numbers';
+import { formatCurrency } from '@/formatting/numbers';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Portfolio, Position } from '@/services/api/generated';
 
 import { SORT_ORDERS, type SortOrder } from './holdingsList';
-import { formatWeight, joinDetails } from './labels';
+import { formatPositionQuantity, formatWeight, joinDetails } from './labels';
 
 export function HoldingsHeader(props: { order: SortOrder; onOrderChange: (order: SortOrder) => void }): ReactElement {
   const { t } = useTranslation('portfolio');
@@ -71,7 +71,7 @@ export function PositionRow({ position, currency, order, onPress }: PositionRowP
         leading={<SymbolTile symbol={symbol} />}
         title={name}
         amount={formatCurrency(value, currency)}
-        subtitle={joinDetails(formatShareCount(quantity), weight !== null && formatWeight(weight))}
+        subtitle={joinDetails(formatPositionQuantity(quantity, position), weight !== null && formatWeight(weight))}
         change={<PositionChange position={position} order={order} />}
         onPress={onPress}
       />

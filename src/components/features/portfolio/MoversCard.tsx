@@ -47,7 +47,7 @@ export function MoversCard({ accountId, tradingDay }: { accountId?: string; trad
     <Card
       className="gap-1.5 pb-3"
       title={getMoversTitle(tradingDay)}
-      accessory={<AskChip label={t('ask.why')} question={t('questions.movers')} />}
+      accessory={<AskChip label={t('ask.why')} question={t('questions.movers')} accountId={accountId} />}
       onPress={() => navigation.navigate('MoversDetail', { accountId })}
     >
       <QueryState query={query} skeleton={<Skeleton className="h-[132px] rounded-control" />}>

@@ -95,6 +95,7 @@ export function PerformanceBreakdown(props: { detail: PerformanceDetail; account
       <Contributors title={t('performance.hurt')} contributions={losses} {...contributorProps} />
       <Card title={t('performance.method')}>
         <Text tone="secondary">{t('performance.methodMessage')}</Text>
+        <Text tone="secondary">{t('performance.estimateMessage')}</Text>
         <View className="flex-row flex-wrap gap-6">
           <Term name="timeWeighted" />
           <Term name="totalReturn" />

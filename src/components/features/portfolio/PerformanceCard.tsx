@@ -25,7 +25,7 @@ export function PerformanceCard({ accountId, currency }: { accountId?: string; c
         className="shrink self-center"
         onPress={() => navigation.navigate('PerformanceDetail', { accountId, period })}
       />
-      <AskChip question={t(`questions.performance.${period}`)} />
+      <AskChip question={t(`questions.performance.${period}`)} accountId={accountId} />
     </View>
   );
   return (

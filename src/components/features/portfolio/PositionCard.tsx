@@ -9,19 +9,12 @@ import { ChangeText } from '@/components/base/ChangeText';
 import { RowGroup } from '@/components/base/RowGroup';
 import { type Stat, StatGrid } from '@/components/base/StatGrid';
 import { Text } from '@/components/base/Text';
-import {
-  formatCurrency,
-  formatPercent,
-  formatPrice,
-  formatShareCount,
-  formatShares,
-  getDirection,
-} from '@/formatting/numbers';
+import { formatCurrency, formatPercent, formatPrice, formatShares, getDirection } from '@/formatting/numbers';
 import type { HoldingDetail } from '@/services/api/generated';
 
 import { RateNote } from './RateNote';
 import { Term } from './Term';
-import { formatWeight, joinDetails } from './labels';
+import { formatPositionQuantity, formatWeight, isContract, joinDetails } from './labels';
 
 const MIN_ROUNDED_VALUE = 10_000;
 
@@ -33,7 +26,7 @@ export function PositionCard({ holding }: { holding: HoldingDetail }): ReactElem
   const direction = getDirection(gainText);
   const stats: Stat[] = [
     { label: t('holding.value'), value: formatCurrency(position.value, currency, { whole }) },
-    { label: t('holding.shares'), value: formatShares(position.quantity) },
+    { label: t(isContract(position) ? 'holding.contracts' : 'holding.shares'), value: formatShares(position.quantity) },
     { label: t('holding.weight'), value: formatWeight(position.weight), tone: is_above_limit ? 'warning' : 'primary' },
     { label: t('holding.costBasis'), value: formatCurrency(position.cost_basis, currency, { whole }) },
     { label: t('holding.averageCost'), value: formatPrice(average_cost, currency) },
@@ -66,7 +59,7 @@ export function AccountSplitCard({ holding }: { holding: HoldingDetail }): React
             key={account_id}
             title={account_name}
             amount={formatCurrency(value, holding.currency)}
-            subtitle={joinDetails(formatShareCount(quantity), broker_name)}
+            subtitle={joinDetails(formatPositionQuantity(quantity, holding.position), broker_name)}
             change={gain !== null && <ChangeText variant="secondary" amount={gain} currency={holding.currency} />}
           />
         ))}

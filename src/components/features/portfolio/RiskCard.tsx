@@ -39,7 +39,7 @@ function MarketFall({ risk, currency }: RiskCardProps): ReactElement {
   );
 }
 
-export function RiskCard({ risk, currency }: RiskCardProps): ReactElement {
+export function RiskCard({ risk, currency, accountId }: RiskCardProps & { accountId?: string }): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
   const hasLargeText = useHasLargeText();
   const columnClass = hasLargeText ? 'w-1/2 text-right' : 'w-1/4 text-right';
@@ -47,7 +47,7 @@ export function RiskCard({ risk, currency }: RiskCardProps): ReactElement {
     <Card
       title={t('risk.title')}
       subtitle={t('risk.subtitle', { date: formatDate(risk.start_date) })}
-      accessory={<AskChip question={t('questions.risk')} />}
+      accessory={<AskChip question={t('questions.risk')} accountId={accountId} />}
     >
       <MarketFall risk={risk} currency={currency} />
       <RowGroup>

@@ -51,7 +51,7 @@ export function WeekCard({ accountId }: { accountId?: string }): ReactElement {
   return (
     <Card
       title={t('week.title')}
-      accessory={<AskChip question={t('questions.week')} />}
+      accessory={<AskChip question={t('questions.week')} accountId={accountId} />}
       onPress={() => navigation.navigate('WeekDetail', { accountId })}
     >
       <QueryState query={query} skeleton={<SkeletonRows count={2} className="p-0" />}>

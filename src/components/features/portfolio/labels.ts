@@ -1,5 +1,5 @@
 import { countDaysUntil, formatShortDate, formatWeekday } from '@/formatting/dates';
-import { type Numeric, formatPercent, toNumber } from '@/formatting/numbers';
+import { type Numeric, formatPercent, formatShareCount, formatShares, toNumber } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type {
   AllocationSlice,
@@ -7,6 +7,7 @@ import type {
   Contribution,
   Performance,
   PortfolioNotice,
+  Position,
 } from '@/services/api/generated';
 
 const MAX_NOTICE_NAME_COUNT = 3;
@@ -40,6 +41,17 @@ export function getMoversTitle(tradingDay: string | undefined): string {
 /** False on the day of linking a broker that offers no history, when there is no earlier close to compare with. */
 export function hasElapsedDays({ start_date, end_date }: Performance): boolean {
   return start_date < end_date;
+}
+
+export function isContract({ multiplier }: Position): boolean {
+  return Number(multiplier) !== 1;
+}
+
+/** Counts `quantity` of the position in shares, or in contracts for an option. */
+export function formatPositionQuantity(quantity: string, position: Position): string {
+  if (!isContract(position)) return formatShareCount(quantity);
+  const count = Math.abs(Number(quantity));
+  return i18n.t('portfolio:holdings.contractCount', { count, quantity: formatShares(quantity) });
 }
 
 export function getSliceName({ kind, sector }: AllocationSlice): string {
