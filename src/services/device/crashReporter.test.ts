@@ -10,6 +10,9 @@ jest.mock('@react-native-community/netinfo', () => {
   return { __esModule: true, default: netInfo, ...netInfo };
 });
 
+// Bugsnag schedules a retry of undelivered reports, which would keep Jest from exiting.
+jest.useFakeTimers();
+
 const fetchMock = jest.fn();
 
 beforeEach(() => {
