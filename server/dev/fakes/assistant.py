@@ -1,6 +1,6 @@
 from collections.abc import Iterator
 
-from dev.failures import Failure, get_enabled_failures
+from dev.failures import Failure, begin_provider_call
 from plainstake.assistant.answer import Answer
 from plainstake.assistant.built_in import BuiltInAssistant
 from plainstake.assistant.interface import AssistantError, AssistantTimeoutError, Question
@@ -10,7 +10,7 @@ class FakeAssistant(BuiltInAssistant):
     """The built-in assistant, unless a failure switch is on."""
 
     def stream_answer(self, question: Question) -> Iterator[Answer]:
-        failures = get_enabled_failures()
+        failures = begin_provider_call(Failure.ASSISTANT_DELAY)
         if Failure.ASSISTANT_TIMEOUT in failures:
             raise AssistantTimeoutError(f"The {Failure.ASSISTANT_TIMEOUT} switch is on.")
         if Failure.ASSISTANT_ERROR in failures:

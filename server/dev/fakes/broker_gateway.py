@@ -6,7 +6,7 @@ from django.conf import settings
 from django.db import transaction
 from django.db.models import QuerySet
 
-from dev.failures import Failure, get_enabled_failures, is_failure_enabled, set_failure
+from dev.failures import Failure, begin_provider_call, is_failure_enabled, set_failure
 from dev.fakes.broker_accounts import BROKERS, list_current_accounts
 from dev.fakes.broker_orders import describe_order, fill_order, find_rejection_reason
 from dev.fakes.hosted_login import redeem_callback_url
@@ -130,7 +130,7 @@ class FakeBrokerGateway:
 
 
 def check_availability() -> None:
-    failures = get_enabled_failures()
+    failures = begin_provider_call(Failure.BROKER_DELAY)
     if Failure.BROKER_OUTAGE in failures:
         raise BrokerUnavailableError("The broker_outage switch is on.")
     if Failure.BROKER_RATE_LIMIT in failures:

@@ -4,7 +4,7 @@ from itertools import takewhile
 
 from django.utils import timezone
 
-from dev.failures import Failure, is_failure_enabled
+from dev.failures import Failure, begin_provider_call
 from dev.market_controls import get_overrides, is_market_open
 from dev.models import MarketOverride
 from dev.scenarios.calendar import get_next_opening
@@ -78,8 +78,11 @@ class FakeMarketData:
 
 
 def get_served_scenario() -> Scenario:
-    if is_failure_enabled(Failure.MARKET_DATA_OUTAGE):
+    failures = begin_provider_call(Failure.MARKET_DATA_DELAY)
+    if Failure.MARKET_DATA_OUTAGE in failures:
         raise MarketDataError("The market_data_outage switch is on.")
+    if Failure.MARKET_DATA_RATE_LIMIT in failures:
+        raise MarketDataError("The market_data_rate_limit switch is on.")
     scenario = get_scenario()
     if scenario is None:
         raise MarketDataError("No scenario is loaded; run manage.py load_default_scenario.")

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from dev.failures import Failure, is_failure_enabled
+from dev.failures import Failure, begin_provider_call
 from dev.models import FakePush, FakePushToken
 from plainstake.notifications.delivery import deliver_due_notifications
 from plainstake.notifications.models import PendingNotification
@@ -36,5 +36,8 @@ def flush_notifications() -> None:
 
 
 def _raise_if_failing() -> None:
-    if is_failure_enabled(Failure.PUSH_FAILURE):
+    failures = begin_provider_call(Failure.PUSH_DELAY)
+    if Failure.PUSH_FAILURE in failures:
         raise PushDeliveryError("The push_failure switch is on.")
+    if Failure.PUSH_RATE_LIMIT in failures:
+        raise PushDeliveryError("The push_rate_limit switch is on.")
