@@ -19,6 +19,7 @@ TASK_SCHEDULES = {
     "plainstake.baskets.tasks.run_recurring_plans": EVERY_MINUTE,
     "plainstake.baskets.tasks.settle_baskets": timedelta(seconds=15),
     "plainstake.assistant.tasks.send_recaps": EVERY_MINUTE,
+    "plainstake.assistant.tasks.requeue_pending_answers": timedelta(seconds=10),
     "plainstake.assistant.tasks.fail_stalled_answers": timedelta(seconds=15),
 }
 

@@ -95,6 +95,9 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_ROUTES = {"plainstake.assistant.tasks.answer_question": {"queue": "answers"}}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# With emulation, a worker that holds a prefetched task exits when Redis goes away. Lost work is found in PostgreSQL.
+CELERY_BROKER_TRANSPORT_OPTIONS = {"ack_emulation": False}
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 APP_SCHEME = "plainstake"

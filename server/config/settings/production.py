@@ -46,5 +46,10 @@ LOGGING = {
     "formatters": {"json": {"()": "config.logging.create_json_formatter"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"handlers": ["console"], "level": "INFO"},
-    "loggers": {"uvicorn": {"handlers": [], "propagate": True}},
+    "loggers": {
+        # At INFO, uvicorn logs each WebSocket client's IP address, and the pool each use of a connection.
+        "uvicorn": {"handlers": [], "propagate": True},
+        "uvicorn.error": {"level": "WARNING"},
+        "psycopg.pool": {"level": "WARNING"},
+    },
 }

@@ -5,12 +5,14 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.utils import timezone
+from redis import RedisError
 
 from plainstake.assistant.answer_storage import complete_answer, fail_answer, save_partial_answer, update_message
 from plainstake.assistant.interface import AssistantTimeoutError, Question, get_assistant
 from plainstake.assistant.models import UNFINISHED_STATUSES, AnswerErrorCode, Message, MessageStatus
 from plainstake.assistant.selectors import list_earlier_turns
 
+REQUEUE_DELAY = timedelta(seconds=5)
 STALL_TIMEOUT = timedelta(seconds=45)
 
 logger = logging.getLogger(__name__)
@@ -26,13 +28,22 @@ def generate_answer(message_id: UUID) -> None:
         _stream_answer(message)
     except AssistantTimeoutError:
         fail_answer(message, AnswerErrorCode.TIMEOUT)
+    except RedisError:
+        # requeue_pending_answers queues it again once Redis is back.
+        update_message(message, status=MessageStatus.PENDING)
     except Exception:
         logger.exception("Answering message %s failed.", message_id)
         fail_answer(message, AnswerErrorCode.ASSISTANT_ERROR)
 
 
+def list_unclaimed_answer_ids() -> list[UUID]:
+    """Return the answers that have been pending for so long that their task may have been lost."""
+    messages = Message.objects.filter(status=MessageStatus.PENDING, updated_at__lt=timezone.now() - REQUEUE_DELAY)
+    return list(messages.values_list("id", flat=True))
+
+
 def fail_answers_without_progress() -> None:
-    """Fail the answers whose task was lost or whose worker died."""
+    """Fail the answers that no worker claimed or whose worker died."""
     stalled_messages = Message.objects.filter(
         status__in=UNFINISHED_STATUSES, updated_at__lt=timezone.now() - STALL_TIMEOUT
     )

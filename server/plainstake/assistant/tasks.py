@@ -6,7 +6,7 @@ from celery import shared_task
 from celery.signals import worker_init
 
 from plainstake.alerts.recaps import fire_due_recaps
-from plainstake.assistant.answering import fail_answers_without_progress, generate_answer
+from plainstake.assistant.answering import fail_answers_without_progress, generate_answer, list_unclaimed_answer_ids
 from plainstake.assistant.interface import get_assistant
 from plainstake.assistant.recaps import create_recap
 
@@ -16,6 +16,12 @@ ANSWER_QUEUE = "answers"
 @shared_task
 def answer_question(message_id: str) -> None:
     generate_answer(UUID(message_id))
+
+
+@shared_task
+def requeue_pending_answers() -> None:
+    for message_id in list_unclaimed_answer_ids():
+        answer_question.delay(str(message_id))
 
 
 @shared_task

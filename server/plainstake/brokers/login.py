@@ -23,6 +23,7 @@ from plainstake.brokers.models import BrokerConnection, ConnectionStatus, LoginA
 from plainstake.brokers.selectors import BrokerOutageError, get_connection, list_brokers
 from plainstake.brokers.tokens import encrypt_token, get_connection_token
 from plainstake.common.errors import BadRequestError, InvalidFieldError
+from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.users.models import User
 
 # The app's web view intercepts this URL and never loads it.
@@ -36,6 +37,7 @@ class HostedLogin:
     redirect_url: str
 
 
+@acquire_provider_slot()
 def start_login(*, user: User, broker_id: str, mode: ConnectionMode, connection_id: UUID | None = None) -> HostedLogin:
     connection = get_connection(user=user, connection_id=connection_id) if connection_id else None
     if connection and connection.broker_id != broker_id:
@@ -61,6 +63,7 @@ def start_login(*, user: User, broker_id: str, mode: ConnectionMode, connection_
     return HostedLogin(login_url, LOGIN_REDIRECT_URL)
 
 
+@acquire_provider_slot()
 def complete_login(*, user: User, callback_url: str) -> BrokerConnection:
     """Return the new connection, or the existing one that the login was started for. It is not synced yet."""
     attempt = consume_login_attempt(user=user, callback_url=callback_url)

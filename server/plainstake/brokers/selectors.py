@@ -9,6 +9,7 @@ from django.shortcuts import get_object_or_404
 from plainstake.brokers.interface import Broker, BrokerUnavailableError, ConnectionMode, get_broker_gateway
 from plainstake.brokers.models import Account, BrokerConnection, ConnectionStatus
 from plainstake.common.errors import ServiceUnavailableError
+from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.users.models import User
 
 BROKERS_CACHE_KEY = "brokers:list"
@@ -57,7 +58,8 @@ def list_brokers() -> list[Broker]:
     brokers: list[Broker] | None = cache.get(BROKERS_CACHE_KEY)
     if brokers is None:
         try:
-            brokers = sorted(get_broker_gateway().list_brokers(), key=lambda broker: broker.name.casefold())
+            with acquire_provider_slot():
+                brokers = sorted(get_broker_gateway().list_brokers(), key=lambda broker: broker.name.casefold())
         except BrokerUnavailableError as error:
             raise BrokerOutageError from error
         cache.set(BROKERS_CACHE_KEY, brokers, BROKERS_CACHE_SECONDS)

@@ -1,6 +1,6 @@
 import logging
 
-from django.db import OperationalError
+from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.handler import ExceptionHandler
 from kombu.exceptions import OperationalError as TaskQueueError
@@ -17,7 +17,7 @@ class ApiExceptionHandler(ExceptionHandler):
     """Reports a PostgreSQL or Redis outage as 503, which clients may retry."""
 
     def convert_known_exceptions(self, exc: Exception) -> Exception:
-        if isinstance(exc, OperationalError | RedisError | TaskQueueError):
+        if isinstance(exc, OperationalError | InterfaceError | RedisError | TaskQueueError):
             return ServiceUnavailableError("service_unavailable", "A backing service is unavailable; retry later.")
         return super().convert_known_exceptions(exc)
 

@@ -9,6 +9,7 @@ from datetime import date, timedelta
 
 from django.db.models import Max, Q
 
+from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.market_data import storage
 from plainstake.market_data.catalog import invalidate_catalog
 from plainstake.market_data.interface import MarketDataError, get_market_data
@@ -52,8 +53,9 @@ def ensure_market_data(symbols: Iterable[str]) -> None:
     new_symbols = list(untracked_instruments.values_list("symbol", flat=True))
     if not new_symbols:
         return
-    refresh_instruments(new_symbols)
-    refresh_quotes(new_symbols)
+    with acquire_provider_slot():
+        refresh_instruments(new_symbols)
+        refresh_quotes(new_symbols)
 
 
 def list_tracked_symbols() -> list[str]:
@@ -71,6 +73,7 @@ def refresh_market_status() -> None:
         storage.upsert_rows(MarketState, [MarketState(**asdict(status))])
 
 
+@acquire_provider_slot()
 def refresh_quotes(symbols: Iterable[str]) -> None:
     refresh_market_status()
     trading_day = get_market_status().trading_day
@@ -101,6 +104,7 @@ def refresh_catalog() -> None:
     invalidate_catalog()
 
 
+@acquire_provider_slot()
 def refresh_shared_data() -> None:
     """Refresh what belongs to no single symbol."""
     refresh_market_status()

@@ -8,6 +8,7 @@ from django.db import connection, transaction
 from django.utils import timezone
 
 from plainstake.common.errors import ServiceUnavailableError
+from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.notifications.models import PushToken
 from plainstake.notifications.push_sender import DevicePlatform, PushDeliveryError, get_push_sender
 from plainstake.notifications.tasks import send_pending_notifications
@@ -46,7 +47,8 @@ def register_push_token(*, user_id: UUID, token: str, platform: DevicePlatform) 
         oldest_tokens = PushToken.objects.filter(user_id=user_id).order_by("-created_at")[MAX_TOKENS_PER_USER:]
         PushToken.objects.filter(id__in=oldest_tokens.values("id")).delete()
     try:
-        get_push_sender().register_token(user_id=user_id, token=token, platform=platform)
+        with acquire_provider_slot():
+            get_push_sender().register_token(user_id=user_id, token=token, platform=platform)
     except PushDeliveryError as error:
         raise ServiceUnavailableError("push_unavailable", "The push service did not register the token.") from error
 

@@ -22,6 +22,7 @@ from plainstake.brokers.selectors import BrokerOutageError
 from plainstake.brokers.services import mark_needs_reauth
 from plainstake.brokers.tokens import get_connection_token
 from plainstake.common.errors import ConflictError, ForbiddenError
+from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.orders.models import OPEN_STATUSES, Order, OrderStatus, StatusReason
 from plainstake.orders.notices import notify_status
 from plainstake.orders.trading_state import TradingRestriction, require_trading
@@ -118,7 +119,8 @@ def cancel_order(order: Order) -> None:
     order_query.update(cancellation_requested_at=timezone.now())
     token = get_connection_token(account.connection)
     try:
-        broker_order = get_broker_gateway().cancel_order(token, account.provider_account_id, str(order.id))
+        with acquire_provider_slot():
+            broker_order = get_broker_gateway().cancel_order(token, account.provider_account_id, str(order.id))
     except BrokerAuthenticationError as error:
         mark_needs_reauth(account.connection)
         raise ForbiddenError(TradingRestriction.NEEDS_REAUTH, "The broker refused the connection's token.") from error

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from django.db import connection
 
+from plainstake.common.provider_slots import acquire_provider_slot
+
 
 @contextmanager
 def lock_user_sync(user_id: UUID) -> Iterator[None]:
@@ -13,7 +15,7 @@ def lock_user_sync(user_id: UUID) -> Iterator[None]:
     no transaction stays open while the broker answers, and a worker that dies releases it.
     """
     lock_key = int.from_bytes(user_id.bytes[:8], signed=True)
-    with connection.cursor() as cursor:
+    with acquire_provider_slot(), connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_lock(%s)", [lock_key])
         try:
             yield

@@ -49,6 +49,7 @@ def sync_connection(connection_id: UUID) -> None:
         if connection is None:
             return
         updated_ids = []
+        is_read_complete = False
         with _record_broker_failure(connection):
             reading = _read_connection(connection)
             stored_accounts = store_reading(connection, reading)
@@ -57,7 +58,7 @@ def sync_connection(connection_id: UUID) -> None:
             for account, broker_account in stored_accounts:
                 sync_activities(token, account, broker_account, reading.trading_day)
                 set_history_progress(account, ACTIVITIES_STORED_PROGRESS)
-            _schedule_next_sync(connection)
+            is_read_complete = True
 
         # A first sync ends even after a failure, with a history that starts today until activities arrive.
         needs_update = Q(id__in=updated_ids) | Q(history__progress__isnull=False)
@@ -66,6 +67,10 @@ def sync_connection(connection_id: UUID) -> None:
             set_history_progress(account, MARKET_DATA_STORED_PROGRESS)
             record_balances(account, account.sync_state.balances_date)
             update_history(account)
+
+        # Last, so that the scheduler repeats a sync whose worker died.
+        if is_read_complete:
+            _schedule_next_sync(connection)
 
 
 def sync_user_connections(user: User) -> None:

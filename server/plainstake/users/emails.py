@@ -1,6 +1,9 @@
+from smtplib import SMTPException
+
 from django.core.mail import send_mail
 
 from plainstake.common.errors import ServiceUnavailableError
+from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.users.email_codes import CODE_LIFETIME_MINUTES
 
 
@@ -11,7 +14,8 @@ def send_code_email(*, email: str, code: str, purpose: str) -> None:
         "If you did not ask for it, you can ignore this message. Never share this code.\n"
     )
     try:
-        send_mail(f"{code} is your Plainstake code", body, None, [email])
+        with acquire_provider_slot():
+            _send_email(f"{code} is your Plainstake code", body, email)
     except OSError as error:
         raise ServiceUnavailableError("email_unavailable", "The SMTP server did not accept the message.") from error
 
@@ -22,4 +26,12 @@ def send_email_change_notice(*, previous_email: str) -> None:
         "If you did not make this change, reply to this message, and withdraw Plainstake's access "
         "in your broker's security settings.\n"
     )
-    send_mail("Your Plainstake e-mail address was changed", body, None, [previous_email])
+    _send_email("Your Plainstake e-mail address was changed", body, previous_email)
+
+
+def _send_email(subject: str, body: str, recipient: str) -> None:
+    try:
+        send_mail(subject, body, None, [recipient])
+    except SMTPException as error:
+        # The server's reply can quote recipient, which must stay out of the logs.
+        raise SMTPException(f"send_mail failed with {type(error).__name__}.") from None

@@ -1,18 +1,20 @@
 import subprocess
 import sys
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
 import time_machine
 from django.utils import timezone
+from redis import RedisError
 
 from plainstake.assistant.answer import DISCLAIMER
-from plainstake.assistant.answering import STALL_TIMEOUT
+from plainstake.assistant.answering import REQUEUE_DELAY, STALL_TIMEOUT
 from plainstake.assistant.interface import AssistantTimeoutError
 from plainstake.assistant.models import Message
 from plainstake.assistant.services import store_question
-from plainstake.assistant.tasks import answer_question, fail_stalled_answers
+from plainstake.assistant.tasks import answer_question, fail_stalled_answers, requeue_pending_answers
 
 pytestmark = pytest.mark.usefixtures("stub_assistant")
 
@@ -149,6 +151,20 @@ def test_answer_fails_only_after_the_stall_timeout(pending_answer, margin_second
     fail_stalled_answers_after(STALL_TIMEOUT + timedelta(seconds=margin_seconds))
 
     assert Message.objects.get(id=pending_answer.id).status == expected_status
+
+
+@pytest.mark.parametrize(("margin_seconds", "expected_status"), [(-2, "pending"), (2, "complete")])
+def test_answer_with_a_lost_task_is_queued_again_after_a_delay(pending_answer, margin_seconds, expected_status):
+    with time_machine.travel(pending_answer.updated_at + REQUEUE_DELAY + timedelta(seconds=margin_seconds)):
+        requeue_pending_answers()
+
+    assert Message.objects.get(id=pending_answer.id).status == expected_status
+
+
+def test_answer_that_a_redis_outage_interrupts_is_pending_again(ask_question, stub_assistant):
+    stub_assistant.after_first_update = Mock(side_effect=RedisError)
+
+    assert ask_question("why?")["status"] == "pending"
 
 
 def test_late_worker_does_not_overwrite_a_stalled_answer(ask_question, stub_assistant):

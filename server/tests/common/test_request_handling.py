@@ -1,6 +1,8 @@
 from decimal import Decimal
+from unittest.mock import Mock
 
 import pytest
+from django.db import InterfaceError, OperationalError
 
 from plainstake.common.serializers import DecimalOutputField
 from tests.responses import get_error
@@ -22,6 +24,13 @@ def test_unknown_route_uses_the_api_error_format(anonymous_client):
 
 def test_redis_outage_is_reported_as_unavailable(anonymous_client, unreachable_redis):
     assert get_error(anonymous_client.post("/auth/code", {"email": "a@example.com"})) == (503, "service_unavailable")
+
+
+@pytest.mark.parametrize("error_class", [OperationalError, InterfaceError])
+def test_lost_database_connection_is_reported_as_unavailable(api_client, monkeypatch, error_class):
+    monkeypatch.setattr("plainstake.users.authentication.authenticate_access_token", Mock(side_effect=error_class))
+
+    assert get_error(api_client.get("/me")) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from django.utils import timezone
@@ -8,6 +9,7 @@ from dev.fakes.broker_gateway import FakeBrokerGateway
 from dev.sessions import connect_broker
 from plainstake.brokers.interface import BrokerRateLimitError, BrokerUnavailableError, ConnectionMode
 from plainstake.brokers.models import BrokerConnection, Holding
+from plainstake.sync import services
 from plainstake.sync.services import sync_holdings
 from plainstake.sync.tasks import sync_connections
 from tests.portfolio.scenarios import build_account, select_fields
@@ -147,6 +149,16 @@ def test_scheduled_job_syncs_a_connection_that_is_due(connection, update_provide
     sync_connections()
 
     assert get_portfolio()["total_value"] == "2500"
+
+
+def test_sync_that_is_interrupted_during_the_history_stays_due(connection, monkeypatch):
+    BrokerConnection.objects.update(next_sync_at=timezone.now())
+    monkeypatch.setattr(services, "update_history", Mock(side_effect=SystemExit))
+
+    with pytest.raises(SystemExit):
+        services.sync_connection(connection.id)
+
+    assert BrokerConnection.objects.get().next_sync_at <= timezone.now()
 
 
 def test_scheduled_job_skips_a_connection_that_was_just_synced(connection, update_providers, get_portfolio):

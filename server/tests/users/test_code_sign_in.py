@@ -8,6 +8,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message
 from django.utils import timezone
 
+from dev.failures import Failure, set_failure
 from plainstake.users.models import EmailCode, User
 from plainstake.users.tasks import delete_expired_credentials
 from tests.responses import get_error
@@ -60,6 +61,16 @@ def test_code_delivered_over_smtp_signs_in(anonymous_client, smtp_messages, veri
 
 def test_unreachable_smtp_server_is_reported(anonymous_client, smtp_port):
     assert get_error(anonymous_client.post("/auth/code", {"email": EMAIL})) == (503, "email_unavailable")
+
+
+def test_refused_address_is_not_logged(anonymous_client, settings, caplog):
+    settings.EMAIL_BACKEND = "dev.fakes.email_backend.FakeEmailBackend"
+    set_failure(Failure.EMAIL_RATE_LIMIT)
+
+    anonymous_client.post("/auth/code", {"email": EMAIL})
+
+    assert "SMTPRecipientsRefused" in caplog.text
+    assert EMAIL not in caplog.text
 
 
 def test_first_sign_in_creates_user_without_accepted_disclaimer(request_code, verify_code):
