@@ -14,6 +14,7 @@ from plainstake.market_data.services import refresh_quotes
 from plainstake.orders.drafts import add_drafts
 from plainstake.orders.models import Order, OrderBatch, OrderStatus, StatusReason
 from plainstake.orders.pricing import Prices, require_current_prices
+from plainstake.orders.signals import pre_confirm
 from plainstake.orders.tasks import submit_batch
 from plainstake.orders.trading_state import (
     TradingState,
@@ -58,7 +59,8 @@ def _confirm_or_replace_drafts(batch: OrderBatch, order_ids: set[UUID]) -> bool:
     if order_ids <= {order.id for order in orders if order.confirmed_at}:
         return True
     state = load_trading_state(require_trading(account))
-    drafts = [order for order in orders if order.status == OrderStatus.DRAFT]
+    pre_confirm.send(OrderBatch, batch=batch)
+    drafts = list(batch.orders.filter(status=OrderStatus.DRAFT))
     if order_ids != {draft.id for draft in drafts}:
         return False
 
