@@ -1,17 +1,15 @@
-"""The New York Stock Exchange's trading days."""
+"""The trading days that a scenario covers."""
 
-from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from itertools import count, islice, takewhile
+from itertools import islice, takewhile
 
-import holidays
 from django.utils import timezone
 
+from plainstake.analytics.exchange_calendar import iterate_trading_days
 from plainstake.market_data.selectors import EXCHANGE_TIME_ZONE
 
 OPENING_TIME = time(9, 30)
-EXCHANGE_HOLIDAYS = holidays.financial_holidays("NYSE")
 TRADING_DAYS_PER_YEAR = 252
 TRADING_DAYS_PER_QUARTER = 63
 TRADING_DAYS_PER_MONTH = 21
@@ -33,11 +31,6 @@ class Timeline:
     def list_quarterly_days(self, offset: int) -> list[date]:
         """Return a day per quarter, past and upcoming, one of which is offset trading days after the anchor."""
         return (self.days + self.future_days)[offset % TRADING_DAYS_PER_QUARTER :: TRADING_DAYS_PER_QUARTER]
-
-
-def iterate_trading_days(first_day: date, step: int) -> Iterator[date]:
-    days = (first_day + timedelta(days=offset) for offset in count(0, step))
-    return (day for day in days if EXCHANGE_HOLIDAYS.is_working_day(day))
 
 
 def get_latest_trading_day() -> date:

@@ -3,9 +3,9 @@
 from datetime import date
 from enum import StrEnum
 
-from dateutil.relativedelta import MO, relativedelta, weekday
+from dateutil.relativedelta import relativedelta, weekday
 
-LAST_BUSINESS_WEEKDAY = 5
+from plainstake.analytics.exchange_calendar import iterate_trading_days
 
 
 class Frequency(StrEnum):
@@ -28,5 +28,5 @@ def calculate_due_date(frequency: Frequency, day: int, earliest_date: date) -> d
 
 
 def estimate_run_date(due_date: date) -> date:
-    """Move a weekend date to Monday. Market holidays are not known in advance, and delay a run further."""
-    return due_date if due_date.isoweekday() <= LAST_BUSINESS_WEEKDAY else due_date + relativedelta(weekday=MO)
+    """Return the first scheduled trading day on or after due_date."""
+    return next(iterate_trading_days(due_date, step=1))

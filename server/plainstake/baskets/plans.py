@@ -74,7 +74,14 @@ def delete_plan(basket: Basket) -> None:
 
 
 def _calculate_first_due_date(basket: Basket, frequency: Frequency, day: int) -> date:
-    """Return the first due date from the user's today on that is later than the basket's last run."""
+    """Return the first due date from the user's today on that is later than the basket's last run.
+
+    An active plan with the same schedule keeps its due date, which can be past while the market is closed.
+    """
+    if plan := RecurringPlan.objects.filter(
+        basket=basket, status=PlanStatus.ACTIVE, frequency=frequency, day=day
+    ).first():
+        return plan.next_due_date
     today = timezone.localdate(timezone=ZoneInfo(basket.user.time_zone))
     last_due_date: date | None = basket.runs.aggregate(date=Max("due_date"))["date"]
     earliest_date = max(today, last_due_date + timedelta(days=1)) if last_due_date else today

@@ -29,3 +29,16 @@ def test_weekly_due_date_from_a_tuesday(day, expected_date):
 
 def test_weekend_run_is_estimated_for_monday():
     assert estimate_run_date(date(2026, 2, 28)) == date(2026, 3, 2)
+
+
+@pytest.mark.parametrize(
+    ("due_date", "expected_date"),
+    [
+        (date(2026, 4, 3), date(2026, 4, 6)),
+        (date(2027, 1, 1), date(2027, 1, 4)),
+        (date(2027, 1, 16), date(2027, 1, 19)),
+    ],
+    ids=["Good Friday", "New Year's Day", "Saturday before a holiday"],
+)
+def test_run_date_skips_exchange_holidays(due_date, expected_date):
+    assert estimate_run_date(due_date) == expected_date

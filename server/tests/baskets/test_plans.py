@@ -193,3 +193,12 @@ def test_deleting_the_plan_cancels_its_drafts(trader, path):
     trader.api.delete(f"{path}/plan")
 
     assert list_drafts(trader) == []
+
+
+def test_new_amount_keeps_a_run_that_waits_for_the_market_to_open(trader, path):
+    save_plan(trader, path, frequency="monthly", day=7)
+
+    with time_machine.travel(datetime(2026, 3, 8, 15, tzinfo=UTC)):
+        save_plan(trader, path, frequency="monthly", day=7, amount="300")
+
+    assert trader.get(path)["plan"]["next_run_date"] == "2026-03-09"
