@@ -6,6 +6,7 @@ from plainstake.market_data.selectors import InstrumentPrice
 
 
 def is_condition_met(kind: str, threshold: Decimal, quote: InstrumentPrice) -> bool:
+    """price_check.FIRE_ALERTS_SQL applies the same rule in the database."""
     if kind == "price_below":
         return quote.price < threshold
     if kind == "price_above":

@@ -1,11 +1,14 @@
 from plainstake.alerts.parsing.drafts import build_draft
 from plainstake.alerts.parsing.vocabulary import KNOWN_WORDS
 from plainstake.alerts.types import AlertDraft
+from plainstake.market_data.selectors import get_prices
 from plainstake.market_data.symbol_finder import SymbolMatch, find_symbols
 
 
 def parse_alert_text(text: str) -> AlertDraft:
-    return build_draft(text, [match for match in find_symbols(text) if not _is_alert_word(text, match)])
+    symbol_matches = [match for match in find_symbols(text) if not _is_alert_word(text, match)]
+    quotes = get_prices({match.symbol for match in symbol_matches})
+    return build_draft(text, symbol_matches, {symbol: quote.price for symbol, quote in quotes.items()})
 
 
 def _is_alert_word(text: str, match: SymbolMatch) -> bool:

@@ -8,6 +8,7 @@ AlertKind = Literal["price_below", "price_above", "pct_move", "recap"]
 AlertStatus = Literal["active", "paused", "triggered"]
 ConfirmationReason = Literal[
     "not_understood",
+    "existing_alert",
     "missing_symbol",
     "uncertain_symbol",
     "missing_threshold",

@@ -9,6 +9,7 @@ from plainstake.alerts.parser import parse_alert_text
 from plainstake.alerts.parsing.vocabulary import KNOWN_WORDS
 from plainstake.market_data.catalog import invalidate_catalog
 from plainstake.market_data.interface import AssetType, Listing
+from plainstake.market_data.services import ensure_market_data
 from plainstake.market_data.storage import store_listings
 
 NAME_BY_SYMBOL = {
@@ -39,6 +40,7 @@ NAME_BY_SYMBOL = {
     "QQQ": "Invesco QQQ",
     "SBUX": "Starbucks",
     "SCHD": "Schwab US Dividend",
+    "SPY": "SPDR",
     "TSLA": "Tesla",
     "V": "Visa",
     "VOO": "S&P 500",
@@ -94,6 +96,15 @@ def test_draft_without_time_keeps_day():
     draft = parse_alert_text("send me a recap on Fridays")
 
     assert (draft.kind, draft.schedule_days, draft.schedule) == ("recap", "FRI", None)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("AAA rises over $10", "relative_price"), ("AAA rises over $160", "price_above AAA 160")]
+)
+def test_amount_after_rises_over_is_a_level_only_near_the_price(market, text, expected):
+    ensure_market_data(["AAA"])
+
+    assert expected in list_labels(parse_alert_text(text))
 
 
 @settings(suppress_health_check=[HealthCheck.function_scoped_fixture])

@@ -98,6 +98,7 @@ export const alerts = {
   },
   reasons: {
     not_understood: 'We couldn’t read that as an alert. You can set it up here.',
+    existing_alert: 'This adds a new alert. To change one you already have, tap it in Alerts.',
     missing_symbol: 'Which stock or fund should we watch?',
     uncertain_symbol: 'Alerts watch a stock or a fund, not an index. Check that this is the one you mean.',
     missing_threshold: 'At what price or percentage should we tell you?',

@@ -34,6 +34,7 @@ OTHER_SUBJECT_PATTERN = re.compile(
     rf"{SYMBOL_MARKER} s (?!at |been |price |stock |share )"
     r"|\b(worth|position|stake|holding|portfolio|pe|yield|cap|volume)\b"
 )
+START_DATE_PATTERN = re.compile(r"\bsince (i|we|my) (first )?(bought|purchased?|got|added|invested|opened|last|entry)")
 
 
 @dataclass(frozen=True)
@@ -52,7 +53,10 @@ def remove_background(message: Clause) -> Clause:
     request_text, remarks_text = normalize_text(request.text), normalize_text(remarks.text)
     if not re.search(r"\d|noon|midnight", request_text):
         return message
-    if "percent" in request_text and vocabulary.MULTI_DAY_WORDS.intersection(remarks_text.split()):
+    has_period = vocabulary.MULTI_DAY_WORDS.intersection(remarks_text.split()) or START_DATE_PATTERN.search(
+        remarks_text
+    )
+    if "percent" in request_text and has_period:
         return message
     if request.symbol_matches or has_day(request_text) or not remarks.symbol_matches:
         return request

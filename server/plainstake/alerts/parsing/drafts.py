@@ -1,31 +1,41 @@
-"""Combines the symbols in a text with its condition or schedule. Pure: the caller finds the symbols."""
+"""Combines the symbols in a text with its condition or schedule. Pure: the caller finds the symbols and prices."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from decimal import Decimal
 
 from plainstake.alerts.parsing import vocabulary
 from plainstake.alerts.parsing.background import Clause, remove_background
 from plainstake.alerts.parsing.normalization import SYMBOL_MARKER, normalize_text
 from plainstake.alerts.parsing.price_condition import has_condition_word, parse_price_condition
+from plainstake.alerts.parsing.qualifiers import has_unknown_qualifier
 from plainstake.alerts.parsing.recap_schedule import has_day, has_recap_word, parse_recap_schedule
 from plainstake.alerts.types import AlertDraft, ConfirmationReason
 from plainstake.market_data.symbol_finder import SymbolMatch
 
 # An index's level is not the price of a fund that tracks it.
-INDEX_NAME_PATTERN = re.compile(r"(the )?(s ?(&|and)? ?p|nasdaq|dow|russell)", re.IGNORECASE)
+INDEX_NAME_PATTERN = re.compile(r"(the )?(s ?(&|and)? ?p|nasdaq|dow|russell)(?![a-z])", re.IGNORECASE)
 QUESTION_PATTERN = re.compile(
     rf"(when )?(is|are|was|were|did|does|has|why|what|whats|who|which|how(?! about)|should (i|we)"
     rf"|(will|would|could|can) {SYMBOL_MARKER}) "
 )
+# A question that contains a condition: "tell me what happens if Apple drops below 200".
+INDIRECT_QUESTION_PATTERN = re.compile(r"\b(me|know) (what|why|whether|how)\b|\bdo (you|u) (know|think)\b")
+OPINION_PATTERN = re.compile(rf"\b(think|bet|said|says|heard)\b|{SYMBOL_MARKER} (will|might|could|is going to) ")
+# Saving "move my recap to Tuesday" would leave the user with two recaps.
+EXISTING_ALERT_PATTERN = re.compile(
+    r"\b(change|move|update|switch|reschedule|raise|lower|adjust) (my|the|that) (\S+ ){0,2}(alert|recap|summary)\b"
+    rf"|\bmy {SYMBOL_MARKER} (price )?alert\b|\balready (have|set) an? (alert|recap)\b"
+)
 RECAP_NEGATION_EXCEPTIONS_PATTERN = re.compile(r"\b(until|till) fri")
 
 
-def build_draft(text: str, symbol_matches: Sequence[SymbolMatch]) -> AlertDraft:
+def build_draft(text: str, symbol_matches: Sequence[SymbolMatch], prices: Mapping[str, Decimal]) -> AlertDraft:
     request = remove_background(Clause(_mask_symbols(text, symbol_matches), symbol_matches))
     normalized_text = normalize_text(request.text)
     if _is_recap(normalized_text, has_symbol=bool(request.symbol_matches)):
         return _build_recap_draft(text, normalized_text)
-    return _build_price_draft(text, normalized_text, request.symbol_matches)
+    return _build_price_draft(text, normalized_text, request, prices)
 
 
 def _mask_symbols(text: str, symbol_matches: Sequence[SymbolMatch]) -> str:
@@ -45,7 +55,8 @@ def _is_recap(text: str, *, has_symbol: bool) -> bool:
 def _build_recap_draft(source_text: str, text: str) -> AlertDraft:
     schedule = parse_recap_schedule(text)
     reason = _check_request(RECAP_NEGATION_EXCEPTIONS_PATTERN.sub("", text)) or schedule.reason
-    if SYMBOL_MARKER in text or vocabulary.TRADE_WORDS.intersection(text.split()) - {"short"}:
+    unsupported_words = (vocabulary.TRADE_WORDS - {"short"}) | vocabulary.OTHER_TOPIC_WORDS | {SYMBOL_MARKER}
+    if unsupported_words.intersection(text.split()):
         reason = reason or "unsupported_condition"
     if not has_recap_word(text):
         reason = reason or "not_understood"
@@ -62,16 +73,20 @@ def _build_recap_draft(source_text: str, text: str) -> AlertDraft:
     )
 
 
-def _build_price_draft(source_text: str, text: str, symbol_matches: Sequence[SymbolMatch]) -> AlertDraft:
-    condition = parse_price_condition(text)
+def _build_price_draft(source_text: str, text: str, request: Clause, prices: Mapping[str, Decimal]) -> AlertDraft:
+    symbol_matches = request.symbol_matches
+    symbol = symbol_matches[0].symbol if symbol_matches else None
+    condition = parse_price_condition(text, prices.get(symbol) if symbol else None)
     reason = _check_request(text) or _check_symbols(source_text, symbol_matches) or condition.reason
+    if reason is None and (_is_comment(text) or has_unknown_qualifier(request.text)):
+        reason = "not_understood"
     if not symbol_matches and condition.kind is None and condition.threshold is None:
         reason = "not_understood"
     return AlertDraft(
         needs_confirmation=reason is not None,
         reason=reason,
         kind=condition.kind,
-        symbol=symbol_matches[0].symbol if symbol_matches else None,
+        symbol=symbol,
         threshold=condition.threshold,
         schedule=None,
         schedule_days=None,
@@ -80,9 +95,17 @@ def _build_price_draft(source_text: str, text: str, symbol_matches: Sequence[Sym
     )
 
 
+def _is_comment(text: str) -> bool:
+    """Return whether text asks about a price condition, or predicts one, without requesting an alert."""
+    is_request = (vocabulary.NOTIFY_WORDS | {"if", "when"}).intersection(text.split())
+    return bool(INDIRECT_QUESTION_PATTERN.search(text) or (OPINION_PATTERN.search(text) and not is_request))
+
+
 def _check_request(text: str) -> ConfirmationReason | None:
-    """Reject a negation ("don't alert me if..."), a question ("did it drop below 150?") and a report of the past."""
+    """Reject an edit, a negation ("don't alert me if..."), a question ("did it drop?") and a report of the past."""
     words = text.split()
+    if EXISTING_ALERT_PATTERN.search(text):
+        return "existing_alert"
     if vocabulary.NEGATION_WORDS.intersection(words) or re.search(r"\b(turn|switch|shut) .*\boff\b", text):
         return "not_understood"
     if vocabulary.NOTIFY_WORDS.intersection(words):

@@ -23,8 +23,15 @@ SINGLE_DAY_PATTERN = re.compile(
 EITHER_DIRECTION_PATTERN = re.compile(r"\b(either|any|both) (way|ways|direction|directions)\b|\bplus (or )?minus\b")
 OR_BEYOND_PATTERN = re.compile(r"(dollars |usd )?(a share |per share )?(or|and) (goes |anything |even )?\w+")
 RELATIVE_AMOUNT_PATTERN = re.compile(r"\b(by|more than|at least|or more|gains|loses|sheds|(is|s) (up|down) over)\b")
+# The user's own gain or loss, which is not a share price.
+OWN_RESULT_PATTERN = re.compile(
+    r"\b(if|when) (i|im|i am|ive) (up|down|make|made|lose|lost|gain)\b|\bmy (\S+ )?gains?\b"
+)
 # In "if Tesla nosedives below 300", the word before the preposition can only be a verb.
 VERB_PATTERN = re.compile(rf"\b(?:if|when) {SYMBOL_MARKER} (?:ever )?([a-z]+s) (?:below|under|beneath|above|over) ")
+# "Rises over 10" can name a level or the size of a move. Below this fraction of the price, it is not read as a level.
+MIN_LEVEL_TO_PRICE_RATIO = Decimal("0.1")
+MOVE_OVER_PATTERN = re.compile(rf"\b({'|'.join(vocabulary.RISE_WORDS | vocabulary.MOVE_WORDS)}) over\b")
 DIRECTION_WORDS = vocabulary.BELOW_WORDS | vocabulary.ABOVE_WORDS | vocabulary.BEYOND_WORDS
 CONDITION_WORDS = DIRECTION_WORDS | vocabulary.FALL_WORDS | vocabulary.RISE_WORDS | vocabulary.MOVE_WORDS
 CLAUSE_WORDS = CONDITION_WORDS | vocabulary.NEUTRAL_WORDS | vocabulary.NOTIFY_WORDS | {SYMBOL_MARKER}
@@ -41,7 +48,7 @@ def has_condition_word(text: str) -> bool:
     return not CONDITION_WORDS.isdisjoint(text.split()) or "percent" in text
 
 
-def parse_price_condition(text: str) -> PriceCondition:
+def parse_price_condition(text: str, current_price: Decimal | None) -> PriceCondition:
     """text is the output of normalize_text."""
     text = EITHER_DIRECTION_PATTERN.sub("up or down", SINGLE_DAY_PATTERN.sub("today", text))
     words = text.split()
@@ -61,6 +68,9 @@ def parse_price_condition(text: str) -> PriceCondition:
         kind, reason = _parse_price_level(before, after)
         if vocabulary.MULTI_DAY_WORDS.intersection(words):
             reason = reason or "unsupported_condition"
+        is_far_below_price = threshold and current_price and threshold < current_price * MIN_LEVEL_TO_PRICE_RATIO
+        if is_far_below_price and MOVE_OVER_PATTERN.search(text):
+            reason = "relative_price"
 
     if vocabulary.FOREIGN_CURRENCY_WORDS.intersection(words):
         # The number is not a price in the instrument's currency, so the form must not be filled with it.
@@ -77,7 +87,7 @@ def parse_price_condition(text: str) -> PriceCondition:
 def _check_percent_move(words: list[str], start_index: int) -> ConfirmationReason | None:
     word_set = set(words[start_index:])
     is_falling = bool(word_set & (vocabulary.FALL_WORDS | vocabulary.BELOW_WORDS))
-    is_rising = bool(word_set & (vocabulary.RISE_WORDS | {"higher"}))
+    is_rising = bool(word_set & (vocabulary.RISE_WORDS | {"higher", "north"}))
     if (vocabulary.MULTI_DAY_WORDS | vocabulary.REFERENCE_WORDS).intersection(words):
         return "multi_day_percent"
     if word_set & {"less", "under"}:
@@ -129,6 +139,8 @@ def _is_difference(words: list[str]) -> bool:
 def _check_wording(words: list[str], number_index: int) -> ConfirmationReason | None:
     word_set = set(words)
     if word_set & vocabulary.UNSUPPORTED_WORDS or not word_set.isdisjoint(vocabulary.DAY_CODE_BY_NAME):
+        return "unsupported_condition"
+    if OWN_RESULT_PATTERN.search(" ".join(words)):
         return "unsupported_condition"
     if vocabulary.UNIT_WORDS.intersection(words[number_index + 1 : number_index + 2]):
         return "unsupported_condition"

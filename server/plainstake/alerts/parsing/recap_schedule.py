@@ -14,10 +14,17 @@ DAILY_PATTERN = re.compile(
     r"\b(daily|(every|each)( single)? (day|morning|afternoon|evening|night)|(once a|per) day"
     r"|(7 days a|every day of the) week|mornings|evenings|nights)\b"
 )
-# "Next Monday" is one date, and "after 5pm" is not one time.
+# "Next Monday" is one date, "after 5pm" is not one time, and "for a week" has an end.
 INEXACT_SCHEDULE_PATTERN = re.compile(
     rf"\b(this|next|first) ({'|'.join(vocabulary.DAY_CODE_BY_NAME)})\b|\b(before|after) \d"
+    r"|\b(one time|for (a|1|this|next) week)\b"
 )
+# A second day or time that is not recognized as one: "Monday and Wendesdy", "8am and pm".
+SECOND_OCCURRENCE_PATTERN = re.compile(
+    rf"\b({'|'.join(vocabulary.DAY_CODE_BY_NAME)}) (and|or) (mo|tu|we|th|fr|sa|su)[a-z]*ys?\b|\b[ap]m (and|or) [ap]m\b"
+)
+# "8am Tokyo time"
+PLACE_TIME_PATTERN = re.compile(r"\b(am|pm|\d+) (?!(am|pm|my|our|local|every|each|on|at) )([a-z]+ ){1,2}time\b")
 TIME_PATTERN = re.compile(
     r"\b(?:(?P<offset>half past|quarter past|quarter to) )?"
     r"(?P<hour>\d{1,2}?)(?:(?:[:.]| h | )?(?P<minute>[0-5]\d))?(?![\d.,:])"
@@ -57,7 +64,7 @@ def parse_recap_schedule(text: str) -> RecapSchedule:
     other_words = set(TIME_PATTERN.sub("", remainder).split())
 
     reason: ConfirmationReason | None = None
-    if other_words & vocabulary.TIME_ZONE_WORDS:
+    if other_words & vocabulary.TIME_ZONE_WORDS or PLACE_TIME_PATTERN.search(remainder):
         time, reason = None, "missing_time"
     elif len(days) > 1 or len(time_matches) > 1 or _has_unsupported_recurrence(text, other_words):
         reason = "unsupported_schedule"
@@ -71,7 +78,10 @@ def parse_recap_schedule(text: str) -> RecapSchedule:
 def _has_unsupported_recurrence(text: str, other_words: set[str]) -> bool:
     is_contradictory = "weekly" in other_words and _find_days(text) in (["DAILY"], ["WEEKDAYS"])
     return bool(
-        is_contradictory or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS or INEXACT_SCHEDULE_PATTERN.search(text)
+        is_contradictory
+        or SECOND_OCCURRENCE_PATTERN.search(text)
+        or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS
+        or INEXACT_SCHEDULE_PATTERN.search(text)
     )
 
 
@@ -98,7 +108,7 @@ def _resolve_hour(match: re.Match[str], text: str) -> int | None:
     hour = int(match["hour"])
     suffix = match["suffix"] or ""
     is_morning = suffix.startswith("a") or re.search(r"\bmornings?\b|\bin the am\b", text) is not None
-    is_afternoon = suffix.startswith("p") or re.search(r"\b(afternoon|evening|night)s?\b", text) is not None
+    is_afternoon = suffix.startswith("p") or re.search(r"\b(afternoon|evening|night|dinner)s?\b", text) is not None
     if hour > 23 or (is_morning and (is_afternoon or hour > 12)):
         return 0 if (hour, suffix) == (12, "am") else None
     if hour > 12 or (match["hour"].startswith("0") and not is_afternoon):

@@ -8,7 +8,7 @@ def _split_words(text: str) -> frozenset[str]:
 BELOW_WORDS = _split_words("below under beneath underneath sub less lower cheaper south")
 ABOVE_WORDS = _split_words("""
     above over more higher greater north exceed exceeds exceeding exceeded top tops topping topped surpass surpasses
-    surpassing clear clears clearing eclipses
+    surpassing clear clears clearing eclipses beats bigger larger
 """)
 # These point upwards unless a verb in FALL_WORDS says otherwise.
 BEYOND_WORDS = _split_words("past beyond pass passes passing")
@@ -16,12 +16,14 @@ FALL_WORDS = _split_words("""
     drop drops dropping dropped fall falls falling fell dip dips dipping dipped sink sinks sinking slip slips slipping
     slide slides sliding tumble tumbles plunge plunges plummet plummets crash crashes tank tanks dive dives decline
     declines decrease decreases slump slumps retreat retreats lose loses dump dumps crater craters sag sags down
-    pullback selloff nosedives dropoff weakens eases retraces bottoms collapses shed sheds
+    pullback selloff nosedives dropoff weakens eases retraces bottoms collapses shed sheds downside downward
+    downwards negative
 """)
 RISE_WORDS = _split_words("""
     rise rises rising rose climb climbs climbing climbed jump jumps jumping rally rallies surge surges soar soars spike
     spikes pop pops gain gains increase increases grow grows rebound rebounds recover recovers bounce bounces rocket
-    rockets skyrockets rip rips moons advances blasts zooms leaps vaults strengthens appreciates up breakout
+    rockets skyrockets rip rips moons advances blasts zooms leaps vaults strengthens appreciates up breakout upside
+    upward upwards positive
 """)
 MOVE_WORDS = _split_words("""
     move moves moving moved movement swing swings swinging change changes changed fluctuate fluctuates fluctuation shift
@@ -40,11 +42,17 @@ NEUTRAL_WORDS = _split_words("""
     pls plz i im my like say equal equals least most low high today day daily intraday single one session percent big
     large sharply either direction both directions ways watch keep eye want need set inc corp company class b c case
     with sees there theres hey so within worth you u can could now right away immediately bit little happen start manage
-    barrier support resistance floor ceiling
+    barrier support resistance floor ceiling per each apiece ish exactly flat sharp
 """)
 NOTIFY_WORDS = _split_words("""
     alert alerts alarm notify notified notification ping tell text warn know lmk message buzz remind reminder heads
     shout holler hear warning hmu txt notif nudge flag watch email inform signal
+""")
+# Words that start a courtesy or a new clause, and so end the condition: "below 150 thanks", "below 150 send a push".
+CLOSING_WORDS = NOTIFY_WORDS | _split_words("""
+    please pls plz thanks thank thx ty tia cheers ok okay k lol haha bro dude man mate asap quick quickly straight
+    i im id ill ive we so then let send give get hit drop shoot call ring wake beep dm make thats gonna wanna looking
+    thinking trigger triggers yeah yea ya yo eh alright buddy boss folks guys kindly
 """)
 RECAP_WORDS = _split_words("""
     recap recaps summary summaries summarize summarise digest report update updates overview rundown briefing brief
@@ -73,7 +81,7 @@ UNIT_WORDS = _split_words("m mm mn b bn t million billion trillion x times point
 REFERENCE_WORDS = _split_words("from since peak ath off current currently another further extra versus vs compared")
 MULTI_DAY_WORDS = _split_words("""
     days week weeks weekly wk month months monthly quarter year years yearly ytd overall total sessions hour hr minute
-    min mins overnight weekend
+    min mins overnight weekend fortnight
 """)
 FOREIGN_CURRENCY_WORDS = _split_words("""
     ¤ € £ ¥ ₹ ₩ ₿ eur euro euros gbp pound pounds quid pence sterling jpy yen cad canadian aud australian chf franc
@@ -97,8 +105,10 @@ DAY_CODE_BY_NAME = {
 }
 UNSUPPORTED_SCHEDULE_WORDS = _split_words("""
     month months monthly quarterly year yearly annually hourly hour hours biweekly fortnight fortnightly weeks days
-    other alternate second third last twice weekend weekends tomorrow tonight today but if
+    other alternate second third last twice weekend weekends tomorrow tonight today but if starting beginning
 """)
+# Subjects that a recap of the portfolio does not cover.
+OTHER_TOPIC_WORDS = _split_words("news headlines weather crypto")
 TIME_ZONE_WORDS = _split_words("""
     et est edt ct cst cdt mt mst mdt pt pst pdt utc gmt bst cet cest ist jst aest eastern central mountain pacific
     london york
@@ -155,6 +165,7 @@ KNOWN_WORDS = frozenset().union(
     FOREIGN_CURRENCY_WORDS,
     DAY_CODE_BY_NAME,
     UNSUPPORTED_SCHEDULE_WORDS,
+    OTHER_TOPIC_WORDS,
     TIME_ZONE_WORDS,
     SPELLING_TARGETS,
     CORRECTLY_SPELLED_WORDS,
