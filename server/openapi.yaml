@@ -2862,6 +2862,7 @@ components:
         reason:
           enum:
           - not_understood
+          - existing_alert
           - missing_symbol
           - uncertain_symbol
           - missing_threshold
@@ -2877,7 +2878,7 @@ components:
           - unsupported_schedule
           - null
           type: string
-          x-spec-enum-id: f00fb43c6f46830d
+          x-spec-enum-id: 90a30f4f1a8240ee
           nullable: true
         kind:
           enum:
