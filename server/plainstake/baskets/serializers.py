@@ -5,7 +5,6 @@ from typing import Any
 from rest_framework import serializers
 
 from plainstake.analytics.allocation import MINIMUM_INVESTMENT_AMOUNT
-from plainstake.analytics.periods import Period
 from plainstake.analytics.recurring_dates import MAX_DAY_BY_FREQUENCY, Frequency
 from plainstake.baskets.editing import ItemInput
 from plainstake.baskets.models import PlanStatus
@@ -23,7 +22,7 @@ from plainstake.baskets.results import (
 )
 from plainstake.common.errors import InvalidFieldError
 from plainstake.common.models import DECIMAL_PLACES
-from plainstake.common.serializers import MAX_NAME_LENGTH, DecimalInputField, OutputSerializer
+from plainstake.common.serializers import MAX_NAME_LENGTH, DecimalInputField, OutputSerializer, PeriodField
 from plainstake.orders.serializers import SymbolField
 
 MAX_THEME_TEXT_LENGTH = 300
@@ -58,10 +57,7 @@ class BasketInputSerializer(serializers.Serializer[Any]):
 
 
 class BasketPeriodSerializer(serializers.Serializer[Any]):
-    period = serializers.ChoiceField(choices=[period.value for period in Period], default=Period.ONE_YEAR.value)
-
-    def validate_period(self, value: str) -> Period:
-        return Period(value)
+    period = PeriodField()
 
 
 class BasketPreviewSerializer(BasketPeriodSerializer):

@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework_dataclasses.serializers import DataclassSerializer
 
+from plainstake.analytics.periods import Period
 from plainstake.common.models import DECIMAL_PLACES
 
 MAX_NAME_LENGTH = 80
@@ -29,6 +30,14 @@ class DecimalInputField(serializers.DecimalField):
     def __init__(self, *, decimal_places: int = 6, **options: Any) -> None:
         options.setdefault("max_value", MAX_INPUT_AMOUNT)
         super().__init__(max_digits=None, decimal_places=decimal_places, **options)
+
+
+class PeriodField(serializers.ChoiceField):
+    def __init__(self) -> None:
+        super().__init__(choices=[period.value for period in Period], default=Period.ONE_YEAR.value)
+
+    def run_validation(self, data: Any = serializers.empty) -> Period:
+        return Period(super().run_validation(data))
 
 
 class OutputSerializer(DataclassSerializer[DataclassT]):  # type: ignore[type-var]

@@ -3,8 +3,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from plainstake.analytics.periods import Period
-from plainstake.common.serializers import MAX_NAME_LENGTH, OutputSerializer
+from plainstake.common.serializers import MAX_NAME_LENGTH, OutputSerializer, PeriodField
 from plainstake.market_data.charts import PriceChart
 from plainstake.market_data.currencies import DisplayCurrency
 from plainstake.market_data.instrument_details import InstrumentDetail
@@ -28,7 +27,7 @@ class InstrumentSearchQuerySerializer(serializers.Serializer[Any]):
 
 
 class PriceChartQuerySerializer(serializers.Serializer[Any]):
-    period = serializers.ChoiceField(choices=[period.value for period in Period], default=Period.ONE_YEAR.value)
+    period = PeriodField()
 
 
 class InstrumentListSerializer(OutputSerializer[InstrumentList]):

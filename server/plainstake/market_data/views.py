@@ -3,7 +3,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from plainstake.analytics.periods import Period
 from plainstake.common.serializers import validate_input
 from plainstake.market_data import serializers
 from plainstake.market_data.charts import get_price_chart
@@ -41,7 +40,7 @@ class PriceChartView(APIView):
         responses=serializers.PriceChartSerializer,
     )
     def get(self, request: Request, symbol: str) -> Response:
-        period = Period(validate_input(serializers.PriceChartQuerySerializer, request.query_params)["period"])
+        period = validate_input(serializers.PriceChartQuerySerializer, request.query_params)["period"]
         symbol = normalize_symbol(symbol)
         ensure_market_data([symbol])
         return Response(serializers.PriceChartSerializer(get_price_chart(get_profile_or_404(symbol), period)).data)

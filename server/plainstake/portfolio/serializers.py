@@ -2,8 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from plainstake.analytics.periods import Period
-from plainstake.common.serializers import OutputSerializer
+from plainstake.common.serializers import OutputSerializer, PeriodField
 from plainstake.portfolio.results.changes import DailyMovers, WeekSummary
 from plainstake.portfolio.results.concentration import ConcentrationDetail
 from plainstake.portfolio.results.overview import HoldingDetail, Portfolio
@@ -15,7 +14,7 @@ class AccountQuerySerializer(serializers.Serializer[Any]):
 
 
 class PeriodQuerySerializer(AccountQuerySerializer):
-    period = serializers.ChoiceField(choices=[period.value for period in Period], default=Period.ONE_YEAR.value)
+    period = PeriodField()
     first_date = serializers.DateField(required=False, help_text="Replaces period with the range from this date on.")
 
 

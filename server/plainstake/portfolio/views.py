@@ -35,7 +35,7 @@ def load_request_snapshot(request: Request) -> Snapshot:
 
 def get_request_period(request: Request) -> Period | DateRange:
     query = validate_input(PeriodQuerySerializer, request.query_params)
-    return DateRange(query["first_date"]) if "first_date" in query else Period(query["period"])
+    return DateRange(query["first_date"]) if "first_date" in query else query["period"]
 
 
 class PortfolioView(APIView):
