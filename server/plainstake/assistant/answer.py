@@ -8,6 +8,7 @@ from itertools import chain, zip_longest
 from plainstake.assistant.analyses.cards import AnswerCard
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
 from plainstake.assistant.analyses.results import (
+    MAX_FOLLOW_UP_COUNT,
     AnalysisResult,
     AnswerAction,
     AnswerOption,
@@ -16,7 +17,6 @@ from plainstake.assistant.analyses.results import (
 )
 
 DISCLAIMER = "For information only. This is not personal investment advice."
-MAX_FOLLOW_UP_COUNT = 3
 TRAILING_CITATIONS_PATTERN = re.compile(r"(?:\s*\[\d+\])+$")
 
 

@@ -111,10 +111,6 @@ def get_benchmark_closes(start_date: datetime.date | None = None) -> DailyValues
     return read_series(SeriesKind.BENCHMARK, [BENCHMARK_KEY], start_date).get(BENCHMARK_KEY, {})
 
 
-def get_trading_days(start_date: datetime.date | None = None) -> list[datetime.date]:
-    return list(get_benchmark_closes(start_date))
-
-
 def get_instruments(symbols: Iterable[str]) -> dict[str, InstrumentSummary]:
     rows = Instrument.objects.filter(symbol__any=symbols).values_list(
         "symbol", "name", "short_name", "asset_type", "currency", "sector"

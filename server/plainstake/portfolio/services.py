@@ -29,7 +29,7 @@ from plainstake.portfolio.models import AccountHistory, BalanceReport, Checkpoin
 from plainstake.portfolio.transactions import load_transactions
 
 # Every update recalculates this far back, because providers correct recent closes. It also covers the 1W period.
-RECENT_DAYS = timedelta(days=12)
+RECALCULATION_WINDOW = timedelta(days=12)
 
 
 @dataclass(frozen=True)
@@ -109,7 +109,9 @@ def _find_valid_checkpoint(
     has_new_closes = get_daily_closes(history.symbols_without_closes, history.start_date)
     if changed_date <= first_report_date or has_new_closes:
         return None
-    last_valid_day = min(changed_date, (history.calculated_on or market.current_day) - RECENT_DAYS) - timedelta(days=1)
+    last_valid_day = min(
+        changed_date, (history.calculated_on or market.current_day) - RECALCULATION_WINDOW
+    ) - timedelta(days=1)
     checkpoint = load_checkpoints({history.account_id: last_valid_day}).get(history.account_id)
     return checkpoint if history.start_date else None
 
@@ -156,7 +158,7 @@ def _rebuild_history(account: Account, first_report_date: date, market: MarketCo
 
 def _store_valuations(account: Account, recalculation: _Recalculation, market: MarketContext) -> None:
     opening, rates = recalculation.opening, recalculation.ledger.market.rates
-    recent_date = market.current_day - 2 * RECENT_DAYS
+    recent_date = market.current_day - 2 * RECALCULATION_WINDOW
     month_ends = {(day.year, day.month): day for day in market.trading_days}
     permanent_days = {*month_ends.values(), account.history.start_date}
 

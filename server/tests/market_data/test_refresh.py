@@ -31,7 +31,7 @@ class TestScheduledRefresh:
 
         tasks.refresh_quotes()
 
-        assert selectors.get_trading_days() == [MONDAY, TUESDAY, WEDNESDAY]
+        assert list(selectors.get_benchmark_closes()) == [MONDAY, TUESDAY, WEDNESDAY]
         assert selectors.get_quotes(["AAA"])["AAA"].price == 120
 
     def test_split_is_stored_before_first_quote_of_day(self, serve_scenario):

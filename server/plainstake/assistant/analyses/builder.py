@@ -19,6 +19,7 @@ from plainstake.assistant.analyses.context import AnalysisContext
 from plainstake.assistant.analyses.formatting import LOCALE, FigureFormatter
 from plainstake.assistant.analyses.requests import AnalysisRequest
 from plainstake.assistant.analyses.results import (
+    MAX_FOLLOW_UP_COUNT,
     AnalysisResult,
     AnswerAction,
     AnswerOption,
@@ -31,7 +32,6 @@ from plainstake.market_data.symbol_finder import find_symbols
 from plainstake.portfolio.results.overview import Position
 
 MAX_SENTENCE_COUNT = 5
-MAX_FOLLOW_UP_COUNT = 3
 MAX_LIST_ROW_COUNT = 10
 MAX_BAR_COUNT = 5
 SYMBOL_MASK = "SYMBOL"

@@ -9,6 +9,8 @@ from uuid import UUID
 from plainstake.assistant.analyses.cards import AnswerCard
 from plainstake.assistant.analyses.requests import Intent, TradeSide
 
+MAX_FOLLOW_UP_COUNT = 3
+
 FigureKind = Literal["amount", "percent", "quantity", "number", "date"]
 AnswerActionKind = Literal[
     "connect_broker",

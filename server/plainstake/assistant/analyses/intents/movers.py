@@ -34,7 +34,7 @@ ASSUMED_DIRECTION_PATTERNS = {
     "down": r"\bwhy\b.*\b(down|drop|fall|fell|lower|red|crash|tank|sink|dip|dump)|\b(los[et]|loss|losing|i'?m down)\b",
     "up": r"\bwhy\b.*\b(up|ris(e|ing)|rose|jump|higher|green|surg|pop|rall|ripp|spik)",
 }
-RECENT_NEWS_DAYS = timedelta(days=1)
+RECENT_NEWS_WINDOW = timedelta(days=1)
 
 
 def answer_daily_movers(answer: AnswerBuilder) -> None:
@@ -169,7 +169,7 @@ def _add_unheld_sentences(answer: AnswerBuilder, daily: DailyMovers, symbol: str
     answer.add_sentence(f"{_describe_price_move(answer, symbol, price.day_return, price.price, price.currency)}.")
     if len(answer.symbols) == 1:
         add_market_sentence(answer, daily)
-    if news := get_news([symbol], daily.trading_day - RECENT_NEWS_DAYS):
+    if news := get_news([symbol], daily.trading_day - RECENT_NEWS_WINDOW):
         answer.add_sentence(describe_news(answer, news[0]), build_news_source(news[0]))
     else:
         answer.add_sentence(f"I found no news on {name} to explain it.")
