@@ -26,10 +26,10 @@ def user(db):
 
 @pytest.fixture
 def create_api_client():
-    def create(user):
+    def _create_api_client(user):
         return APIClient(headers={"Authorization": f"Bearer {create_session(user).access}"})
 
-    return create
+    return _create_api_client
 
 
 @pytest.fixture

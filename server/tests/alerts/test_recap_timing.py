@@ -24,21 +24,21 @@ def list_trigger_times():
 def create_recap_alert(user, time_machine):
     """The user is in New York. Times in these tests are UTC."""
 
-    def create(schedule, created_at, owner=user):
+    def _create_recap_alert(schedule, created_at, owner=user):
         time_machine.move_to(parse_utc(created_at), tick=False)
         return create_alert(user=owner, definition=AlertDefinition("recap", schedule=schedule))
 
-    return create
+    return _create_recap_alert
 
 
 @pytest.fixture
 def run_job_until(time_machine):
-    def run(end_text):
+    def _run_job_until(end_text):
         while datetime.now(UTC) < parse_utc(end_text):
             time_machine.shift(CHECK_INTERVAL)
             fire_due_recaps(create_stub_recap)
 
-    return run
+    return _run_job_until
 
 
 def test_recap_keeps_its_local_time_across_daylight_saving(create_recap_alert, run_job_until):

@@ -5,6 +5,7 @@ import pytest
 from plainstake.assistant.models import Conversation, Message
 from plainstake.assistant.services import create_finished_conversation
 from tests.assistant.factories import AnalysisResultFactory, ConversationFactory
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("stub_assistant")
 
@@ -25,7 +26,7 @@ def test_repeated_creation_with_one_id_stores_one_conversation(api_client):
 def test_creation_refuses_the_id_of_another_users_conversation(api_client):
     response = api_client.post("/conversations", {"id": str(ConversationFactory().id)})
 
-    assert (response.status_code, response.json()["errors"][0]["code"]) == (409, "id_in_use")
+    assert get_error(response) == (409, "id_in_use")
 
 
 def test_list_leaves_out_empty_conversations(api_client):

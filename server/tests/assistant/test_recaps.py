@@ -35,14 +35,14 @@ def portfolio(user, load_scenario, link_broker):
 def send_recap(api_client, user):
     """Create a recap alert, make it due, run the job and return the trigger."""
 
-    def send(schedule):
+    def _send_recap(schedule):
         api_client.post("/alerts", {"kind": "recap", "schedule": schedule})
         user.alerts.update(next_recap_date=timezone.localdate() - timedelta(days=2))
         send_recaps()
         [trigger] = api_client.get("/alerts").json()["triggers"]
         return trigger
 
-    return send
+    return _send_recap
 
 
 def get_recap_text(api_client, trigger):

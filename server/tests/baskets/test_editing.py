@@ -3,7 +3,8 @@ import pytest
 from dev.market_controls import update_market
 from plainstake.baskets.selectors import get_connection_usage
 from plainstake.brokers.services import remove_connection
-from tests.orders.trading_client import get_error, list_broker_orders
+from tests.orders.trading_client import list_broker_orders
+from tests.responses import get_error
 from tests.users.factories import UserFactory
 
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.orders.trading_client import describe_trades, get_error
+from tests.orders.trading_client import describe_trades
+from tests.responses import get_error
 
 
 def test_amount_goes_to_the_most_underweight_items(trader):

@@ -9,13 +9,13 @@ def build_instrument(symbol, *closes, **fields):
 
 @pytest.fixture
 def preview_halves(api_client, load_scenario):
-    def preview(*instruments, **scenario):
+    def _preview_halves(*instruments, **scenario):
         benchmark = dict(zip(DAYS, [1000, 1000, 1100], strict=True))
         load_scenario({"benchmark": benchmark, "instruments": list(instruments), **scenario})
         items = [{"symbol": instrument["symbol"], "target_weight": "0.5"} for instrument in instruments]
         return api_client.post("/baskets/preview", {"items": items, "period": "1Y"}).json()
 
-    return preview
+    return _preview_halves
 
 
 def test_weights_are_bought_once_and_held(preview_halves):

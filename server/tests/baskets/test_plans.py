@@ -7,7 +7,8 @@ from dev.market_controls import update_market
 from plainstake.baskets.tasks import run_recurring_plans
 from plainstake.brokers.services import mark_needs_reauth
 from plainstake.orders.tasks import reconcile_orders
-from tests.orders.trading_client import describe_trades, extend_scenario, get_error, list_broker_orders
+from tests.orders.trading_client import describe_trades, extend_scenario, list_broker_orders
+from tests.responses import get_error
 
 TUESDAY = 2
 
@@ -25,12 +26,12 @@ def path(trader):
 
 @pytest.fixture
 def run_on(trader, load_scenario):
-    def run(trading_day):
+    def _run_on(trading_day):
         trader.scenario = extend_scenario(trader.scenario, trading_day)
         load_scenario(trader.scenario)
         run_recurring_plans()
 
-    return run
+    return _run_on
 
 
 def save_plan(trader, path, **fields):

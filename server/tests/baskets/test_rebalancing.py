@@ -4,7 +4,8 @@ from dev.failures import Failure, set_failure
 from dev.market_controls import update_market
 from plainstake.baskets.tasks import settle_baskets
 from plainstake.orders.tasks import reconcile_orders
-from tests.orders.trading_client import describe_trades, get_error, list_broker_orders
+from tests.orders.trading_client import describe_trades, list_broker_orders
+from tests.responses import get_error
 
 FULL_REBALANCE = ["sell 8 AAA", "buy 5 BBB", "buy 3 CCC"]
 REMAINING_BUYS = ["buy 3 BBB", "buy 2 CCC"]

@@ -2,7 +2,8 @@ import pytest
 
 from plainstake.analytics.target_weights import validate_target_weights
 from plainstake.baskets.presets import PRESET_THEMES
-from tests.orders.trading_client import CURRENT_DAY, get_error
+from tests.orders.trading_client import CURRENT_DAY
+from tests.responses import get_error
 
 COMPANIES = {
     "VLT": ("Voltara", "Automobiles", "Makes electric vehicles."),

@@ -15,11 +15,11 @@ from tests.users.factories import UserFactory
 
 @pytest.fixture
 def run_login(api_client):
-    def run(outcome="read_only", **body):
+    def _run_login(outcome="read_only", **body):
         response = api_client.post("/broker-logins", {"broker_id": "alder", **body})
         return get_callback_url(response.json()["login_url"], outcome)
 
-    return run
+    return _run_login
 
 
 def get_refusal_code(user, callback_url):

@@ -39,11 +39,11 @@ def list_all_activities(gateway, token, account_id, start_date=None):
 class BrokerGatewayContract:
     @pytest.fixture
     def run_login(self, gateway, broker_id, finish_login):
-        def run(outcome, state=None, token=None):
+        def _run_login(outcome, state=None, token=None):
             request = LoginRequest(broker_id, TRADING, "contract", state or uuid4().hex, LOGIN_REDIRECT_URL, token)
             return finish_login(gateway.start_login(request), outcome)
 
-        return run
+        return _run_login
 
     @pytest.fixture
     def token(self, gateway, run_login):

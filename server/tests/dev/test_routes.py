@@ -21,11 +21,11 @@ def small_scenario(load_scenario):
 
 @pytest.fixture
 def create_session_client(anonymous_client):
-    def create():
+    def _create_session_client():
         access_token = anonymous_client.post("/dev/sessions", SESSION_BODY).json()["access"]
         return APIClient(headers={"Authorization": f"Bearer {access_token}"})
 
-    return create
+    return _create_session_client
 
 
 def test_reset_deletes_users_and_failures(anonymous_client, create_session_client):

@@ -8,20 +8,20 @@ from tests.responses import get_error
 
 @pytest.fixture
 def get_detail(load_scenario, api_client):
-    def get(*other_instruments, **fields):
+    def _get_detail(*other_instruments, **fields):
         load_scenario(build_scenario(build_instrument(**fields), *other_instruments))
         return api_client.get("/instruments/aaa").json()
 
-    return get
+    return _get_detail
 
 
 @pytest.fixture
 def get_chart(load_scenario, api_client):
-    def get(period="ALL", **fields):
+    def _get_chart(period="ALL", **fields):
         load_scenario(build_scenario(build_instrument(**fields), benchmark=(1000, 1010, 1030)))
         return api_client.get("/instruments/AAA/chart", {"period": period}).json()
 
-    return get
+    return _get_chart
 
 
 def test_detail_has_day_change(get_detail):

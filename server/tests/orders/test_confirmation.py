@@ -9,7 +9,8 @@ from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.services import mark_needs_reauth, remove_connection
 from plainstake.market_data.models import LatestQuote
 from plainstake.orders.tasks import reconcile_orders
-from tests.orders.trading_client import describe_trades, get_error, list_broker_orders
+from tests.orders.trading_client import describe_trades, list_broker_orders
+from tests.responses import get_error
 
 REVIEW_OUTDATED = (409, "review_outdated")
 

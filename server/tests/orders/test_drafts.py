@@ -2,7 +2,8 @@ import pytest
 
 from dev.market_controls import update_market
 from plainstake.orders.tasks import reconcile_orders
-from tests.orders.trading_client import build_scenario, describe_trades, get_error, list_broker_orders
+from tests.orders.trading_client import build_scenario, describe_trades, list_broker_orders
+from tests.responses import get_error
 from tests.users.factories import UserFactory
 
 

@@ -11,19 +11,20 @@ from dev.models import FakeOrder
 from plainstake.brokers.interface import BrokerOrder, BrokerOrderStatus
 from plainstake.orders.tasks import reconcile_orders
 from plainstake.orders.tracking import record_broker_order
-from tests.orders.trading_client import build_scenario, get_error, list_broker_orders
+from tests.orders.trading_client import build_scenario, list_broker_orders
+from tests.responses import get_error
 
 
 @pytest.fixture
 def submit_order(trader):
-    def submit(failure, side="buy"):
+    def _submit_order(failure, side="buy"):
         set_failure(failure)
         batch = trader.draft_and_confirm(side, quantity="10")
         reconcile_orders()
         set_failure(failure, is_enabled=False)
         return batch
 
-    return submit
+    return _submit_order
 
 
 def get_progress(trader, batch):

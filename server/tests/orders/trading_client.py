@@ -43,10 +43,6 @@ def list_broker_orders():
     return list(FakeOrder.objects.order_by("created_at").values_list("side", "symbol", "quantity"))
 
 
-def get_error(response):
-    return response.status_code, response.json()["errors"][0]["code"]
-
-
 def describe_trades(trades):
     return [f"{trade['side']} {trade['quantity']} {trade['symbol']}" for trade in trades]
 

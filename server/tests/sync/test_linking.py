@@ -20,14 +20,14 @@ ACCOUNT = build_account({"AAA": 10}, institution_account_id="A-1")
 def complete_login(api_client):
     """Go through the hosted login over HTTP. The queued history task runs only where the test runs commit hooks."""
 
-    def complete(**fields):
+    def _complete_login(**fields):
         login_url = api_client.post("/broker-logins", {"broker_id": "alder", **fields}).json()["login_url"]
         callback_url = get_callback_url(login_url, ConnectionMode.READ_ONLY)
         response = api_client.post("/broker-logins/complete", {"callback_url": callback_url})
         assert response.status_code == 200, response.content
         return response.json()
 
-    return complete
+    return _complete_login
 
 
 def test_completed_login_returns_the_linked_accounts(update_providers, complete_login):

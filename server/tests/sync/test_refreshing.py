@@ -30,7 +30,7 @@ def connection(link_portfolio):
 def fail_gateway(monkeypatch):
     """Make a method of the gateway raise error, after it has answered success_count times."""
 
-    def fail(method_name, error=None, success_count=0):
+    def _fail_gateway(method_name, error=None, success_count=0):
         answers = iter([getattr(FakeBrokerGateway, method_name)] * success_count)
 
         def answer(*arguments):
@@ -40,7 +40,7 @@ def fail_gateway(monkeypatch):
 
         monkeypatch.setattr(FakeBrokerGateway, method_name, answer)
 
-    return fail
+    return _fail_gateway
 
 
 def test_pull_to_refresh_reads_new_holdings(connection, sync_portfolio, get_portfolio):

@@ -3,8 +3,8 @@ import pytest
 
 @pytest.fixture
 def request_code(anonymous_client, read_code):
-    def request(email="new@example.com"):
+    def _request_code(email="new@example.com"):
         assert anonymous_client.post("/auth/code", {"email": email}).status_code == 204
         return read_code()
 
-    return request
+    return _request_code

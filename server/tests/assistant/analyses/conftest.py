@@ -22,11 +22,11 @@ def market(load_scenario):
 
 @pytest.fixture
 def link_accounts(load_scenario, link_broker, user):
-    def link(*accounts, mode="read_only"):
+    def _link_accounts(*accounts, mode="read_only"):
         load_scenario(build_scenario(accounts))
         link_broker(user, accounts[0]["broker_id"], mode)
 
-    return link
+    return _link_accounts
 
 
 @pytest.fixture

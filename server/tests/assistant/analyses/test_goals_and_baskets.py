@@ -9,16 +9,16 @@ from tests.goals.factories import GoalFactory
 
 @pytest.fixture
 def create_goal(portfolio, user):
-    def create(name, target_amount, target_date=date(2028, 3, 3)):
+    def _create_goal(name, target_amount, target_date=date(2028, 3, 3)):
         goal = GoalFactory(user=user, name=name, target_amount=target_amount, target_date=target_date)
         goal.accounts.set(user.accounts.all())
 
-    return create
+    return _create_goal
 
 
 @pytest.fixture
 def create_basket(portfolio, user, api_client):
-    def create(name, symbols, include_owned_shares=True):
+    def _create_basket(name, symbols, include_owned_shares=True):
         body = {
             "name": name,
             "account_id": user.accounts.get().id,
@@ -27,7 +27,7 @@ def create_basket(portfolio, user, api_client):
         }
         assert api_client.post("/baskets", body, format="json").status_code == 201
 
-    return create
+    return _create_basket
 
 
 def test_goal_gives_progress_and_what_the_rest_takes(create_goal, analyze):

@@ -26,11 +26,11 @@ VERIFIABLE_TEXT = "Alpha added $140 to your portfolio today."
 
 @pytest.fixture
 def stream_answer(chat_server, user):
-    def stream(*replies, text=QUESTION, earlier_turns=()):
+    def _stream_answer(*replies, text=QUESTION, earlier_turns=()):
         chat_server.replies = list(replies)
         return list(LanguageModelAssistant().stream_answer(Question(uuid4(), user, text, earlier_turns)))
 
-    return stream
+    return _stream_answer
 
 
 @pytest.fixture

@@ -9,11 +9,11 @@ from tests.assistant.language_model.chat_server import STALL, build_call_chunk, 
 
 @pytest.fixture
 def request_reply(chat_server):
-    def request(reply, timeout_seconds=10):
+    def _request_reply(reply, timeout_seconds=10):
         chat_server.replies = [reply]
         return ChatClient().request_reply([{"role": "user", "content": "Hi"}], [], time.monotonic() + timeout_seconds)
 
-    return request
+    return _request_reply
 
 
 @pytest.mark.parametrize("setting_name", ["LANGUAGE_MODEL_URL", "LANGUAGE_MODEL_NAME"])
