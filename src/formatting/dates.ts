@@ -50,10 +50,16 @@ export function formatAsOf(timestamp: string): string {
   return countDaysUntil(timestamp) === 0 ? time : `${formatShortDate(timestamp)}, ${time}`;
 }
 
+/** Names a day of the past week by its weekday, and any other by its date. */
+export function formatRecentDay(isoDate: string): string {
+  const dayCount = countDaysUntil(isoDate);
+  return dayCount < 0 && dayCount > -DAYS_PER_WEEK ? formatWeekday(isoDate) : formatShortDate(isoDate);
+}
+
 export function formatRelativeDay(isoDate: string): string {
   const dayCount = countDaysUntil(isoDate);
   if (dayCount === 0) return i18n.t('days.today');
   if (dayCount === -1) return i18n.t('days.yesterday');
   if (dayCount === 1) return i18n.t('days.tomorrow');
-  return dayCount < 0 && dayCount > -DAYS_PER_WEEK ? formatWeekday(isoDate) : formatShortDate(isoDate);
+  return formatRecentDay(isoDate);
 }

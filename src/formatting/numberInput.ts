@@ -64,6 +64,10 @@ export function formatNumberInput(value: Numeric): string {
     .replace('.', getDecimalSeparator());
 }
 
+export function fitsDecimalPlaces(value: number, decimalPlaces: number): boolean {
+  return Number(value.toFixed(decimalPlaces)) === value;
+}
+
 /** Creates a schema for a numeric text field. `checkValue` returns the message for a value that it refuses. */
 export function createNumberSchema(checkValue?: (value: number) => string | undefined): StringSchema<string> {
   return string()

@@ -1,7 +1,7 @@
 import { type Schema, mixed, object, string } from 'yup';
 
 import { THRESHOLD_DECIMAL_PLACES } from '@/formatting/alerts';
-import { createNumberSchema, formatNumberInput, requireNumberInput } from '@/formatting/numberInput';
+import { createNumberSchema, fitsDecimalPlaces, formatNumberInput, requireNumberInput } from '@/formatting/numberInput';
 import { type Schedule, parseSchedule } from '@/formatting/schedules';
 import { i18n } from '@/i18n';
 import type { AlertDefinitionRequest, AlertDraft, AlertSummary } from '@/services/api/generated';
@@ -44,7 +44,7 @@ export function createValuesFromDraft(draft: AlertDraft): AlertFormValues {
 function checkThreshold(value: number): string | undefined {
   if (value <= 0) return i18n.t('alerts:form.thresholdTooSmall');
   if (value > MAX_THRESHOLD) return i18n.t('alerts:form.thresholdTooLarge');
-  if (Number(value.toFixed(THRESHOLD_DECIMAL_PLACES)) === value) return undefined;
+  if (fitsDecimalPlaces(value, THRESHOLD_DECIMAL_PLACES)) return undefined;
   return i18n.t('alerts:form.thresholdTooPrecise', { count: THRESHOLD_DECIMAL_PLACES });
 }
 

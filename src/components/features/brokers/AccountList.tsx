@@ -4,6 +4,7 @@ import { IconTile } from '@/components/base/IconTile';
 import { ListRow } from '@/components/base/ListRow';
 import { Note } from '@/components/base/Note';
 import { Section } from '@/components/base/Section';
+import { joinDetails } from '@/formatting/details';
 import { formatCurrency } from '@/formatting/numbers';
 import type { LinkedAccount } from '@/services/api/generated';
 
@@ -17,7 +18,7 @@ export function AccountList({ accounts }: { accounts: LinkedAccount[] }) {
 
   function describeAccount({ name, type, cash_balance, currency }: LinkedAccount): string {
     const cashText = t('linked.cash', { amount: formatCurrency(cash_balance, currency) });
-    return type && type !== name ? `${type} · ${cashText}` : cashText;
+    return joinDetails(type !== name && type, cashText);
   }
 
   return (

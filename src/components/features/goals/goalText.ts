@@ -1,4 +1,5 @@
 import { countDaysUntil, formatMonthYear } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { formatCurrency, formatPercent, toNumber } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { GoalProgress } from '@/services/api/generated';
@@ -8,7 +9,7 @@ const t = i18n.getFixedT(null, 'goals');
 
 export function formatGoalSubtitle({ target_date, accounts }: GoalProgress): string {
   const accountText = accounts.length > 1 ? t('card.accountCount', { count: accounts.length }) : accounts[0]?.name;
-  return [formatMonthYear(target_date), accountText].filter(Boolean).join(' · ');
+  return joinDetails(formatMonthYear(target_date), accountText);
 }
 
 /** A goal that is not reached never shows as 100%. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/base/FormField';
-import { parseNumberInput } from '@/formatting/numberInput';
+import { fitsDecimalPlaces, parseNumberInput } from '@/formatting/numberInput';
 import { formatCurrency } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 
@@ -12,7 +12,7 @@ export function checkAmount(amount: number, currency: string): string | undefine
   const formatLimit = (limit: number) => formatCurrency(limit, currency, { whole: true });
   if (amount < MIN_AMOUNT) return i18n.t('ideas:amount.tooLow', { amount: formatLimit(MIN_AMOUNT) });
   if (amount > MAX_AMOUNT) return i18n.t('ideas:amount.tooHigh', { amount: formatLimit(MAX_AMOUNT) });
-  return Number(amount.toFixed(2)) === amount ? undefined : i18n.t('ideas:amount.tooManyDecimals');
+  return fitsDecimalPlaces(amount, 2) ? undefined : i18n.t('ideas:amount.tooManyDecimals');
 }
 
 /** Returns the decimal string of a valid amount, and undefined for any other text. */

@@ -9,6 +9,7 @@ import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { Text } from '@/components/base/Text';
 import { TextLink } from '@/components/base/TextLink';
 import { QueryState } from '@/components/global/QueryState';
+import { joinDetails } from '@/formatting/details';
 import { formatCurrency, formatLead, formatPercent, getDirection, toNumber } from '@/formatting/numbers';
 import { useBasketsQuery } from '@/hooks/ideas/baskets';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -28,7 +29,7 @@ function BasketRow({ basket }: { basket: BasketSummary }) {
     <ListRow
       leading={<IconTile icon={getThemeStyle(basket.theme).icon} />}
       title={basket.name}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(...details)}
       onPress={() => navigation.navigate('BasketDetail', { basketId: basket.id })}
       trailing={
         <View className="items-end gap-0.5">

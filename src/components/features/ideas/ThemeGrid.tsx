@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/base/Skeleton';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { QueryState } from '@/components/global/QueryState';
+import { joinDetails } from '@/formatting/details';
 import { formatPercent } from '@/formatting/numbers';
 import { useThemesQuery } from '@/hooks/ideas/themes';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -42,7 +43,7 @@ function ThemeTile({ theme }: { theme: ThemeSummary }) {
             {theme.name}
           </Text>
           <Text variant="caption" tone="onButton" className="tracking-[-0.2px]">
-            {details.join(' · ')}
+            {joinDetails(...details)}
           </Text>
         </View>
       </Gradient>

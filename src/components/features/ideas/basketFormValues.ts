@@ -1,7 +1,7 @@
 import type { FormikErrors } from 'formik';
 import { array, lazy, object, string } from 'yup';
 
-import { createNumberSchema, requireNumberInput } from '@/formatting/numberInput';
+import { createNumberSchema, fitsDecimalPlaces, requireNumberInput } from '@/formatting/numberInput';
 import { formatShareCount } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { AssignableShares, BasketInputRequest } from '@/services/api/generated';
@@ -82,7 +82,7 @@ export function getAssignableQuantity(assignableShares: AssignableShares[], symb
 }
 
 function checkDecimals(value: number, limit: number): string | undefined {
-  return Number(value.toFixed(limit)) === value ? undefined : i18n.t('ideas:editor.errors.tooManyDecimals', { limit });
+  return fitsDecimalPlaces(value, limit) ? undefined : i18n.t('ideas:editor.errors.tooManyDecimals', { limit });
 }
 
 function checkWeight(percentage: number): string | undefined {

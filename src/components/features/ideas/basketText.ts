@@ -1,4 +1,5 @@
 import { formatShortDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { type Numeric, formatCurrency, formatPercent } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { LinkedAccount, RecurringPlanDetail } from '@/services/api/generated';
@@ -9,7 +10,7 @@ export function formatWeight(weight: Numeric, digits = 1): string {
 }
 
 export function formatAccountName({ broker_name, name }: LinkedAccount): string {
-  return `${broker_name} · ${name}`;
+  return joinDetails(broker_name, name);
 }
 
 export function formatPlanSummary({ amount, currency, frequency, next_run_date }: RecurringPlanDetail): string {
@@ -19,5 +20,5 @@ export function formatPlanSummary({ amount, currency, frequency, next_run_date }
   const status = next_run_date
     ? i18n.t('ideas:plan.next', { date: formatShortDate(next_run_date) })
     : i18n.t('ideas:plan.paused');
-  return `${schedule} · ${status}`;
+  return joinDetails(schedule, status);
 }

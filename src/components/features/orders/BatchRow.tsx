@@ -4,6 +4,7 @@ import { IconTile } from '@/components/base/IconTile';
 import { ListRow } from '@/components/base/ListRow';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { formatRelativeDay } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OrderBatchSummary } from '@/services/api/generated';
 
@@ -30,7 +31,7 @@ export function BatchRow({ batch }: { batch: OrderBatchSummary }) {
       }
       title={formatBatchTitle(batch)}
       titleLines={2}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(...details)}
       trailing={<StatusChip status={getBatchStatus(batch)} />}
       onPress={() => navigation.navigate('OrderReview', { batchId: batch.id })}
     />

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { TextLink } from '@/components/base/TextLink';
 import { OptionSheet } from '@/components/global/OptionSheet';
+import { joinDetails } from '@/formatting/details';
 import { formatCurrency } from '@/formatting/numbers';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Portfolio } from '@/services/api/generated';
-
-import { joinDetails } from './labels';
 
 const ALL_ACCOUNTS = 'all';
 

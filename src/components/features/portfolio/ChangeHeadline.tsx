@@ -5,9 +5,8 @@ import { View } from 'react-native';
 
 import { ChangeText } from '@/components/base/ChangeText';
 import { Text } from '@/components/base/Text';
+import { joinDetails } from '@/formatting/details';
 import { formatPercent } from '@/formatting/numbers';
-
-import { joinDetails } from './labels';
 
 interface ChangeHeadlineProps {
   amount: string;

@@ -12,12 +12,13 @@ import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { TextLink } from '@/components/base/TextLink';
 import { OptionSheet } from '@/components/global/OptionSheet';
+import { joinDetails } from '@/formatting/details';
 import { formatCurrency } from '@/formatting/numbers';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Portfolio, Position } from '@/services/api/generated';
 
 import { SORT_ORDERS, type SortOrder } from './holdingsList';
-import { formatPositionQuantity, formatWeight, joinDetails } from './labels';
+import { formatPositionQuantity, formatWeight } from './labels';
 
 export function HoldingsHeader(props: { order: SortOrder; onOrderChange: (order: SortOrder) => void }): ReactElement {
   const { t } = useTranslation('portfolio');

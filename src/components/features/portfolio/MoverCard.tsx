@@ -12,10 +12,9 @@ import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { SourceRow } from '@/components/features/research/SourceRow';
 import { formatShortDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { formatNumber, formatPercent } from '@/formatting/numbers';
 import type { MoveExplanation, Mover } from '@/services/api/generated';
-
-import { joinDetails } from './labels';
 
 interface MoverCardProps {
   mover: Mover;

@@ -9,12 +9,13 @@ import { ChangeText } from '@/components/base/ChangeText';
 import { RowGroup } from '@/components/base/RowGroup';
 import { type Stat, StatGrid } from '@/components/base/StatGrid';
 import { Text } from '@/components/base/Text';
+import { joinDetails } from '@/formatting/details';
 import { formatCurrency, formatPercent, formatPrice, formatShares, getDirection } from '@/formatting/numbers';
 import type { HoldingDetail } from '@/services/api/generated';
 
 import { RateNote } from './RateNote';
 import { Term } from './Term';
-import { formatPositionQuantity, formatWeight, isContract, joinDetails } from './labels';
+import { formatPositionQuantity, formatWeight, isContract } from './labels';
 
 const MIN_ROUNDED_VALUE = 10_000;
 

@@ -1,4 +1,4 @@
-import { countDaysUntil, formatShortDate, formatWeekday } from '@/formatting/dates';
+import { countDaysUntil, formatRecentDay } from '@/formatting/dates';
 import { type Numeric, formatPercent, formatShareCount, formatShares, toNumber } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type {
@@ -11,20 +11,12 @@ import type {
 } from '@/services/api/generated';
 
 const MAX_NOTICE_NAME_COUNT = 3;
-const DAYS_PER_WEEK = 7;
 const MIN_WEIGHT = 0.001;
 const MIN_WHOLE_WEIGHT = 0.01;
 
-/** Joins the parts of a subtitle that are known. */
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** Names a past trading day, and returns null for today. */
-export function getPastDayName(tradingDay: string): string | null {
-  const dayCount = countDaysUntil(tradingDay);
-  if (dayCount >= 0) return null;
-  return dayCount > -DAYS_PER_WEEK ? formatWeekday(tradingDay) : formatShortDate(tradingDay);
+function getPastDayName(tradingDay: string): string | null {
+  return countDaysUntil(tradingDay) < 0 ? formatRecentDay(tradingDay) : null;
 }
 
 /** Returns "today", or "on Friday" when the latest trading day is in the past. */

@@ -1,11 +1,12 @@
 import type { IconName } from '@/components/base/Icon';
 import type { Tint } from '@/constants/colors';
 import { formatRelativeDay } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { formatPercent, formatShares } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { WeekChange } from '@/services/api/generated';
 
-import { formatWholePercent, joinDetails } from './labels';
+import { formatWholePercent } from './labels';
 
 export const WEEK_GROUPS = ['moves', 'activity', 'balance', 'upcoming'] as const;
 

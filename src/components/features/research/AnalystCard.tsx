@@ -6,9 +6,9 @@ import { Card } from '@/components/base/Card';
 import { Chip } from '@/components/base/Chip';
 import { Text } from '@/components/base/Text';
 import { AnalystRange } from '@/components/charts/AnalystRange';
-import { joinDetails } from '@/components/features/portfolio/labels';
 import { TermLink } from '@/components/global/TermLink';
 import { formatDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import type { InstrumentDetail } from '@/services/api/generated';
 
 /** Renders nothing without targets. The server omits those that lack a source or a date. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/base/Card';
 import { RowGroup } from '@/components/base/RowGroup';
-import { joinDetails } from '@/components/features/portfolio/labels';
 import { formatShortDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { useResearchNotesQuery } from '@/hooks/research/instruments';
 import type { InstrumentDetail } from '@/services/api/generated';
 

@@ -8,10 +8,10 @@ import { IconTile } from '@/components/base/IconTile';
 import { RowGroup } from '@/components/base/RowGroup';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { Text } from '@/components/base/Text';
-import { joinDetails } from '@/components/features/portfolio/labels';
 import { QueryState } from '@/components/global/QueryState';
 import type { Tint } from '@/constants/colors';
 import { formatShortDate } from '@/formatting/dates';
+import { joinDetails } from '@/formatting/details';
 import { useResearchNotesQuery } from '@/hooks/research/instruments';
 import type { WatchPoint } from '@/services/api/generated';
 

@@ -1,0 +1,4 @@
+/** Joins the parts of a subtitle that are known. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
