@@ -7,7 +7,7 @@ export function buildCloses(previousClose: number, currentClose = previousClose)
 }
 
 /** Two trading days, with the euro at 0.92 and the yen at 150. */
-export function buildScenario(instruments: object[], accounts: object[]) {
+function buildScenario(instruments: object[], accounts: object[]) {
   return {
     benchmark: buildCloses(1000, 1004),
     fx_rates: { EUR: { [CURRENT_DAY]: 0.92 }, JPY: { [CURRENT_DAY]: 150 } },

@@ -18,7 +18,7 @@ export interface Exchange {
 }
 
 /** Pairs each answer with its question, oldest first. */
-export function groupExchanges(newestFirstMessages: Message[]): Exchange[] {
+function groupExchanges(newestFirstMessages: Message[]): Exchange[] {
   const exchanges = new Map<string, Exchange>();
   for (const message of newestFirstMessages) {
     const key = message.question_id ?? message.id;

@@ -18,7 +18,7 @@ import { invalidateOperations } from '@/services/api/invalidation';
 
 const FIRST_SYNC_POLL_INTERVAL_MS = 2000;
 
-export function invalidatePortfolio(queryClient: QueryClient): Promise<void> {
+function invalidatePortfolio(queryClient: QueryClient): Promise<void> {
   return invalidateOperations(queryClient, [
     'getPortfolio',
     'getPerformance',

@@ -7,7 +7,6 @@ export const common = {
     cancel: 'Cancel',
     clear: 'Clear',
     close: 'Close',
-    continue: 'Continue',
     delete: 'Delete',
     done: 'Done',
     edit: 'Edit',

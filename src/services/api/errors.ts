@@ -12,7 +12,7 @@ export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
-export function getErrorDetails(error: unknown): ErrorDetail[] {
+function getErrorDetails(error: unknown): ErrorDetail[] {
   // A proxy's error page has a body in another format.
   return (isAxiosError<Partial<ErrorResponse> | null>(error) && error.response?.data?.errors) || [];
 }
@@ -22,11 +22,6 @@ export function getErrorCode(error: unknown): string {
   if (!isAxiosError(error)) return 'unknown';
   if (error.response) return getErrorDetails(error)[0]?.code ?? 'unknown';
   return TIMEOUT_CODES.some((code) => code === error.code) ? 'timeout' : 'network_error';
-}
-
-/** Returns the validation error code for each rejected request field. */
-export function getFieldErrorCodes(error: unknown): Partial<Record<string, string>> {
-  return Object.fromEntries(getErrorDetails(error).flatMap(({ attr, code }) => (attr ? [[attr, code]] : [])));
 }
 
 /** Returns the user-facing text for the error's code, or a general message for a code without one. */

@@ -65,7 +65,7 @@ export function Suggestions({ title, onAsk }: SuggestionsProps): ReactElement {
 }
 
 /** Says which data the answers will use. */
-export function AnswerBasis(): ReactElement {
+function AnswerBasis(): ReactElement {
   const { t } = useTranslation('ask');
   const { data } = useSuggestionsQuery();
   return (
