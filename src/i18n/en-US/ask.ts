@@ -38,7 +38,6 @@ export const ask = {
     copy: 'Copy answer',
     copied: 'Answer copied',
     analystTitle: '{{symbol}} analyst targets',
-    analystSource: 'Source: {{source}} · {{date}}',
     limit: 'The line marks {{limit}}.',
   },
   option: {

@@ -34,6 +34,7 @@ from plainstake.assistant.analyses.wording.missing_data import (
     answer_without_symbol,
 )
 from plainstake.assistant.analyses.wording.periods import TODAY_CODE
+from plainstake.baskets.models import Basket
 from plainstake.market_data.services import ensure_market_data
 
 Analysis = Callable[[AnswerBuilder], None]
@@ -129,6 +130,19 @@ def _resolve_symbols(request: AnalysisRequest, context: AnalysisContext) -> Anal
     return replace(request, symbols=(position.symbol,)) if position else request
 
 
+def _is_after_last_session(period: RequestedPeriod, request: AnalysisRequest, context: AnalysisContext) -> bool:
+    """Whether period has passed without a trading day, as "yesterday" has on a Sunday."""
+    if period.start_date is None or period.end_date is None or period.end_date > context.today:
+        return False
+    return period.start_date > context.get_snapshot(request.account_id).portfolio.trading_day
+
+
+def _is_about_portfolio_balance(request: AnalysisRequest, context: AnalysisContext) -> bool:
+    """For a user without baskets, a question about rebalancing is about the whole portfolio."""
+    text = request.text.lower()
+    return "rebalanc" in text and "basket" not in text and not Basket.objects.filter(user=context.user).exists()
+
+
 def _route_request(request: AnalysisRequest, context: AnalysisContext) -> AnalysisRequest:
     """Hand a request to the analysis that covers its period and subject: performance "today" is daily_movers."""
     default_codes = {Intent.DAILY_MOVERS: TODAY_CODE, Intent.WEEKLY_CHANGES: Period.ONE_WEEK}
@@ -136,8 +150,11 @@ def _route_request(request: AnalysisRequest, context: AnalysisContext) -> Analys
     if period is None and request.intent in default_codes:
         period = RequestedPeriod(default_codes[request.intent])
     is_change_question = request.intent in CHANGE_INTENTS
-    if period and period.code == TODAY_CODE and (is_change_question or request.intent is Intent.HOLDING_POSITION):
+    is_day_question = period and (period.code == TODAY_CODE or _is_after_last_session(period, request, context))
+    if is_day_question and (is_change_question or request.intent is Intent.HOLDING_POSITION):
         return replace(request, intent=Intent.DAILY_MOVERS)
+    if request.intent is Intent.BASKET_STATUS and _is_about_portfolio_balance(request, context):
+        return replace(request, intent=Intent.CONCENTRATION)
     if request.symbols and (is_change_question or request.intent is Intent.PORTFOLIO_SUMMARY):
         held_symbols = {position.symbol for position in context.get_snapshot(request.account_id).portfolio.holdings}
         intent = Intent.HOLDING_POSITION if held_symbols.issuperset(request.symbols) else Intent.TICKER_RESEARCH

@@ -16,11 +16,11 @@ from plainstake.assistant.understanding.requests import (
 from plainstake.assistant.understanding.sizes import Size, find_size
 
 CONNECTIVE_PATTERN = re.compile(
-    r"(?:(?:ok|okay|so|hmm|now|cool|thanks|but)\W+)*(?:and|(?:what|how|wat) ?a?bout|same|also|wbu)\b", re.IGNORECASE
+    r"(?:(?:ok|okay|so|hmm|now|cool|thanks|but)\W+)*(?:and|n|(?:what|how|wat) ?a?bout|same|also|wbu)\b", re.IGNORECASE
 )
 FILLER_TEXT = (
-    "a about again also an and at bout but compared cool do during for hmm how i if in instead is it just me my now of "
-    "ok okay on one only over please question same since so far stock that thanks the then thing to versus vs wat wbu "
+    "a about again also an and at bout but compared cool do during for hmm how i if in instead is it just me my n now "
+    "of ok okay on one only over please question same since so far stock that thanks the then thing to versus vs wat wbu "
     "what with s account past last"
 )
 FILLER_WORDS = frozenset(FILLER_TEXT.split())

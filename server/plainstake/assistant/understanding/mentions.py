@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 
+from plainstake.assistant.analyses.analyst_firms import find_analyst_firm
 from plainstake.assistant.analyses.requests import HoldingReference, RequestedPeriod
 from plainstake.assistant.understanding.accounts import AccountMatch, find_account
 from plainstake.assistant.understanding.periods import find_period
@@ -54,11 +55,13 @@ def normalize_text(text: str) -> str:
 def find_mentions(text: str, vocabulary: UserVocabulary) -> Mentions:
     text = normalize_text(text)
     account = find_account(text, vocabulary.accounts)
+    analyst_firm = find_analyst_firm(text)
     masks = [
         *((*match.span(), "S&P 500") for match in BENCHMARK_PATTERN.finditer(text) if not _is_fund_name(text, match)),
         *_find_names(text, vocabulary.basket_names, "basket", "basket"),
         *_find_names(text, vocabulary.goal_names, "goal", "savings goal"),
         *([(account.start, account.end, "roth")] if account else []),
+        *([(*analyst_firm.span(), "analysts")] if analyst_firm else []),
     ]
     symbol_matches = [
         match

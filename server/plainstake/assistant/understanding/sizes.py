@@ -30,6 +30,10 @@ AMOUNT_PATTERNS = [
 BARE_QUANTITY_PATTERNS = [rf"{NOT_A_LEVEL}(?<![$€£\w]){SCALED_NUMBER}(?! ?(?:%|percent))"]
 # Neither "trim to 20%" nor "I'm down 30%" gives a size.
 PERCENT_PATTERN = re.compile(rf"(?<!\bto )(?<!m up )(?<!m down )(?P<number>{NUMBER}) ?(?:%|per ?cent\b|pct\b)")
+# "Trim it without selling everything" does not ask to sell everything.
+REJECTED_SIZE_PATTERN = re.compile(
+    r"\b(?:without|instead of|rather than|but not|don'?t want to)(?: \w+){0,3}? (?:all|everything|entire|whole)\b"
+)
 SIDE_PATTERN = re.compile(
     r"\b(?:(?P<sell>sell?|selling|sold|trim\w*|dump\w*|exit\w*|reduc\w+|cut\w*|(?:un|off)load\w*|liquidat\w+|ditch|short"
     r"|rid of|out|close|flatten|profits?|lighten"
@@ -48,6 +52,7 @@ class Size:
 
 def find_size(text: str) -> Size:
     """text is lower case, with its symbols and its period removed."""
+    text = REJECTED_SIZE_PATTERN.sub("", text)
     if quantity := _find_number(QUANTITY_PATTERNS, text):
         return Size(quantity=quantity)
     if re.search(r"\b(?:a|another) share\b", text):

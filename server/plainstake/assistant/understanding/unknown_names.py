@@ -22,7 +22,8 @@ COMPANY_INTENTS = SUBJECT_REQUIRING_INTENTS | {Intent.EARNINGS, Intent.DIVIDENDS
 def ask_about_unknown_name(mentions: Mentions, classifier: IntentClassifier) -> AnalysisResult | None:
     text = mentions.masked_text
     name = None if mentions.has_subject else _find_unknown_name(text, classifier)
-    if name is None:
+    # A name that is missing from remaining_text is part of the period, as "yrs" is.
+    if name is None or name.lower() not in mentions.remaining_text:
         return None
     intent = classifier.predict_intent(_mask_name(text, name)).intent
     if intent not in (COMPANY_INTENTS if name.islower() else SYMBOL_QUESTIONS):

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import date
 
 from plainstake.brokers.interface import ActivityType
@@ -7,15 +8,29 @@ from plainstake.portfolio.results.changes import PortfolioActivity
 from plainstake.portfolio.snapshot import Snapshot
 
 
-def list_activities(snapshot: Snapshot, first_date: date, last_date: date | None = None) -> list[PortfolioActivity]:
-    """Return the activities newest first, without moves into or out of a fund that the cash balance includes."""
+def list_activities(
+    snapshot: Snapshot,
+    first_date: date,
+    last_date: date | None = None,
+    *,
+    types: Collection[str] = (),
+    symbols: Collection[str] = (),
+) -> list[PortfolioActivity]:
+    """Return the activities newest first, without moves into or out of a fund that the cash balance includes.
+
+    Empty types or symbols select all.
+    """
     accounts = {state.account.id: state.account for state in snapshot.states}
-    rows = (
-        Activity.objects.filter(account_id__in=accounts, date__range=(first_date, last_date or date.max))
-        .order_by("-date", "type", "symbol")
-        .values_list("account_id", "date", "type", "symbol", "quantity", "amount", named=True)
+    cash_symbols = {account_id: get_history(account).cash_symbols for account_id, account in accounts.items()}
+    activities = Activity.objects.filter(account_id__in=accounts, date__range=(first_date, last_date or date.max))
+    if types:
+        activities = activities.filter(type__in=types)
+    if symbols:
+        activities = activities.filter(symbol__in=symbols)
+    rows = activities.order_by("-date", "type", "symbol").values_list(
+        "account_id", "date", "type", "symbol", "quantity", "amount", named=True
     )
-    names = snapshot.get_names(row.symbol for row in rows if row.symbol)
+    names = snapshot.get_names({row.symbol for row in rows if row.symbol})
     return [
         PortfolioActivity(
             date=row.date,
@@ -27,5 +42,5 @@ def list_activities(snapshot: Snapshot, first_date: date, last_date: date | None
             amount=snapshot.converter.convert_if_known(row.amount, accounts[row.account_id].currency),
         )
         for row in rows
-        if not (row.quantity and row.symbol in get_history(accounts[row.account_id]).cash_symbols)
+        if not (row.quantity and row.symbol in cash_symbols[row.account_id])
     ]

@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from plainstake.assistant.analyses.requests import RequestedPeriod
@@ -51,3 +53,19 @@ def test_received_dividends_come_from_the_activities(analyze):
 
 def test_purchase_date_comes_from_the_activities(analyze):
     assert analyze("holding_position", "when did I buy", "AAA").sentences[0].endswith("you bought Alpha on January 5.")
+
+
+def test_period_before_the_records_is_declined(analyze):
+    period = RequestedPeriod("2024", "in 2024", date(2024, 1, 1), date(2024, 12, 31))
+
+    assert analyze("activity_history", "deposits", period=period).sentences == [
+        "I can’t show deposits in 2024, because my records start on November 26, 2025."
+    ]
+
+
+def test_fund_fees_are_calculated_from_expense_ratios(analyze):
+    assert analyze("activity_history", "what do I pay in fund fees").sentences[0].startswith("Your funds take about $2")
+
+
+def test_purchase_date_says_when_it_covers_only_some_shares(analyze):
+    assert analyze("holding_position", "when did I buy", "AAA").sentences[1].startswith("The rest of your shares")

@@ -15,11 +15,11 @@ from tests.assistant.analyses.scenarios import build_account, build_holding
         ("including my funds", ["AAA"], "Counting your funds, you have $3,700, or 37% of your portfolio, in Alpha."),
         ("how much is in tech", [], "You have 35% of your portfolio in technology, within the 40%"),
         ("sector breakdown", [], "Your largest sector is technology (35%), followed by energy (10%)"),
-        ("which sectors am I missing", [], "You own no stocks directly in financials, consumer staples"),
+        ("which sectors am I missing", [], "I see nothing in financials, consumer staples"),
         ("any overlap", [], "You own one company in more than one way: Alpha."),
         ("my top 2", [], "Your two largest holdings make up 55% of the total."),
         ("how is my money split", [], "Your portfolio is 48% individual stocks, 20% funds and 32% cash."),
-        ("international exposure", [], "I can’t measure that"),
+        ("exposure by country", [], "I can’t measure that"),
     ],
 )
 def test_concentration_starts_with_the_requested_detail(portfolio, analyze, text, symbols, expected_start):

@@ -3,7 +3,9 @@ from decimal import Decimal
 import pytest
 
 from plainstake.assistant.analyses.requests import HoldingReference
+from plainstake.brokers.models import BrokerConnection
 from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding
+from tests.orders.trading_client import TradingClient
 
 
 def list_trades(result):
@@ -122,3 +124,22 @@ def test_only_a_trading_connection_offers_an_order(link_accounts, analyze, mode,
     trim = analyze("holding_options", "", "AAA").options[1]
 
     assert [(action.side, action.quantity) for action in trim.order_actions] == expected
+
+
+def test_target_weight_sizes_the_sale(portfolio, analyze):
+    assert ("trim", 11) in list_trades(analyze("holding_options", "trim it to 24.5%", "AAA", side="sell"))
+
+
+def test_named_sale_states_its_realized_gain(portfolio, analyze):
+    result = analyze("holding_options", "what if I sell 7", "AAA", side="sell", quantity=Decimal(7))
+
+    assert result.sentences[1].startswith("The sale realizes about $300 of gain")
+
+
+def test_purchase_cannot_use_the_cash_of_an_open_order(link_accounts, analyze, api_client, user):
+    link_accounts(DEFAULT_ACCOUNT, mode="trading")
+    TradingClient(api_client, BrokerConnection.objects.get(user=user), None).draft_and_confirm(quantity="30")
+
+    result = analyze("trade_request", "buy 5", "BBB", side="buy", quantity=Decimal(5))
+
+    assert result.sentences[0] == "Your cash doesn’t cover $500 of Bravo: you have $200 after your open orders."

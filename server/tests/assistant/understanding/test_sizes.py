@@ -41,3 +41,7 @@ def test_size_is_read_as_people_type_it(text, expected_size):
 )
 def test_side_follows_the_first_trading_verb(text, expected_side):
     assert find_side(text) == expected_side
+
+
+def test_rejected_size_is_ignored():
+    assert find_size("ways to reduce my without selling it all") == Size()

@@ -70,12 +70,12 @@ function WeightsCardView({ card: { title, limit, rows } }: { card: WeightsCard }
 }
 
 function AnalystRangeCardView({ card }: { card: AnalystRangeCard }): ReactElement {
-  const { t } = useTranslation('ask');
+  const { t } = useTranslation(['ask', 'research']);
   const { symbol, target_low, target_mean, target_high, price, currency, source, as_of_date } = card;
   return (
     <Card title={t('answer.analystTitle', { symbol })}>
       <AnalystRange low={target_low} mean={target_mean} high={target_high} price={price} currency={currency} />
-      <Text variant="caption">{t('answer.analystSource', { source, date: formatDate(as_of_date) })}</Text>
+      <Text variant="caption">{t('research:analysts.source', { source, date: formatDate(as_of_date) })}</Text>
     </Card>
   );
 }

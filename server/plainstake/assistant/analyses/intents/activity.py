@@ -11,9 +11,11 @@ from plainstake.assistant.analyses.formatting import capitalize_first, join_word
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.wording.activity_records import (
     add_coverage_limit,
+    add_empty_records_sentences,
     describe_activity_period,
     load_activities,
 )
+from plainstake.assistant.analyses.wording.fund_fees import FUND_FEE_PATTERN, add_fund_fee_sentence, answer_fund_fees
 from plainstake.portfolio.results.changes import PortfolioActivity
 
 
@@ -80,22 +82,23 @@ MAX_NAMED_TYPE_COUNT = 4
 
 
 def answer_activity_history(answer: AnswerBuilder) -> None:
+    if not answer.symbols and answer.has_mention(FUND_FEE_PATTERN):
+        answer_fund_fees(answer)
+        return
     topic_key = answer.find_detail({key: topic.pattern for key, topic in TOPICS.items()})
     topic = TOPICS[topic_key] if topic_key else ALL_ACTIVITY
     answer.title = f"Your {topic.noun}s"
     answer.follow_ups = ["How much have I deposited?", "What have I paid in fees?", "What were my last trades?"]
     period = answer.request.period or RequestedPeriod(Period.ALL)
-    activities = [item for item in load_activities(answer, period) if not topic.types or item.type in topic.types]
+    activities = load_activities(answer, period, topic.types)
     preposition = "of" if topic_key in ("purchases", "sales") else "for"
     names = join_words([answer.get_name(symbol) for symbol in answer.symbols])
-    scope_phrase = (
-        f"{f' {preposition} {names}' if names else ''}{answer.account_phrase} "
-        f"{describe_activity_period(answer, period)}"
-    )
+    subject_phrase = f"{f' {preposition} {names}' if names else ''}{answer.account_phrase}"
+    scope_phrase = f"{subject_phrase} {describe_activity_period(answer, period)}"
     if answer.has_mention(r"reali[sz]ed"):
         answer.add_sentence("I don’t have the realized gain on past sales; your broker’s statement shows that.")
     if not activities:
-        answer.add_sentence(f"I see no {topic.noun}s{scope_phrase}.")
+        add_empty_records_sentences(answer, period, f"{topic.noun}s{subject_phrase}")
     elif answer.has_mention(r"\bfirst\b|earliest|how long"):
         answer.add_sentence(
             f"The first {topic.noun} I can see was {_describe_activity(answer, activities[-1], topic)}."
@@ -109,9 +112,10 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
         is_latest_first = answer.has_mention(r"\bwhen\b|latest|most recent|\blast (?!\d|year|month|week|quarter)")
         for sentence in reversed(sentences) if is_latest_first else sentences:
             answer.add_sentence(sentence)
-    add_coverage_limit(answer, period)
-    if topic_key == "fees" and any(position.is_fund for position in answer.portfolio.holdings):
-        answer.add_sentence("Funds also take a yearly fee out of their price, which never shows up as a charge.")
+    if activities:
+        add_coverage_limit(answer, period)
+    if topic_key == "fees":
+        add_fund_fee_sentence(answer)
     answer.set_list_card(f"Latest {topic.noun}s", (_build_row(answer, item) for item in activities))
 
 

@@ -3,7 +3,8 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from plainstake.assistant.analyses.builder import SYMBOL_MASK, AnswerBuilder
+from plainstake.assistant.analyses.analyst_firms import find_analyst_firm
+from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnalystRangeCard, AnswerCard, ListCardRow
 from plainstake.assistant.analyses.formatting import get_tone
 from plainstake.assistant.analyses.wording.holdings import describe_quantity, join_limited
@@ -16,15 +17,8 @@ from plainstake.assistant.analyses.wording.market_facts import (
 )
 from plainstake.market_data.selectors import AnalystTargets, InstrumentPrice, get_analyst_views, get_prices
 
-# In "what does Goldman think of Tesla", the first company is the analyst.
-FIRM_AS_ANALYST_PATTERN = (
-    rf"{SYMBOL_MASK}('?s)? (call|target|price target|rating|view|take|say|think)s?\b.*{SYMBOL_MASK}"
-)
 DETAIL_PATTERNS = {
-    "named_firm": (
-        rf"{FIRM_AS_ANALYST_PATTERN}|goldman|morgan stanley|\bubs\b|barclays|how many analysts (say|rate|have)|upgrad"
-        "|downgrad"
-    ),
+    "single_ratings": r"how many analysts (say|rate|have)|upgrad|downgrad",
     "range": r"highest|lowest|\brange\b|bull and bear|high and low",
     "rating": r"\brat(ed|ing|e)|\bbuy\b|bullish|bearish|\blike\b|positive",
 }
@@ -33,8 +27,6 @@ CAVEAT = "A price target is an analyst’s opinion of the price in about a year,
 
 
 def answer_analyst_view(answer: AnswerBuilder) -> None:
-    if len(answer.symbols) > 1 and answer.has_mention(FIRM_AS_ANALYST_PATTERN):
-        answer.symbols = answer.symbols[1:]
     symbols = answer.symbols or [position.symbol for position in answer.portfolio.holdings]
     views, prices = get_analyst_views(symbols), get_prices(symbols)
     if len(answer.symbols) != 1:
@@ -61,7 +53,7 @@ def answer_analyst_view(answer: AnswerBuilder) -> None:
 
 def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice) -> None:
     name, detail = answer.get_name(view.symbol), answer.find_detail(DETAIL_PATTERNS)
-    if detail == "named_firm":
+    if detail == "single_ratings" or find_analyst_firm(answer.request.text):
         answer.add_sentence(
             f"I only have the analysts’ combined view of {name}, not each firm’s rating or its changes."
         )

@@ -13,6 +13,7 @@ from plainstake.assistant.analyses.wording.allocation import (
     answer_sector,
     answer_sectors,
 )
+from plainstake.assistant.analyses.wording.categories import CATEGORY_PATTERNS, answer_category
 from plainstake.assistant.analyses.wording.exposure import (
     add_fund_exposure,
     add_look_through_step,
@@ -28,8 +29,7 @@ DETAIL_PATTERNS = {
         r"overlap|redundant|same (stuff|stocks|compan|thing)|twice|doubl|duplicat|look.?through|already (hold|own)"
         r"|hidden|inside my"
     ),
-    "untracked": r"international|foreign|overseas|countr|geograph|region|emerging|china|europe|\bai\b|small.?cap"
-    r"|magnificent|\bmag ?7|crypto|semiconductor|\bchips?\b|\bbonds?\b",
+    "untracked": r"countr|geograph|region|emerging|china|europe|\bai\b|small.?cap|magnificent|\bmag ?7|crypto",
     "missing_sectors": r"missing|\bgaps?\b|lack|don'?t (i )?(have|own)|no exposure",
     "top_positions": r"\btop.?(\d+|three|five|ten|few|heavy)",
     "sectors": r"sector|industr",
@@ -56,6 +56,8 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         answer_overlap(answer)
     elif answer.symbols:
         _answer_symbols(answer)
+    elif category := answer.find_detail(CATEGORY_PATTERNS):
+        answer_category(answer, category)
     elif sector := answer.find_detail(SECTOR_PATTERNS):
         answer_sector(answer, sector)
     elif detail == "missing_sectors":

@@ -8,6 +8,7 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.wording.activity_records import (
     add_coverage_limit,
+    add_empty_records_sentences,
     describe_activity_period,
     load_activities,
 )
@@ -24,9 +25,11 @@ DETAIL_PATTERNS = {
         rf"{LATEST_PAYMENT_PATTERN}|receiv|\bgot(ten)?\b|collected|been paid|paid me|\bdid i\b"
         "|have i (earned|made|had)|so far|history"
     ),
-    "yield": r"(highest|best|top|most).*yield|pays? (the )?(most|best)",
-    "payers": r"\b(which|do my|do any)\b",
-    "monthly": r"per month|monthly|a month|each month",
+    "yield": r"(highest|best|top|most).*yield",
+    "top_payer": r"pa(ys?|ying) (me )?(the )?(most|best)|(biggest|largest|top|best) (dividend|payer)|most (div|income)",
+    "monthly": r"^(?!which).*(per month|monthly|a month|each month)",
+    "portfolio_yield": r"\byield",
+    "payers": r"\b(which|do any)\b|^do my",
 }
 FREQUENCY_PHRASES = {1: "once a year", 2: "twice a year", 4: "every three months", 12: "every month"}
 MONTHS_PER_YEAR = 12
@@ -61,6 +64,13 @@ def answer_dividends(answer: AnswerBuilder) -> None:
     elif detail == "yield":
         _add_yield_sentence(
             answer, max((rates[symbol] for symbol in incomes), key=lambda rate: rate.dividend_yield), incomes
+        )
+    elif detail == "top_payer":
+        answer.add_sentence(_describe_top_payer(answer, incomes))
+    elif detail == "portfolio_yield" and answer.portfolio.total_value > 0:
+        answer.add_sentence(
+            f"The yield of {answer.scope}, its yearly dividends as a share of its value, is "
+            f"{_format_portfolio_yield(answer, incomes)}."
         )
     elif detail == "non_payers":
         names = [answer.get_name(symbol) for symbol in symbols if symbol not in incomes]
@@ -108,15 +118,21 @@ def _add_income_sentence(
 
 
 def _add_income_details(answer: AnswerBuilder, incomes: Mapping[str, Decimal]) -> None:
-    top_symbol, total_income = next(iter(incomes)), sum(incomes.values(), Decimal(0))
     if len(incomes) > 1:
-        answer.add_sentence(
-            f"{answer.get_name(top_symbol)} pays the most, about {answer.format_amount(incomes[top_symbol])} a year."
-        )
+        answer.add_sentence(_describe_top_payer(answer, incomes))
     if answer.portfolio.total_value > 0:
-        portfolio_yield = answer.format_percent(total_income / answer.portfolio.total_value, digits=YIELD_DIGITS)
+        portfolio_yield = _format_portfolio_yield(answer, incomes)
         answer.add_sentence(f"Altogether that’s a yield, or yearly payout, of {portfolio_yield} of {answer.scope}.")
     answer.add_sentence("This assumes the past year’s payments repeat, and companies can cut them.")
+
+
+def _describe_top_payer(answer: AnswerBuilder, incomes: Mapping[str, Decimal]) -> str:
+    symbol, income = next(iter(incomes.items()))
+    return f"{answer.get_name(symbol)} pays the most, about {answer.format_amount(income)} a year."
+
+
+def _format_portfolio_yield(answer: AnswerBuilder, incomes: Mapping[str, Decimal]) -> str:
+    return answer.format_percent(sum(incomes.values()) / answer.portfolio.total_value, digits=YIELD_DIGITS)
 
 
 def _add_yield_sentence(answer: AnswerBuilder, rate: DividendRate, incomes: Mapping[str, Decimal]) -> None:
@@ -216,9 +232,7 @@ def _describe_next_dividend(answer: AnswerBuilder, rate: DividendRate) -> str:
 def _add_received_sentences(answer: AnswerBuilder) -> None:
     period = answer.request.period or DEFAULT_PERIOD
     period_phrase = describe_activity_period(answer, period)
-    payments = [
-        activity for activity in load_activities(answer, period) if activity.type == "dividend" and activity.amount
-    ]
+    payments = [activity for activity in load_activities(answer, period, ("dividend",)) if activity.amount]
     amounts: dict[str | None, Decimal] = defaultdict(Decimal)
     for payment in payments:
         amounts[payment.symbol] += payment.amount or 0
@@ -239,9 +253,9 @@ def _add_received_sentences(answer: AnswerBuilder) -> None:
             f"You received {answer.format_amount(sum(amounts.values(), Decimal(0)))} in dividends{source}"
             f"{answer.account_phrase} {period_phrase}, in {answer.format_count(len(payments), 'payment')}."
         )
+        add_coverage_limit(answer, period)
     else:
-        answer.add_sentence(f"I see no dividends paid to you{source}{answer.account_phrase} {period_phrase}.")
-    add_coverage_limit(answer, period)
+        add_empty_records_sentences(answer, period, f"dividends paid to you{source}{answer.account_phrase}")
     rows = (
         ListCardRow(answer.get_name(symbol) if symbol else "Other", answer.format_amount(amount), symbol=symbol)
         for symbol, amount in sorted(amounts.items(), key=lambda item: -item[1])

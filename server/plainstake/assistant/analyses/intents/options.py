@@ -35,6 +35,7 @@ from plainstake.assistant.analyses.wording.option_wording import (
     add_trade_step,
     build_answer_option,
     describe_remainder,
+    describe_sale_result,
     describe_trade,
     describe_uncovered_trade,
 )
@@ -74,6 +75,7 @@ def answer_holding_options(answer: AnswerBuilder) -> None:
         opening_sentence or position_sentence,
         position_sentence if opening_sentence and requested_option is None and subject.position else None,
         describe_remainder(answer, requested_option) if opening_sentence and requested_option else None,
+        describe_sale_result(answer, requested_option) if opening_sentence and requested_option else None,
         _describe_stakes(answer, subject),
         _describe_analyst_view(answer, subject),
         _describe_near_earnings(answer, subject),

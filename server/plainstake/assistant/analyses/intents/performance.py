@@ -6,10 +6,12 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint
 from plainstake.assistant.analyses.formatting import capitalize_first
 from plainstake.assistant.analyses.requests import RequestedPeriod
+from plainstake.assistant.analyses.wording.holdings import describe_unrealized_gain
 from plainstake.assistant.analyses.wording.periods import (
     DEFAULT_PERIOD,
     PERIOD_PHRASES,
     describe_period,
+    explain_unmeasurable,
     is_measurable,
     resolve_period,
 )
@@ -23,6 +25,7 @@ from plainstake.portfolio.results.performance import Performance, PerformanceDet
 from plainstake.portfolio.selectors.performance import get_performance_detail
 
 DETAIL_PATTERNS = {
+    "past_value": r"\b(was|were)\b.*\b(worth|value|balance|total)\b(?! return| gain)|how much did i have\b",
     "index_value": r"better off|\bif i('d| had| just)|would (i|it|my \w+) (have|be)|instead|just (bought|buying)",
     "comparison": (
         r"beat|\bbehind|\bahead|\blag|trail(?!ing \w+ (day|month|year))|(out|under)perform|\bvs\b|versus|compar|against"
@@ -50,7 +53,7 @@ def answer_performance(answer: AnswerBuilder) -> None:
         answer.add_sentence(DECLINED_DETAILS[declined_pattern])
     ranking = None if declined_pattern else answer.find_detail(RANKING_PATTERNS)
     question_detail = ranking or answer.find_detail(DETAIL_PATTERNS)
-    if ranking and answer.request.period is None:
+    if ranking and (answer.request.period is None or answer.has_mention(r"since (i|we) (first )?bought")):
         answer_gain_ranking(answer, is_worst=ranking == "worst")
         return
 
@@ -58,7 +61,7 @@ def answer_performance(answer: AnswerBuilder) -> None:
     answer.title = "You and the S&P 500" if question_detail in ("comparison", "index_value") else "Your performance"
     answer.follow_ups = _list_follow_ups(period)
     if not is_measurable(period, answer.portfolio.trading_day):
-        answer.add_sentence(f"I can’t measure your return {describe_period(period)}: I only have prices up to today.")
+        answer.add_sentence(f"I can’t measure your return {describe_period(period)}: {explain_unmeasurable(period)}.")
         return
     detail = get_performance_detail(answer.snapshot, resolve_period(period, answer.portfolio.trading_day))
     performance = detail.performance
@@ -126,6 +129,8 @@ def _add_result_sentences(
     index_move = answer.describe_return(performance.benchmark_return, verbs)
     lead = describe_lead(answer, performance.excess_return)
     money_gain = f"{'you’ve' if is_ongoing else 'you'} {_describe_money_gain(answer, detail)}"
+    if question_detail == "past_value":
+        answer.add_sentence(_describe_past_value(answer, detail))
     if question_detail == "index_value":
         verdict = "better" if detail.benchmark_value > detail.closing_value else "no better"
         answer.add_sentence(
@@ -154,6 +159,20 @@ def _add_result_sentences(
         answer.add_sentence(f"{capitalize_first(_describe_index_value(answer, detail))}.")
 
 
+def _describe_past_value(answer: AnswerBuilder, detail: PerformanceDetail) -> str:
+    """Give the value at the end of a closed period ("in 2025"), and at the start of an open one ("a year ago")."""
+    period, performance = answer.request.period, detail.performance
+    day, value = (
+        (performance.end_date, detail.closing_value)
+        if period and period.end_date
+        else (performance.start_date, detail.opening_value)
+    )
+    return (
+        f"{capitalize_first(answer.scope)} was worth {answer.format_amount(value)} at the close on "
+        f"{answer.format_date(day)}, against {answer.format_amount(answer.portfolio.total_value)} now."
+    )
+
+
 def _describe_covered_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> str:
     """Return the phrase for the dates measured, after declining a requested period that history does not cover."""
     if period.code != Period.ALL and not performance.is_partial_period:
@@ -178,7 +197,8 @@ def _decline_period(answer: AnswerBuilder, period: RequestedPeriod, performance:
     else:
         period_phrase = f" {describe_period(period)}" if answer.request.period and period.code != Period.ALL else " yet"
         answer.add_sentence(f"I can’t show your return{period_phrase}, because your history starts on {start_date}.")
-        answer.add_sentence("I can tell you how your holdings have done since you bought them.")
+        if change := describe_unrealized_gain(answer):
+            answer.add_sentence(f"Since you bought them, your holdings are {change}.")
     answer.add_step("Checked your history", f"It has no full trading day in that period. It starts on {start_date}.")
     answer.follow_ups = ["What’s my total gain?", "What moved today?"]
 

@@ -8,24 +8,34 @@ from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, get_tone, join_words
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.activity_records import describe_activity_period, load_activities
+from plainstake.assistant.analyses.wording.activity_records import (
+    add_empty_records_sentences,
+    describe_activity_period,
+    load_activities,
+)
 from plainstake.assistant.analyses.wording.exposure import (
     add_fund_exposure,
     add_look_through_step,
     describe_fund_holding,
 )
 from plainstake.assistant.analyses.wording.holdings import add_value_step, describe_quantity, describe_stake
-from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_period
-from plainstake.portfolio.results.overview import HoldingDetail
+from plainstake.assistant.analyses.wording.periods import (
+    describe_period,
+    explain_unmeasurable,
+    is_measurable,
+    resolve_period,
+)
+from plainstake.portfolio.results.overview import HoldingDetail, Position
 from plainstake.portfolio.selectors.concentration import get_company_exposure
 from plainstake.portfolio.selectors.holdings import get_holding_detail
 from plainstake.portfolio.selectors.performance import get_holding_performance
 
 DETAIL_PATTERNS = {
+    "break_even": r"break(s|ing)?.?even|(back|get) to even|money back",
     "accounts": r"(which|what) account|where (do|is|are) .*(hold|held|keep)",
-    "date": r"\bwhen did\b|how long",
+    "date": r"\bwhen (did|was)\b|how long|since when",
     "cost": (
-        r"\bcost\b|basis|\bpa(id|y)\b|break.?even|(average|avg|entry|purchase|buy) price|total invested|put in"
+        r"\bcost\b|basis|\bpa(id|y)\b|(average|avg|entry|purchase|buy) price|total invested|put in"
         r"|what price"
     ),
     "gain": (
@@ -60,7 +70,7 @@ def answer_holding_position(answer: AnswerBuilder) -> None:
 def _add_holding_sentences(answer: AnswerBuilder, holding: HoldingDetail) -> None:
     position = holding.position
     if answer.find_detail(DETAIL_PATTERNS) == "date":
-        answer.add_sentence(_describe_purchase_dates(answer, position.symbol))
+        _add_purchase_dates(answer, position)
     for sentence in _list_sentences(answer, holding):
         answer.add_sentence(sentence)
     if not position.is_fund:
@@ -78,8 +88,10 @@ def _list_sentences(answer: AnswerBuilder, holding: HoldingDetail) -> list[str]:
     sentences = {"size": _describe_size(answer, holding, is_weight_first=detail == "weight")}
     if detail == "cost":
         sentences["cost"] = _describe_cost(answer, holding)
+    if detail == "break_even":
+        sentences["break_even"] = _describe_break_even(answer, holding)
     if holding.position.gain is not None or detail == "gain":
-        sentences["gain"] = _describe_gain(answer, holding, includes_cost=detail != "cost")
+        sentences["gain"] = _describe_gain(answer, holding, includes_cost=detail not in ("cost", "break_even"))
     if detail == "accounts" or len(holding.accounts) > 1:
         sentences["accounts"] = _describe_accounts(answer, holding)
     return [sentences[key] for key in sorted(sentences, key=lambda key: key != detail)]
@@ -113,6 +125,22 @@ def _describe_cost(answer: AnswerBuilder, holding: HoldingDetail) -> str:
     )
 
 
+def _describe_break_even(answer: AnswerBuilder, holding: HoldingDetail) -> str:
+    position = holding.position
+    if holding.average_cost is None or not position.value or position.value < 0 or (position.gain or 0) >= 0:
+        return _describe_cost(answer, holding)
+    shortfall = -(position.gain or Decimal(0))
+    rise = answer.format_percent(shortfall / position.value)
+    answer.add_step(
+        "Found the rise that breaks even",
+        f"{answer.format_amount(shortfall)} to recover ÷ {answer.format_amount(position.value)} now = {rise}.",
+    )
+    return (
+        f"{answer.get_name(position.symbol)} would have to rise {rise}, to your average cost of "
+        f"{answer.format_price(holding.average_cost, holding.currency)} a share, for you to break even."
+    )
+
+
 def _describe_gain(answer: AnswerBuilder, holding: HoldingDetail, *, includes_cost: bool) -> str:
     position = holding.position
     name = answer.get_name(position.symbol)
@@ -127,18 +155,19 @@ def _describe_gain(answer: AnswerBuilder, holding: HoldingDetail, *, includes_co
     return f"You’re {answer.describe_amount_change(position.gain, position.gain_return)} on {name}{cost}."
 
 
-def _describe_purchase_dates(answer: AnswerBuilder, symbol: str) -> str:
-    name, period = answer.get_name(symbol), RequestedPeriod(Period.ALL)
-    purchase_dates = [answer.format_date(item.date) for item in load_activities(answer, period) if item.type == "buy"]
-    period_phrase = describe_activity_period(answer, period)
-    if not purchase_dates:
-        return f"I see no purchase of {name} {period_phrase}."
-    dates_phrase = (
-        f"on {purchase_dates[0]}"
-        if len(purchase_dates) == 1
-        else f"first on {purchase_dates[-1]} and last on {purchase_dates[0]}"
+def _add_purchase_dates(answer: AnswerBuilder, position: Position) -> None:
+    name, period = answer.get_name(position.symbol), RequestedPeriod(Period.ALL)
+    activities = load_activities(answer, period, ("buy",))
+    if not activities:
+        add_empty_records_sentences(answer, period, f"purchases of {name}")
+        return
+    first_date, last_date = answer.format_date(activities[-1].date), answer.format_date(activities[0].date)
+    dates_phrase = f"on {first_date}" if first_date == last_date else f"first on {first_date} and last on {last_date}"
+    answer.add_sentence(
+        f"{capitalize_first(describe_activity_period(answer, period))}, you bought {name} {dates_phrase}."
     )
-    return f"{capitalize_first(period_phrase)}, you bought {name} {dates_phrase}."
+    if sum(item.quantity or 0 for item in activities) < position.quantity:
+        answer.add_sentence("The rest of your shares are older than my records, or came from a split or a transfer.")
 
 
 def _describe_accounts(answer: AnswerBuilder, holding: HoldingDetail) -> str:
@@ -152,7 +181,7 @@ def _describe_accounts(answer: AnswerBuilder, holding: HoldingDetail) -> str:
 def _add_period_sentences(answer: AnswerBuilder, symbol: str, period: RequestedPeriod) -> None:
     name, period_phrase = answer.get_name(symbol), describe_period(period)
     if not is_measurable(period, answer.portfolio.trading_day):
-        answer.add_sentence(f"I can’t measure {name} {period_phrase}: I only have prices up to today.")
+        answer.add_sentence(f"I can’t measure {name} {period_phrase}: {explain_unmeasurable(period)}.")
         return
     performance = get_holding_performance(answer.snapshot, symbol, resolve_period(period, answer.portfolio.trading_day))
     start_date, contribution = answer.format_date(performance.start_date), performance.contribution

@@ -9,7 +9,12 @@ from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT, desc
 from plainstake.assistant.analyses.wording.instrument_returns import describe_instrument_return, list_period_points
 from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target
 from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period
-from plainstake.assistant.analyses.wording.research_details import DETAIL_WRITERS, add_description, add_fee
+from plainstake.assistant.analyses.wording.research_details import (
+    DETAIL_WRITERS,
+    add_description,
+    add_fee,
+    add_past_price,
+)
 from plainstake.market_data.instrument_details import InstrumentDetail, get_instrument_detail
 from plainstake.market_data.selectors import get_prices
 from plainstake.portfolio.selectors.concentration import get_company_exposure
@@ -28,7 +33,7 @@ DETAIL_PATTERNS = {
     "financials": r"revenue|margin|\bdebt|\bsales\b|cash flow|\bceo\b|competitor|employees|founded|profitab",
     "sector": r"sector|industry|(etf|fund|stock) or (a |an )?(etf|fund|stock)",
     "performance": r"\bbeat|s&p|\bdone\b|\bdoing\b|perform|return|track record|chart|history",
-    "price": r"\bprice|trading at|\bquote|how much (is|does)|\bcosts?\b",
+    "price": r"\bprice|trading at|\bclose at\b|\bquote|how much (is|does)|\bcosts?\b",
 }
 
 
@@ -55,11 +60,14 @@ def _answer_instrument(answer: AnswerBuilder, instrument: InstrumentDetail, deta
     period = answer.request.period or DEFAULT_PERIOD
     if detail is None and answer.request.period:
         detail = "performance"
+    is_past_price = detail == "price" and answer.request.period and answer.has_mention(r"\b(was|did|ago)\b")
+    if is_past_price:
+        add_past_price(answer, instrument, period)
     if detail in DETAIL_WRITERS:
         DETAIL_WRITERS[detail](answer, instrument)
     elif detail is None:
         add_description(answer, instrument)
-    if detail in (None, "performance", "price", "range", "valuation"):
+    if detail in (None, "performance", "price", "range", "valuation") and not is_past_price:
         subject = answer.get_name(symbol) if detail in ("performance", "valuation") else "It"
         answer.add_sentence(describe_instrument_return(answer, symbol, period, subject))
     elif detail in ("fee", "size", "sector", "financials"):

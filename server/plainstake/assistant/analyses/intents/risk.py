@@ -6,15 +6,23 @@ from plainstake.analytics.risk import MINIMUM_RETURN_COUNT, RiskStatistics
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first
-from plainstake.assistant.analyses.wording.holdings import EXAMPLE_FALL, describe_fall_cost
-from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS, sum_sector
+from plainstake.assistant.analyses.wording.holdings import describe_fall_cost
+from plainstake.assistant.analyses.wording.scenarios import (
+    answer_sector_scenario,
+    answer_symbol_scenario,
+    describe_change,
+    find_supposed_price,
+    get_exposed_value,
+    get_requested_change,
+)
+from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS
 from plainstake.portfolio.results.concentration import PortfolioRisk
-from plainstake.portfolio.selectors.concentration import get_company_exposure, get_look_through
 from plainstake.portfolio.selectors.risk import get_portfolio_risk, get_symbol_risks
 
 FALL_PATTERN = (
-    r"what if|\bif .*(fall|fell|drop|crash|tank|lose|down|burst|zero|bust)|crash|recession|correction|bear market"
-    r"|meltdown|downturn|stress|simulate|worst.case|sell.?off|lose everything|could i lose|2008|bad year|stand to lose"
+    r"what if|\bif .*(fall|fell|drop|crash|tank|lose|down|burst|zero|bust|doubl|ris[ei]|rose)|crash|recession"
+    r"|correction|bear market|meltdown|downturn|stress|simulate|worst.case|sell.?off|lose everything|could i lose"
+    r"|2008|bad year|stand to lose"
 )
 DETAIL_PATTERNS = {
     "safest": r"safest|least (risky|volatile)|most stable|steadiest|lowest (beta|risk|vol)",
@@ -46,20 +54,20 @@ OPENINGS = {
 }
 # The sentences that follow the one that a question asks for.
 RELATED_SENTENCES = {"fall": "drawdown", "drawdown": "fall", "beta": "fall"}
-CORRECTION_FALL = Decimal("0.1")
 
 
 def answer_risk(answer: AnswerBuilder) -> None:
     answer.title = "Your risk"
     answer.follow_ups = ["Which holding is the riskiest?", "What if the market falls 20%?", "Am I diversified?"]
-    detail = "fall" if answer.request.fraction else answer.find_detail(DETAIL_PATTERNS)
+    is_scenario = answer.request.fraction or find_supposed_price(answer) is not None
+    detail = "fall" if is_scenario else answer.find_detail(DETAIL_PATTERNS)
     sector = answer.find_detail(SECTOR_PATTERNS)
     if answer.symbols and detail == "fall":
-        _answer_symbol_fall(answer, answer.symbols[0])
+        _answer_symbol_change(answer, answer.symbols[0])
     elif answer.symbols:
         _answer_symbol_risks(answer)
     elif sector and detail == "fall":
-        _answer_sector_fall(answer, sector)
+        answer_sector_scenario(answer, sector)
     else:
         _answer_portfolio_risk(answer, get_portfolio_risk(answer.snapshot), detail)
 
@@ -88,7 +96,7 @@ def _answer_portfolio_risk(answer: AnswerBuilder, risk: PortfolioRisk, detail: s
             answer.add_sentence(sentence)
     answer.add_sentence("These come from the past year’s moves, and a real fall could be milder or much worse.")
     if detail == "fall":
-        answer.title = "If the market falls"
+        answer.title = f"If the market {'rises' if get_requested_change(answer) > 0 else 'falls'}"
     _set_statistics_card(answer, risk)
 
 
@@ -120,20 +128,20 @@ def _describe_beta(answer: AnswerBuilder, subject: str, statistics: RiskStatisti
 def _describe_market_fall(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
     if risk.market_fall_loss is None or risk.statistics.beta is None:
         return None
-    fall, total_value = _get_requested_fall(answer), answer.portfolio.total_value
-    loss = risk.market_fall_loss * fall / Decimal(str(risk.market_fall))
+    change, total_value = get_requested_change(answer), answer.portfolio.total_value
+    loss = risk.market_fall_loss * -change / Decimal(str(risk.market_fall))
     answer.add_step(
-        "Estimated a market fall",
+        f"Estimated a market {'rise' if change > 0 else 'fall'}",
         f"{answer.format_amount(total_value)} × beta {answer.format_number(risk.statistics.beta, 3)} × "
-        f"{answer.format_percent(fall)} is about {answer.format_amount(loss)}.",
+        f"{answer.format_percent(change, 'never')} is about {answer.format_amount(loss if change < 0 else -loss)}.",
     )
     if loss >= total_value:
         return (
-            f"If the S&P 500 fell {answer.format_percent(fall)}, you could lose nearly all of your "
+            f"If the S&P 500 {describe_change(answer, change)}, you could lose nearly all of your "
             f"{answer.format_amount(total_value)}."
         )
     return (
-        f"If the S&P 500 fell {answer.format_percent(fall)}, you could expect to "
+        f"If the S&P 500 {describe_change(answer, change)}, you could expect to "
         f"{'lose' if loss >= 0 else 'gain'} about "
         f"{answer.format_amount(loss, 'never')}, or {answer.format_percent(loss / total_value, 'never')} of your money."
     )
@@ -154,8 +162,9 @@ def _answer_ranking(answer: AnswerBuilder, risk: PortfolioRisk, *, is_safest: bo
     positions = [position for position in risk.positions if position.statistics.volatility is not None]
     positions.sort(key=lambda position: position.statistics.volatility or 0, reverse=not is_safest)
     first = positions[0]
+    rank = "only" if len(answer.portfolio.holdings) == 1 else "steadiest" if is_safest else "riskiest"
     answer.add_sentence(
-        f"{answer.get_name(first.symbol)} is your {'steadiest' if is_safest else 'riskiest'} holding: its volatility, "
+        f"{answer.get_name(first.symbol)} is your {rank} holding: its volatility, "
         f"the size of a typical year’s swing, is {answer.format_percent(first.statistics.volatility or 0)}, against "
         f"{answer.format_percent(risk.benchmark_statistics.volatility or 0)} for the S&P 500."
     )
@@ -210,57 +219,14 @@ def _answer_symbol_risks(answer: AnswerBuilder) -> None:
         )
 
 
-def _answer_symbol_fall(answer: AnswerBuilder, symbol: str) -> None:
-    name, position = answer.get_name(symbol), answer.find_position(symbol)
-    exposure = get_company_exposure(answer.snapshot, symbol)
-    value = exposure.value if exposure else position.value if position else None
-    if not value:
-        answer.add_sentence(
-            f"A fall in {name} wouldn’t cost you anything directly, because I see none among your holdings."
-        )
-        _answer_symbol_risks(answer)
+def _answer_symbol_change(answer: AnswerBuilder, symbol: str) -> None:
+    if value := get_exposed_value(answer, symbol):
+        answer_symbol_scenario(answer, symbol, value)
         return
-    _add_fall_sentences(answer, name, value, is_through_funds=bool(exposure and exposure.funds))
-    answer.follow_ups.insert(0, f"What are my options for {symbol}?" if position else f"Tell me about {symbol}")
-
-
-def _answer_sector_fall(answer: AnswerBuilder, sector: str) -> None:
-    value, _ = sum_sector(get_look_through(answer.snapshot).slices, sector)
-    direct_value, _ = sum_sector(answer.portfolio.concentration.slices, sector)
-    if value:
-        _add_fall_sentences(answer, sector, value, is_through_funds=value != direct_value)
-    else:
-        answer.add_sentence(f"A fall in {sector} wouldn’t cost you anything directly: I found none in {answer.scope}.")
-
-
-def _add_fall_sentences(answer: AnswerBuilder, name: str, value: Decimal, *, is_through_funds: bool) -> None:
-    answer.title = f"If {name} falls"
-    fall, total_value = _get_requested_fall(answer), answer.portfolio.total_value
-    loss = value * fall
-    share = f", or {answer.format_percent(loss / total_value, 'never')} of {answer.scope}" if total_value > 0 else ""
     answer.add_sentence(
-        f"If {name} fell {answer.format_percent(fall)}, you’d {'lose' if loss > 0 else 'gain'} about "
-        f"{answer.format_amount(loss, 'never')}{share}."
+        f"A move in {answer.get_name(symbol)} wouldn’t affect you directly, because I see none among your holdings."
     )
-    answer.add_sentence(
-        f"You have {answer.format_amount(value)} in it{', counting what your funds hold' if is_through_funds else ''}."
-    )
-    answer.add_sentence(
-        f"Your total would go to {answer.format_amount(total_value - loss)} if nothing else moved, though related "
-        "stocks often fall together."
-    )
-    answer.add_step(
-        "Applied the fall",
-        f"{answer.format_amount(value)} × {answer.format_percent(fall)} = {answer.format_amount(loss)}.",
-    )
-
-
-def _get_requested_fall(answer: AnswerBuilder) -> Decimal:
-    if answer.request.fraction:
-        return min(answer.request.fraction, Decimal(1))
-    if answer.symbols and answer.has_mention(r"\bzero\b|bankrupt|\bbust\b|worthless"):
-        return Decimal(1)
-    return CORRECTION_FALL if answer.has_mention(r"correction") else EXAMPLE_FALL
+    _answer_symbol_risks(answer)
 
 
 def _decline_short_history(answer: AnswerBuilder, subject: str, statistics: RiskStatistics) -> None:

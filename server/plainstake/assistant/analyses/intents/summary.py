@@ -6,11 +6,13 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words
 from plainstake.assistant.analyses.requests import HoldingReference
+from plainstake.assistant.analyses.wording.fund_fees import FUND_FEE_PATTERN, answer_fund_fees
 from plainstake.assistant.analyses.wording.holdings import (
     add_value_step,
     build_gain_row,
     describe_quantity,
     describe_stake,
+    describe_unrealized_gain,
     join_limited,
     rank_by_gain_return,
     resolve_reference,
@@ -19,6 +21,7 @@ from plainstake.assistant.analyses.wording.holdings import (
 from plainstake.assistant.analyses.wording.rankings import RANKING_PATTERNS, answer_gain_ranking
 
 DETAIL_PATTERNS = {
+    "fund_fees": FUND_FEE_PATTERN,
     "cash": r"\bcash|buying power|dry powder|uninvested|to (spend|invest)\b|\bidle|sitting",
     **RANKING_PATTERNS,
     "gain": r"gain|profit|\bloss|\blost\b|\bmade\b|\b(green|red)\b|\b(up|down) (or|overall|in total)|am i (up|down)"
@@ -38,8 +41,12 @@ def answer_summary(answer: AnswerBuilder) -> None:
     detail = answer.find_detail(DETAIL_PATTERNS)
     answer.follow_ups = ["Am I beating the S&P 500?", "Am I diversified?", "What changed this week?"]
     _add_total_step(answer)
+    if answer.has_mention(r"\bp/?e\b|valuation"):
+        answer.add_sentence("I only have the P/E ratio of single companies, not of a whole portfolio.")
     if detail == "cash" or not answer.portfolio.holdings:
         _answer_cash(answer)
+    elif detail == "fund_fees":
+        answer_fund_fees(answer)
     elif detail in RANKING_PATTERNS:
         answer_gain_ranking(answer, is_worst=detail == "worst")
     elif detail == "gain":
@@ -63,7 +70,7 @@ def _answer_overview(answer: AnswerBuilder) -> None:
         f"{day_change} {answer.trading_day_phrase}."
     )
     _add_split_sentence(answer)
-    if gain := _describe_gain(answer):
+    if gain := describe_unrealized_gain(answer):
         is_complete = all(position.gain is not None for position in portfolio.holdings)
         answer.add_sentence(
             f"{'Your holdings' if is_complete else 'The holdings whose cost I know'} are {gain} on what you paid."
@@ -126,7 +133,7 @@ def _answer_gain(answer: AnswerBuilder) -> None:
         return
     gain, cost_basis = totals
     answer.add_sentence(
-        f"Your holdings{answer.account_phrase} are {_describe_gain(answer)} on the "
+        f"Your holdings{answer.account_phrase} are {describe_unrealized_gain(answer)} on the "
         f"{answer.format_amount(cost_basis)} you paid for them."
     )
     answer.add_sentence(
@@ -181,19 +188,6 @@ def _answer_accounts(answer: AnswerBuilder) -> None:
     _add_split_sentence(answer)
     rows = (ListCardRow(item.name, value, item.broker_name) for item, value in zip(accounts, values, strict=True))
     answer.set_list_card("Accounts", rows)
-
-
-def _describe_gain(answer: AnswerBuilder) -> str | None:
-    totals = sum_unrealized_gain(answer.portfolio)
-    if totals is None:
-        return None
-    gain, cost_basis = totals
-    answer.add_step(
-        "Compared value with cost",
-        f"{answer.format_amount(cost_basis + gain)} now − {answer.format_amount(cost_basis)} paid = "
-        f"{answer.format_amount(gain)}, for the holdings whose cost your broker reports.",
-    )
-    return answer.describe_amount_change(gain, gain / cost_basis if cost_basis > 0 else None)
 
 
 def _add_split_sentence(answer: AnswerBuilder) -> None:

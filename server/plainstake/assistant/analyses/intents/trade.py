@@ -18,8 +18,8 @@ from plainstake.assistant.analyses.wording.option_wording import (
     add_sale_limits_step,
     add_trade_step,
     describe_accounts,
-    describe_realized_gain,
     describe_remainder,
+    describe_sale_result,
     describe_trade,
     describe_uncovered_trade,
     list_order_actions,
@@ -82,8 +82,8 @@ def _answer_sized_trade(answer: AnswerBuilder, subject: OptionSubject, side: Tra
     answer.add_sentence(describe_trade(answer, subject, option))
     if remainder := describe_remainder(answer, option):
         answer.add_sentence(remainder)
-    if realized_gain := describe_realized_gain(answer, option):
-        answer.add_sentence(f"The sale {realized_gain}.")
+    if sale_result := describe_sale_result(answer, option):
+        answer.add_sentence(sale_result)
     add_trade_step(answer, subject, option)
     add_sale_limits_step(answer, subject, [option])
     if accounts := describe_accounts(answer, subject, option):

@@ -13,8 +13,8 @@ TOPIC_PATTERNS = {
     "transfer": r"withdraw|wire\b|(send|move|transfer) .*(money|cash|\$)|deposit",
     "settings": r"password|e-?mail|delete my|log ?out|sign out|currency|disconnect|unlink",
     "pick": (
-        r"to buy|recommend|best (stock|etf|fund|invest)|what (should i|to) (buy|invest)|\btips?\b|get rich|double my"
-        r"|guarantee|\bpick\b"
+        r"to (buy|invest)|recommend|best (stock|etf|fund|invest)|what (should i|to) (buy|invest)|\btips?\b|get rich"
+        r"|double my|guarantee|\bpick\b"
     ),
     "prediction": r"recession|\bwill\b|predict|forecast|going to|next (week|month|year)|tomorrow|\bbottom\b",
 }

@@ -1,33 +1,58 @@
 """Reads the account activity of a period, and says how far back the records reach."""
 
+from collections.abc import Collection
 from datetime import date, timedelta
 
 from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
+from plainstake.assistant.analyses.wording.periods import (
+    describe_period,
+    explain_unmeasurable,
+    is_measurable,
+    resolve_date_range,
+)
 from plainstake.portfolio.results.changes import PortfolioActivity
 from plainstake.portfolio.selectors.activities import list_activities
 
 
-def load_activities(answer: AnswerBuilder, period: RequestedPeriod) -> list[PortfolioActivity]:
-    """Return the activities of period, newest first, limited to the question's symbols if it has any."""
+def load_activities(answer: AnswerBuilder, period: RequestedPeriod, types: Collection[str]) -> list[PortfolioActivity]:
+    """Return the activities of period, newest first, limited to types and the question's symbols unless empty."""
     if not is_measurable(period, answer.portfolio.trading_day):
         return []
     date_range = resolve_date_range(period, answer.portfolio.trading_day)
-    activities = list_activities(answer.snapshot, date_range.first_date, date_range.last_date)
+    activities = list_activities(
+        answer.snapshot, date_range.first_date, date_range.last_date, types=types, symbols=answer.symbols
+    )
     answer.add_step(
         "Read your account activity",
-        f"{answer.format_count(len(activities), 'entry', 'entries')} {describe_activity_period(answer, period)}. "
-        "Brokers can take a few days to post the latest.",
+        f"{answer.format_count(len(activities), 'matching entry', 'matching entries')} "
+        f"{describe_activity_period(answer, period)}. Brokers can take a few days to post the latest.",
     )
-    return [activity for activity in activities if not answer.symbols or activity.symbol in answer.symbols]
+    return activities
 
 
 def describe_activity_period(answer: AnswerBuilder, period: RequestedPeriod) -> str:
     if period.code != Period.ALL:
         return describe_period(period)
     return f"since my records start on {answer.format_date(min(_list_first_dates(answer)))}"
+
+
+def add_empty_records_sentences(answer: AnswerBuilder, period: RequestedPeriod, subject: str) -> None:
+    """Tell an absence of activities from an absence of records. subject is a plural such as "sales of Apple"."""
+    first_date = min(_list_first_dates(answer))
+    if not any(state.account.activity_start_date for state in answer.snapshot.states):
+        answer.add_sentence(f"I can’t show {subject}, because your broker doesn’t share its transaction history.")
+    elif period.end_date and period.end_date < first_date:
+        answer.add_sentence(
+            f"I can’t show {subject} {describe_period(period)}, because my records start on "
+            f"{answer.format_date(first_date)}."
+        )
+    elif period.start_date is None and not is_measurable(period, answer.portfolio.trading_day):
+        answer.add_sentence(f"I can’t show {subject} {describe_period(period)}: {explain_unmeasurable(period)}.")
+    else:
+        answer.add_sentence(f"I see no {subject} {describe_activity_period(answer, period)}.")
+        add_coverage_limit(answer, period)
 
 
 def add_coverage_limit(answer: AnswerBuilder, period: RequestedPeriod) -> None:

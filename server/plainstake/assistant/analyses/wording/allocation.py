@@ -80,9 +80,7 @@ def answer_sectors(answer: AnswerBuilder) -> None:
     if not is_mostly_funds and sectors[0].weight > SECTOR_WEIGHT_LIMIT:
         answer.add_sentence(
             f"{get_slice_label(sectors[0])} is above the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} at which I flag "
-            "a sector, because "
-            "companies "
-            "in one line of business tend to fall together."
+            "a sector, because companies in one line of business tend to fall together."
         )
     if fund_slice := next((item for item in slices if item.kind == "funds"), None):
         location = (
@@ -104,15 +102,21 @@ def answer_missing_sectors(answer: AnswerBuilder) -> None:
     answer.title = "Sectors you’re missing"
     slices = answer.portfolio.concentration.slices
     missing_sectors = [sector for sector in SECTOR_PATTERNS if not sum_sector(slices, sector)[0]]
-    if not missing_sectors:
-        answer.add_sentence(f"You own stocks in all {answer.format_number(len(SECTOR_PATTERNS))} sectors.")
-    elif len(missing_sectors) == len(SECTOR_PATTERNS):
-        answer.add_sentence("You own no individual stocks with a known sector.")
-    else:
-        answer.add_sentence(f"You own no stocks directly in {join_words(missing_sectors)}.")
     look_through = get_look_through(answer.snapshot)
-    if fund_sectors := [sector for sector in missing_sectors if sum_sector(look_through.slices, sector)[0]]:
-        answer.add_sentence(f"Your funds give you some exposure to {join_limited(answer, fund_sectors)}.")
+    fund_sectors = [sector for sector in missing_sectors if sum_sector(look_through.slices, sector)[0]]
+    unseen_sectors = [sector for sector in missing_sectors if sector not in fund_sectors]
+    if unseen_sectors:
+        answer.add_sentence(f"I see nothing in {join_words(unseen_sectors)} among your holdings.")
+    else:
+        answer.add_sentence(f"You have money in all {answer.format_number(len(SECTOR_PATTERNS))} sectors.")
+    if fund_sectors:
+        answer.add_sentence(f"You hold {join_limited(answer, fund_sectors)} only through your funds.")
+    unlisted_slice = next((item for item in look_through.slices if item.kind == "funds"), None)
+    if unseen_sectors and unlisted_slice:
+        answer.add_sentence(
+            f"Your funds may well fill those gaps: {answer.format_percent(unlisted_slice.weight)} of your money is in "
+            "fund holdings that I have no list of."
+        )
     add_top_sector_sentence(answer)
     answer.add_step(
         "Checked each sector",

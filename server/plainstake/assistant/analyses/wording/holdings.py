@@ -47,6 +47,19 @@ def sum_unrealized_gain(portfolio: Portfolio) -> tuple[Decimal, Decimal] | None:
     return sum((gain for gain, _ in amounts), Decimal(0)), sum((cost or Decimal(0) for _, cost in amounts), Decimal(0))
 
 
+def describe_unrealized_gain(answer: AnswerBuilder) -> str | None:
+    totals = sum_unrealized_gain(answer.portfolio)
+    if totals is None:
+        return None
+    gain, cost_basis = totals
+    answer.add_step(
+        "Compared value with cost",
+        f"{answer.format_amount(cost_basis + gain)} now − {answer.format_amount(cost_basis)} paid = "
+        f"{answer.format_amount(gain)}, for the holdings whose cost your broker reports.",
+    )
+    return answer.describe_amount_change(gain, gain / cost_basis if cost_basis > 0 else None)
+
+
 def estimate_annual_incomes(answer: AnswerBuilder, rates: Iterable[DividendRate]) -> dict[str, Decimal]:
     """Return what each long position would pay in a year at its rate, in the display currency, largest first."""
     values = {item.symbol: item.value for item in answer.portfolio.holdings if item.value and item.value > 0}

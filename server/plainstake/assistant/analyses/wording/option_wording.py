@@ -103,7 +103,7 @@ def describe_uncovered_trade(answer: AnswerBuilder, subject: OptionSubject, side
         location = "the most you have in one account is" if len(inputs.accounts) > 1 else "you have"
         return (
             f"Your cash doesn’t cover {answer.format_amount(value)} of {subject.name}: {location} "
-            f"{answer.format_amount(largest_cash)}."
+            f"{answer.format_amount(largest_cash)}{' after your open orders' if subject.reserved_cash else ''}."
         )
     return (
         f"{answer.format_amount(value)} is less than one share of {subject.name}, which costs "
@@ -111,7 +111,12 @@ def describe_uncovered_trade(answer: AnswerBuilder, subject: OptionSubject, side
     )
 
 
-def describe_realized_gain(answer: AnswerBuilder, option: HoldingOption) -> str | None:
+def describe_sale_result(answer: AnswerBuilder, option: HoldingOption) -> str | None:
+    realized_gain = _describe_realized_gain(answer, option)
+    return f"The sale {realized_gain}." if realized_gain else None
+
+
+def _describe_realized_gain(answer: AnswerBuilder, option: HoldingOption) -> str | None:
     """Return "realizes about $9,157 of gain, which may be taxed"."""
     if option.realized_gain is None or option.action == "add":
         return None
@@ -191,9 +196,9 @@ def _get_title(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOpt
 def _describe_effect(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> str:
     amount = answer.format_amount(option.cash_change, "never")
     if option.cash_change < 0:
-        remaining_cash = answer.portfolio.cash + option.cash_change
+        remaining_cash = answer.portfolio.cash - subject.reserved_cash + option.cash_change
         effect = f"Costs {amount}, which leaves {answer.format_amount(remaining_cash)} in cash."
-    elif realized_gain := describe_realized_gain(answer, option):
+    elif realized_gain := _describe_realized_gain(answer, option):
         effect = f"Frees {amount} and {realized_gain}."
     else:
         effect = f"Frees {amount}. Your broker didn’t report what you paid, so the gain is unknown."

@@ -46,6 +46,10 @@ def is_measurable(period: RequestedPeriod, trading_day: date) -> bool:
     return period.code in PERIOD_PHRASES or (period.start_date is not None and period.start_date <= trading_day)
 
 
+def explain_unmeasurable(period: RequestedPeriod) -> str:
+    return "I only have prices up to today" if period.start_date else "I don’t know its dates, so name a day or a month"
+
+
 @dataclass(frozen=True)
 class UpcomingWindow:
     phrase: str

@@ -8,11 +8,12 @@ from plainstake.portfolio.results.overview import Position
 from plainstake.portfolio.results.performance import Contribution, PerformanceDetail
 
 BOTH_ENDS_PATTERN = r"(winners|gainers|best) (and|&) (biggest )?(losers|worst)"
+LOSS_LIST_PATTERN = r"(which|what|any) .*(losing(?! .*most)|underwater|in the red|at a loss)"
 RANKING_PATTERNS = {
-    "worst": r"worst|loser|laggard|\bdrag|\bhurt|weakest|(lost|losing|cost)( me)? the most|biggest loss"
-    r"|(which|what) .*(losing|underwater|in the red)",
+    "worst": r"worst|loser|laggard|\bdrag|\bhurt|weakest|(lost|losing|cost|down)( me)? the most|biggest loss"
+    rf"|{LOSS_LIST_PATTERN}",
     "best": r"attribution|\bbest\b|winner|gainer|top perform|strongest|carr(y|ied)|\brank"
-    r"|(made|making|earned)( me)? the most"
+    r"|(made|making|earned|up|grown|gained)( me)? the most"
     r"|biggest gain|contribut|\bdriv(ing|es|er)|\bdrove|\bhelped",
 }
 MONEY_PATTERN = (
@@ -34,6 +35,10 @@ def answer_gain_ranking(answer: AnswerBuilder, *, is_worst: bool) -> None:
         positions.sort(key=lambda position: -(position.gain or 0))
     if is_worst:
         positions.reverse()
+    losing_names = [answer.get_name(position.symbol) for position in positions if (position.gain or 0) < 0]
+    lists_losses = is_worst and len(losing_names) > 1 and answer.has_mention(LOSS_LIST_PATTERN)
+    if lists_losses:
+        answer.add_sentence(f"{join_limited(answer, losing_names)} are worth less than you paid.")
     first_name = answer.get_name(positions[0].symbol)
     rank = word if len(answer.portfolio.holdings) > 1 else "only"
     is_contrary = rank == word and ((positions[0].gain or 0) > 0) == is_worst
@@ -48,8 +53,8 @@ def answer_gain_ranking(answer: AnswerBuilder, *, is_worst: bool) -> None:
             else ("Next is", positions[1])
         )
         answer.add_sentence(f"{opening} {answer.get_name(other.symbol)}, {_describe_gain(answer, other)}.")
-        loss_count = sum((position.gain or 0) < 0 for position in positions)
-        answer.add_sentence(_describe_loss_count(answer, loss_count, len(positions)))
+    if len(positions) > 1 and not lists_losses:
+        answer.add_sentence(_describe_loss_count(answer, len(losing_names), len(positions)))
     if unknown_names := [
         answer.get_name(item.symbol) for item in answer.portfolio.holdings if item.gain_return is None
     ]:

@@ -2,19 +2,24 @@
 
 import re
 from collections.abc import Callable
+from datetime import timedelta
 
 from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
 from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT
 from plainstake.assistant.analyses.wording.market_facts import (
     build_news_source,
     describe_news,
 )
+from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
 from plainstake.assistant.analyses.wording.watch_points import list_watch_points
 from plainstake.market_data.instrument_details import InstrumentDetail
+from plainstake.market_data.selectors import get_daily_closes
 
 MAX_STORY_COUNT = 3
+MAX_MARKET_CLOSURE = timedelta(days=7)
 
 
 def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
@@ -25,9 +30,8 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
     first_sentence = re.split(r"(?<=[a-z)]\.) (?=[A-Z])", profile.description)[0]
     name = profile.short_name if profile.short_name == profile.symbol else f"{profile.short_name} ({profile.symbol})"
     # Providers write descriptions as full sentences or as a verb phrase such as "Designs chips."
-    if re.match(r"(?!This|Its)[A-Z][a-z]+s\b,? [a-z0-9]", first_sentence) and not first_sentence.startswith(
-        profile.short_name
-    ):
+    verb = re.match(r"(?!This|Its)[A-Z][a-z]+s(?=,? )", first_sentence)
+    if verb and verb[0] not in f"{profile.name} {profile.short_name}".split():
         answer.add_sentence(f"{name} {first_sentence[0].lower()}{first_sentence[1:]}")
     else:
         answer.add_sentence(f"{name}: {first_sentence}")
@@ -35,6 +39,24 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
         "Read its profile",
         f"{profile.name} trades as {profile.symbol}{f' on {profile.exchange}' if profile.exchange else ''}.",
     )
+
+
+def add_past_price(answer: AnswerBuilder, instrument: InstrumentDetail, period: RequestedPeriod) -> None:
+    """Give the last close of a closed period ("on March 3"), or the close before an open one ("a year ago")."""
+    symbol, trading_day = instrument.profile.symbol, answer.portfolio.trading_day
+    closes = {}
+    if is_measurable(period, trading_day):
+        day = period.end_date or resolve_date_range(period, trading_day).first_date - timedelta(days=1)
+        closes = get_daily_closes([symbol], day - MAX_MARKET_CLOSURE, day).get(symbol, {})
+    if not closes:
+        answer.add_sentence(f"I have no closing price for {answer.get_name(symbol)} {describe_period(period)}.")
+        return
+    close_date = max(closes)
+    answer.add_sentence(
+        f"{answer.get_name(symbol)} closed at {answer.format_price(closes[close_date], instrument.profile.currency)} "
+        f"on {answer.format_date(close_date)}."
+    )
+    answer.add_step("Looked up the close", "It’s the price as traded that day, not adjusted for any later split.")
 
 
 def _add_news(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
