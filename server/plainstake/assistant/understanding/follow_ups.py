@@ -20,8 +20,8 @@ CONNECTIVE_PATTERN = re.compile(
 )
 FILLER_TEXT = (
     "a about again also an and at bout but compared cool do during for hmm how i if in instead is it just me my n now "
-    "of ok okay on one only over please question same since so far stock that thanks the then thing to versus vs wat wbu "
-    "what with s account past last"
+    "of ok okay on one only over please question same since so far stock that thanks the then thing to versus vs "
+    "wat wbu what with s account past last"
 )
 FILLER_WORDS = frozenset(FILLER_TEXT.split())
 SIZE_PATTERN = re.compile(r"[\d$€£%.,]+k?|\b(?:half|all|third|quarter|shares?|percent|dollars|sold|bought|sell|buy)\b")
