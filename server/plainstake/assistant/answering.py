@@ -13,6 +13,7 @@ from plainstake.assistant.models import UNFINISHED_STATUSES, AnswerErrorCode, Me
 from plainstake.assistant.selectors import list_earlier_turns
 
 REQUEUE_DELAY = timedelta(seconds=5)
+RESTART_DELAY = timedelta(seconds=30)
 STALL_TIMEOUT = timedelta(seconds=45)
 
 logger = logging.getLogger(__name__)
@@ -36,6 +37,15 @@ def generate_answer(message_id: UUID) -> None:
         fail_answer(message, AnswerErrorCode.ASSISTANT_ERROR)
 
 
+def restart_interrupted_answers() -> None:
+    """Make the answers whose worker died pending again. The limit on their age allows one restart."""
+    now = timezone.now()
+    for message in Message.objects.filter(
+        status=MessageStatus.STREAMING, updated_at__lt=now - RESTART_DELAY, created_at__gt=now - 2 * RESTART_DELAY
+    ):
+        update_message(message, status=MessageStatus.PENDING)
+
+
 def list_unclaimed_answer_ids() -> list[UUID]:
     """Return the answers that have been pending for so long that their task may have been lost."""
     messages = Message.objects.filter(status=MessageStatus.PENDING, updated_at__lt=timezone.now() - REQUEUE_DELAY)
@@ -43,7 +53,7 @@ def list_unclaimed_answer_ids() -> list[UUID]:
 
 
 def fail_answers_without_progress() -> None:
-    """Fail the answers that no worker claimed or whose worker died."""
+    """Fail the answers that neither a new task nor a restart has advanced."""
     stalled_messages = Message.objects.filter(
         status__in=UNFINISHED_STATUSES, updated_at__lt=timezone.now() - STALL_TIMEOUT
     )

@@ -6,7 +6,12 @@ from celery import shared_task
 from celery.signals import worker_init
 
 from plainstake.alerts.recaps import fire_due_recaps
-from plainstake.assistant.answering import fail_answers_without_progress, generate_answer, list_unclaimed_answer_ids
+from plainstake.assistant.answering import (
+    fail_answers_without_progress,
+    generate_answer,
+    list_unclaimed_answer_ids,
+    restart_interrupted_answers,
+)
 from plainstake.assistant.interface import get_assistant
 from plainstake.assistant.recaps import create_recap
 
@@ -20,6 +25,7 @@ def answer_question(message_id: str) -> None:
 
 @shared_task
 def requeue_pending_answers() -> None:
+    restart_interrupted_answers()
     for message_id in list_unclaimed_answer_ids():
         answer_question.delay(str(message_id))
 

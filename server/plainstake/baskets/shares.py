@@ -23,7 +23,10 @@ ItemKey = tuple[UUID, str]
 
 @dataclass(frozen=True)
 class AccountShares:
-    """filled_quantities and open_quantities are signed sums over each basket's own orders."""
+    """filled_quantities and open_quantities are signed sums over each basket's own orders.
+
+    remaining_quantities are the held shares less those of every basket, and can be negative while a fill is unsettled.
+    """
 
     state: TradingState
     trading_day: date
@@ -31,6 +34,7 @@ class AccountShares:
     assigned_quantities: dict[ItemKey, Decimal]
     filled_quantities: dict[ItemKey, Decimal]
     open_quantities: dict[ItemKey, Decimal]
+    remaining_quantities: dict[str, Decimal]
 
     def get_assigned_quantity(self, basket_id: UUID | None, symbol: str) -> Decimal:
         return self.assigned_quantities.get((basket_id, symbol), Decimal(0)) if basket_id else Decimal(0)
@@ -41,8 +45,7 @@ class AccountShares:
         return max(self.get_assigned_quantity(basket_id, symbol) + open_quantity, Decimal(0))
 
     def calculate_unassigned_quantity(self, symbol: str) -> Decimal:
-        assigned_total = sum(quantity for key, quantity in self.assigned_quantities.items() if key[1] == symbol)
-        return max(self.state.held_quantities.get(symbol, Decimal(0)) - assigned_total, Decimal(0))
+        return max(self.remaining_quantities.get(symbol, Decimal(0)), Decimal(0))
 
     def calculate_assignable_quantity(self, basket_id: UUID | None, symbol: str) -> Decimal:
         return self.get_assigned_quantity(basket_id, symbol) + self.calculate_unassigned_quantity(symbol)
@@ -72,16 +75,22 @@ def load_account_shares(account: Account) -> AccountShares:
             quantity = min(quantity, remaining_quantities[item.symbol])
         assigned_quantities[key] = max(quantity, Decimal(0))
         remaining_quantities[item.symbol] -= assigned_quantities[key]
-    return AccountShares(state, trading_day, items, assigned_quantities, filled_quantities, open_quantities)
+    return AccountShares(
+        state, trading_day, items, assigned_quantities, filled_quantities, open_quantities, remaining_quantities
+    )
 
 
 def store_account_shares(shares: AccountShares) -> None:
     """Make caps permanent, so that shares bought later outside a basket stay outside it. Needs the account's lock."""
+    changed_items = []
     for item in shares.items:
-        item.assigned_quantity = shares.get_assigned_quantity(item.basket_id, item.symbol)
-        item.applied_fill_quantity = shares.filled_quantities.get((item.basket_id, item.symbol), Decimal(0))
-        item.assigned_on = shares.trading_day
-    BasketItem.objects.bulk_update(shares.items, ["assigned_quantity", "applied_fill_quantity", "assigned_on"])
+        assigned_quantity = shares.get_assigned_quantity(item.basket_id, item.symbol)
+        filled_quantity = shares.filled_quantities.get((item.basket_id, item.symbol), Decimal(0))
+        if (item.assigned_quantity, item.applied_fill_quantity) != (assigned_quantity, filled_quantity):
+            item.assigned_quantity, item.applied_fill_quantity = assigned_quantity, filled_quantity
+            changed_items.append(item)
+    BasketItem.objects.bulk_update(changed_items, ["assigned_quantity", "applied_fill_quantity"])
+    BasketItem.objects.filter(id__in=[item.id for item in shares.items]).update(assigned_on=shares.trading_day)
     account = shares.state.account
     Basket.objects.filter(account=account).update(shares_settled_at=account.connection.last_sync_at)
 

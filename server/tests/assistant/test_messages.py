@@ -10,7 +10,7 @@ from django.utils import timezone
 from redis import RedisError
 
 from plainstake.assistant.answer import DISCLAIMER
-from plainstake.assistant.answering import REQUEUE_DELAY, STALL_TIMEOUT
+from plainstake.assistant.answering import REQUEUE_DELAY, RESTART_DELAY, STALL_TIMEOUT
 from plainstake.assistant.interface import AssistantTimeoutError
 from plainstake.assistant.models import Message
 from plainstake.assistant.services import store_question
@@ -165,6 +165,16 @@ def test_answer_that_a_redis_outage_interrupts_is_pending_again(ask_question, st
     stub_assistant.after_first_update = Mock(side_effect=RedisError)
 
     assert ask_question("why?")["status"] == "pending"
+
+
+@pytest.mark.parametrize(("delay_count", "expected_status"), [(0.9, "streaming"), (1.1, "pending"), (2.1, "streaming")])
+def test_answer_whose_worker_died_is_restarted_once(pending_answer, delay_count, expected_status):
+    Message.objects.filter(id=pending_answer.id).update(status="streaming")
+
+    with time_machine.travel(pending_answer.updated_at + delay_count * RESTART_DELAY):
+        requeue_pending_answers()
+
+    assert Message.objects.get(id=pending_answer.id).status == expected_status
 
 
 def test_late_worker_does_not_overwrite_a_stalled_answer(ask_question, stub_assistant):
