@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/global/ConfirmSheet';
+import { MutationSheet } from '@/components/global/MutationSheet';
+import { useToast } from '@/components/global/Toast';
 import { formatAlertTitle } from '@/formatting/alerts';
+import { useDeleteAlertMutation } from '@/hooks/alerts/alerts';
 import type { AlertSummary } from '@/services/api/generated';
-
-import { useAlertActions } from './useAlertActions';
 
 interface DeleteAlertSheetProps {
   alert: AlertSummary;
@@ -17,24 +17,24 @@ interface DeleteAlertSheetProps {
 
 export function DeleteAlertSheet({ alert, isOpen, onClose, onDeleted }: DeleteAlertSheetProps): ReactElement {
   const { t } = useTranslation('alerts');
-  const { deleteAlert, isPending } = useAlertActions();
+  const showToast = useToast();
+  const deletion = useDeleteAlertMutation();
 
-  const confirmDeletion = async () => {
-    const isDeleted = await deleteAlert(alert.id);
-    onClose();
-    if (isDeleted) onDeleted?.();
-  };
+  function handleDeleted(): void {
+    showToast({ message: t('toasts.deleted') });
+    onDeleted?.();
+  }
 
   return (
-    <ConfirmSheet
+    <MutationSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t('deletion.title')}
       message={t('deletion.message', { title: formatAlertTitle(alert) })}
       confirmLabel={t('deletion.confirm')}
-      isDestructive
-      isLoading={isPending}
-      onConfirm={() => void confirmDeletion()}
+      mutation={deletion}
+      variables={{ path: { alert_id: alert.id } }}
+      onSuccess={handleDeleted}
     />
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { MutationSheet } from '@/components/global/MutationSheet';
 import { OptionSheet, type SheetOption } from '@/components/global/OptionSheet';
 import { useDeleteBasketMutation } from '@/hooks/ideas/baskets';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BasketDetail } from '@/services/api/generated';
-
-import { MutationSheet } from './MutationSheet';
 
 type MenuAction = 'Invest' | 'BasketShares' | 'BasketEditor' | 'delete';
 

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FieldError } from '@/components/base/FieldError';
 import { ListRow } from '@/components/base/ListRow';
 import { Section } from '@/components/base/Section';
+import { DeleteSection } from '@/components/global/DeleteSection';
 import { useDeletePlanMutation, usePlanStatusMutation } from '@/hooks/ideas/plans';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { RecurringPlanDetail } from '@/services/api/generated';
-
-import { MutationSheet } from './MutationSheet';
 
 export function PlanStatusSection({ basketId, plan }: { basketId: string; plan: RecurringPlanDetail }) {
   const { t } = useTranslation('ideas');
@@ -33,31 +31,16 @@ export function PlanStatusSection({ basketId, plan }: { basketId: string; plan: 
 }
 
 export function DeletePlanSection({ basketId, onDeleted }: { basketId: string; onDeleted: () => void }) {
-  const { t } = useTranslation(['ideas', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('ideas');
   const deletion = useDeletePlanMutation(basketId);
-  const confirmation = useDisclosure();
 
   return (
-    <>
-      <Section>
-        <ListRow
-          icon="delete"
-          isDestructive
-          title={t('plan.deletion.action')}
-          disabled={!isOnline}
-          onPress={confirmation.open}
-        />
-      </Section>
-      <MutationSheet
-        isOpen={confirmation.isOpen}
-        onClose={confirmation.close}
-        title={t('plan.deletion.title')}
-        message={t('plan.deletion.message')}
-        confirmLabel={t('common:actions.delete')}
-        mutation={deletion}
-        onSuccess={onDeleted}
-      />
-    </>
+    <DeleteSection
+      label={t('plan.deletion.action')}
+      title={t('plan.deletion.title')}
+      message={t('plan.deletion.message')}
+      mutation={deletion}
+      onSuccess={onDeleted}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
 import { Banner } from '@/components/global/Banner';
+import { MutationSheet } from '@/components/global/MutationSheet';
 import { useDiscardSecondStepMutation, useDraftRebalanceMutation } from '@/hooks/ideas/proposals';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -9,7 +10,6 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorMessage } from '@/services/api/errors';
 import type { RebalanceProposal } from '@/services/api/generated';
 
-import { MutationSheet } from './MutationSheet';
 import { CopyTradesButton } from './TradeList';
 
 export function RebalanceActions({ basketId, proposal }: { basketId: string; proposal: RebalanceProposal }) {

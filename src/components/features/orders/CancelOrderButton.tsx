@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
-import { Banner } from '@/components/global/Banner';
-import { ConfirmSheet } from '@/components/global/ConfirmSheet';
+import { MutationSheet } from '@/components/global/MutationSheet';
 import { useCancelOrderMutation } from '@/hooks/orders/orders';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage } from '@/services/api/errors';
 import type { OrderBatchDetail, OrderDetail } from '@/services/api/generated';
 
 import { isOpenOrder } from './orderText';
@@ -20,29 +18,21 @@ export function CancelOrderButton({ order, batch }: { order: OrderDetail; batch:
   const canCancel = isOpenOrder(order) && batch.account_id !== null;
   const messageKey = order.status === 'unknown' ? 'progress.cancel.unknownMessage' : 'progress.cancel.message';
 
-  const openSheet = () => {
-    mutation.reset();
-    sheet.open();
-  };
-
   return (
     <>
       {canCancel && (
-        <Button variant="outline" label={t('progress.cancel.action')} disabled={!isOnline} onPress={openSheet} />
+        <Button variant="outline" label={t('progress.cancel.action')} disabled={!isOnline} onPress={sheet.open} />
       )}
-      <ConfirmSheet
-        isDestructive
+      <MutationSheet
         isOpen={sheet.isOpen && canCancel}
         onClose={sheet.close}
         title={t('progress.cancel.title')}
         message={t(messageKey, { broker: batch.broker_name })}
         confirmLabel={t('progress.cancel.confirm')}
         cancelLabel={t('progress.cancel.keep')}
-        isLoading={mutation.isPending}
-        onConfirm={() => mutation.mutate({ path: { order_id: order.id } }, { onSuccess: sheet.close })}
-      >
-        {mutation.error && <Banner tone="error" message={getErrorMessage(mutation.error)} />}
-      </ConfirmSheet>
+        mutation={mutation}
+        variables={{ path: { order_id: order.id } }}
+      />
     </>
   );
 }
