@@ -37,6 +37,7 @@ def create_identity_token(request: HttpRequest) -> JsonResponse:
         "sub": body["email"],
         "email": body["email"],
         "email_verified": True,
+        "hd": body["email"].rpartition("@")[2],
         "nonce": body["nonce"],
     }
     id_token = jwt.encode(claims, jwt.Key.load(SIGNING_KEY, "RS256"), "RS256", headers={"kid": KEY_ID})

@@ -16,6 +16,7 @@ from plainstake.users.models import IdentityProvider
 
 KEY_SET_TIMEOUT_SECONDS = 5
 CLOCK_SKEW_SECONDS = 30
+GMAIL_SUFFIXES = ("@gmail.com", "@googlemail.com")
 
 
 @dataclass(frozen=True)
@@ -51,9 +52,18 @@ def verify_identity_token(*, provider: IdentityProvider, id_token: str, nonce: s
     remaining_seconds = int(claims["exp"] - time.time()) + CLOCK_SKEW_SECONDS
     if not shared_cache.add(f"identity_nonce:{nonce_hash}", True, remaining_seconds):
         raise BadRequestError("identity_token_invalid", "The nonce was already used.")
+    return VerifiedIdentity(provider, claims["sub"], _get_verified_email(provider, claims))
+
+
+def _get_verified_email(provider: IdentityProvider, claims: dict[str, Any]) -> str | None:
     # Apple sends email_verified as either a boolean or a string.
-    is_email_verified = claims.get("email_verified") in (True, "true") and "email" in claims
-    return VerifiedIdentity(provider, claims["sub"], claims["email"].lower() if is_email_verified else None)
+    if claims.get("email_verified") not in (True, "true") or "email" not in claims:
+        return None
+    email: str = claims["email"].lower()
+    # Google is authoritative only for Gmail and Workspace (hd claim) addresses. Any other can have changed owner.
+    if provider == IdentityProvider.GOOGLE and not email.endswith(GMAIL_SUFFIXES) and not claims.get("hd"):
+        return None
+    return email
 
 
 def _decode_claims(provider: IdentityProvider, id_token: str) -> dict[str, Any]:

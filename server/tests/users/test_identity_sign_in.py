@@ -46,6 +46,7 @@ def sign_in(request, anonymous_client, settings, key_server_url):
             "sub": "subject",
             "email": "new@example.com",
             "email_verified": True,
+            "hd": "example.com",
             "nonce": hashlib.sha256(raw_nonce.encode()).hexdigest(),
             **claim_overrides,
         }
@@ -69,6 +70,18 @@ def test_verified_email_links_existing_user(sign_in, user):
 @pytest.mark.parametrize("email_verified", [False, "false", None])
 def test_unverified_email_does_not_link_existing_user(sign_in, user, email_verified):
     assert get_error(sign_in(email=user.email, email_verified=email_verified)) == (400, "identity_email_unverified")
+
+
+@pytest.mark.parametrize("sign_in", ["google"], indirect=True)
+def test_address_that_google_does_not_host_does_not_link_existing_user(sign_in, user):
+    assert get_error(sign_in(email=user.email, hd=None)) == (400, "identity_email_unverified")
+
+
+@pytest.mark.parametrize(
+    ("sign_in", "email"), [("google", "new@gmail.com"), ("apple", "new@example.com")], indirect=["sign_in"]
+)
+def test_gmail_and_apple_addresses_need_no_hosted_domain(sign_in, email):
+    assert sign_in(email=email, hd=None).status_code == 200
 
 
 def test_known_subject_signs_in_after_its_email_changed(sign_in):

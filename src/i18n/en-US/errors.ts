@@ -15,7 +15,7 @@ export const errors = {
   code_expired: 'That code has expired or was already used. Send a new one.',
   code_attempts_exceeded: 'Too many wrong tries. Send a new code.',
   identity_token_invalid: 'We couldn’t confirm that sign-in. Try again, or use your e-mail.',
-  identity_email_unverified: 'That account has no verified address. Use your e-mail instead.',
+  identity_email_unverified: 'We can’t confirm that account’s address. Sign in with an e-mail code instead.',
   identity_provider_disabled: 'That way to sign in is turned off. Use your e-mail instead.',
   identity_provider_unavailable: 'That sign-in service isn’t answering. Try again, or use your e-mail.',
   currency_unavailable: 'We have no exchange rate for that currency right now.',

@@ -45,6 +45,14 @@ it("asks Apple to post the ID token to the server's callback", async () => {
   });
 });
 
+it("percent-encodes the space in Apple's response type", async () => {
+  stubRedirect((state) => `id_token=apple-token&state=${state}`);
+
+  await apple?.requestIdToken('hashed-nonce');
+
+  expect(jest.mocked(openAuthSessionAsync).mock.lastCall?.[0]).toContain('response_type=code%20id_token');
+});
+
 it('rejects a response with another state', async () => {
   stubRedirect(() => 'id_token=apple-token&state=other');
 

@@ -33,7 +33,9 @@ function createAppleProvider(clientId: string, apiUrl: string): IdentityProvider
         usePKCE: false,
         extraParams: { nonce: hashedNonce, response_mode: 'form_post' },
       });
-      const result = await openAuthSessionAsync(await request.makeAuthUrlAsync(APPLE_DISCOVERY), APPLE_RETURN_URL);
+      // AuthRequest encodes a space as "+", which Apple's native sign-in sheet does not decode.
+      const url = (await request.makeAuthUrlAsync(APPLE_DISCOVERY)).replaceAll('+', '%20');
+      const result = await openAuthSessionAsync(url, APPLE_RETURN_URL);
       return result.type === 'success' ? getResponseParameter(request.parseReturnUrl(result.url), 'id_token') : null;
     },
   };
