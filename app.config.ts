@@ -39,14 +39,15 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' }],
     ['expo-local-authentication', { faceIDPermission: 'Plainstake uses Face ID to confirm your orders.' }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    // Its backup rules also keep the offline cache out of Android's device-to-device transfer, which ignores allowBackup.
+    'expo-secure-store',
     'expo-font',
     'expo-localization',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
   ],
   extra: {
-    apiUrl: process.env.API_URL,
+    apiUrl: process.env.API_URL?.replace(/\/$/, ''),
     bugsnagApiKey: process.env.BUGSNAG_API_KEY,
     appleClientId: process.env.APPLE_CLIENT_ID,
     googleIosClientId: process.env.GOOGLE_IOS_CLIENT_ID,
