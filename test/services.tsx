@@ -10,11 +10,15 @@ export type FakeServices = jest.MockedObjectDeep<Omit<DeviceServices, 'HostedLog
 /** Every function is a `jest.fn`. The two views expose their props to `fireEvent`. */
 export function createFakeServices(storedSession: StoredSession | null = TEST_SESSION): FakeServices {
   const createListenerMock = () => jest.fn(() => () => {});
+  let pendingSignOut: string | null = null;
   const services: DeviceServices = {
     tokenStorage: {
       loadSession: jest.fn(async () => storedSession),
       saveSession: jest.fn(async (session) => void (storedSession = session)),
       clearSession: jest.fn(async () => void (storedSession = null)),
+      loadPendingSignOut: jest.fn(async () => pendingSignOut),
+      savePendingSignOut: jest.fn(async (refreshToken) => void (pendingSignOut = refreshToken)),
+      clearPendingSignOut: jest.fn(async () => void (pendingSignOut = null)),
     },
     deviceAuthentication: { authenticate: jest.fn().mockResolvedValue('success') },
     notifications: {

@@ -10,12 +10,16 @@ import { fakeIdentityProviders } from './identityProviders';
 import { fakePushDelivery } from './pushes';
 
 const SESSION_KEY = 'session';
+const PENDING_SIGN_OUT_KEY = 'pendingSignOut';
 const PERMISSION_KEY = 'notificationPermission';
 
 const tokenStorage: TokenStorage = {
   loadSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null'),
   saveSession: async (session) => localStorage.setItem(SESSION_KEY, JSON.stringify(session)),
   clearSession: async () => localStorage.removeItem(SESSION_KEY),
+  loadPendingSignOut: async () => localStorage.getItem(PENDING_SIGN_OUT_KEY),
+  savePendingSignOut: async (refreshToken) => localStorage.setItem(PENDING_SIGN_OUT_KEY, refreshToken),
+  clearPendingSignOut: async () => localStorage.removeItem(PENDING_SIGN_OUT_KEY),
 };
 
 const network: Network = {

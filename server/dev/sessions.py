@@ -12,7 +12,7 @@ from plainstake.brokers.models import BrokerConnection
 from plainstake.notifications.services import register_push_token
 from plainstake.sync.services import sync_connection
 from plainstake.users.models import User
-from plainstake.users.sessions import SessionTokens, create_session
+from plainstake.users.sessions import SessionTokens, authenticate_access_token, create_session
 
 
 def connect_broker(
@@ -36,9 +36,10 @@ def link_broker(
 def create_test_session(*, email: str, broker_ids: Sequence[str], mode: ConnectionMode) -> SessionTokens:
     """A repeated call reuses the user's connections. A broker without trading is linked as read-only."""
     user, _ = User.objects.update_or_create(email=email.lower(), defaults={"disclaimer_accepted_at": timezone.now()})
-    register_push_token(user_id=user.id, token=f"dev-{user.id}", platform="ios")
+    tokens = create_session(user)
+    register_push_token(session=authenticate_access_token(tokens.access), token=f"dev-{user.id}", platform="ios")
     existing_connection_ids = dict(user.connections.values_list("broker_id", "id"))
     for broker_id in broker_ids:
         broker_mode = mode if get_broker(broker_id).supports_trading else ConnectionMode.READ_ONLY
         link_broker(user, broker_id, broker_mode, existing_connection_ids.pop(broker_id, None))
-    return create_session(user)
+    return tokens

@@ -26,7 +26,7 @@ MAX_ATTEMPT_COUNT = 10
 def deliver_due_notifications() -> None:
     due_notifications = (
         PendingNotification.objects.filter(next_attempt_at__lte=timezone.now())
-        .select_related("push_token")
+        .select_related("push_token__session")
         .select_for_update(skip_locked=True, of=["self"])
         .order_by("next_attempt_at")
     )
@@ -42,7 +42,10 @@ def deliver_due_notifications() -> None:
 
 
 def _attempt_delivery(notification: PendingNotification) -> bool:
-    """Send notification, then delete or reschedule it. Return False if its token has expired."""
+    """Send notification, then delete or reschedule it. Return False if its token or session has expired."""
+    if notification.push_token.session.expires_at <= timezone.now():
+        notification.delete()
+        return False
     try:
         get_push_sender().send_notification(_build_message(notification))
     except PushTokenExpiredError:

@@ -2,6 +2,7 @@ from django.conf import settings
 from django.db import models
 
 from plainstake.common.models import BaseModel
+from plainstake.users.models import Session
 
 MAX_TOKEN_LENGTH = 1024
 
@@ -12,6 +13,7 @@ class PushToken(BaseModel):
         ANDROID = "android"
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="push_tokens")
+    session = models.ForeignKey(Session, on_delete=models.CASCADE, related_name="push_tokens")
     token = models.CharField(max_length=MAX_TOKEN_LENGTH, unique=True)
     platform = models.CharField(max_length=7, choices=Platform)
 

@@ -12,6 +12,7 @@ from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.notifications.models import PushToken
 from plainstake.notifications.push_sender import DevicePlatform, PushDeliveryError, get_push_sender
 from plainstake.notifications.tasks import send_pending_notifications
+from plainstake.users.models import Session
 
 MAX_TOKENS_PER_USER = 10
 NOTIFICATIONS_PER_DELIVERY_TASK = 100
@@ -37,12 +38,15 @@ class NotificationRequest(NamedTuple):
     link: str
 
 
-def register_push_token(*, user_id: UUID, token: str, platform: DevicePlatform) -> None:
+def register_push_token(*, session: Session, token: str, platform: DevicePlatform) -> None:
+    """The token is deleted with session."""
+    user_id = session.user_id
     with transaction.atomic():
         # Deleting the previous user's row also deletes their undelivered notifications for this device.
         PushToken.objects.filter(token=token).exclude(user_id=user_id).delete()
         PushToken.objects.update_or_create(
-            token=token, defaults={"user_id": user_id, "platform": platform, "created_at": timezone.now()}
+            token=token,
+            defaults={"user_id": user_id, "session": session, "platform": platform, "created_at": timezone.now()},
         )
         oldest_tokens = PushToken.objects.filter(user_id=user_id).order_by("-created_at")[MAX_TOKENS_PER_USER:]
         PushToken.objects.filter(id__in=oldest_tokens.values("id")).delete()
@@ -51,10 +55,6 @@ def register_push_token(*, user_id: UUID, token: str, platform: DevicePlatform) 
             get_push_sender().register_token(user_id=user_id, token=token, platform=platform)
     except PushDeliveryError as error:
         raise ServiceUnavailableError("push_unavailable", "The push service did not register the token.") from error
-
-
-def remove_push_token(*, user_id: UUID, token: str) -> None:
-    PushToken.objects.filter(user_id=user_id, token=token).delete()
 
 
 def queue_notification(*, user_id: UUID, title: str, body: str, link: str) -> None:

@@ -1,5 +1,4 @@
-from typing import Any, cast
-from uuid import UUID
+from typing import Any
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
@@ -10,6 +9,7 @@ from rest_framework.views import APIView
 from plainstake.common.serializers import validate_input
 from plainstake.notifications.models import MAX_TOKEN_LENGTH, PushToken
 from plainstake.notifications.services import register_push_token
+from plainstake.users.authentication import get_request_session
 
 
 class PushTokenSerializer(serializers.Serializer[Any]):
@@ -21,5 +21,5 @@ class PushTokenView(APIView):
     @extend_schema(operation_id="registerPushToken", request=PushTokenSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         fields = validate_input(PushTokenSerializer, request.data)
-        register_push_token(user_id=cast(UUID, request.user.pk), **fields)
+        register_push_token(session=get_request_session(request), **fields)
         return Response(status=status.HTTP_204_NO_CONTENT)

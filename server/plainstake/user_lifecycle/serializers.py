@@ -5,7 +5,6 @@ from rest_framework import serializers
 
 from plainstake.common.serializers import OutputSerializer
 from plainstake.user_lifecycle.selectors import ConnectionDependents, CurrentUser
-from plainstake.users.serializers import RefreshTokenSerializer
 
 TIME_ZONE_NAMES = available_timezones()
 
@@ -31,7 +30,3 @@ class PreferencesSerializer(serializers.Serializer[Any]):
         if time_zone not in TIME_ZONE_NAMES:
             raise serializers.ValidationError("time_zone is not an IANA time zone name.", "time_zone_unknown")
         return time_zone
-
-
-class SignOutSerializer(RefreshTokenSerializer):
-    push_token = serializers.CharField(required=False, allow_null=True)

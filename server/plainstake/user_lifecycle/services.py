@@ -4,7 +4,6 @@ from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.services import remove_connection
 from plainstake.common.errors import InvalidFieldError
 from plainstake.market_data.selectors import get_latest_fx_rates
-from plainstake.notifications.services import remove_push_token
 from plainstake.sync.locks import lock_user_sync
 from plainstake.users.models import EmailCode, User
 from plainstake.users.sessions import end_session, get_refresh_token_session
@@ -22,12 +21,8 @@ def update_preferences(user: User, *, display_currency: str | None = None, time_
     user.refresh_from_db()
 
 
-@transaction.atomic
-def sign_out(*, refresh: str, push_token: str | None = None) -> None:
-    session = get_refresh_token_session(refresh)
-    if push_token:
-        remove_push_token(user_id=session.user_id, token=push_token)
-    end_session(session)
+def sign_out(*, refresh: str) -> None:
+    end_session(get_refresh_token_session(refresh))
 
 
 def unlink_connection(connection: BrokerConnection) -> None:

@@ -14,11 +14,10 @@ from plainstake.user_lifecycle.serializers import (
     ConnectionDependentsSerializer,
     CurrentUserSerializer,
     PreferencesSerializer,
-    SignOutSerializer,
 )
 from plainstake.user_lifecycle.services import delete_user, sign_out, unlink_connection, update_preferences
 from plainstake.users.authentication import get_request_user
-from plainstake.users.serializers import EmailCodeSerializer, EmailSerializer
+from plainstake.users.serializers import EmailCodeSerializer, EmailSerializer, RefreshTokenSerializer
 from plainstake.users.services import accept_disclaimer, confirm_email_change, request_email_change
 from plainstake.users.throttles import CodeByEmailThrottle, CodeByIpThrottle
 from plainstake.users.views import PublicView
@@ -75,9 +74,9 @@ class EmailChangeConfirmationView(CurrentUserBaseView):
 
 
 class SignOutView(PublicView):
-    @extend_schema(operation_id="signOut", request=SignOutSerializer, responses={204: None})
+    @extend_schema(operation_id="signOut", request=RefreshTokenSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        sign_out(**validate_input(SignOutSerializer, request.data))
+        sign_out(**validate_input(RefreshTokenSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

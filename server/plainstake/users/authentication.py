@@ -20,3 +20,9 @@ def get_request_user(request: Request) -> User:
     if not isinstance(request.user, User):
         raise NotAuthenticated
     return request.user
+
+
+def get_request_session(request: Request) -> Session:
+    if not isinstance(request.auth, Session):
+        raise NotAuthenticated
+    return request.auth

@@ -27,7 +27,7 @@ class User(BaseModel, AbstractBaseUser):
 
 
 class Session(BaseModel):
-    """One signed-in device. Deleting the row ends its access and refresh tokens."""
+    """One signed-in device. Deleting the row ends its access, refresh and push tokens."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
     refresh_token_id = models.CharField(max_length=32, help_text="The jti of the only valid refresh token.")

@@ -1,7 +1,7 @@
 import pytest
 
 from plainstake.notifications.models import PushToken
-from plainstake.users.sessions import create_session
+from plainstake.users.sessions import authenticate_access_token, create_session
 from tests.notifications.factories import PushTokenFactory
 from tests.responses import get_error
 from tests.users.factories import UserFactory
@@ -69,8 +69,19 @@ def test_sign_out_keeps_other_devices_signed_in(user, api_client, anonymous_clie
 
 
 def test_sign_out_removes_only_its_push_token(user, anonymous_client):
-    own_token, other_token = PushTokenFactory.create_batch(2, user=user)
+    other_token = PushTokenFactory(user=user)
+    tokens = create_session(user)
+    PushTokenFactory(user=user, session=authenticate_access_token(tokens.access))
 
-    anonymous_client.post("/auth/sign-out", {"refresh": create_session(user).refresh, "push_token": own_token.token})
+    anonymous_client.post("/auth/sign-out", {"refresh": tokens.refresh})
 
     assert list(PushToken.objects.all()) == [other_token]
+
+
+def test_sign_out_accepts_a_refresh_token_whose_rotation_never_reached_the_device(user, anonymous_client):
+    body = {"refresh": create_session(user).refresh}
+    anonymous_client.post("/auth/refresh", body)
+
+    anonymous_client.post("/auth/sign-out", body)
+
+    assert not user.sessions.exists()

@@ -1,7 +1,9 @@
+from datetime import UTC, datetime
+
 import factory
 from django.utils import timezone
 
-from plainstake.users.models import User
+from plainstake.users.models import Session, User
 
 
 class UserFactory(factory.django.DjangoModelFactory):
@@ -10,3 +12,11 @@ class UserFactory(factory.django.DjangoModelFactory):
 
     email = factory.Sequence(lambda index: f"user{index}@example.com")
     disclaimer_accepted_at = factory.LazyFunction(timezone.now)
+
+
+class SessionFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Session
+
+    user = factory.SubFactory(UserFactory)
+    expires_at = datetime(2999, 1, 1, tzinfo=UTC)

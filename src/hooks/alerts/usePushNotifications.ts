@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useSession } from '@/hooks/auth/session';
 import { useNotificationPermission } from '@/hooks/settings/notificationPermission';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { LINK_PREFIX, useOpenLink } from '@/navigation/linking';
@@ -15,14 +14,12 @@ const REGISTRATION_QUERY_KEY = ['pushRegistration'];
 function usePushRegistration(): void {
   const { notifications } = useDeviceServices();
   const { permission } = useNotificationPermission();
-  const session = useSession();
   const queryClient = useQueryClient();
 
   useQuery({
     queryKey: REGISTRATION_QUERY_KEY,
     queryFn: async () => {
       const pushToken = await notifications.getPushToken();
-      session.setPushToken(pushToken.token);
       await registerPushToken({ body: pushToken });
       return pushToken;
     },

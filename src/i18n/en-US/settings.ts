@@ -16,6 +16,8 @@ export const settings = {
   signOut: {
     title: 'Sign out?',
     message: 'Your data will be removed from this phone, and alerts won’t reach it until you sign in again.',
+    offlineMessage:
+      'Your data will be removed from this phone. You’re offline, so alerts can still reach it until you next open Plainstake with a connection.',
   },
   connection: {
     fallbackTitle: 'Connection',

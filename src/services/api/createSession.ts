@@ -11,10 +11,18 @@ export function createSession(apiUrl: string, services: DeviceServices): Session
   const session = new Session(services);
   configureApiClient(apiUrl, session);
 
-  onlineManager.setEventListener((setOnline) => services.network.addStatusListener(setOnline));
+  onlineManager.setEventListener((setOnline) =>
+    services.network.addStatusListener((isOnline) => {
+      setOnline(isOnline);
+      if (isOnline) session.sendPendingSignOut();
+    }),
+  );
   focusManager.setEventListener((setFocused) => {
-    // iOS is `inactive` during system prompts such as Face ID, which should not cause a refetch.
-    const subscription = AppState.addEventListener('change', (status) => setFocused(status !== 'background'));
+    const subscription = AppState.addEventListener('change', (status) => {
+      // iOS is `inactive` during system prompts such as Face ID, which should not cause a refetch.
+      setFocused(status !== 'background');
+      if (status === 'active') session.sendPendingSignOut();
+    });
     return () => subscription.remove();
   });
   return session;

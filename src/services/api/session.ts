@@ -5,8 +5,9 @@ import uuid from 'react-native-uuid';
 import type { DeviceServices, StoredSession } from '@/services/device/types';
 
 import { getErrorStatus, isUnreachableError } from './errors';
-import { getAppConfig, getCurrentUserOptions, refreshSession, signOut } from './generated';
+import { getAppConfig, getCurrentUserOptions, refreshSession } from './generated';
 import { OfflineCache } from './offlineCache';
+import { sendPendingSignOut } from './pendingSignOut';
 import { createQueryClient } from './queryClient';
 
 type Tokens = Omit<StoredSession, 'id'>;
@@ -35,7 +36,6 @@ export class Session {
   private state: SessionState = { status: 'restoring' };
   private storedSession: StoredSession | null = null;
   private pendingRefresh: Promise<void> | null = null;
-  private pushToken?: string;
 
   constructor(private readonly services: DeviceServices) {
     this.offlineCache = new OfflineCache(this.queryClient, services.system.appVersion);
@@ -52,11 +52,6 @@ export class Session {
     return this.storedSession?.access;
   }
 
-  /** Records the registered push token, which `signOut` asks the server to remove. */
-  setPushToken(pushToken: string): void {
-    this.pushToken = pushToken;
-  }
-
   async restore(): Promise<void> {
     this.storedSession = await this.services.tokenStorage.loadSession().catch((error: Error) => {
       this.reportUnexpectedError(error);
@@ -69,8 +64,7 @@ export class Session {
   }
 
   async start(tokens: Tokens): Promise<void> {
-    // Welcome also offers sign-in while an earlier session is unreachable.
-    if (this.storedSession) await this.signOut();
+    this.sendPendingSignOut();
 
     const id = uuid.v4();
     await this.offlineCache.clear();
@@ -92,21 +86,30 @@ export class Session {
     if (this.state.status === 'unreachable') this.setState({ status: 'signedIn', isNewSignIn: false });
   }
 
-  async signOut(): Promise<void> {
-    if (!this.storedSession) return;
-    // Not awaited, so that signing out also works offline. The deleted refresh token then expires unused.
-    signOut({ body: { refresh: this.storedSession.refresh, push_token: this.pushToken } }).catch(() => {});
-    await this.end('signedOut');
+  signOut(): Promise<void> {
+    return this.end('signedOut');
   }
 
-  /** Removes the user's tokens, cached data and notifications from the device. */
+  /** Removes the user's tokens, cached data and notifications from the device, and then tells the server. */
   async end(reason: SessionEndReason): Promise<void> {
     if (!this.storedSession) return;
+    const { tokenStorage, notifications } = this.services;
+    const { refresh } = this.storedSession;
     this.storedSession = null;
-    this.pushToken = undefined;
     this.setState({ status: 'signedOut', reason });
-    this.services.notifications.unregister().catch((error: Error) => this.reportUnexpectedError(error));
-    await Promise.all([this.services.tokenStorage.clearSession(), this.offlineCache.clear()]);
+    notifications.unregister().catch((error: Error) => this.reportUnexpectedError(error));
+    // Also stored after a refused refresh: the server's session outlives a refresh response that was lost.
+    await Promise.all([
+      tokenStorage.savePendingSignOut(refresh),
+      tokenStorage.clearSession(),
+      this.offlineCache.clear(),
+    ]);
+    this.sendPendingSignOut();
+  }
+
+  /** Runs in the background, so that signing out also works offline. */
+  sendPendingSignOut(): void {
+    sendPendingSignOut(this.services.tokenStorage).catch((error: Error) => this.reportUnexpectedError(error));
   }
 
   private async rotateTokens(): Promise<void> {

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { StoredSession, TokenStorage } from './types';
 
 const SESSION_KEY = 'session';
+const PENDING_SIGN_OUT_KEY = 'pendingSignOut';
 // The iOS keychain outlives an uninstall and AsyncStorage does not, so this key tells a fresh install apart.
 const INSTALLATION_KEY = 'hasSignedIn';
 // THIS_DEVICE_ONLY keeps the tokens from being restored to another phone.
@@ -22,4 +23,7 @@ export const tokenStorage: TokenStorage = {
     await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
   },
   clearSession: () => SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS),
+  loadPendingSignOut: () => SecureStore.getItemAsync(PENDING_SIGN_OUT_KEY, OPTIONS),
+  savePendingSignOut: (refreshToken) => SecureStore.setItemAsync(PENDING_SIGN_OUT_KEY, refreshToken, OPTIONS),
+  clearPendingSignOut: () => SecureStore.deleteItemAsync(PENDING_SIGN_OUT_KEY, OPTIONS),
 };

@@ -13,6 +13,10 @@ export interface TokenStorage {
   loadSession(): Promise<StoredSession | null>;
   saveSession(session: StoredSession): Promise<void>;
   clearSession(): Promise<void>;
+  /** A pending sign-out is the refresh token of a session that has ended here, but not yet on the server. */
+  loadPendingSignOut(): Promise<string | null>;
+  savePendingSignOut(refreshToken: string): Promise<void>;
+  clearPendingSignOut(): Promise<void>;
 }
 
 /** `not_enrolled` means that the device has neither biometrics nor a passcode. */

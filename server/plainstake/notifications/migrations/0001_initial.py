@@ -13,6 +13,7 @@ class Migration(migrations.Migration):
 
     dependencies = [
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
+        ("users", "0001_initial"),
     ]
 
     operations = [
@@ -23,6 +24,12 @@ class Migration(migrations.Migration):
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now, editable=False)),
                 ("token", models.CharField(max_length=1024, unique=True)),
                 ("platform", models.CharField(choices=[("ios", "Ios"), ("android", "Android")], max_length=7)),
+                (
+                    "session",
+                    models.ForeignKey(
+                        on_delete=django.db.models.deletion.CASCADE, related_name="push_tokens", to="users.session"
+                    ),
+                ),
                 (
                     "user",
                     models.ForeignKey(

@@ -4,10 +4,12 @@ import { ListRow } from '@/components/base/ListRow';
 import { ConfirmSheet } from '@/components/global/ConfirmSheet';
 import { useSession } from '@/hooks/auth/session';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function SignOutRow() {
   const { t } = useTranslation(['settings', 'auth']);
   const session = useSession();
+  const isOnline = useIsOnline();
   const confirmation = useDisclosure();
 
   return (
@@ -16,7 +18,7 @@ export function SignOutRow() {
       <ConfirmSheet
         isOpen={confirmation.isOpen}
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={t(isOnline ? 'signOut.message' : 'signOut.offlineMessage')}
         confirmLabel={t('auth:signOut')}
         onConfirm={() => session.signOut()}
         onClose={confirmation.close}
