@@ -8,12 +8,18 @@ async function listPushTitles(server: ServerDriver): Promise<string[]> {
   return pushes.filter(({ token }) => token === FAKE_PUSH_TOKEN).map(({ title }) => title);
 }
 
-test('an alert typed in a conversation is confirmed by a card and notifies once', async ({ app, page, server }) => {
-  await app.signIn();
+test('an alert typed in a conversation is confirmed by a card and notifies once @acceptance', async ({
+  app,
+  page,
+  server,
+}) => {
+  const api = await app.signIn();
   await app.openScreen('Ask');
   await page.getByPlaceholder('Ask about your portfolio').fill('let me know if ABC drops below 150');
   await page.getByRole('button', { name: 'Send' }).click();
   await expect(page.getByText('ABC below $150', { exact: true })).toBeVisible({ timeout: 30_000 });
+  const { alerts } = await (await api.get('/alerts')).json();
+  expect(alerts).toMatchObject([{ kind: 'price_below', symbol: 'ABC', threshold: '150' }]);
   await allowNotifications(page);
 
   await checkAlertsAtPrices(server, { ABC: 149 });

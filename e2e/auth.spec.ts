@@ -1,7 +1,10 @@
 import { API_URL } from './environment';
 import { expect, test } from './fixtures';
 
-test('a new user signs in by code and must accept the disclaimer before the app continues', async ({ app, page }) => {
+test('a new user signs in by code and must accept the disclaimer before the app continues @acceptance', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await app.requestCode();
   await app.enterCode();

@@ -30,7 +30,7 @@ test('a described theme leaves out an excluded company', async ({ app, page }) =
 test.describe('with $500 in cash', () => {
   test.use({ scenario: buildBasketScenario(500) });
 
-  test('weights that add up to 90% are refused', async ({ app, page }) => {
+  test('weights that add up to 90% are refused @acceptance', async ({ app, page }) => {
     const api = await app.signIn();
     await app.openScreen('Ideas');
     await app.tap('New basket');
@@ -51,7 +51,7 @@ test.describe('with $500 in cash', () => {
     expect((await (await api.get('/baskets')).json()).results).toEqual([]);
   });
 
-  test('a rebalance restores the targets within the available cash', async ({ app, page, server }) => {
+  test('a rebalance restores the targets within the available cash @acceptance', async ({ app, page, server }) => {
     const basket = await createDriftedBasket(await app.signIn({ mode: 'trading' }));
     await app.openScreen('BasketDetail', { basketId: basket.id });
     await expect(page.getByText('60% of 40% target')).toBeVisible();

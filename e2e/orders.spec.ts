@@ -13,7 +13,7 @@ test.use({
   },
 });
 
-test('a failed biometric check leaves the order in draft', async ({ app, page, server }) => {
+test('a failed biometric check leaves the order in draft @acceptance', async ({ app, page, server }) => {
   const api = await app.signIn({ mode: 'trading' });
   const draft = await createDraft(api);
   await app.openScreen('OrderReview', { batchId: draft.batch_id });

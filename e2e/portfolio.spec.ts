@@ -4,14 +4,14 @@ import { THOUSAND_DOLLAR_SCENARIO, buildLargeScenario } from './portfolioScenari
 test.describe('with a portfolio of $1,000', () => {
   test.use({ scenario: THOUSAND_DOLLAR_SCENARIO });
 
-  test('Portfolio shows the connect prompt and no data without a connection', async ({ app, page }) => {
+  test('Portfolio shows the connect prompt and no data without a connection @acceptance', async ({ app, page }) => {
     await app.signIn({ brokerIds: [] });
 
     await expect(page.getByRole('button', { name: 'Connect a broker' })).toBeVisible();
     await expect(page.getByText(/\$\d|Holdings/)).toHaveCount(0);
   });
 
-  test('linking a read-only broker shows holdings that have no order button', async ({ app, page }) => {
+  test('linking a read-only broker shows holdings that have no order button @acceptance', async ({ app, page }) => {
     await app.signIn({ brokerIds: [] });
     await page.getByRole('button', { name: 'Connect a broker' }).click();
     await page.getByRole('button', { name: /Birchwood/ }).click();
@@ -32,13 +32,13 @@ test.describe('with a portfolio of $1,000', () => {
     await expect(page.getByRole('button', { name: 'Prepare order' })).toBeVisible();
   });
 
-  test('a concentration warning names the position at 35%', async ({ app, page }) => {
+  test('a concentration warning names the position at 35% @acceptance', async ({ app, page }) => {
     await app.signIn();
 
     await expect(page.getByText('AAA is 35% of your portfolio, above 20%.')).toBeVisible();
   });
 
-  test('the total shows as €920 with the rate date after choosing euros', async ({ app, page }) => {
+  test('the total shows as €920 with the rate date after choosing euros @acceptance', async ({ app, page }) => {
     await app.signIn();
     await expect(page.getByText('$1,000.00')).toBeVisible();
 
@@ -51,12 +51,16 @@ test.describe('with a portfolio of $1,000', () => {
     await expect(page.getByText('In EUR at the rate of Mar 3, 2026')).toBeVisible();
   });
 
-  test('cached holdings show their "as of" time while offline', async ({ app, page }) => {
+  test('offline, Ask is disabled and cached holdings show their "as of" time @acceptance', async ({ app, page }) => {
     await app.signIn();
     await expect(page.getByText('$1,000.00')).toBeVisible();
 
     await app.goOffline();
 
+    await page.getByRole('tab', { name: 'Ask' }).click();
+    await expect(page.getByLabel('Your question')).not.toBeEditable();
+    await expect(page.getByText('Answers need a connection')).toBeVisible();
+    await page.getByRole('tab', { name: 'Portfolio' }).click();
     await expect(page.getByText(/These are your holdings as of \d+:\d\d/)).toBeVisible();
     await expect(page.getByText('$1,000.00')).toBeVisible();
   });
