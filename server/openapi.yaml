@@ -411,7 +411,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SignOutRequest'
+              $ref: '#/components/schemas/RefreshTokenRequest'
         required: true
       responses:
         '204':
@@ -6558,18 +6558,6 @@ components:
           type: string
       required:
       - access
-      - refresh
-    SignOutRequest:
-      type: object
-      properties:
-        refresh:
-          type: string
-          minLength: 1
-        push_token:
-          type: string
-          nullable: true
-          minLength: 1
-      required:
       - refresh
     SocketAuthentication:
       type: object
