@@ -135,8 +135,8 @@ def value_day(ledger: AccountLedger, opening: AccountClose, balances: Balances, 
 
 
 def _exceeds_extrapolated_weight(ledger: AccountLedger, balances: Balances, day: date) -> bool:
-    first_known_dates = ledger.market.first_known_dates
-    symbols = [symbol for symbol in first_known_dates.keys() & balances.quantities if day < first_known_dates[symbol]]
+    first_dates = ledger.market.first_known_dates
+    symbols = [symbol for symbol in first_dates if day < first_dates[symbol] and symbol in balances.quantities]
     if not symbols:
         return False
     close = open_history(ledger, balances, day)
