@@ -87,6 +87,16 @@ it('does not carry a price over as a percentage', async () => {
   expect(await screen.findByLabelText('Move in a day, up or down')).toHaveDisplayValue('');
 });
 
+it('does not carry the price of a draft without a kind over as a percentage', async () => {
+  const draft = buildAlertDraft({ kind: null, symbol: 'NVDA', threshold: '200' });
+  await renderScreen('AlertForm', { params: { draft } });
+  await screen.findByText('Nvidia');
+
+  selectOption('Big move');
+
+  expect(await screen.findByLabelText('Move in a day, up or down')).toHaveDisplayValue('');
+});
+
 it.each([
   ['0', 'Enter a number above zero.'],
   ['1.23456', 'Use at most 4 decimal places.'],

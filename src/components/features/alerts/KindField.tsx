@@ -21,8 +21,8 @@ export function KindField(): ReactElement {
   const { values, errors, submitCount, setValues } = useFormikContext<AlertFormValues>();
 
   const selectKind = (kind: AlertKind) => {
-    // A price must not become a percentage, or the reverse.
-    const changesUnit = values.kind !== null && (kind === 'pct_move') !== (values.kind === 'pct_move');
+    // A price must not become a percentage, or the reverse. Without a kind, the threshold is a price.
+    const changesUnit = (kind === 'pct_move') !== (values.kind === 'pct_move');
     void setValues({ ...values, kind, threshold: changesUnit ? '' : values.threshold });
   };
 
