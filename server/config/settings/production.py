@@ -47,8 +47,9 @@ LOGGING = {
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"handlers": ["console"], "level": "INFO"},
     "loggers": {
-        # At INFO, uvicorn logs each WebSocket client's IP address, and the pool each use of a connection.
+        # At INFO, uvicorn logs IP addresses and query strings, also with --no-access-log, and the pool every use.
         "uvicorn": {"handlers": [], "propagate": True},
+        "uvicorn.access": {"level": "WARNING"},
         "uvicorn.error": {"level": "WARNING"},
         "psycopg.pool": {"level": "WARNING"},
     },

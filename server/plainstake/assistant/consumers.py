@@ -23,13 +23,17 @@ class AnswerConsumer(AsyncWebsocketConsumer):
     has_received_frame = False
     is_closed = False
 
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        # Not in disconnect(), which Channels skips when a Redis error ends the consumer.
+        try:
+            await super().__call__(*args, **kwargs)
+        finally:
+            if self.close_timer:
+                self.close_timer.cancel()
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT_SECONDS)
-
-    async def disconnect(self, code: int) -> None:
-        if self.close_timer:
-            self.close_timer.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.has_received_frame:

@@ -1,9 +1,11 @@
 import json
+from unittest.mock import AsyncMock
 
 import pytest
 from asgiref.sync import sync_to_async
 from asgiref.testing import ApplicationCommunicator
 from django.db import connections
+from redis import RedisError
 
 from config.asgi import application
 from plainstake.assistant import consumers
@@ -97,3 +99,16 @@ async def test_socket_closes_when_its_session_ends(connect_socket, access_token)
     await sync_to_async(lambda: end_session(authenticate_access_token(access_token)))()
 
     assert await socket.receive_close_code() == consumers.CLOSE_CODE_SESSION_ENDED
+
+
+async def test_redis_error_leaves_no_close_timer_running(monkeypatch):
+    monkeypatch.setattr(consumers.AnswerConsumer, "receive", AsyncMock(side_effect=RedisError))
+    consumer = consumers.AnswerConsumer()
+    socket = SocketClient(consumer, {"type": "websocket", "path": "/socket"})
+    await socket.send_input({"type": "websocket.connect"})
+    await socket.send_frame("{}")
+
+    with pytest.raises(RedisError):
+        await socket.wait(RECEIVE_TIMEOUT_SECONDS)
+
+    assert consumer.close_timer.cancelling()

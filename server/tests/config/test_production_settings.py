@@ -50,3 +50,17 @@ def test_log_line_omits_request_and_task_arguments():
 
     assert json.loads(log_line)["message"] == "Failed"
     assert "secret" not in log_line
+
+
+@pytest.mark.parametrize("logger_name", ["uvicorn.access", "uvicorn.error"])
+def test_requests_are_not_logged(logger_name):
+    script = (
+        "import logging, uvicorn; uvicorn.Config('config.asgi:application', access_log=False).load(); "
+        f"logging.getLogger('{logger_name}').info('GET /?code=secret')"
+    )
+
+    result = subprocess.run(
+        [sys.executable, "-c", script], cwd=SERVER_DIRECTORY, env=PRODUCTION_ENVIRONMENT, capture_output=True, text=True
+    )
+
+    assert (result.returncode, result.stderr) == (0, "")
