@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
+from typing import Any
 
 from django.db import connection, transaction
 from django.db.models import F, Min
@@ -81,7 +82,7 @@ def _get_current_quotes(symbols: Sequence[str]) -> list[InstrumentPrice]:
 @transaction.atomic
 def _fire_alerts(quotes: Sequence[InstrumentPrice]) -> None:
     """Store the triggers and their notifications together, so that a crash loses neither."""
-    parameters = {
+    parameters: dict[str, Any] = {
         "symbols": [quote.symbol for quote in quotes],
         "prices": [quote.price for quote in quotes],
         "changes": [quote.day_return for quote in quotes],
