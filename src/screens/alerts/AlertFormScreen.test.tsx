@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@test/actions';
 import { replyWithError, stubApi } from '@test/api';
 import { buildAlert, buildAlertDraft, buildAlertOverview, buildRecapAlert } from '@test/factories/alerts';
 import { renderScreen } from '@test/render';
@@ -8,16 +9,12 @@ const NVIDIA = { symbol: 'NVDA', name: 'NVIDIA Corporation', short_name: 'Nvidia
 
 let createHandler: ReturnType<typeof stubApi>;
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function selectOption(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));
 }
 
 async function saveNewAlert() {
-  pressButton('Set alert');
+  await pressButton('Set alert');
   await screen.findByText(/^Alert set/);
   return createHandler.mock.lastCall?.[0].body;
 }
@@ -66,7 +63,7 @@ it('says so when the condition already holds', async () => {
   stubApi('POST /alerts', buildAlert({ is_condition_met: true }));
   await renderForNvidia('200');
 
-  pressButton('Set alert');
+  await pressButton('Set alert');
 
   expect(await screen.findByText(/NVDA is already below/)).toBeOnTheScreen();
 });
@@ -74,7 +71,7 @@ it('says so when the condition already holds', async () => {
 it('fills the price from a preset', async () => {
   await renderForNvidia('');
 
-  pressButton('−10%');
+  await pressButton('−10%');
 
   await waitFor(() => expect(screen.getByLabelText('Price')).toHaveDisplayValue('169'));
 });
@@ -104,7 +101,7 @@ it.each([
 ])('refuses the threshold %s', async (threshold, message) => {
   await renderForNvidia(threshold);
 
-  pressButton('Set alert');
+  await pressButton('Set alert');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(createHandler).not.toHaveBeenCalled();
@@ -113,7 +110,7 @@ it.each([
 it('requires a direction for a draft that has none', async () => {
   await renderScreen('AlertForm', { params: { draft: buildAlertDraft() } });
 
-  pressButton('Set alert');
+  await pressButton('Set alert');
 
   expect(await screen.findByText('Choose the kind of alert.')).toBeOnTheScreen();
   expect(createHandler).not.toHaveBeenCalled();
@@ -135,7 +132,7 @@ it('keeps the input when saving fails', async () => {
   stubApi('POST /alerts', replyWithError(409, 'alert_limit_reached'));
   await renderForNvidia('170');
 
-  pressButton('Set alert');
+  await pressButton('Set alert');
 
   expect(await screen.findByText(/Pause or delete one/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('170');
@@ -147,7 +144,7 @@ it('keeps the time when a recap changes frequency', async () => {
   await renderScreen('AlertForm', { params: { alertId: 'alert-1' } });
   fireEvent.press(await screen.findByRole('radio', { name: 'Weekdays' }));
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Alert set: Daily recap');
   expect(updateHandler.mock.lastCall?.[0].body.schedule).toBe('WEEKDAYS 18:30');

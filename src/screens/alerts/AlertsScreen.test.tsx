@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { AlertSummary, AlertTriggerSummary } from '@/services/api/generated';
 import type { NotificationPermission } from '@/services/device/types';
+import { pressButton } from '@test/actions';
 import { replyWithError, stubApi } from '@test/api';
 import { buildAlert, buildAlertDraft, buildAlertOverview, buildTrigger } from '@test/factories/alerts';
 import { renderScreen, setOnline } from '@test/render';
@@ -58,7 +59,7 @@ it('deletes a new alert on undo', async () => {
   await renderScreen('Alerts');
   await submitText('nvidia under 170');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(await screen.findByText('Alert deleted')).toBeOnTheScreen();
   expect(deleteHandler).toHaveBeenCalledTimes(1);
@@ -124,7 +125,7 @@ it('deletes an alert only after confirmation', async () => {
   expect(deleteHandler).not.toHaveBeenCalled();
   stubOverview();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete alert' }));
+  await pressButton('Delete alert');
 
   expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
 });
@@ -134,7 +135,7 @@ it('explains why re-arming was refused at the limit', async () => {
   stubApi('POST /alerts/{alert_id}/activate', replyWithError(409, 'alert_limit_reached'));
   await renderScreen('Alerts');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Re-arm NVDA fell below $170' }));
+  await pressButton('Re-arm NVDA fell below $170');
 
   expect(await screen.findByText(/Pause or delete one/)).toBeOnTheScreen();
 });

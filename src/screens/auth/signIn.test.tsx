@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
 
+import { pressButton } from '@test/actions';
 import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import { buildAppConfig, buildCurrentUser } from '@test/factories/auth';
 import { renderApp, setOnline } from '@test/render';
@@ -97,7 +98,7 @@ describe('code entry', () => {
     stubApi('POST /auth/verify', replyWithError(400, 'code_expired'));
     const { codeInput } = await openCodeEntry();
     fireEvent.changeText(codeInput, '111111');
-    fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
 
     expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
   });
@@ -106,7 +107,7 @@ describe('code entry', () => {
     const verifyCode = stubApi('POST /auth/verify', replyWithNetworkError());
     const { codeInput } = await openCodeEntry();
     fireEvent.changeText(codeInput, '123456');
-    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     await waitFor(() => expect(verifyCode.mock.calls.map(([{ body }]) => body.code)).toEqual(['123456', '123456']));
   });
@@ -125,7 +126,7 @@ describe('Apple and Google', () => {
   it('gives the provider the hash of the nonce that it sends to the server', async () => {
     const signIn = stubApi('POST /auth/apple', TOKENS);
     const { services, getCurrentRoute } = await renderSignedOut();
-    fireEvent.press(await screen.findByRole('button', { name: 'Apple' }));
+    await pressButton('Apple');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
 
     const body = signIn.mock.lastCall?.[0].body;
@@ -137,7 +138,7 @@ describe('Apple and Google', () => {
   it('explains a rejected token', async () => {
     stubApi('POST /auth/google', replyWithError(400, 'identity_token_invalid'));
     await renderSignedOut();
-    fireEvent.press(await screen.findByRole('button', { name: 'Google' }));
+    await pressButton('Google');
 
     expect(await screen.findByText(/We couldn’t confirm that sign-in/)).toBeOnTheScreen();
   });

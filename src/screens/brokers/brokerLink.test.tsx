@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@test/actions';
 import { replyWithError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { renderScreen, setOnline } from '@test/render';
@@ -20,10 +21,6 @@ beforeEach(() => {
     redirect_url: 'plainstake://broker-login',
   });
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function finishHostedLogin() {
   fireEvent(await screen.findByTestId('hosted-login'), 'callback', CALLBACK_URL);

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { GoalProgress } from '@/services/api/generated';
+import { pressButton } from '@test/actions';
 import { replyWithNetworkError, stubApi } from '@test/api';
 import { buildAccount } from '@test/factories/brokers';
 import { buildGoal } from '@test/factories/goals';
@@ -39,14 +40,12 @@ describe('Goal editor', () => {
     return result;
   }
 
-  const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
   it('saves the values as people type them', async () => {
     const createGoal = stubApi('POST /goals', buildGoal());
     const { getCurrentRoute } = await fillNewGoal(' House deposit ', '$150,000.50');
     fireEvent(screen.getByLabelText('Target date'), 'change', new Date(2099, 5, 15));
     fireEvent.press(screen.getByRole('checkbox', { name: /Roth IRA/ }));
-    pressButton('Save goal');
+    await pressButton('Save goal');
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Origin'));
     expect(createGoal.mock.lastCall?.[0].body).toEqual({
@@ -64,7 +63,7 @@ describe('Goal editor', () => {
     ['Car', 'a lot', 'Enter a number, such as 1250.5.'],
   ])('refuses the name "%s" with the amount "%s"', async (name, amount, message) => {
     await fillNewGoal(name, amount);
-    pressButton('Save goal');
+    await pressButton('Save goal');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
@@ -72,7 +71,7 @@ describe('Goal editor', () => {
   it('keeps the input when saving fails', async () => {
     stubApi('POST /goals', replyWithNetworkError());
     await fillNewGoal('Car', '20000');
-    pressButton('Save goal');
+    await pressButton('Save goal');
 
     expect(await screen.findByText(/We couldn’t reach Plainstake/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Car')).toBeOnTheScreen();
@@ -80,7 +79,7 @@ describe('Goal editor', () => {
 
   it('asks before it discards input', async () => {
     await fillNewGoal('Car', '');
-    pressButton('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

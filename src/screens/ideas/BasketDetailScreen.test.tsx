@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { BasketDetail } from '@/services/api/generated';
+import { pressButton } from '@test/actions';
 import { replyWithError, stubApi } from '@test/api';
 import { buildBasket, buildBasketItem, buildPlan, buildTradingAccount, stubBasket } from '@test/factories/ideas';
 import { renderScreen } from '@test/render';
@@ -61,11 +62,11 @@ it('asks for a new login when the connection needs one', async () => {
 it('deletes the basket after confirmation', async () => {
   const deleteHandler = stubApi('DELETE /baskets/{id}');
   await renderBasket();
-  fireEvent.press(await screen.findByRole('button', { name: 'Basket options' }));
+  await pressButton('Basket options');
   fireEvent.press(await screen.findByText('Delete basket'));
   expect(deleteHandler).not.toHaveBeenCalled();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
   await waitFor(() => expect(deleteHandler).toHaveBeenCalledTimes(1));
 });
 

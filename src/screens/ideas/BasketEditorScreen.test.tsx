@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '@test/actions';
 import { replyWithError, stubApi } from '@test/api';
 import { buildBasket, buildBasketItem, buildTradingAccount, stubBasket } from '@test/factories/ideas';
 import { renderScreen } from '@test/render';
@@ -14,10 +15,6 @@ async function renderEditor(basket = buildBasket(), accounts = [buildTradingAcco
   await screen.findByText('Count all');
   return saveHandler;
 }
-
-const enterText = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function addHolding(symbol: string) {
   stubApi('GET /instruments', { results: [{ symbol, name: 'Search result', short_name: symbol }] });
@@ -37,7 +34,7 @@ it.each([
   ['Name', 'a'.repeat(81), 'Use at most 80 characters.'],
 ])('refuses %s of "%s"', async (label, text, expectedMessage) => {
   const saveHandler = await renderEditor();
-  await enterText(label, text);
+  await fillField(label, text);
   await pressButton('Save changes');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -62,7 +59,7 @@ it('stops adding at 30 holdings', async () => {
 
 it('keeps typed weights when a holding is added', async () => {
   await renderEditor();
-  await enterText('Weight of AMD', '30');
+  await fillField('Weight of AMD', '30');
   await addHolding('NVDA');
 
   expect(await screen.findByLabelText('Weight of NVDA')).toHaveDisplayValue('');
@@ -78,7 +75,7 @@ it('says that an added holding is already there', async () => {
 
 it('restores a removed holding with its weight', async () => {
   await renderEditor();
-  await enterText('Weight of TSM', '35');
+  await fillField('Weight of TSM', '35');
   await pressButton('Remove TSM');
   await pressButton('Undo');
 
@@ -87,14 +84,14 @@ it('restores a removed holding with its weight', async () => {
 
 it('shows a running total', async () => {
   await renderEditor();
-  await enterText('Weight of AMD', '37.5');
+  await fillField('Weight of AMD', '37.5');
 
   expect(screen.getByText('Total 87.5% · 12.5% left')).toBeOnTheScreen();
 });
 
 it('evens out the weights', async () => {
   await renderEditor();
-  await enterText('Weight of AMD', '10');
+  await fillField('Weight of AMD', '10');
   await pressButton('Even out');
 
   expect(screen.getByLabelText('Weight of AMD')).toHaveDisplayValue('50');
@@ -128,7 +125,7 @@ it('counts no shares after a change of account', async () => {
 it('keeps the input after a failed save', async () => {
   await renderEditor();
   stubApi('PUT /baskets/{id}', replyWithError(409, 'basket_changed'));
-  await enterText('Name', 'Renamed');
+  await fillField('Name', 'Renamed');
   await pressButton('Save changes');
 
   expect(await screen.findByText(/changed in the meantime/)).toBeOnTheScreen();
@@ -137,7 +134,7 @@ it('keeps the input after a failed save', async () => {
 
 it('asks before discarding changes', async () => {
   await renderEditor();
-  await enterText('Name', 'Renamed');
+  await fillField('Name', 'Renamed');
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();

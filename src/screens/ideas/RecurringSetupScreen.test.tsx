@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { BasketDetail } from '@/services/api/generated';
+import { pressButton } from '@test/actions';
 import { stubApi } from '@test/api';
 import { buildAccount } from '@test/factories/brokers';
 import { buildBasket, buildPlan, stubBasket } from '@test/factories/ideas';
@@ -76,7 +77,7 @@ it('deletes a plan after confirmation', async () => {
   const deleteHandler = stubApi('DELETE /baskets/{id}/plan');
   await renderSetup({ plan: buildPlan() });
   fireEvent.press(screen.getByText('Delete recurring investment'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   await waitFor(() => expect(deleteHandler).toHaveBeenCalledTimes(1));
 });

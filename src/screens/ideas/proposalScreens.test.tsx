@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { RebalanceProposal } from '@/services/api/generated';
+import { pressButton } from '@test/actions';
 import { stubApi } from '@test/api';
 import { buildAccount } from '@test/factories/brokers';
 import { buildInvestment, buildRebalance, buildTrade, stubBasket } from '@test/factories/ideas';
@@ -26,7 +27,7 @@ describe('Rebalance', () => {
   it('opens Order Review with its drafts', async () => {
     stubApi('POST /baskets/{id}/rebalance', buildDraftBatch());
     const { getCurrentRoute } = await renderRebalance();
-    fireEvent.press(await screen.findByRole('button', { name: 'Review order' }));
+    await pressButton('Review order');
 
     await waitFor(() =>
       expect(getCurrentRoute()).toMatchObject({ name: 'OrderReview', params: { batchId: 'batch-1' } }),
@@ -39,7 +40,7 @@ describe('Rebalance', () => {
       account: buildAccount(),
       second_step_trades: [buildTrade({ symbol: 'TSM' })],
     });
-    fireEvent.press(await screen.findByRole('button', { name: 'Copy this list' }));
+    await pressButton('Copy this list');
 
     expect(await screen.findByText('List copied')).toBeOnTheScreen();
     expect(setStringAsync).toHaveBeenCalledWith('Buy 2 AMD\nBuy 2 TSM');
@@ -60,8 +61,8 @@ describe('Rebalance', () => {
   it('discards the second step after confirmation', async () => {
     const discardHandler = stubApi('DELETE /baskets/{id}/rebalance');
     await renderRebalance({ state: 'second_step' });
-    fireEvent.press(await screen.findByRole('button', { name: 'Skip these buys' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
+    await pressButton('Skip these buys');
+    await pressButton('Skip');
 
     await waitFor(() => expect(discardHandler).toHaveBeenCalledTimes(1));
   });

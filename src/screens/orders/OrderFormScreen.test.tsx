@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OrdersParamList } from '@/navigation/routes/orders';
+import { fillField } from '@test/actions';
 import { replyWithError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { buildOrder, buildOrderAccount } from '@test/factories/orders';
@@ -19,8 +20,6 @@ async function renderForm(
 }
 
 const pressText = (text: string) => act(async () => fireEvent.press(screen.getByText(text)));
-const fillField = (label: string, text: string) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 it('drafts the prefilled order and opens its review', async () => {
   const { getRequestBody, getCurrentRoute } = await renderForm({ side: 'sell', quantity: '3' });

@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@test/actions';
 import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import { buildCurrentUser } from '@test/factories/auth';
 import { buildConnection } from '@test/factories/brokers';
 import { renderScreen } from '@test/render';
 import { createFakeServices } from '@test/services';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('Settings', () => {
   it('marks a connection that needs a new login', async () => {
