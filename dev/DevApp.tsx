@@ -1,4 +1,4 @@
-import { use, useEffect } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 
 import { NavigationContainerRefContext } from '@react-navigation/native';
 
@@ -15,7 +15,7 @@ declare global {
 }
 
 /** Lets Playwright and the debugger's console open any screen. */
-function NavigationHandle() {
+function NavigationHandle(): null {
   const navigation = use(NavigationContainerRefContext);
   useEffect(() => {
     window.devNavigation = navigation;
@@ -23,7 +23,7 @@ function NavigationHandle() {
   return null;
 }
 
-export function DevApp(props: AppProps) {
+export function DevApp(props: AppProps): ReactElement {
   return (
     <App {...props}>
       <SampleSignIn />

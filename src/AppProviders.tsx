@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -23,7 +23,7 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-export function AppProviders({ services, session, children }: AppProvidersProps) {
+export function AppProviders({ services, session, children }: AppProvidersProps): ReactElement {
   const theme = useNavigationTheme();
 
   // The root view shows behind screen transitions and the keyboard.

@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import type { HostedLoginViewProps } from '@/services/device/types';
 
 /** A page cannot intercept an iframe's navigation, so the fake broker's page posts its redirect as a message. */
-export function BrowserHostedLoginView({ url, callbackUrl, onCallback, onLoad }: HostedLoginViewProps) {
+export function BrowserHostedLoginView({ url, callbackUrl, onCallback, onLoad }: HostedLoginViewProps): ReactElement {
   useEffect(() => {
-    function handleMessage({ origin, data }: MessageEvent) {
+    function handleMessage({ origin, data }: MessageEvent): void {
       const isRedirect = origin === new URL(url).origin && data?.type === 'hosted-login-redirect';
       if (isRedirect && data.url.startsWith(callbackUrl)) onCallback(data.url);
     }

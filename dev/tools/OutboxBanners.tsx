@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import * as Clipboard from 'expo-clipboard';
 import { View } from 'react-native';
@@ -43,7 +43,7 @@ function toBanners({ emails, pushes }: Outbox): OutboxBanner[] {
 function watchOutbox(onBanner: (banner: OutboxBanner) => void): () => void {
   let seenIds: Set<string> | undefined;
 
-  async function pollOutbox() {
+  async function pollOutbox(): Promise<void> {
     // The server is unreachable while it reloads or the browser is offline. The next poll catches up.
     const outbox = await getOutbox().catch(() => null);
     if (!outbox) return;
@@ -61,7 +61,7 @@ function watchOutbox(onBanner: (banner: OutboxBanner) => void): () => void {
 }
 
 /** Shows the fake server's e-mails and pushes as a phone would show notifications. */
-export function OutboxBanners() {
+export function OutboxBanners(): ReactElement {
   const insets = useSafeAreaInsets();
   const [banners, setBanners] = useState<OutboxBanner[]>([]);
 

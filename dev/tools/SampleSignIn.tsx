@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +12,7 @@ import { getErrorMessage } from '@/services/api/errors';
 import { createSampleSession } from '../devApi';
 
 /** A bar under the sign-in screens that signs in as a test user with a linked portfolio. */
-export function SampleSignIn() {
+export function SampleSignIn(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const session = useSession();
   const { status } = useSessionState();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Modal, View } from 'react-native';
 
@@ -16,14 +16,18 @@ interface Prompt {
 const prompts = createEmitter<Prompt>();
 
 /** Shows a dialog in place of one from the operating system. Resolves to the value of the chosen label. */
-export function showSystemPrompt<Value>(title: string, message: string, valuesByLabel: Record<string, Value>) {
+export function showSystemPrompt<Value>(
+  title: string,
+  message: string,
+  valuesByLabel: Record<string, Value>,
+): Promise<Value> {
   return new Promise<Value>((resolve) => {
     const actions = Object.entries(valuesByLabel).map(([label, value]) => ({ label, onPress: () => resolve(value) }));
     prompts.emit({ title, message, actions });
   });
 }
 
-export function SystemPrompt() {
+export function SystemPrompt(): ReactElement | null {
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   useEffect(() => prompts.addListener(setPrompt), []);
   if (!prompt) return null;

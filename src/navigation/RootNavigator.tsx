@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useIsUpdateRequired } from '@/hooks/auth/appConfig';
 import { useSessionState } from '@/hooks/auth/session';
 import { useMeQuery } from '@/hooks/settings/me';
@@ -9,7 +11,7 @@ import { signedInRoutes } from './routes';
 import { disclaimerRoutes, signedOutRoutes } from './routes/auth';
 import { Stack, useStackScreens } from './stack';
 
-export function RootNavigator() {
+export function RootNavigator(): ReactElement {
   const { screenOptions, renderScreens } = useStackScreens();
   const isUpdateRequired = useIsUpdateRequired();
   const isSignedIn = useSessionState().status === 'signedIn';

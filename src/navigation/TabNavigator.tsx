@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +26,7 @@ const TAB_ICONS = {
 };
 
 /** Stays mounted under every other screen while the user is signed in. */
-export function TabNavigator() {
+export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
   useConnectBrokerPrompt();

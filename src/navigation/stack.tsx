@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { type StackNavigationOptions, createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -16,7 +18,7 @@ export function useStackScreens() {
   };
   const screenOptions: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 }, ...motionOptions };
 
-  function renderScreens(routes: FeatureRoutes<RootStackParamList>) {
+  function renderScreens(routes: FeatureRoutes<RootStackParamList>): ReactElement[] {
     const entries = Object.entries(routes) as [ScreenName, RouteDefinition<ScreenName>][];
     return entries.map(([name, { component, isModal }]) => (
       <Stack.Screen key={name} name={name} component={component} options={isModal ? modalOptions : undefined} />

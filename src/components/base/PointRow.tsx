@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import type { Tint } from '@/constants/colors';
 
 import type { IconName } from './Icon';
@@ -12,7 +14,7 @@ interface PointRowProps {
 }
 
 /** One point of an explanation, for use in a Section. Its text is never truncated. */
-export function PointRow({ icon, tint, title, text }: PointRowProps) {
+export function PointRow({ icon, tint, title, text }: PointRowProps): ReactElement {
   return (
     <ListRow
       className="py-3.5"

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** A screen with no header, for the states that replace the whole navigator. */
-export function CenteredScreen({ children }: { children: ReactNode }) {
+export function CenteredScreen({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView

@@ -1,4 +1,4 @@
-import { Component, type ContextType, type ReactNode } from 'react';
+import { Component, type ContextType, type ReactElement, type ReactNode } from 'react';
 
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +9,12 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CenteredScreen } from './CenteredScreen';
 
-function ErrorFallback({ onReset }: { onReset: () => void }) {
+function ErrorFallback({ onReset }: { onReset: () => void }): ReactElement {
   const { t } = useTranslation('auth');
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
 
-  function restartNavigation() {
+  function restartNavigation(): void {
     // Cached data may be what failed to render. Offline it is kept, because it could not be fetched again.
     if (isOnline) queryClient.removeQueries();
     onReset();

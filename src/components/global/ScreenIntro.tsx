@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { View } from 'react-native';
 
@@ -14,7 +14,7 @@ interface ScreenIntroProps {
   children: ReactNode;
 }
 
-export function ScreenIntro({ icon, tint, title, children }: ScreenIntroProps) {
+export function ScreenIntro({ icon, tint, title, children }: ScreenIntroProps): ReactElement {
   return (
     <View className="gap-1.5 px-1 pb-2 pt-4">
       <IconTile icon={icon} tint={tint} size="large" className="mb-2.5" />

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   type AlertOverview,
@@ -18,7 +18,7 @@ import { invalidateOperations } from '@/services/api/invalidation';
 // The server checks prices at this interval, so faster polling shows nothing new.
 const POLL_INTERVAL_MS = 60_000;
 
-export function useAlertOverviewQuery() {
+export function useAlertOverviewQuery(): UseQueryResult<AlertOverview> {
   return useQuery({
     ...getAlertOverviewOptions(),
     subscribed: useIsFocused(),

@@ -1,6 +1,7 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
+  type Conversation,
   deleteConversationMutation,
   getConversationOptions,
   listConversationsInfiniteOptions,
@@ -18,7 +19,7 @@ export function useConversationsQuery() {
   });
 }
 
-export function useConversationQuery(conversationId: string, isStored: boolean) {
+export function useConversationQuery(conversationId: string, isStored: boolean): UseQueryResult<Conversation> {
   return useQuery({ ...getConversationOptions({ path: { conversation_id: conversationId } }), enabled: isStored });
 }
 

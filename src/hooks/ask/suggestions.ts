@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 
-import { listSuggestionsOptions } from '@/services/api/generated';
+import { type SuggestionList, listSuggestionsOptions } from '@/services/api/generated';
 
-export function useSuggestionsQuery() {
+export function useSuggestionsQuery(): UseQueryResult<SuggestionList> {
   return useQuery(listSuggestionsOptions());
 }

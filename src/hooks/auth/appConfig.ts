@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/hooks/useDeviceServices';
-import { getAppConfigOptions } from '@/services/api/generated';
+import { type AppConfig, getAppConfigOptions } from '@/services/api/generated';
 
-export function useAppConfigQuery() {
+export function useAppConfigQuery(): UseQueryResult<AppConfig> {
   // The placeholder keeps the value while the cache is cleared between sessions.
   return useQuery({ ...getAppConfigOptions(), placeholderData: keepPreviousData });
 }

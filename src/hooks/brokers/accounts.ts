@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 
-import { listAccountsOptions } from '@/services/api/generated';
+import { type LinkedAccount, listAccountsOptions } from '@/services/api/generated';
 
-export function useAccountsQuery() {
+export function useAccountsQuery(): UseQueryResult<LinkedAccount[]> {
   return useQuery({ ...listAccountsOptions(), select: ({ results }) => results });
 }

@@ -1,13 +1,18 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { completeBrokerLogin, listBrokersOptions, startBrokerLoginMutation } from '@/services/api/generated';
+import {
+  type Broker,
+  completeBrokerLogin,
+  listBrokersOptions,
+  startBrokerLoginMutation,
+} from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
 // The server reads every account from the broker before it responds, and the callback URL is valid only once.
 const COMPLETION_TIMEOUT_MS = 60_000;
 
-export function useBrokersQuery() {
+export function useBrokersQuery(): UseQueryResult<Broker[]> {
   return useQuery({ ...listBrokersOptions(), select: ({ results }) => results });
 }
 

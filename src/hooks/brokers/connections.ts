@@ -1,13 +1,19 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getConnectionDependentsOptions, listConnectionsOptions, removeConnection } from '@/services/api/generated';
+import {
+  type ConnectionDependents,
+  type LinkedConnection,
+  getConnectionDependentsOptions,
+  listConnectionsOptions,
+  removeConnection,
+} from '@/services/api/generated';
 
-export function useConnectionsQuery() {
+export function useConnectionsQuery(): UseQueryResult<LinkedConnection[]> {
   return useQuery({ ...listConnectionsOptions(), select: ({ results }) => results });
 }
 
 /** The data is null if the connection does not exist. */
-export function useConnectionQuery(connectionId: string) {
+export function useConnectionQuery(connectionId: string): UseQueryResult<LinkedConnection | null> {
   return useQuery({
     ...listConnectionsOptions(),
     select: ({ results }) => results.find(({ id }) => id === connectionId) ?? null,
@@ -15,7 +21,7 @@ export function useConnectionQuery(connectionId: string) {
 }
 
 /** Never cached, because the user confirms a removal against this list. */
-export function useConnectionDependentsQuery(connectionId: string) {
+export function useConnectionDependentsQuery(connectionId: string): UseQueryResult<ConnectionDependents> {
   return useQuery({
     ...getConnectionDependentsOptions({ path: { connection_id: connectionId } }),
     gcTime: 0,

@@ -1,9 +1,16 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { type GoalRequest, createGoal, deleteGoal, listGoalsOptions, updateGoal } from '@/services/api/generated';
+import {
+  type GoalProgress,
+  type GoalRequest,
+  createGoal,
+  deleteGoal,
+  listGoalsOptions,
+  updateGoal,
+} from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
-export function useGoalsQuery() {
+export function useGoalsQuery(): UseQueryResult<GoalProgress[]> {
   return useQuery({ ...listGoalsOptions(), select: ({ results }) => results });
 }
 

@@ -1,9 +1,19 @@
-import { type QueryClient, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type UseQueryResult,
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import type { Period } from '@/components/charts/PeriodSelector';
 import {
+  type AssignableShares,
   type BasketDetail,
   type BasketInputRequest,
+  type BasketPerformance,
+  type BasketSummary,
   createBasket,
   deleteBasket,
   getBasketOptions,
@@ -45,12 +55,12 @@ export function useRefreshBaskets(): () => Promise<void> {
   return () => invalidateBaskets(queryClient);
 }
 
-export function useBasketsQuery() {
+export function useBasketsQuery(): UseQueryResult<BasketSummary[]> {
   return useQuery({ ...listBasketsOptions(), select: ({ results }) => results });
 }
 
 /** Refetches on every mount, because a recurring run changes the basket without any request from the app. */
-export function useBasketQuery(basketId: string) {
+export function useBasketQuery(basketId: string): UseQueryResult<BasketDetail> {
   return useQuery({
     ...getBasketOptions({ path: { basket_id: basketId } }),
     staleTime: 0,
@@ -59,14 +69,17 @@ export function useBasketQuery(basketId: string) {
   });
 }
 
-export function useBasketPerformanceQuery(basketId: string, period: Period) {
+export function useBasketPerformanceQuery(basketId: string, period: Period): UseQueryResult<BasketPerformance> {
   return useQuery({
     ...getBasketPerformanceOptions({ path: { basket_id: basketId }, query: { period } }),
     placeholderData: keepPreviousData,
   });
 }
 
-export function useAssignableSharesQuery(accountId: string | null, basketId?: string) {
+export function useAssignableSharesQuery(
+  accountId: string | null,
+  basketId?: string,
+): UseQueryResult<AssignableShares[]> {
   return useQuery({
     ...listAssignableSharesOptions({ query: { account_id: accountId ?? '', basket_id: basketId } }),
     enabled: accountId !== null,

@@ -1,9 +1,10 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   type PreviewRecurringPlanData,
   type RecurringPlanDetail,
   type RecurringPlanInputRequest,
+  type RecurringPlanPreview,
   deleteRecurringPlan,
   previewRecurringPlanOptions,
   saveRecurringPlan,
@@ -12,7 +13,10 @@ import {
 
 import { invalidateBaskets, storeBasket } from './baskets';
 
-export function usePlanPreviewQuery(basketId: string, schedule: PreviewRecurringPlanData['query']) {
+export function usePlanPreviewQuery(
+  basketId: string,
+  schedule: PreviewRecurringPlanData['query'],
+): UseQueryResult<RecurringPlanPreview> {
   return useQuery({
     ...previewRecurringPlanOptions({ path: { basket_id: basketId }, query: schedule }),
     placeholderData: keepPreviousData,

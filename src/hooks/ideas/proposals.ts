@@ -1,6 +1,8 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
+  type InvestmentProposal,
+  type RebalanceProposal,
   createInvestmentOrders,
   createRebalanceOrders,
   discardSecondStep,
@@ -10,7 +12,7 @@ import {
 
 import { getPollInterval, invalidateBaskets } from './baskets';
 
-export function useRebalanceQuery(basketId: string) {
+export function useRebalanceQuery(basketId: string): UseQueryResult<RebalanceProposal> {
   return useQuery({
     ...getRebalanceOptions({ path: { basket_id: basketId } }),
     staleTime: 0,
@@ -18,7 +20,7 @@ export function useRebalanceQuery(basketId: string) {
   });
 }
 
-export function useInvestmentQuery(basketId: string, amount: string) {
+export function useInvestmentQuery(basketId: string, amount: string): UseQueryResult<InvestmentProposal> {
   return useQuery({
     ...previewInvestmentOptions({ path: { basket_id: basketId }, query: { amount } }),
     staleTime: 0,

@@ -1,9 +1,17 @@
 import { useEffect, useRef } from 'react';
 
-import { type QueryClient, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   type OrderBatchDetail,
+  type OrderContext,
   cancelOrderMutation,
   confirmOrdersMutation,
   createOrderMutation,
@@ -37,12 +45,12 @@ function getPollInterval(batch: OrderBatchDetail | undefined): number | false {
   return isSending || (batch.is_market_open && !isUnknown) ? ACTIVE_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
 }
 
-export function useOrderContextQuery(symbol: string) {
+export function useOrderContextQuery(symbol: string): UseQueryResult<OrderContext> {
   return useQuery({ ...getOrderContextOptions({ query: { symbol } }), staleTime: 0 });
 }
 
 /** Polls while the batch is in progress. Synced fills change holdings and cash, so they invalidate every query. */
-export function useOrderBatchQuery(batchId: string) {
+export function useOrderBatchQuery(batchId: string): UseQueryResult<OrderBatchDetail> {
   const queryClient = useQueryClient();
   const query = useQuery({
     ...getOrderBatchOptions({ path: { batch_id: batchId } }),

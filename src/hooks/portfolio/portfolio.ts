@@ -1,9 +1,22 @@
 import { useEffect, useRef } from 'react';
 
-import { type QueryClient, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type UseQueryResult,
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import type { Period } from '@/components/charts/PeriodSelector';
 import {
+  type ConcentrationDetail,
+  type DailyMovers,
+  type HoldingDetail,
+  type Performance,
+  type PerformanceDetail,
+  type WeekSummary,
   getConcentrationDetailOptions,
   getDailyMoversOptions,
   getHoldingOptions,
@@ -35,7 +48,7 @@ function isFirstSyncRunning({ connections, as_of, history_progress }: Portfolio)
 }
 
 /** In every query here, an undefined `accountId` selects all accounts. */
-export function usePortfolioQuery(accountId?: string) {
+export function usePortfolioQuery(accountId?: string): UseQueryResult<Portfolio> {
   return useQuery({
     ...getPortfolioOptions({ query: { account_id: accountId } }),
     refetchInterval: ({ state }) =>
@@ -63,33 +76,33 @@ export function useInvalidateAfterFirstSync(portfolio: Portfolio | undefined): v
   }, [isRunning, queryClient]);
 }
 
-export function usePerformanceQuery(period: Period, accountId?: string) {
+export function usePerformanceQuery(period: Period, accountId?: string): UseQueryResult<Performance> {
   return useQuery({
     ...getPerformanceOptions({ query: { period, account_id: accountId } }),
     placeholderData: keepPreviousData,
   });
 }
 
-export function usePerformanceDetailQuery(period: Period, accountId?: string) {
+export function usePerformanceDetailQuery(period: Period, accountId?: string): UseQueryResult<PerformanceDetail> {
   return useQuery({
     ...getPerformanceDetailOptions({ query: { period, account_id: accountId } }),
     placeholderData: keepPreviousData,
   });
 }
 
-export function useConcentrationQuery(accountId?: string) {
+export function useConcentrationQuery(accountId?: string): UseQueryResult<ConcentrationDetail> {
   return useQuery(getConcentrationDetailOptions({ query: { account_id: accountId } }));
 }
 
-export function useDailyMoversQuery(accountId?: string) {
+export function useDailyMoversQuery(accountId?: string): UseQueryResult<DailyMovers> {
   return useQuery(getDailyMoversOptions({ query: { account_id: accountId } }));
 }
 
-export function useWeekSummaryQuery(accountId?: string) {
+export function useWeekSummaryQuery(accountId?: string): UseQueryResult<WeekSummary> {
   return useQuery(getWeekSummaryOptions({ query: { account_id: accountId } }));
 }
 
-export function useHoldingQuery(symbol: string, accountId?: string) {
+export function useHoldingQuery(symbol: string, accountId?: string): UseQueryResult<HoldingDetail> {
   return useQuery(getHoldingOptions({ path: { symbol }, query: { account_id: accountId } }));
 }
 

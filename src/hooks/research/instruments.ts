@@ -1,8 +1,12 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { Period } from '@/components/charts/PeriodSelector';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import {
+  type InstrumentDetail,
+  type InstrumentList,
+  type PriceChart,
+  type ResearchNotes,
   getInstrumentChartOptions,
   getInstrumentOptions,
   getResearchNotesOptions,
@@ -14,7 +18,7 @@ const SEARCH_DELAY_MS = 200;
 export const MAX_SEARCH_LENGTH = 80;
 
 /** Searches once typing pauses, and keeps the previous results until the next arrive. Blank text sends no request. */
-export function useInstrumentSearchQuery(text: string) {
+export function useInstrumentSearchQuery(text: string): UseQueryResult<InstrumentList> {
   const query = useDebouncedValue(text.trim(), SEARCH_DELAY_MS);
   return useQuery({
     ...searchInstrumentsOptions({ query: { query } }),
@@ -24,18 +28,18 @@ export function useInstrumentSearchQuery(text: string) {
   });
 }
 
-export function useInstrumentQuery(symbol: string) {
+export function useInstrumentQuery(symbol: string): UseQueryResult<InstrumentDetail> {
   return useQuery(getInstrumentOptions({ path: { symbol } }));
 }
 
-export function useInstrumentChartQuery(symbol: string, period: Period) {
+export function useInstrumentChartQuery(symbol: string, period: Period): UseQueryResult<PriceChart> {
   return useQuery({
     ...getInstrumentChartOptions({ path: { symbol }, query: { period } }),
     placeholderData: keepPreviousData,
   });
 }
 
-export function useResearchNotesQuery(symbol: string) {
+export function useResearchNotesQuery(symbol: string): UseQueryResult<ResearchNotes> {
   return useQuery(getResearchNotesOptions({ path: { symbol } }));
 }
 

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 
-import { listCurrenciesOptions } from '@/services/api/generated';
+import { type DisplayCurrency, listCurrenciesOptions } from '@/services/api/generated';
 
-export function useCurrenciesQuery() {
+export function useCurrenciesQuery(): UseQueryResult<DisplayCurrency[]> {
   return useQuery({ ...listCurrenciesOptions(), select: ({ results }) => results });
 }

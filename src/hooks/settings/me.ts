@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSession, useSessionState } from '@/hooks/auth/session';
 import {
@@ -14,7 +14,7 @@ import {
 
 const DEFAULT_CURRENCY = 'USD';
 
-export function useMeQuery() {
+export function useMeQuery(): UseQueryResult<CurrentUser> {
   const isSignedIn = useSessionState().status === 'signedIn';
   return useQuery({ ...getCurrentUserOptions(), enabled: isSignedIn });
 }

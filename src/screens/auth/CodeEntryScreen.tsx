@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/features/auth/CodeForm';
@@ -5,7 +7,7 @@ import { Screen } from '@/components/global/Screen';
 import { useCodeSignInMutation, useRequestSignInCodeMutation } from '@/hooks/auth/signIn';
 import type { ScreenProps } from '@/navigation/types';
 
-export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
+export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation('auth');
   const signIn = useCodeSignInMutation(email);

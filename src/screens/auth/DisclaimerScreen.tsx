@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -9,7 +11,7 @@ import { useSession } from '@/hooks/auth/session';
 import { useAcceptDisclaimerMutation } from '@/hooks/settings/me';
 import { getErrorMessage } from '@/services/api/errors';
 
-export function DisclaimerScreen() {
+export function DisclaimerScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const session = useSession();
   const acceptance = useAcceptDisclaimerMutation();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,7 +11,7 @@ import { useMeQuery } from '@/hooks/settings/me';
 import { useColors } from '@/hooks/useColors';
 
 /** Shown while there is a session but no cached user. The user decides whether the disclaimer comes next. */
-export function SessionLoadingScreen() {
+export function SessionLoadingScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const colors = useColors();
   const session = useSession();

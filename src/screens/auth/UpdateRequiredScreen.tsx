@@ -1,10 +1,12 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
 import { CenteredScreen } from '@/components/global/CenteredScreen';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 
-export function UpdateRequiredScreen() {
+export function UpdateRequiredScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { system } = useDeviceServices();
 

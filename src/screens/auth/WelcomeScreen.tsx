@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +21,7 @@ import type { ScreenProps } from '@/navigation/types';
 // Keeps the field's error message and the submit button above the keyboard.
 const KEYBOARD_CLEARANCE = 110;
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -27,7 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const isUnreachable = useSessionState().status === 'unreachable';
   const codeRequest = useRequestSignInCodeMutation();
 
-  async function requestCode(email: string) {
+  async function requestCode(email: string): Promise<void> {
     await codeRequest.mutateAsync(email);
     navigation.navigate('CodeEntry', { email });
   }

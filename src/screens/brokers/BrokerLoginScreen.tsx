@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -10,21 +10,21 @@ import { useBrokerName } from '@/hooks/brokers/brokers';
 import type { ScreenProps } from '@/navigation/types';
 import type { LinkedConnection } from '@/services/api/generated';
 
-export function BrokerLoginScreen({ navigation, route }: ScreenProps<'BrokerLogin'>) {
+export function BrokerLoginScreen({ navigation, route }: ScreenProps<'BrokerLogin'>): ReactElement {
   const { brokerId, mode, connectionId } = route.params;
   const { t } = useTranslation(['brokers', 'common']);
   const showToast = useToast();
   const brokerName = useBrokerName(brokerId);
   const [failureMessage, setFailureMessage] = useState<string>();
 
-  function handleSuccess(connection: LinkedConnection) {
+  function handleSuccess(connection: LinkedConnection): void {
     if (!connectionId) return navigation.replace('LinkedAccounts', { connectionId: connection.id });
     const outcome = connection.mode === mode ? mode : 'tradingRefused';
     showToast({ message: t(`login.outcomes.${outcome}`, { broker: connection.broker_name }) });
     navigation.goBack();
   }
 
-  function handleFailure(message: string) {
+  function handleFailure(message: string): void {
     if (connectionId) return setFailureMessage(message);
     navigation.popTo('ConnectBroker', { failedLogin: { brokerId, mode, message } });
   }

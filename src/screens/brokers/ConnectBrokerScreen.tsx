@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ScreenProps } from '@/navigation/types';
 import type { Broker } from '@/services/api/generated';
 
-export function ConnectBrokerScreen({ navigation, route }: ScreenProps<'ConnectBroker'>) {
+export function ConnectBrokerScreen({ navigation, route }: ScreenProps<'ConnectBroker'>): ReactElement {
   const { t } = useTranslation(['brokers', 'common']);
   const failedLogin = route.params?.failedLogin;
   const failedBrokerName = useBrokerName(failedLogin?.brokerId);
@@ -28,13 +28,13 @@ export function ConnectBrokerScreen({ navigation, route }: ScreenProps<'ConnectB
   const [query, setQuery] = useState('');
   const [selectedBroker, setSelectedBroker] = useState<Broker>();
 
-  function openLogin(brokerId: string, mode: ConnectionMode) {
+  function openLogin(brokerId: string, mode: ConnectionMode): void {
     accessSheet.close();
     navigation.setParams({ failedLogin: undefined });
     navigation.navigate('BrokerLogin', { brokerId, mode });
   }
 
-  function selectBroker(broker: Broker) {
+  function selectBroker(broker: Broker): void {
     if (!broker.supports_trading) return openLogin(broker.id, 'read_only');
     setSelectedBroker(broker);
     accessSheet.open();

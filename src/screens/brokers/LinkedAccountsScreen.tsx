@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -7,7 +9,7 @@ import { Screen } from '@/components/global/Screen';
 import { ScreenIntro } from '@/components/global/ScreenIntro';
 import type { ScreenProps } from '@/navigation/types';
 
-export function LinkedAccountsScreen({ navigation, route }: ScreenProps<'LinkedAccounts'>) {
+export function LinkedAccountsScreen({ navigation, route }: ScreenProps<'LinkedAccounts'>): ReactElement {
   const { t } = useTranslation('brokers');
   const openPortfolio = () => navigation.popTo('Tabs', { screen: 'Portfolio' });
 

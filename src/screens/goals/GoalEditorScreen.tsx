@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -9,7 +11,7 @@ import { useAccountsQuery } from '@/hooks/brokers/accounts';
 import { useGoalsQuery } from '@/hooks/goals/goals';
 import type { ScreenProps } from '@/navigation/types';
 
-export function GoalEditorScreen({ route }: ScreenProps<'GoalEditor'>) {
+export function GoalEditorScreen({ route }: ScreenProps<'GoalEditor'>): ReactElement {
   const goalId = route.params?.goalId;
   const { t } = useTranslation('goals');
   const goalsQuery = useGoalsQuery();

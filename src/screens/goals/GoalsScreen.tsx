@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -13,14 +15,14 @@ import type { GoalProgress } from '@/services/api/generated';
 
 const TINTS = ['indigo', 'teal', 'amber', 'pink'] as const;
 
-export function GoalsScreen({ navigation }: ScreenProps<'Goals'>) {
+export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactElement {
   const { t } = useTranslation('goals');
   const isOnline = useIsOnline();
   const goalsQuery = useGoalsQuery();
   const addAction = { label: t('add'), disabled: !isOnline, onPress: () => navigation.navigate('GoalEditor') };
   const skeleton = [0, 1, 2].map((index) => <GoalCardSkeleton key={index} />);
 
-  function renderGoals(goals: GoalProgress[]) {
+  function renderGoals(goals: GoalProgress[]): ReactElement {
     if (goals.length === 0) {
       return (
         <EmptyState

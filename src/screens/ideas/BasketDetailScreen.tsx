@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BasketDetail } from '@/services/api/generated';
 
-function UnassignedSharesRow({ basket }: { basket: BasketDetail }) {
+function UnassignedSharesRow({ basket }: { basket: BasketDetail }): ReactElement | null {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const symbols = basket.items.filter((item) => Number(item.unassigned_quantity) > 0).map(({ symbol }) => symbol);
@@ -42,7 +42,7 @@ function UnassignedSharesRow({ basket }: { basket: BasketDetail }) {
   );
 }
 
-function LoadedBasket({ basket, updatedAt }: { basket: BasketDetail; updatedAt: number }) {
+function LoadedBasket({ basket, updatedAt }: { basket: BasketDetail; updatedAt: number }): ReactElement {
   const { t } = useTranslation('ideas');
   const menu = useDisclosure();
   const refreshBaskets = useRefreshBaskets();
@@ -72,7 +72,7 @@ function LoadedBasket({ basket, updatedAt }: { basket: BasketDetail; updatedAt: 
   );
 }
 
-export function BasketDetailScreen({ route }: ScreenProps<'BasketDetail'>) {
+export function BasketDetailScreen({ route }: ScreenProps<'BasketDetail'>): ReactElement {
   const { t } = useTranslation('ideas');
   const skeleton = (
     <>

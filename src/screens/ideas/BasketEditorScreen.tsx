@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/base/FormField';
@@ -13,7 +15,7 @@ import { useAccountsQuery } from '@/hooks/brokers/accounts';
 import type { ScreenProps } from '@/navigation/types';
 import type { BasketDetail } from '@/services/api/generated';
 
-export function BasketEditorScreen({ route }: ScreenProps<'BasketEditor'>) {
+export function BasketEditorScreen({ route }: ScreenProps<'BasketEditor'>): ReactElement {
   const { basketId, draft = EMPTY_DRAFT, addedItem } = route.params ?? {};
   const { t } = useTranslation('ideas');
   const accountsQuery = useAccountsQuery();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { BasketForm } from '@/components/features/ideas/BasketForm';
@@ -8,7 +10,7 @@ import { toBasketValues } from '@/components/features/ideas/basketFormValues';
 import { formatAccountName } from '@/components/features/ideas/basketText';
 import type { ScreenProps } from '@/navigation/types';
 
-export function BasketSharesScreen({ route }: ScreenProps<'BasketShares'>) {
+export function BasketSharesScreen({ route }: ScreenProps<'BasketShares'>): ReactElement {
   const { t } = useTranslation('ideas');
   const title = t('shares.title');
   return (

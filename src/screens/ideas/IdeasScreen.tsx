@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { BasketList } from '@/components/features/ideas/BasketList';
@@ -9,7 +11,7 @@ import { useRefreshBaskets } from '@/hooks/ideas/baskets';
 import { useThemesQuery } from '@/hooks/ideas/themes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-export function IdeasScreen() {
+export function IdeasScreen(): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const refreshBaskets = useRefreshBaskets();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { BasketLoader } from '@/components/features/ideas/BasketLoader';
@@ -5,7 +7,7 @@ import { InvestForm } from '@/components/features/ideas/InvestForm';
 import { NoAccountScreen } from '@/components/features/ideas/NoAccountScreen';
 import type { ScreenProps } from '@/navigation/types';
 
-export function InvestScreen({ route }: ScreenProps<'Invest'>) {
+export function InvestScreen({ route }: ScreenProps<'Invest'>): ReactElement {
   const { t } = useTranslation('ideas');
   const title = t('invest.title');
   return (

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Skeleton } from '@/components/base/Skeleton';
@@ -12,7 +14,7 @@ import { useRebalanceQuery } from '@/hooks/ideas/proposals';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/errors';
 
-export function RebalanceScreen({ route }: ScreenProps<'Rebalance'>) {
+export function RebalanceScreen({ route }: ScreenProps<'Rebalance'>): ReactElement {
   const { t } = useTranslation('ideas');
   const { basketId } = route.params;
   const query = useRebalanceQuery(basketId);

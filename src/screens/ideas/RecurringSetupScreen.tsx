@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { BasketLoader } from '@/components/features/ideas/BasketLoader';
@@ -5,7 +7,7 @@ import { NoAccountScreen } from '@/components/features/ideas/NoAccountScreen';
 import { PlanForm } from '@/components/features/ideas/PlanForm';
 import type { ScreenProps } from '@/navigation/types';
 
-export function RecurringSetupScreen({ route }: ScreenProps<'RecurringSetup'>) {
+export function RecurringSetupScreen({ route }: ScreenProps<'RecurringSetup'>): ReactElement {
   const { t } = useTranslation('ideas');
   const title = t('plan.title');
   return (

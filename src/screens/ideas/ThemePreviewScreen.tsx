@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/base/Card';
@@ -18,7 +20,7 @@ import { Screen } from '@/components/global/Screen';
 import { useThemeQuery } from '@/hooks/ideas/themes';
 import type { ScreenProps } from '@/navigation/types';
 
-export function ThemePreviewScreen({ route }: ScreenProps<'ThemePreview'>) {
+export function ThemePreviewScreen({ route }: ScreenProps<'ThemePreview'>): ReactElement {
   const { t } = useTranslation('ideas');
   const query = useThemeQuery(route.params.themeId);
   const theme = query.data;

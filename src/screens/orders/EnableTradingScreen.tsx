@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +26,13 @@ const POINTS = [
 ] as const;
 
 /** For a connection that is missing, already trades or cannot trade. */
-function ConsentNotNeeded({ connection, onClose }: { connection?: LinkedConnection; onClose: () => void }) {
+function ConsentNotNeeded({
+  connection,
+  onClose,
+}: {
+  connection?: LinkedConnection;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const linkedKey = connection?.supports_trading ? 'enableTrading.enabled' : 'form.readOnlyBroker';
   const key = connection ? linkedKey : 'enableTrading.missing';
@@ -38,7 +46,7 @@ function ConsentNotNeeded({ connection, onClose }: { connection?: LinkedConnecti
   );
 }
 
-export function EnableTradingScreen({ navigation, route }: ScreenProps<'EnableTrading'>) {
+export function EnableTradingScreen({ navigation, route }: ScreenProps<'EnableTrading'>): ReactElement {
   const { t } = useTranslation('orders');
   const isOnline = useIsOnline();
   const query = useConnectionsQuery();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -12,7 +14,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OrderContext } from '@/services/api/generated';
 
-function OrderUnavailable({ context }: { context: OrderContext }) {
+function OrderUnavailable({ context }: { context: OrderContext }): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const navigation = useAppNavigation();
   const closeAction = { label: t('common:actions.close'), onPress: navigation.goBack };
@@ -35,7 +37,7 @@ function OrderUnavailable({ context }: { context: OrderContext }) {
   );
 }
 
-export function OrderFormScreen({ route }: ScreenProps<'OrderForm'>) {
+export function OrderFormScreen({ route }: ScreenProps<'OrderForm'>): ReactElement {
   const { t } = useTranslation('orders');
   const query = useOrderContextQuery(route.params.symbol);
   const context = query.data;

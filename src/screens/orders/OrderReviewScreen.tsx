@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -15,7 +17,7 @@ import { useOrderBatchQuery } from '@/hooks/orders/orders';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorStatus } from '@/services/api/errors';
 
-export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderReview'>) {
+export function OrderReviewScreen({ navigation, route }: ScreenProps<'OrderReview'>): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const query = useOrderBatchQuery(route.params.batchId);
   const batch = query.data;

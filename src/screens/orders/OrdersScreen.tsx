@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -12,7 +14,7 @@ import { QueryState } from '@/components/global/QueryState';
 import { useOrderBatchesQuery } from '@/hooks/orders/orders';
 import type { ScreenProps } from '@/navigation/types';
 
-export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
+export function OrdersScreen({ navigation }: ScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation('orders');
   const draftsQuery = useOrderBatchesQuery('draft');
   const placedQuery = useOrderBatchesQuery('placed');

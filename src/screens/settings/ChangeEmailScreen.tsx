@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import { useToast } from '@/components/global/Toast';
 import { useConfirmEmailChangeMutation, useMeQuery, useRequestEmailChangeMutation } from '@/hooks/settings/me';
 import type { ScreenProps } from '@/navigation/types';
 
-export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
+export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
   const { t } = useTranslation('settings');
   const showToast = useToast();
   const { data: user } = useMeQuery();
@@ -21,13 +21,13 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
   const codeRequest = useRequestEmailChangeMutation();
   const confirmation = useConfirmEmailChangeMutation(newEmail);
 
-  async function requestCode(email: string) {
+  async function requestCode(email: string): Promise<void> {
     await codeRequest.mutateAsync(email);
     setNewEmail(email);
     setIsCodeSent(true);
   }
 
-  async function confirmCode(code: string) {
+  async function confirmCode(code: string): Promise<void> {
     await confirmation.mutateAsync(code);
     showToast({ message: t('email.done', { email: newEmail }) });
     if (navigation.isFocused()) navigation.goBack();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/base/ListRow';
@@ -19,7 +21,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { LinkedConnection } from '@/services/api/generated';
 
-function ConnectionDetail({ connection }: { connection: LinkedConnection }) {
+function ConnectionDetail({ connection }: { connection: LinkedConnection }): ReactElement {
   const { t } = useTranslation(['settings', 'brokers']);
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -27,7 +29,7 @@ function ConnectionDetail({ connection }: { connection: LinkedConnection }) {
   const removalSheet = useDisclosure();
   const { id: connectionId, broker_id: brokerId, broker_name, mode, status, last_sync_at } = connection;
 
-  function handleRemoved() {
+  function handleRemoved(): void {
     removalSheet.close();
     showToast({ message: t('removal.done', { broker: broker_name }) });
     navigation.goBack();
@@ -89,7 +91,7 @@ function ConnectionDetail({ connection }: { connection: LinkedConnection }) {
   );
 }
 
-export function ConnectionDetailScreen({ route }: ScreenProps<'ConnectionDetail'>) {
+export function ConnectionDetailScreen({ route }: ScreenProps<'ConnectionDetail'>): ReactElement {
   const { connectionId } = route.params;
   const { t } = useTranslation('settings');
   const query = useConnectionQuery(connectionId);

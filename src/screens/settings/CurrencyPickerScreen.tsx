@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/errors';
 import type { DisplayCurrency } from '@/services/api/generated';
 
-export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker'>) {
+export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker'>): ReactElement {
   const { t } = useTranslation('settings');
   const colors = useColors();
   const showToast = useToast();
@@ -33,7 +33,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
   const change = useDisplayCurrencyMutation();
   const [query, setQuery] = useState('');
 
-  function selectCurrency(code: string) {
+  function selectCurrency(code: string): void {
     if (change.isPending) return;
     change.mutate(code, {
       onSuccess: () => navigation.goBack(),
@@ -41,7 +41,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
     });
   }
 
-  function renderCurrencies(currencies: DisplayCurrency[]) {
+  function renderCurrencies(currencies: DisplayCurrency[]): ReactElement {
     const matchingCurrencies = currencies
       .filter(({ code, name }) => matchesQuery(`${code} ${name}`, query))
       .sort((first, second) => Number(second.code === displayCurrency) - Number(first.code === displayCurrency));

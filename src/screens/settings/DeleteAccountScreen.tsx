@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ const POINTS = [
   { key: 'money', icon: 'bank', tint: 'teal' },
 ] as const;
 
-export function DeleteAccountScreen() {
+export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const isOnline = useIsOnline();
   const deletion = useDeleteAccountMutation();

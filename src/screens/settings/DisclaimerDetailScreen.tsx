@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { DisclaimerPoints } from '@/components/features/auth/DisclaimerPoints';
@@ -5,7 +7,7 @@ import { Screen } from '@/components/global/Screen';
 import { formatDate } from '@/formatting/dates';
 import { useMeQuery } from '@/hooks/settings/me';
 
-export function DisclaimerDetailScreen() {
+export function DisclaimerDetailScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const acceptedAt = useMeQuery().data?.disclaimer_accepted_at;
 

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/base/ListRow';
@@ -14,7 +16,7 @@ import { useMeQuery } from '@/hooks/settings/me';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import type { TabScreenProps } from '@/navigation/types';
 
-export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { appVersion } = useDeviceServices().system;
   const { data: user } = useMeQuery();

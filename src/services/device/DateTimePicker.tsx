@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, Pressable, Text } from 'react-native';
 
@@ -5,7 +7,7 @@ import { formatDate, formatTime } from '@/formatting/dates';
 
 import type { DateTimePickerProps } from './types';
 
-export function DateTimePicker({ accessibilityLabel, onChange, ...props }: DateTimePickerProps) {
+export function DateTimePicker({ accessibilityLabel, onChange, ...props }: DateTimePickerProps): ReactElement {
   const pickerProps = { ...props, onValueChange: (_event: unknown, value: Date) => onChange(value) };
   if (Platform.OS === 'ios') {
     return <NativeDateTimePicker {...pickerProps} display="compact" accessibilityLabel={accessibilityLabel} />;

@@ -70,7 +70,7 @@ export function createNotifications(): Notifications {
     },
 
     addOpenedListener(listener) {
-      function handleResponse(response: ExpoNotifications.NotificationResponse) {
+      function handleResponse(response: ExpoNotifications.NotificationResponse): void {
         ExpoNotifications.clearLastNotificationResponse();
         listener(toPushNotification(response.notification));
       }

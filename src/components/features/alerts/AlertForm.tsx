@@ -66,7 +66,7 @@ export function AlertForm(props: AlertFormProps): ReactElement {
   });
   const discardGuard = useDiscardGuard(formik.dirty);
 
-  function handleSaved(savedAlert: AlertSummary) {
+  function handleSaved(savedAlert: AlertSummary): void {
     showToast({ message: formatAlertConfirmation(savedAlert) });
     discardGuard.closeScreen();
     if (!alert) promptForPermission();

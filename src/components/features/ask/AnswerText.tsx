@@ -34,7 +34,10 @@ function sumLengths(sentences: AnswerSection['sentences']): number {
 }
 
 /** Text beyond `revealedLength` is transparent, so that the cards below it do not move. */
-function Sentences({ sentences, revealedLength }: Pick<AnswerTextProps, 'sentences'> & { revealedLength: number }) {
+function Sentences({
+  sentences,
+  revealedLength,
+}: Pick<AnswerTextProps, 'sentences'> & { revealedLength: number }): ReactElement[] {
   return sentences.map(({ text, source_numbers }, index) => {
     const visibleLength = Math.max(revealedLength - sumLengths(sentences.slice(0, index)), 0);
     const isRevealed = visibleLength >= text.length;

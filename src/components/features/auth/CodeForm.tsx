@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ interface CodeFormProps {
 }
 
 /** Takes the code sent to `email`, and submits it as soon as it is complete. */
-export function CodeForm({ email, onSubmit, onResend }: CodeFormProps) {
+export function CodeForm({ email, onSubmit, onResend }: CodeFormProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const colors = useColors();
   const showToast = useToast();
@@ -48,7 +48,7 @@ export function CodeForm({ email, onSubmit, onResend }: CodeFormProps) {
     },
   });
 
-  function changeCode(newCode: string) {
+  function changeCode(newCode: string): void {
     if (submission.isPending || newCode === code) return;
     setCode(newCode);
     if (newCode.length === CODE_LENGTH) submission.mutate(newCode);

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { PointRow } from '@/components/base/PointRow';
@@ -10,7 +12,7 @@ const POINTS = [
   { key: 'risk', icon: 'chart-line-variant', tint: 'amber' },
 ] as const;
 
-export function DisclaimerPoints({ footer }: { footer?: string }) {
+export function DisclaimerPoints({ footer }: { footer?: string }): ReactElement {
   const { t } = useTranslation('auth');
   return (
     <Section footer={footer}>

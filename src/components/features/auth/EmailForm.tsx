@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { Formik, type FormikHelpers } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -17,7 +19,7 @@ interface EmailFormProps extends Omit<TextFieldProps, 'value' | 'error'> {
   onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailForm({ submitLabel, onSubmit, defaultValue = '', ...fieldProps }: EmailFormProps) {
+export function EmailForm({ submitLabel, onSubmit, defaultValue = '', ...fieldProps }: EmailFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const isOnline = useIsOnline();
   const schema = object({
@@ -28,7 +30,10 @@ export function EmailForm({ submitLabel, onSubmit, defaultValue = '', ...fieldPr
       .matches(EMAIL_PATTERN, { message: t('email.invalid'), excludeEmptyString: true }),
   });
 
-  async function submitEmail(values: { email: string }, { setFieldError }: FormikHelpers<{ email: string }>) {
+  async function submitEmail(
+    values: { email: string },
+    { setFieldError }: FormikHelpers<{ email: string }>,
+  ): Promise<void> {
     try {
       await onSubmit(schema.cast(values).email);
     } catch (error) {

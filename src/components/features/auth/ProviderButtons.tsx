@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +10,7 @@ import { useEnabledIdentityProviders, useProviderSignInMutation } from '@/hooks/
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 
-export function ProviderButtons() {
+export function ProviderButtons(): ReactElement | null {
   const { t } = useTranslation('auth');
   const isOnline = useIsOnline();
   const providers = useEnabledIdentityProviders();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -6,7 +8,7 @@ import { useSessionState } from '@/hooks/auth/session';
 import { useReconnectMutation } from '@/hooks/auth/signIn';
 
 /** Explains on Welcome why the user is there, unless they chose to sign out. */
-export function SessionNotice() {
+export function SessionNotice(): ReactElement | null {
   const { t } = useTranslation(['auth', 'common']);
   const sessionState = useSessionState();
   const reconnection = useReconnectMutation();

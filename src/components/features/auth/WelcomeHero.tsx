@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +15,7 @@ const PROMISES = [
   { key: 'approval', icon: 'fingerprint' },
 ] as const;
 
-export function WelcomeHero() {
+export function WelcomeHero(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ interface AccessOptionsProps {
 }
 
 // Mounted with the sheet, so that the selection is read-only each time it opens.
-function AccessOptions({ onContinue }: AccessOptionsProps) {
+function AccessOptions({ onContinue }: AccessOptionsProps): ReactElement {
   const { t } = useTranslation('brokers');
   const [selectedMode, setSelectedMode] = useState<ConnectionMode>('read_only');
 
@@ -45,7 +45,7 @@ function AccessOptions({ onContinue }: AccessOptionsProps) {
 }
 
 /** Asks how much access to request from a broker that supports trading. */
-export function AccessSheet({ onContinue, ...sheetProps }: SheetProps & AccessOptionsProps) {
+export function AccessSheet({ onContinue, ...sheetProps }: SheetProps & AccessOptionsProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <AccessOptions onContinue={onContinue} />

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/base/IconTile';
@@ -8,11 +10,11 @@ import { joinDetails } from '@/formatting/details';
 import { formatCurrency } from '@/formatting/numbers';
 import type { LinkedAccount } from '@/services/api/generated';
 
-export function AccountTile({ account }: { account: LinkedAccount }) {
+export function AccountTile({ account }: { account: LinkedAccount }): ReactElement {
   return account.is_taxable ? <IconTile icon="wallet" /> : <IconTile icon="piggy-bank" tint="teal" />;
 }
 
-export function AccountList({ accounts }: { accounts: LinkedAccount[] }) {
+export function AccountList({ accounts }: { accounts: LinkedAccount[] }): ReactElement {
   const { t } = useTranslation('brokers');
   if (accounts.length === 0) return <Note>{t('linked.noAccounts')}</Note>;
 

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -18,7 +20,7 @@ interface BrokerListProps {
   onSelect: (broker: Broker) => void;
 }
 
-export function BrokerList({ brokers, query, onClearQuery, onSelect }: BrokerListProps) {
+export function BrokerList({ brokers, query, onClearQuery, onSelect }: BrokerListProps): ReactElement {
   const { t } = useTranslation('brokers');
   const isOnline = useIsOnline();
   const { data: connections = [] } = useConnectionsQuery();

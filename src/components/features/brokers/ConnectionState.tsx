@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ interface ConnectionStateProps {
 }
 
 /** Renders `children` with the connection, or its loading, error or removed state. */
-export function ConnectionState({ connectionId, children }: ConnectionStateProps) {
+export function ConnectionState({ connectionId, children }: ConnectionStateProps): ReactElement {
   const { t } = useTranslation('brokers');
   const query = useConnectionQuery(connectionId);
   const removedState = <EmptyState icon="link-variant-off" title={t('missing.title')} message={t('missing.message')} />;

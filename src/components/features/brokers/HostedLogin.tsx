@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -18,7 +18,7 @@ interface HostedLoginProps {
   onFailure: (message: string) => void;
 }
 
-function ProgressCover({ message }: { message: string }) {
+function ProgressCover({ message }: { message: string }): ReactElement {
   const colors = useColors();
   return (
     <View aria-live="polite" className="absolute inset-0 items-center justify-center gap-4 bg-background px-4">
@@ -29,7 +29,7 @@ function ProgressCover({ message }: { message: string }) {
 }
 
 /** Runs one login attempt from mount: gets the broker's page, shows it, and sends its callback to the server. */
-export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps) {
+export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps): ReactElement {
   const { t } = useTranslation('brokers');
   const { HostedLoginView } = useDeviceServices();
   const start = useStartBrokerLoginMutation();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/base/Chip';
@@ -5,7 +7,7 @@ import type { LinkedConnection } from '@/services/api/generated';
 
 export type ConnectionMode = LinkedConnection['mode'];
 
-export function ModeChip({ mode }: { mode: ConnectionMode }) {
+export function ModeChip({ mode }: { mode: ConnectionMode }): ReactElement {
   const { t } = useTranslation('brokers');
   return <Chip label={t(`modes.${mode}`)} tone={mode === 'trading' ? 'accent' : 'neutral'} />;
 }

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/global/Banner';
@@ -5,7 +7,7 @@ import { useConnectionsQuery } from '@/hooks/brokers/connections';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { LinkedConnection } from '@/services/api/generated';
 
-export function ReauthBanner({ connection }: { connection: LinkedConnection }) {
+export function ReauthBanner({ connection }: { connection: LinkedConnection }): ReactElement {
   const { t } = useTranslation('brokers');
   const navigation = useAppNavigation();
   const { id, broker_id, broker_name, mode } = connection;
@@ -24,7 +26,7 @@ export function ReauthBanner({ connection }: { connection: LinkedConnection }) {
 }
 
 /** Renders a banner for each connection that needs a new login. */
-export function ReauthBanners() {
+export function ReauthBanners(): ReactElement[] {
   const { data: connections = [] } = useConnectionsQuery();
   return connections
     .filter(({ status }) => status === 'needs_reauth')

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +15,7 @@ interface GoalAccountsFieldProps {
   otherGoals: GoalProgress[];
 }
 
-export function GoalAccountsField({ accounts, otherGoals }: GoalAccountsFieldProps) {
+export function GoalAccountsField({ accounts, otherGoals }: GoalAccountsFieldProps): ReactElement {
   const { t } = useTranslation('goals');
   const navigation = useAppNavigation();
   const [{ value: selectedIds }, , { setValue }] = useField<string[]>('accountIds');

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +21,7 @@ import { formatGoalProgress, formatGoalSubtitle, formatNextStep, formatTimeLeft 
 
 const STATUS_TONES = { in_progress: undefined, reached: 'gain', overdue: 'warning' } as const;
 
-function GoalAmounts({ goal }: { goal: GoalProgress }) {
+function GoalAmounts({ goal }: { goal: GoalProgress }): ReactElement {
   const { t } = useTranslation('goals');
   const amount = formatCurrency(goal.target_amount, goal.currency, { trimZeros: true });
   if (goal.current_amount === null) return <Text variant="secondary">{t('card.target', { amount })}</Text>;
@@ -40,7 +42,7 @@ interface GoalCardProps {
   onPress: () => void;
 }
 
-export function GoalCard({ goal, tint, onPress }: GoalCardProps) {
+export function GoalCard({ goal, tint, onPress }: GoalCardProps): ReactElement {
   const { t } = useTranslation('goals');
   const { name, status, overlapping_goal_names: overlappingNames } = goal;
   const nextStep = formatNextStep(goal);
@@ -87,7 +89,7 @@ export function GoalCard({ goal, tint, onPress }: GoalCardProps) {
   );
 }
 
-export function GoalCardSkeleton() {
+export function GoalCardSkeleton(): ReactElement {
   return (
     <Card>
       <SkeletonRows count={1} className="p-0" />

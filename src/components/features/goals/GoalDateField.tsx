@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +8,7 @@ import { Section } from '@/components/base/Section';
 import { parseDate, toIsoDate } from '@/formatting/dates';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 
-export function GoalDateField() {
+export function GoalDateField(): ReactElement {
   const { t } = useTranslation('goals');
   const { DateTimePicker } = useDeviceServices();
   const [{ value }, , { setValue }] = useField<string>('date');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ interface GoalEditorProps {
   accounts: LinkedAccount[];
 }
 
-export function GoalEditor({ title, goal, otherGoals, accounts }: GoalEditorProps) {
+export function GoalEditor({ title, goal, otherGoals, accounts }: GoalEditorProps): ReactElement {
   const { t } = useTranslation('goals');
   const isOnline = useIsOnline();
   const displayCurrency = useDisplayCurrency();

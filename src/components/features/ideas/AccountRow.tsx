@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/base/ListRow';
@@ -12,7 +14,7 @@ interface AccountRowProps {
   onChange: (accountId: string) => void;
 }
 
-export function AccountRow({ accounts, accountId, onChange }: AccountRowProps) {
+export function AccountRow({ accounts, accountId, onChange }: AccountRowProps): ReactElement {
   const { t } = useTranslation('ideas');
   const sheet = useDisclosure();
   const selectedAccount = accounts.find(({ id }) => id === accountId);

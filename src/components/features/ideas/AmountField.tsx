@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/base/FormField';
@@ -21,7 +23,7 @@ export function parseAmount(text: string, currency: string): string | undefined 
   return value !== undefined && checkAmount(Number(value), currency) === undefined ? value : undefined;
 }
 
-export function AmountField({ currency, minimumAmount }: { currency: string; minimumAmount?: string }) {
+export function AmountField({ currency, minimumAmount }: { currency: string; minimumAmount?: string }): ReactElement {
   const { t } = useTranslation('ideas');
   return (
     <FormField

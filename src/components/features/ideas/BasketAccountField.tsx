@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +11,13 @@ import type { BasketDetail, LinkedAccount } from '@/services/api/generated';
 import { AccountRow } from './AccountRow';
 import type { BasketFormValues } from './basketFormValues';
 
-export function BasketAccountField({ basket, accounts }: { basket?: BasketDetail; accounts: LinkedAccount[] }) {
+export function BasketAccountField({
+  basket,
+  accounts,
+}: {
+  basket?: BasketDetail;
+  accounts: LinkedAccount[];
+}): ReactElement {
   const { t } = useTranslation('ideas');
   const { values, setValues } = useFormikContext<BasketFormValues>();
   if (accounts.length === 0) return <Note icon="bank">{t('editor.noAccounts')}</Note>;

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +9,7 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BasketDetail } from '@/services/api/generated';
 
-function AccountButton({ basketId }: { basketId: string }) {
+function AccountButton({ basketId }: { basketId: string }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { data: accounts } = useAccountsQuery();
@@ -18,7 +20,7 @@ function AccountButton({ basketId }: { basketId: string }) {
   );
 }
 
-export function BasketActions({ basket }: { basket: BasketDetail }) {
+export function BasketActions({ basket }: { basket: BasketDetail }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();

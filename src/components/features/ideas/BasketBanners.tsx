@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/global/Banner';
@@ -8,7 +10,7 @@ import type { BasketDetail } from '@/services/api/generated';
 
 import { TradingBanner } from './TradingBanner';
 
-export function BasketBanners({ basket, updatedAt }: { basket: BasketDetail; updatedAt: number }) {
+export function BasketBanners({ basket, updatedAt }: { basket: BasketDetail; updatedAt: number }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const lastRun = basket.plan?.status === 'active' ? basket.plan.recent_runs[0] : undefined;

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +26,7 @@ function findMarkerDate({ start_date, points }: BasketPerformance, creationDate?
   return (points.find(({ date }) => date >= creationDate) ?? points.at(-1))?.date;
 }
 
-export function BasketChartCard({ label, createdAt, ...cardProps }: BasketChartCardProps) {
+export function BasketChartCard({ label, createdAt, ...cardProps }: BasketChartCardProps): ReactElement {
   const { t } = useTranslation('ideas');
   const performance = cardProps.query.data;
   const creationDate = createdAt && toIsoDate(new Date(createdAt));

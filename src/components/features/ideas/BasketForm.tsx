@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ interface BasketFormProps {
   children?: ReactNode;
 }
 
-export function BasketForm({ title, basket, summary, children, ...props }: BasketFormProps) {
+export function BasketForm({ title, basket, summary, children, ...props }: BasketFormProps): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();

@@ -20,7 +20,7 @@ interface BasketLoaderProps {
 }
 
 /** Renders the screen that `children` returns once the basket has loaded, and a screen for the query's state until then. */
-export function BasketLoader({ basketId, skeleton, children, ...screenProps }: BasketLoaderProps) {
+export function BasketLoader({ basketId, skeleton, children, ...screenProps }: BasketLoaderProps): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const query = useBasketQuery(basketId);

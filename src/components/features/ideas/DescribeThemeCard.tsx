@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -16,7 +16,7 @@ interface DescribeThemeCardProps {
   onSubmit: (text: string) => void;
 }
 
-export function DescribeThemeCard({ initialText = '', onSubmit }: DescribeThemeCardProps) {
+export function DescribeThemeCard({ initialText = '', onSubmit }: DescribeThemeCardProps): ReactElement {
   const { t } = useTranslation('ideas');
   const isOnline = useIsOnline();
   const [text, setText] = useState(initialText);

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -40,7 +42,7 @@ function checkInvestment(amount: number, proposal: InvestmentProposal): string |
   return i18n.t('ideas:invest.insufficientCash', { cash: formatCurrency(cash, currency) });
 }
 
-export function InvestForm({ basket, account }: { basket: BasketDetail; account: LinkedAccount }) {
+export function InvestForm({ basket, account }: { basket: BasketDetail; account: LinkedAccount }): ReactElement {
   const { t } = useTranslation(['ideas', 'orders']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();

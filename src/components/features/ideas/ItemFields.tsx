@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ function insertItem(values: BasketFormValues, item: ItemValues, index: number): 
   return { ...values, items: preserveEqualWeights(items, [...items.slice(0, index), item, ...items.slice(index)]) };
 }
 
-export function ItemFields({ addedItem }: { addedItem?: DraftItem }) {
+export function ItemFields({ addedItem }: { addedItem?: DraftItem }): ReactElement {
   const { t } = useTranslation(['ideas', 'common']);
   const navigation = useAppNavigation();
   const showToast = useToast();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -7,7 +9,7 @@ import type { BasketDetail } from '@/services/api/generated';
 import { BasketActions } from './BasketActions';
 
 /** Stands in for a form whose basket has lost its account. */
-export function NoAccountScreen({ title, basket }: { title: string; basket: BasketDetail }) {
+export function NoAccountScreen({ title, basket }: { title: string; basket: BasketDetail }): ReactElement {
   const { t } = useTranslation('ideas');
   return (
     <Screen variant="modal" title={title} footer={<BasketActions basket={basket} />}>

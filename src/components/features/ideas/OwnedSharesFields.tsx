@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +20,7 @@ interface OwnedSharesFieldsProps {
   assignableShares: AssignableShares[];
 }
 
-export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesFieldsProps) {
+export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesFieldsProps): ReactElement {
   const { t } = useTranslation('ideas');
   const { values, setFieldValue } = useFormikContext<BasketFormValues>();
   const savedItems = basket?.account?.id === values.accountId ? basket.items : [];

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { type Query, QueryState } from '@/components/global/QueryState';
@@ -12,7 +12,11 @@ interface PendingScreenProps {
 }
 
 /** Stands in for a screen while its query is loading, has failed or is paused offline. */
-export function PendingScreen({ query, skeleton = <SkeletonRows count={4} />, ...screenProps }: PendingScreenProps) {
+export function PendingScreen({
+  query,
+  skeleton = <SkeletonRows count={4} />,
+  ...screenProps
+}: PendingScreenProps): ReactElement {
   return (
     <Screen {...screenProps}>
       <QueryState query={query} skeleton={skeleton}>

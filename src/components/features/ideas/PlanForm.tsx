@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ import { TradingBanner } from './TradingBanner';
 import { formatPlanSummary } from './basketText';
 import { type PlanFormValues, findAmountWarning, toPlanValues, toSchedule } from './planFormValues';
 
-function NotificationsBanner() {
+function NotificationsBanner(): ReactElement | null {
   const { t } = useTranslation('ideas');
   const { system } = useDeviceServices();
   if (useNotificationPermission().permission !== 'denied') return null;
@@ -44,7 +44,13 @@ function NotificationsBanner() {
   return <Banner tone="warning" icon="bell-off" message={t('plan.notificationsOff')} action={action} />;
 }
 
-export function PlanForm({ basket, basketAccount }: { basket: BasketDetail; basketAccount: LinkedAccount }) {
+export function PlanForm({
+  basket,
+  basketAccount,
+}: {
+  basket: BasketDetail;
+  basketAccount: LinkedAccount;
+}): ReactElement {
   const { t } = useTranslation(['ideas', 'orders', 'common']);
   const isOnline = useIsOnline();
   const promptForPermission = usePermissionPrompt();

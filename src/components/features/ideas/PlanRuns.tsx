@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/base/Chip';
@@ -7,7 +9,7 @@ import { formatShortDate } from '@/formatting/dates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { RecurringRun } from '@/services/api/generated';
 
-export function PlanRuns({ runs }: { runs: RecurringRun[] }) {
+export function PlanRuns({ runs }: { runs: RecurringRun[] }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   return (

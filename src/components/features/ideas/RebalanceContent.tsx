@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +22,7 @@ interface RebalanceContentProps {
   proposal: RebalanceProposal;
 }
 
-function CashBanner({ proposal }: { proposal: RebalanceProposal }) {
+function CashBanner({ proposal }: { proposal: RebalanceProposal }): ReactElement | null {
   const { t } = useTranslation('ideas');
   if (proposal.second_step_trades.length > 0) {
     const message = t(proposal.restriction ? 'rebalance.twoStepsAtBroker' : 'rebalance.twoStepsMessage');
@@ -29,7 +31,7 @@ function CashBanner({ proposal }: { proposal: RebalanceProposal }) {
   return proposal.is_cash_short ? <Banner tone="warning" message={t('rebalance.cashShort')} /> : null;
 }
 
-function LaterTrades({ proposal }: { proposal: RebalanceProposal }) {
+function LaterTrades({ proposal }: { proposal: RebalanceProposal }): ReactElement | null {
   const { t } = useTranslation('ideas');
   if (proposal.second_step_trades.length === 0) return null;
   return (
@@ -37,7 +39,7 @@ function LaterTrades({ proposal }: { proposal: RebalanceProposal }) {
   );
 }
 
-function ProposedTrades({ basketId, proposal }: RebalanceContentProps) {
+function ProposedTrades({ basketId, proposal }: RebalanceContentProps): ReactElement {
   const { t } = useTranslation(['ideas', 'orders']);
   const navigation = useAppNavigation();
   const { account, currency, restriction } = proposal;
@@ -83,7 +85,7 @@ function ProposedTrades({ basketId, proposal }: RebalanceContentProps) {
   );
 }
 
-export function RebalanceContent({ basketId, proposal }: RebalanceContentProps) {
+export function RebalanceContent({ basketId, proposal }: RebalanceContentProps): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { state, open_batch_id: batchId } = proposal;

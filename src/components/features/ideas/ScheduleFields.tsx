@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +19,7 @@ const FREQUENCIES = ['weekly', 'monthly'] as const;
 const MONTH_DAYS = Array.from({ length: 31 }, (_, index) => index + 1);
 const SHORTEST_MONTH_LENGTH = 28;
 
-function MonthDayPicker({ value, onChange }: { value: number; onChange: (day: number) => void }) {
+function MonthDayPicker({ value, onChange }: { value: number; onChange: (day: number) => void }): ReactElement {
   const { t } = useTranslation('ideas');
   return (
     <View role="radiogroup" aria-label={t('plan.monthDay')} className="flex-row flex-wrap rounded-card bg-card p-1">
@@ -50,7 +52,7 @@ function MonthDayPicker({ value, onChange }: { value: number; onChange: (day: nu
   );
 }
 
-export function ScheduleFields() {
+export function ScheduleFields(): ReactElement {
   const { t } = useTranslation(['ideas', 'alerts']);
   const { values, setFieldValue } = useFormikContext<PlanFormValues>();
 

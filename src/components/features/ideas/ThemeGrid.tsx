@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
@@ -25,7 +27,7 @@ function useTileClass(): string {
   return useHasLargeText() ? 'w-full' : 'grow basis-[40%]';
 }
 
-function ThemeTile({ theme }: { theme: ThemeSummary }) {
+function ThemeTile({ theme }: { theme: ThemeSummary }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { icon, gradient } = getThemeStyle(theme.id);
@@ -51,7 +53,7 @@ function ThemeTile({ theme }: { theme: ThemeSummary }) {
   );
 }
 
-export function ThemeGrid() {
+export function ThemeGrid(): ReactElement {
   const { t } = useTranslation('ideas');
   const query = useThemesQuery();
   const tileClass = useTileClass();

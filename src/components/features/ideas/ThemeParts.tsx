@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,7 @@ import { formatWeight } from './basketText';
 import { getThemeStyle } from './themeStyles';
 import { MIN_ITEM_COUNT } from './weights';
 
-export function ThemeHero({ theme }: { theme: ThemeDetail }) {
+export function ThemeHero({ theme }: { theme: ThemeDetail }): ReactElement {
   const { icon, gradient } = getThemeStyle(theme.id);
   return (
     <Gradient name={gradient} className="gap-1 rounded-card p-4">
@@ -34,14 +34,14 @@ export function ThemeHero({ theme }: { theme: ThemeDetail }) {
   );
 }
 
-export function ThemeChartCard({ items }: { items: ThemeItem[] }) {
+export function ThemeChartCard({ items }: { items: ThemeItem[] }): ReactElement {
   const { t } = useTranslation('ideas');
   const [period, setPeriod] = useState<Period>('1Y');
   const query = useThemePerformanceQuery(items, period);
   return <BasketChartCard label={t('chart.theme')} query={query} period={period} onPeriodChange={setPeriod} />;
 }
 
-export function ThemeHoldingsCard({ items }: { items: ThemeItem[] }) {
+export function ThemeHoldingsCard({ items }: { items: ThemeItem[] }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const hasWeights = items.length >= MIN_ITEM_COUNT;
@@ -72,7 +72,7 @@ export function ThemeHoldingsCard({ items }: { items: ThemeItem[] }) {
   );
 }
 
-export function CreateBasketButton({ draft }: { draft: BasketDraft }) {
+export function CreateBasketButton({ draft }: { draft: BasketDraft }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   return (

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +21,7 @@ interface TradeListProps {
   currency: string;
 }
 
-export function TradeList({ title, trades, currency }: TradeListProps) {
+export function TradeList({ title, trades, currency }: TradeListProps): ReactElement {
   const { t } = useTranslation(['ideas', 'orders']);
   return (
     <Section title={title}>
@@ -53,7 +55,7 @@ export function TradeList({ title, trades, currency }: TradeListProps) {
 }
 
 /** The trades of a proposal: orders to review, or a list for the broker's own app where the account cannot trade. */
-export function ProposalTradeList({ proposal }: { proposal: RebalanceProposal | InvestmentProposal }) {
+export function ProposalTradeList({ proposal }: { proposal: RebalanceProposal | InvestmentProposal }): ReactElement {
   const { t } = useTranslation('ideas');
   const { trades, currency, restriction, account } = proposal;
   const title = restriction
@@ -62,7 +64,7 @@ export function ProposalTradeList({ proposal }: { proposal: RebalanceProposal | 
   return <TradeList title={title} trades={trades} currency={currency} />;
 }
 
-export function CopyTradesButton({ trades }: { trades: ProposedTrade[] }) {
+export function CopyTradesButton({ trades }: { trades: ProposedTrade[] }): ReactElement {
   const { t } = useTranslation('ideas');
   const showToast = useToast();
 

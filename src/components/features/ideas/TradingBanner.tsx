@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { RestrictionBanner } from '@/components/features/orders/RestrictionBanner';
@@ -5,7 +7,7 @@ import { Banner } from '@/components/global/Banner';
 import type { LinkedAccount } from '@/services/api/generated';
 
 /** Says why `account` cannot trade, and renders nothing if it can. */
-export function TradingBanner({ account }: { account: LinkedAccount }) {
+export function TradingBanner({ account }: { account: LinkedAccount }): ReactElement | null {
   const { t } = useTranslation('ideas');
   const needsReauth = account.connection_status === 'needs_reauth';
   if (account.can_trade) return null;

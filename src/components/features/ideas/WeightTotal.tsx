@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +12,7 @@ import type { BasketFormValues } from './basketFormValues';
 import { formatWeight } from './basketText';
 import { PERCENT_DECIMALS, equalizeWeights, sumWeights } from './weights';
 
-export function WeightTotal() {
+export function WeightTotal(): ReactElement | null {
   const { t } = useTranslation('ideas');
   const { values, setFieldValue } = useFormikContext<BasketFormValues>();
   const { total, isComplete } = sumWeights(values.items);

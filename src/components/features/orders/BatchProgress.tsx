@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,7 @@ import { RestrictionBanner } from './RestrictionBanner';
 import { formatAccountLine, formatBatchTitle, getBatchStatus, hasFill, isOpenOrder } from './orderText';
 import { STATUS_STYLES } from './statusStyles';
 
-function OrderDetails({ order, batch }: { order: OrderDetail; batch: OrderBatchDetail }) {
+function OrderDetails({ order, batch }: { order: OrderDetail; batch: OrderBatchDetail }): ReactElement {
   return (
     <>
       <Section>
@@ -34,7 +34,7 @@ function OrderDetails({ order, batch }: { order: OrderDetail; batch: OrderBatchD
   );
 }
 
-function OrderList({ batch }: { batch: OrderBatchDetail }) {
+function OrderList({ batch }: { batch: OrderBatchDetail }): ReactElement {
   const { t } = useTranslation('orders');
   const sheet = useDisclosure();
   const [selectedId, setSelectedId] = useState<string>();
@@ -59,7 +59,7 @@ function OrderList({ batch }: { batch: OrderBatchDetail }) {
   );
 }
 
-function SecondStepNotice({ isWaiting }: { isWaiting: boolean }) {
+function SecondStepNotice({ isWaiting }: { isWaiting: boolean }): ReactElement {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   if (isWaiting) return <Note icon="debug-step-over">{t('review.secondStepNote')}</Note>;
@@ -68,7 +68,7 @@ function SecondStepNotice({ isWaiting }: { isWaiting: boolean }) {
 }
 
 /** The live status of a batch that has no drafts left. `isStale` means that the latest poll failed. */
-export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isStale: boolean }) {
+export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isStale: boolean }): ReactElement | null {
   const { t } = useTranslation('orders');
   const { orders } = batch;
   const [firstOrder] = orders;

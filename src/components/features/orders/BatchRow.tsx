@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/base/IconTile';
@@ -18,7 +20,7 @@ const BASKET_ICONS = {
   recurring: 'repeat',
 } as const;
 
-export function BatchRow({ batch }: { batch: OrderBatchSummary }) {
+export function BatchRow({ batch }: { batch: OrderBatchSummary }): ReactElement {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const { kind, orders } = batch;

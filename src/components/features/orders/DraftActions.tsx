@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +14,13 @@ import type { OrderBatchDetail } from '@/services/api/generated';
 
 import { listDrafts } from './orderText';
 
-export function DraftActions({ batch, onDiscarded }: { batch: OrderBatchDetail; onDiscarded: () => void }) {
+export function DraftActions({
+  batch,
+  onDiscarded,
+}: {
+  batch: OrderBatchDetail;
+  onDiscarded: () => void;
+}): ReactElement {
   const { t } = useTranslation(['orders', 'common']);
   const showToast = useToast();
   const isOnline = useIsOnline();

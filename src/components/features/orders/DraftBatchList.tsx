@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -7,7 +9,7 @@ import type { useOrderBatchesQuery } from '@/hooks/orders/orders';
 
 import { BatchRow } from './BatchRow';
 
-export function DraftBatchList({ query }: { query: ReturnType<typeof useOrderBatchesQuery> }) {
+export function DraftBatchList({ query }: { query: ReturnType<typeof useOrderBatchesQuery> }): ReactElement {
   const { t } = useTranslation('orders');
   return (
     <QueryState query={query} skeleton={null}>

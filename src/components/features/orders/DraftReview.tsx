@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +20,7 @@ import { formatAccountLine, formatBatchTitle, listDrafts } from './orderText';
 
 const REPLACEMENT_REASONS = ['price_moved', 'insufficient_cash', 'insufficient_shares'] as const;
 
-export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals: DraftTotals }) {
+export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals: DraftTotals }): ReactElement {
   const { t } = useTranslation('orders');
   const { currency, replaced_orders: replacedOrders } = batch;
   const drafts = listDrafts(batch);

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -19,14 +21,14 @@ interface DraftRowProps {
   currency: string;
 }
 
-function RealizedGain({ gain, currency }: { gain: string | null; currency: string }) {
+function RealizedGain({ gain, currency }: { gain: string | null; currency: string }): ReactElement {
   const { t } = useTranslation('orders');
   if (gain === null) return <Text variant="secondary">{t('review.unknownGain')}</Text>;
   const amount = formatCurrency(Math.abs(Number(gain)), currency);
   return <Text variant="secondary">{t(Number(gain) < 0 ? 'review.loss' : 'review.gain', { amount })}</Text>;
 }
 
-export function DraftRow({ order, previousOrder, currency }: DraftRowProps) {
+export function DraftRow({ order, previousOrder, currency }: DraftRowProps): ReactElement {
   const { t } = useTranslation('orders');
   const { width } = useWindowDimensions();
   const hasChanged =

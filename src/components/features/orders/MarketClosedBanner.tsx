@@ -1,10 +1,12 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/global/Banner';
 import { formatTime, formatWeekday } from '@/formatting/dates';
 import type { OrderBatchDetail } from '@/services/api/generated';
 
-export function MarketClosedBanner({ batch }: { batch: OrderBatchDetail }) {
+export function MarketClosedBanner({ batch }: { batch: OrderBatchDetail }): ReactElement | null {
   const { t } = useTranslation('orders');
   if (batch.is_market_open) return null;
   const openAt = batch.next_open_at;

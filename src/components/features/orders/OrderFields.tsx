@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +20,13 @@ import type { OrderFormValues } from './orderFormValues';
 const SIDES = ['buy', 'sell'] as const;
 const UNITS = ['quantity', 'amount'] as const;
 
-export function OrderFields({ options, selectedOption }: { options: OrderAccount[]; selectedOption: OrderAccount }) {
+export function OrderFields({
+  options,
+  selectedOption,
+}: {
+  options: OrderAccount[];
+  selectedOption: OrderAccount;
+}): ReactElement {
   const { t } = useTranslation('orders');
   const { values, setFieldValue, setValues, resetForm } = useFormikContext<OrderFormValues>();
   const accountSheet = useDisclosure();

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ interface OrderFormProps {
   initialValues: OrderFormValues;
 }
 
-export function OrderForm({ context, options, initialValues }: OrderFormProps) {
+export function OrderForm({ context, options, initialValues }: OrderFormProps): ReactElement {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +12,7 @@ import type { OrderDetail } from '@/services/api/generated';
 
 import { getDisplayStatus } from './orderText';
 
-export function OrderHistory({ order }: { order: OrderDetail }) {
+export function OrderHistory({ order }: { order: OrderDetail }): ReactElement {
   const { t } = useTranslation('orders');
   const reference = order.broker_order_id ? t('progress.brokerReference', { id: order.broker_order_id }) : undefined;
   return (

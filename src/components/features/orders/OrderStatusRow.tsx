@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +19,7 @@ interface OrderStatusRowProps {
   onPress?: () => void;
 }
 
-export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps) {
+export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps): ReactElement {
   const { t } = useTranslation('orders');
   const status = getDisplayStatus(order);
   const explanation = explainOutcome(order, batch.broker_name);

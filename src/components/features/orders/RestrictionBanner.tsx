@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/global/Banner';
@@ -12,7 +14,11 @@ interface RestrictionBannerProps {
 }
 
 /** Says why an account cannot trade, and leads to the screen that changes it. */
-export function RestrictionBanner({ restriction, connectionId, brokerName }: RestrictionBannerProps) {
+export function RestrictionBanner({
+  restriction,
+  connectionId,
+  brokerName,
+}: RestrictionBannerProps): ReactElement | null {
   const { t } = useTranslation('orders');
   const navigation = useAppNavigation();
   const connection = useConnectionsQuery().data?.find(({ id }) => id === connectionId);

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +16,7 @@ import { useConnectionsQuery } from '@/hooks/brokers/connections';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { LinkedConnection } from '@/services/api/generated';
 
-function ConnectionRow({ connection }: { connection: LinkedConnection }) {
+function ConnectionRow({ connection }: { connection: LinkedConnection }): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
   const { id, broker_name, mode, status, last_sync_at } = connection;
@@ -39,7 +41,7 @@ function ConnectionRow({ connection }: { connection: LinkedConnection }) {
   );
 }
 
-export function ConnectionsSection() {
+export function ConnectionsSection(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
   const connectionsQuery = useConnectionsQuery();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/base/ListRow';
@@ -5,7 +7,7 @@ import { useNotificationPermission } from '@/hooks/settings/notificationPermissi
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 
 /** The system prompts only once. After that, the permission changes in system settings. */
-export function NotificationsRow() {
+export function NotificationsRow(): ReactElement {
   const { t } = useTranslation('settings');
   const { system } = useDeviceServices();
   const { permission, requestPermission } = useNotificationPermission();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -19,7 +21,7 @@ interface RemovalProps {
   onClose: () => void;
 }
 
-function DependentList({ dependents }: { dependents: ConnectionDependents }) {
+function DependentList({ dependents }: { dependents: ConnectionDependents }): ReactElement | false {
   const { t } = useTranslation('settings');
   const { goal_names, basket_names, plan_basket_names, open_order_count } = dependents;
   const orderTitles = open_order_count > 0 ? [t('removal.openOrders', { count: open_order_count })] : [];
@@ -44,7 +46,7 @@ function DependentList({ dependents }: { dependents: ConnectionDependents }) {
 }
 
 // Mounted with the sheet, so that the dependents are fetched each time it opens.
-function RemovalForm({ connection, onRemoved, onClose }: RemovalProps) {
+function RemovalForm({ connection, onRemoved, onClose }: RemovalProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const dependentsQuery = useConnectionDependentsQuery(connection.id);
   const removal = useRemoveConnectionMutation(connection.id);
@@ -71,7 +73,7 @@ function RemovalForm({ connection, onRemoved, onClose }: RemovalProps) {
   );
 }
 
-export function RemoveConnectionSheet({ isOpen, ...props }: RemovalProps & { isOpen: boolean }) {
+export function RemoveConnectionSheet({ isOpen, ...props }: RemovalProps & { isOpen: boolean }): ReactElement {
   const { t } = useTranslation('settings');
   return (
     <Sheet isOpen={isOpen} title={t('removal.title', { broker: props.connection.broker_name })} onClose={props.onClose}>
