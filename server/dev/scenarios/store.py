@@ -2,6 +2,7 @@
 
 from datetime import date
 from functools import lru_cache
+from threading import Lock
 from uuid import UUID
 
 from django.db import transaction
@@ -13,15 +14,19 @@ from dev.scenarios.default import generate_default_scenario
 from dev.scenarios.parser import parse_scenario
 from dev.scenarios.types import Scenario
 
+# Building a scenario takes seconds, so concurrent first requests wait for one build.
+_cache_lock = Lock()
+
 
 def get_scenario() -> Scenario | None:
     row = LoadedScenario.objects.values_list("id", "anchor_date").first()
     if row is None:
         return None
     scenario_id, anchor_date = row
-    if anchor_date is None:
-        return _read_scenario(scenario_id)
-    return _generate_scenario(anchor_date, max(anchor_date, get_latest_trading_day()))
+    with _cache_lock:
+        if anchor_date is None:
+            return _read_scenario(scenario_id)
+        return _generate_scenario(anchor_date, max(anchor_date, get_latest_trading_day()))
 
 
 def save_scenario(scenario: LoadedScenario) -> None:
