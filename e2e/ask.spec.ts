@@ -1,5 +1,5 @@
+import { askQuestion } from './askSteps';
 import { expect, test } from './fixtures';
-import { askQuestion } from './thread';
 
 test('streams an answer about performance from the linked holdings', async ({ app, page }) => {
   const api = await app.signIn();

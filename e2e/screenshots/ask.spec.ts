@@ -1,5 +1,5 @@
+import { askQuestion } from '../askSteps';
 import { expect, test } from '../fixtures';
-import { askQuestion } from '../thread';
 
 const QUESTIONS = {
   performance: 'Am I beating the S&P 500?',

@@ -71,7 +71,7 @@ def test_messages_are_listed_newest_first(api_client, messages_path, ask_questio
 def test_invalid_question_is_refused_with_its_cause(api_client, messages_path, text, expected_code):
     response = api_client.post(messages_path, {"text": text})
 
-    assert (response.status_code, response.json()["errors"][0]["code"]) == (400, expected_code)
+    assert get_error(response) == (400, expected_code)
     assert not Message.objects.exists()
 
 
@@ -92,7 +92,7 @@ def test_repeated_request_with_one_id_is_answered_once(api_client, messages_path
 def test_id_of_a_different_question_is_refused(api_client, messages_path, pending_answer):
     response = api_client.post(messages_path, {"id": str(pending_answer.question_id), "text": "something else"})
 
-    assert (response.status_code, response.json()["errors"][0]["code"]) == (409, "id_in_use")
+    assert get_error(response) == (409, "id_in_use")
 
 
 def test_task_that_runs_twice_answers_once(pending_answer, stub_assistant):
@@ -143,7 +143,7 @@ def test_retry_leaves_a_complete_answer_unchanged(api_client, messages_path, ask
 def test_retry_of_a_question_is_refused(api_client, messages_path, pending_answer):
     response = api_client.post(f"{messages_path}/{pending_answer.question_id}/retry")
 
-    assert (response.status_code, response.json()["errors"][0]["code"]) == (409, "not_an_answer")
+    assert get_error(response) == (409, "not_an_answer")
 
 
 @pytest.mark.parametrize(("margin_seconds", "expected_status"), [(-5, "pending"), (5, "failed")])
