@@ -15,6 +15,7 @@ from plainstake.assistant.interface import AssistantTimeoutError
 from plainstake.assistant.models import Message
 from plainstake.assistant.services import store_question
 from plainstake.assistant.tasks import answer_question, fail_stalled_answers, requeue_pending_answers
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("stub_assistant")
 
