@@ -36,6 +36,7 @@ export function buildBasketScenario(cashBalance: number, dayOffset = -1) {
   ];
   return {
     benchmark: buildCloses(1000),
+    fx_rates: { JPY: buildCloses(150) },
     instruments: stocks.map(({ symbol, name }) => ({ symbol, name, closes: buildCloses(10) })),
     accounts: ['alder', 'birchwood'].map((brokerId) => ({
       broker_id: brokerId,

@@ -46,7 +46,7 @@ test('themes and the editor', async ({ app, page, capture }) => {
 
 test('described themes without a broker', async ({ app, page, capture }) => {
   await app.signIn({ brokerIds: [] });
-  await app.openScreen('ThemeMatch', { text: 'Robots and zeppelins, no Tesla' });
+  await app.openScreen('ThemeMatch', { text: 'Robtos and zeppelins, no Tesla' });
   await expect(page.getByText('Why each one is here')).toBeVisible();
   await capture('match');
   await app.tap('Make this a basket');
@@ -141,6 +141,32 @@ test.describe('with little cash', () => {
     await app.openScreen('RecurringSetup', { basketId });
     await expect(page.getByText('smallest amount')).toBeVisible();
     await capture('recurring-read-only');
+  });
+
+  test('proposals that load or fail, in a converted currency', async ({ app, page, capture }) => {
+    const api = await app.signIn({ mode: 'trading' });
+    const { id: basketId } = await createDriftedBasket(api);
+    await api.patch('/me', { data: { display_currency: 'JPY' } });
+    await app.reloadWithoutCache();
+    await app.openScreen('Ideas');
+    await expect(page.getByText('¥150,000')).toBeVisible();
+    await capture('ideas-converted');
+    await app.tap(/off target/);
+    await expect(page.getByText('How this is measured')).toBeVisible();
+    await capture('basket-converted');
+
+    await app.stubPending('/baskets/*/rebalance');
+    await app.tap('Rebalance');
+    await capture('rebalance-loading');
+    await app.stubError('/baskets/*/investment*');
+    await app.openScreen('Invest', { basketId });
+    await expect(page.getByText('Try again')).toBeVisible();
+    await capture('invest-error');
+    await app.tap('Close');
+    await app.stubError('/baskets/*/plan/preview*');
+    await app.openScreen('RecurringSetup', { basketId });
+    await expect(page.getByText('Try again')).toBeVisible();
+    await capture('recurring-error');
   });
 
   test('loading and failure', async ({ app, page, capture }) => {

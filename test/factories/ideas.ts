@@ -29,6 +29,7 @@ export function buildThemeMatch(overrides: Partial<ThemeMatch> = {}): ThemeMatch
     items: [buildThemeItem('AMD'), buildThemeItem('TSM')],
     exclusions: [],
     unmatched_terms: [],
+    corrections: [],
     ...overrides,
   };
 }
@@ -54,6 +55,7 @@ export function buildBasket(overrides: Partial<BasketDetail> = {}): BasketDetail
     created_at: '2026-03-03T12:00:00Z',
     account: buildTradingAccount(),
     currency: 'USD',
+    fx_rate_date: null,
     value: '1000',
     has_holdings: true,
     is_off_target: false,

@@ -4,6 +4,9 @@ from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from hashlib import sha256
+
+from django.core.cache import cache
 
 from plainstake.analytics.currencies import BASE_CURRENCY
 from plainstake.analytics.periods import Period, get_calendar_start, get_period_start
@@ -14,7 +17,10 @@ from plainstake.baskets.results import BasketPerformance, BasketPerformancePoint
 from plainstake.market_data.selectors import get_benchmark_closes, get_fx_history, get_instruments, get_market_status
 from plainstake.portfolio.selectors.risk import load_daily_total_returns
 
+RETURNS_CACHE_SECONDS = 300
+
 TargetWeights = Mapping[str, Decimal]
+ReturnPair = tuple[float | None, float | None]
 
 
 @dataclass(frozen=True)
@@ -36,14 +42,25 @@ def calculate_performance(weights: TargetWeights, period: Period) -> BasketPerfo
     return _compare_with_benchmark(weights, _load_history(weights.keys(), period))
 
 
-def calculate_one_year_returns(weight_sets: Sequence[TargetWeights]) -> list[tuple[float | None, float | None]]:
+def get_one_year_returns(weight_sets: Sequence[TargetWeights]) -> list[ReturnPair]:
     """Return the basket's and the benchmark's return for each set, or None twice with less than a year of history."""
-    history = _load_history(set().union(*weight_sets), Period.ONE_YEAR)
-    performances = (_compare_with_benchmark(weights, history) for weights in weight_sets)
-    return [
-        (None, None) if performance.is_partial_period else (performance.basket_return, performance.benchmark_return)
-        for performance in performances
-    ]
+    cache_keys = [_build_cache_key(weights) for weights in weight_sets]
+    returns: dict[str, ReturnPair] = cache.get_many(cache_keys)
+    uncached_weights = {
+        key: weights for key, weights in zip(cache_keys, weight_sets, strict=True) if key not in returns
+    }
+    if uncached_weights:
+        history = _load_history(set().union(*uncached_weights.values()), Period.ONE_YEAR)
+        for key, weights in uncached_weights.items():
+            performance = _compare_with_benchmark(weights, history)
+            if not performance.is_partial_period:
+                returns[key] = (performance.basket_return, performance.benchmark_return)
+                cache.set(key, returns[key], RETURNS_CACHE_SECONDS)
+    return [returns.get(key, (None, None)) for key in cache_keys]
+
+
+def _build_cache_key(weights: TargetWeights) -> str:
+    return f"baskets:one_year_returns:{sha256(repr(sorted(weights.items())).encode()).hexdigest()}"
 
 
 def _load_history(symbols: Collection[str], period: Period) -> ReturnHistory:

@@ -65,6 +65,12 @@ class ThemeDetail:
 
 
 @dataclass(frozen=True)
+class SpellingCorrection:
+    typed_word: str
+    corrected_word: str
+
+
+@dataclass(frozen=True)
 class ThemeMatch:
     """Without has_enough_matches, items holds too few entries for a basket.
 
@@ -76,6 +82,7 @@ class ThemeMatch:
     items: list[ThemeItem]
     exclusions: list[str]
     unmatched_terms: list[str]
+    corrections: list[SpellingCorrection]
 
 
 @dataclass(frozen=True)
@@ -87,6 +94,7 @@ class BasketSummary:
     theme: str
     item_count: int
     currency: str
+    fx_rate_date: date | None
     value: Decimal | None
     is_off_target: bool
     basket_return: float | None
@@ -146,6 +154,7 @@ class BasketDetail:
     created_at: datetime
     account: LinkedAccount | None
     currency: str
+    fx_rate_date: date | None
     value: Decimal | None
     has_holdings: bool
     is_off_target: bool

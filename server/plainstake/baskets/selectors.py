@@ -1,3 +1,5 @@
+from collections.abc import Collection
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -7,7 +9,7 @@ from plainstake.analytics.rebalancing import BasketPosition, calculate_basket_va
 from plainstake.analytics.recurring_dates import Frequency, estimate_run_date
 from plainstake.baskets.basket_state import build_positions
 from plainstake.baskets.models import Basket, PlanStatus, RecurringPlan, SkipReason
-from plainstake.baskets.performance import calculate_one_year_returns, get_target_weights
+from plainstake.baskets.performance import get_one_year_returns, get_target_weights
 from plainstake.baskets.results import (
     AssignableShares,
     BasketDetail,
@@ -21,9 +23,10 @@ from plainstake.baskets.results import (
 from plainstake.baskets.shares import load_account_shares
 from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.selectors import describe_account, get_account
-from plainstake.market_data.selectors import get_instruments
+from plainstake.market_data.selectors import get_instruments, get_latest_fx_rates
 from plainstake.orders.models import OPEN_STATUSES, BatchKind, Order, OrderStatus
 from plainstake.orders.pricing import load_prices
+from plainstake.portfolio.snapshot import find_fx_rate_date
 from plainstake.users.models import User
 
 RECENT_RUN_COUNT = 5
@@ -37,12 +40,14 @@ def get_basket(*, user: User, basket_id: UUID) -> Basket:
 def list_basket_summaries(user: User) -> list[BasketSummary]:
     baskets = list(user.baskets.select_related("account__connection").prefetch_related("items"))
     weights = [get_target_weights(basket) for basket in baskets]
-    prices = load_prices(set().union(*weights), user.display_currency)
+    symbols = set().union(*weights)
+    prices = load_prices(symbols, user.display_currency)
+    fx_rate_date = _get_fx_rate_date(symbols, user.display_currency)
     accounts = {basket.account for basket in baskets if basket.account}
     shares_by_account_id = {account.id: load_account_shares(account) for account in accounts}
 
     summaries = []
-    for basket, (basket_return, benchmark_return) in zip(baskets, calculate_one_year_returns(weights), strict=True):
+    for basket, (basket_return, benchmark_return) in zip(baskets, get_one_year_returns(weights), strict=True):
         shares = shares_by_account_id[basket.account_id] if basket.account_id else None
         positions = build_positions(basket, shares, prices)
         value = _calculate_known_value(basket, positions)
@@ -53,6 +58,7 @@ def list_basket_summaries(user: User) -> list[BasketSummary]:
                 theme=basket.theme,
                 item_count=len(basket.items.all()),
                 currency=user.display_currency,
+                fx_rate_date=fx_rate_date,
                 value=value,
                 is_off_target=value is not None and is_off_target(positions),
                 basket_return=basket_return,
@@ -89,6 +95,7 @@ def get_basket_detail(basket: Basket) -> BasketDetail:
         created_at=basket.created_at,
         account=describe_account(basket.account) if basket.account else None,
         currency=basket.user.display_currency,
+        fx_rate_date=_get_fx_rate_date(symbols, basket.user.display_currency),
         value=basket_value,
         has_holdings=any(item.assigned_quantity or item.value for item in items),
         is_off_target=basket_value is not None and is_off_target(positions),
@@ -113,6 +120,11 @@ def get_connection_usage(connection: BrokerConnection) -> ConnectionUsage:
         plan_basket_names=list(baskets.filter(plan__isnull=False).values_list("name", flat=True)),
         open_order_count=Order.objects.filter(batch__account__connection=connection, status__in=OPEN_STATUSES).count(),
     )
+
+
+def _get_fx_rate_date(symbols: Collection[str], display_currency: str) -> date | None:
+    currencies = {instrument.currency for instrument in get_instruments(symbols).values()}
+    return find_fx_rate_date(currencies | {display_currency}, get_latest_fx_rates())
 
 
 def _calculate_known_value(basket: Basket, positions: list[BasketPosition]) -> Decimal | None:

@@ -3,11 +3,13 @@
 import re
 from collections import Counter
 from collections.abc import Sequence
+from decimal import Decimal
 from itertools import chain, zip_longest
 
 from plainstake.analytics.target_weights import MAX_ITEM_COUNT, MIN_ITEM_COUNT, calculate_equal_weights
 from plainstake.baskets.results import ThemeItem, ThemeMatch
-from plainstake.baskets.theme_text import Selection, ThemeRequest, Topic, list_search_terms, parse_theme_text
+from plainstake.baskets.theme_spelling import apply_corrections, find_corrections
+from plainstake.baskets.theme_text import ThemeRequest, Topic, list_search_terms, parse_theme_text
 from plainstake.common.serializers import MAX_NAME_LENGTH
 from plainstake.market_data.search import DescriptionMatch, search_descriptions
 from plainstake.market_data.selectors import InstrumentProfile, get_fund_constituents, get_instruments, get_profiles
@@ -19,12 +21,18 @@ SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{2}[.!?])\s+(?=[A-Z])")
 
 
 def match_theme(text: str) -> ThemeMatch:
-    request = parse_theme_text(text)
+    corrections = find_corrections(parse_theme_text(text))
+    request = parse_theme_text(apply_corrections(text, corrections))
     matches_by_topic = [_search_topic(topic) for topic in [*request.included.topics, *_list_peer_topics(request)]]
     # Topics take turns, so that "chips and banks" gets both.
     matches = [match for match in chain.from_iterable(zip_longest(*matches_by_topic)) if match]
     candidates = list(dict.fromkeys([*request.included.symbols, *(match.instrument.symbol for match in matches)]))
-    excluded_symbols = _find_excluded_symbols(request.excluded, candidates)
+    symbols_by_excluded_topic = {
+        " ".join(topic.words): {match.instrument.symbol for match in _search_terms(topic.terms)}
+        for topic in request.excluded.topics
+    }
+    excluded_symbols = set(request.excluded.symbols).union(*symbols_by_excluded_topic.values())
+    excluded_symbols |= _find_funds_holding(excluded_symbols, candidates)
     symbols = [symbol for symbol in candidates if symbol not in excluded_symbols]
     symbols = symbols[: min(max(MAX_PICK_COUNT, len(request.included.symbols)), MAX_ITEM_COUNT)]
 
@@ -41,9 +49,13 @@ def match_theme(text: str) -> ThemeMatch:
         ],
         exclusions=[
             *(instrument.short_name for instrument in get_instruments(request.excluded.symbols).values()),
-            *(" ".join(topic.words) for topic in request.excluded.topics),
+            *(topic for topic, topic_symbols in symbols_by_excluded_topic.items() if topic_symbols),
         ],
-        unmatched_terms=[word for word in words if matched_terms.isdisjoint(list_search_terms(word))],
+        unmatched_terms=[
+            *(word for word in words if matched_terms.isdisjoint(list_search_terms(word))),
+            *(topic for topic, topic_symbols in symbols_by_excluded_topic.items() if not topic_symbols),
+        ],
+        corrections=corrections,
     )
 
 
@@ -68,23 +80,21 @@ def _search_terms(terms: Sequence[str]) -> list[DescriptionMatch]:
     def calculate_score(match: DescriptionMatch) -> float:
         return float(sum(profile_counts[term] ** -0.25 for term in match.matched_terms))
 
-    def is_in_named_sector(match: DescriptionMatch) -> bool:
-        return (match.instrument.sector or "").casefold() in terms
+    def get_sector_priority(match: DescriptionMatch) -> tuple[bool, Decimal]:
+        """The members of a sector that terms name come first, by size."""
+        is_in_named_sector = (match.instrument.sector or "").casefold() in terms
+        return is_in_named_sector, (match.market_cap if is_in_named_sector else None) or Decimal(0)
 
     min_score = MIN_SCORE_RATIO * max(map(calculate_score, matches), default=0)
     return sorted(
         (match for match in matches if calculate_score(match) >= min_score),
-        key=lambda match: (calculate_score(match), is_in_named_sector(match)),
+        key=lambda match: (calculate_score(match), get_sector_priority(match)),
         reverse=True,
     )
 
 
-def _find_excluded_symbols(excluded: Selection, candidates: Sequence[str]) -> set[str]:
-    """A fund that is known to hold an excluded company is excluded too."""
-    symbols = set(excluded.symbols)
-    symbols.update(match.instrument.symbol for topic in excluded.topics for match in _search_terms(topic.terms))
-    funds = get_fund_constituents(candidates)
-    return symbols | {symbol for symbol, fund in funds.items() if symbols & fund.weights.keys()}
+def _find_funds_holding(symbols: set[str], candidates: Sequence[str]) -> set[str]:
+    return {symbol for symbol, fund in get_fund_constituents(candidates).items() if symbols & fund.weights.keys()}
 
 
 def _write_reason(profile: InstrumentProfile, terms: set[str]) -> str:

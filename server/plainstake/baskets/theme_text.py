@@ -7,15 +7,30 @@ from plainstake.market_data.symbol_finder import find_symbols
 
 MAX_TOPIC_COUNT = 8
 
+EXCLUSION_WORDS = tuple(
+    """
+    no not nothing never without except exclude excludes excluding avoid avoiding minus skip besides hate dislike remove
+    """.split()  # noqa: SIM905
+)
 EXCLUSION_PATTERN = re.compile(
-    r"\b(?:no|not|nothing|never|without|except|exclud(?:e|ing)|avoid(?:ing)?|minus|skip|ex(?=-)|non(?=-)"
-    r"|(?:leave|leaving) out|other than|apart from|aside from|(?:don|doesn|aren|isn)['’]?t)\b",
+    rf"\b(?:I )?(?:{'|'.join(EXCLUSION_WORDS)}|w/o|ex(?=-)|non(?=-)|(?:leave|leaving|take) out|other than"
+    r"|(?:apart|aside|away) from|instead of|(?:don|doesn|aren|isn)['’]?t)\b",
     re.IGNORECASE,
 )
+# Phrases that the other patterns would misread, each with its replacement.
+REWRITES = {
+    r"\b(?:anything|everything|all) but\b": "except",
+    r"(?<!\S)-(?=[^\W\d])": "no ",
+    r"\bfossil fuel\b": "fossil fuels",
+    r"\b((?:fossil )?\w+)[- ]free\b": r"; no \1;",
+    r"\bfaang\b": "Meta, Apple, Amazon, Netflix, Alphabet",
+    r"\bmag(?:nificent)? ?(?:7|seven)\b": "Alphabet, Amazon, Apple, Meta, Microsoft, Nvidia, Tesla",
+}
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;!?()\n]|\.(?=\s|$)|\b(?:but|plus|just|only|instead)\b", re.IGNORECASE)
 TOPIC_SEPARATOR_PATTERN = re.compile(r"[,&+/]|\b(?:and|or|nor)\b", re.IGNORECASE)
 PEER_PATTERN = re.compile(r"\b(?:like|similar|such as|competitors|rivals|peers)\b", re.IGNORECASE)
-WORD_PATTERN = re.compile(r"[^\W\d_]{2,}")
+WORD_PATTERN = re.compile(r"\d[^\W\d_]\b|[^\W\d_]{2,}")
+INTRODUCTION_PATTERN = re.compile(r"^.*\b(?:invest(?:ing)? in|interested in|show me|give me|i want)\s+", re.IGNORECASE)
 FILLER_WORDS = frozenset(
     """
     about all also an any anything are around as at basket be behind benefit best big biggest build building builds
@@ -24,7 +39,7 @@ FILLER_WORDS = frozenset(
     is it its large largest leaders leading like look looking made make maker makers makes making me more most my need
     of on ones please portfolio produce producers producing provide related sector sell selling sells shares should show
     similar so some something stock stocks stuff such that the their them theme they things think those to top up
-    competitors peers rivals want we well which who will with work working would
+    competitors peers rivals use uses want we well which who will with work working would
     """.split()  # noqa: SIM905
 )
 # Everyday words for which company profiles use other terms.
@@ -38,6 +53,7 @@ SYNONYMS = {
     "tech": "technology",
     "healthcare": "health",
     "pharma": "pharmaceuticals",
+    "biotech": "biotech biotechnology",
     "cyber": "cybersecurity",
     "defence": "defense",
     "military": "defense",
@@ -78,6 +94,8 @@ def list_search_terms(word: str) -> list[str]:
 
 
 def parse_theme_text(text: str) -> ThemeRequest:
+    for pattern, replacement in REWRITES.items():
+        text = re.sub(pattern, replacement, text, flags=re.IGNORECASE)
     included_parts: list[str] = []
     excluded_parts: list[str] = []
     for clause in CLAUSE_SEPARATOR_PATTERN.split(text):
@@ -92,7 +110,7 @@ def parse_theme_text(text: str) -> ThemeRequest:
 
     subject = ", ".join(part.strip(" ,-") for part in included_parts if _list_words(part))
     return ThemeRequest(
-        subject=subject,
+        subject=INTRODUCTION_PATTERN.sub("", subject),
         included=_parse_selection(subject),
         excluded=_parse_selection(", ".join(excluded_parts)),
         includes_peers=bool(PEER_PATTERN.search(subject)),

@@ -5,7 +5,7 @@ from decimal import Decimal
 from django.core.cache import cache
 from django.http import Http404
 
-from plainstake.baskets.performance import calculate_one_year_returns
+from plainstake.baskets.performance import get_one_year_returns
 from plainstake.baskets.presets import PRESET_THEMES, PresetTheme
 from plainstake.baskets.results import ThemeDetail, ThemeItem, ThemeSummary
 from plainstake.market_data.selectors import get_instruments
@@ -46,7 +46,7 @@ def _summarize_themes() -> list[ThemeSummary]:
     ensure_market_data(symbols)
     catalog_symbols = get_instruments(symbols).keys()
     themes = [theme for theme in PRESET_THEMES if _get_weights(theme).keys() <= catalog_symbols]
-    returns = calculate_one_year_returns([_get_weights(theme) for theme in themes])
+    returns = get_one_year_returns([_get_weights(theme) for theme in themes])
     return [
         ThemeSummary(theme.id, theme.name, theme.description, len(theme.items), *theme_returns)
         for theme, theme_returns in zip(themes, returns, strict=True)

@@ -2,6 +2,7 @@
 
 import re
 import uuid
+from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cached_property, lru_cache
@@ -55,11 +56,28 @@ def build_catalog(entries: Iterable[CatalogEntry]) -> Catalog:
 
 
 def get_catalog() -> Catalog:
-    return _load_catalog(cache.get_or_set(CATALOG_VERSION_KEY, uuid.uuid4, timeout=None))
+    return _load_catalog(_get_catalog_version())
+
+
+def get_profile_words() -> tuple[str, ...]:
+    """Return the words of every sector, industry and description, in lower case and most frequent first."""
+    return _load_profile_words(_get_catalog_version())
 
 
 def invalidate_catalog() -> None:
     cache.delete(CATALOG_VERSION_KEY)
+
+
+def _get_catalog_version() -> uuid.UUID | None:
+    return cache.get_or_set(CATALOG_VERSION_KEY, uuid.uuid4, timeout=None)
+
+
+@lru_cache(maxsize=1)
+def _load_profile_words(version: uuid.UUID) -> tuple[str, ...]:
+    word_counts = Counter[str]()
+    for texts in Instrument.objects.values_list("sector", "industry", "description"):
+        word_counts.update(NON_ALPHANUMERIC_PATTERN.split(" ".join(texts).casefold()))
+    return tuple(word for word, _ in word_counts.most_common() if word.isalpha())
 
 
 @lru_cache(maxsize=1)

@@ -119,7 +119,7 @@ def _describe_order_account(account: Account, symbol: str) -> OrderAccount:
         account=describe_account(account),
         restriction=get_trading_restriction(account),
         available_cash=limits.available_cash,
-        sellable_quantity=limits.get_sellable_quantity(symbol),
+        sellable_quantity=limits.get_sellable_quantity(symbol) // limits.quantity_increment * limits.quantity_increment,
         price=quote.price if quote else None,
     )
 

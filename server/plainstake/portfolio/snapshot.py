@@ -1,6 +1,6 @@
 """One consistent reading of a user's portfolio, from which every screen and answer derives its figures."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -14,7 +14,13 @@ from plainstake.analytics.currencies import BASE_CURRENCY, CurrencyConverter, Ro
 from plainstake.analytics.returns import calculate_daily_returns
 from plainstake.analytics.valuation import calculate_symbol_gains
 from plainstake.brokers.models import Account, BrokerConnection, ConnectionStatus
-from plainstake.market_data.selectors import InstrumentPrice, InstrumentSummary, get_instruments, get_latest_fx_rates
+from plainstake.market_data.selectors import (
+    ExchangeRate,
+    InstrumentPrice,
+    InstrumentSummary,
+    get_instruments,
+    get_latest_fx_rates,
+)
 from plainstake.portfolio.account_states import AccountState, load_account_states
 from plainstake.portfolio.ledgers import get_history
 from plainstake.portfolio.market_context import MarketContext, create_converter, load_market_context
@@ -82,11 +88,9 @@ class Snapshot:
 
     @cached_property
     def fx_rate_date(self) -> date | None:
-        """The oldest date among the rates in use."""
         currencies = {self.currency, *(state.account.currency for state in self.states)}
         currencies.update(price.currency for price in self.latest_prices.values())
-        rates = (self.market.fx_rates.get(currency) for currency in currencies if len(currencies) > 1)
-        return min((rate.date for rate in rates if rate and rate.date), default=None)
+        return find_fx_rate_date(currencies, self.market.fx_rates)
 
     @cached_property
     def history_progress(self) -> float | None:
@@ -123,6 +127,12 @@ def load_snapshot(user: User, account_id: UUID | None = None) -> Snapshot:
     states, latest_prices = load_account_states(accounts, market)
     currency = user.display_currency if user.display_currency in market.fx_rates else BASE_CURRENCY
     return Snapshot(user, market, create_converter(currency, market.fx_rates), states, latest_prices)
+
+
+def find_fx_rate_date(currencies: set[str], fx_rates: Mapping[str, ExchangeRate]) -> date | None:
+    """Return the oldest date among the rates of currencies, or None where one currency needs no conversion."""
+    rates = (fx_rates.get(currency) for currency in currencies if len(currencies) > 1)
+    return min((rate.date for rate in rates if rate and rate.date), default=None)
 
 
 def load_converter(currency: str) -> CurrencyConverter:

@@ -55,3 +55,29 @@ def test_item_without_history_leaves_the_return_unknown(preview_halves):
     performance = preview_halves(build_instrument("AAA", 100, 100, 100), build_instrument("BBB", 100))
 
     assert (performance["basket_return"], performance["points"]) == (None, [])
+
+
+def test_list_shows_the_return_of_edited_weights_at_once(api_client, load_scenario):
+    def build_body(symbol):
+        items = [{"symbol": item_symbol, "target_weight": "0.5"} for item_symbol in ("AAPL", symbol)]
+        return {"name": "Pair", "account_id": None, "items": items}
+
+    load_scenario({})
+    path = f"/baskets/{api_client.post('/baskets', build_body('KO')).json()['id']}"
+    api_client.get("/baskets")
+
+    api_client.put(path, build_body("NVDA"))
+
+    (summary,) = api_client.get("/baskets").json()["results"]
+    performance = api_client.get(f"{path}/performance", {"period": "1Y"}).json()
+    assert summary["basket_return"] == performance["basket_return"]
+
+
+@pytest.mark.parametrize(("currency", "expected"), [("USD", ("3000", None)), ("EUR", ("2400", "2026-03-03"))])
+def test_value_names_the_date_of_its_exchange_rate(trader, currency, expected):
+    trader.api.patch("/me", {"display_currency": currency})
+
+    basket = trader.get(trader.create_basket())
+
+    (summary,) = trader.get("/baskets")["results"]
+    assert (basket["value"], basket["fx_rate_date"]) == (summary["value"], summary["fx_rate_date"]) == expected

@@ -74,6 +74,16 @@ def test_preset_outside_the_catalog_is_not_offered(trader):
         ("electric cars but not $VLT or Truckor", {"RDS"}),
         ("electric cars (except Voltara, Roadster)", {"TRK"}),
         ("robots without surgical ones", {"ARM"}),
+        ("robots w/o surgical", {"ARM"}),
+        ("electric cars -Voltara", {"RDS", "TRK"}),
+        ("electric cars, I hate Voltara", {"RDS", "TRK"}),
+        ("electric cars, anything but Voltara", {"RDS", "TRK"}),
+        ("gasoline-free electric cars", {"VLT", "TRK", "EVF"}),
+        ("fossil fuel free food and robots", {"ARM", "SRG"}),
+        ("anything but Voltara", set()),
+        ("eletric vehicels", {"VLT", "RDS", "TRK", "EVF"}),
+        ("electric cars excpet Voltara", {"RDS", "TRK"}),
+        ("robots, no surgicl", {"ARM"}),
     ],
 )
 def test_description_finds_its_instruments(match_theme, text, expected_symbols):
@@ -84,6 +94,29 @@ def test_match_is_named_for_its_subject_and_lists_its_exclusions(match_theme):
     match = match_theme("I don't want fossil fuels. electric cars, no Voltara")
 
     assert (match["name"], match["exclusions"]) == ("Electric cars", ["Voltara", "fossil fuels"])
+
+
+def test_corrected_words_are_reported(match_theme):
+    assert match_theme("Robtos")["corrections"] == [{"typed_word": "robtos", "corrected_word": "robots"}]
+
+
+def test_exclusion_that_matches_nothing_is_not_reported_as_left_out(match_theme):
+    match = match_theme("robots, no gambling")
+
+    assert (match["exclusions"], match["unmatched_terms"]) == ([], ["gambling"])
+
+
+@pytest.mark.parametrize("text", ["i want to invest in robots", "robots, I hate oil"])
+def test_name_is_the_subject_alone(match_theme, text):
+    assert match_theme(text)["name"] == "Robots"
+
+
+def test_group_name_excludes_its_companies(api_client, load_scenario):
+    load_scenario({})
+
+    match = api_client.post("/themes/match", {"text": "tech stocks (no FAANG)"}).json()
+
+    assert get_symbols(match) & {"AAPL", "MSFT"} == {"MSFT"}
 
 
 def test_reason_is_the_sentence_that_matches(match_theme):

@@ -121,3 +121,10 @@ def test_another_user_cannot_reach_an_order(trader, create_api_client):
     ]
 
     assert {response.status_code for response in responses} == {404}
+
+
+@pytest.mark.parametrize(("broker_id", "expected_quantity"), [("alder", "10"), ("cedar", "10.123456")])
+def test_sellable_quantity_is_one_that_the_broker_accepts(create_trading_client, broker_id, expected_quantity):
+    trader = create_trading_client(broker_id=broker_id, holdings={"AAA": 10.12345678})
+
+    assert trader.get_limits("AAA")[1] == expected_quantity

@@ -30,6 +30,7 @@ export const ideas = {
     holdingsHint: 'Tap a holding to research it.',
     risk: 'What could go wrong',
     exclusions: 'Left out: {{names}}',
+    correction: 'Read “{{typed}}” as “{{corrected}}”.',
     unmatchedTerms: 'Nothing matched: {{terms}}',
     matchNote: 'Picked by matching your words to each company’s or fund’s profile, with equal weights.',
     disclaimer: 'An idea to look into, not personal investment advice.',

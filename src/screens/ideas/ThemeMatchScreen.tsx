@@ -19,9 +19,13 @@ function MatchResult({ match, draft }: { match: ThemeMatch; draft: BasketDraft }
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { items, exclusions, unmatched_terms: unmatchedTerms } = match;
+  const corrections = match.corrections.map(({ typed_word: typed, corrected_word: corrected }) =>
+    t('theme.correction', { typed, corrected }),
+  );
 
   return (
     <>
+      {corrections.length > 0 && <Banner icon="spellcheck" message={corrections.join(' ')} />}
       {exclusions.length > 0 && (
         <Banner icon="minus-circle" message={t('theme.exclusions', { names: exclusions.join(', ') })} />
       )}

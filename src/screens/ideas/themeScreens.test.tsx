@@ -82,6 +82,16 @@ describe('a described theme', () => {
     expect(await screen.findByText('Left out: Tesla, oil')).toBeOnTheScreen();
   });
 
+  it('names a corrected word', async () => {
+    stubApi(
+      'POST /themes/match',
+      buildThemeMatch({ corrections: [{ typed_word: 'robtos', corrected_word: 'robots' }] }),
+    );
+    await renderScreen('ThemeMatch', { params });
+
+    expect(await screen.findByText('Read “robtos” as “robots”.')).toBeOnTheScreen();
+  });
+
   it('offers no ready basket when too little matches', async () => {
     stubApi('POST /themes/match', buildThemeMatch({ has_enough_matches: false, items: [] }));
     await renderScreen('ThemeMatch', { params });

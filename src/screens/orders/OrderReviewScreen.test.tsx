@@ -21,6 +21,14 @@ async function renderReview(batch: OrderBatchDetail = buildDraftBatch()) {
   return result;
 }
 
+/** After `route` has answered, polling returns `batch` too, as the server's would. */
+function stubBatchChange(route: string, batch: OrderBatchDetail) {
+  return stubApi(route, () => {
+    stubApi('GET /order-batches/{id}', batch);
+    return batch;
+  });
+}
+
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 describe('drafts', () => {
@@ -64,7 +72,10 @@ describe('drafts', () => {
   });
 
   it('closes after discarding the drafts', async () => {
-    stubApi('POST /order-batches/{id}/discard', buildPlacedBatch({ status: 'cancelled' }, { confirmed_at: null }));
+    stubBatchChange(
+      'POST /order-batches/{id}/discard',
+      buildPlacedBatch({ status: 'cancelled' }, { confirmed_at: null }),
+    );
     const { getCurrentRoute } = await renderReview();
 
     pressButton('Cancel');
@@ -73,7 +84,7 @@ describe('drafts', () => {
   });
 
   it('stays open when the drafts to discard turn out to be placed', async () => {
-    stubApi('POST /order-batches/{id}/discard', buildPlacedBatch({ status: 'submitted' }));
+    stubBatchChange('POST /order-batches/{id}/discard', buildPlacedBatch({ status: 'submitted' }));
     await renderReview();
 
     pressButton('Cancel');
@@ -85,7 +96,7 @@ describe('drafts', () => {
 
 describe('confirmation', () => {
   it('sends the ids on screen once, also after a double tap', async () => {
-    const confirmOrders = stubApi('POST /orders/confirm', buildPlacedBatch({ status: 'submitted' }));
+    const confirmOrders = stubBatchChange('POST /orders/confirm', buildPlacedBatch({ status: 'submitted' }));
     await renderReview(buildDraftBatch({ orders: [buildOrder(), buildOrder({ id: 'order-2', symbol: 'TSM' })] }));
 
     act(() => {
@@ -184,7 +195,10 @@ describe('status', () => {
   });
 
   it('cancels an open order after asking', async () => {
-    stubApi('POST /orders/{id}/cancel', buildPlacedBatch({ status: 'cancelled', status_reason: 'user_request' }));
+    stubBatchChange(
+      'POST /orders/{id}/cancel',
+      buildPlacedBatch({ status: 'cancelled', status_reason: 'user_request' }),
+    );
     await renderReview(buildPlacedBatch({ status: 'submitted' }));
 
     pressButton('Cancel order');

@@ -4,15 +4,9 @@ import { View } from 'react-native';
 import { AmountText } from '@/components/base/AmountText';
 import { Text } from '@/components/base/Text';
 import { RateNote } from '@/components/features/portfolio/RateNote';
-import { usePortfolioQuery } from '@/hooks/portfolio/portfolio';
 import type { BasketDetail } from '@/services/api/generated';
 
 import { formatAccountName, formatPlanSummary } from './basketText';
-
-function ConversionNote() {
-  const { data: portfolio } = usePortfolioQuery();
-  return portfolio ? <RateNote amounts={portfolio} /> : null;
-}
 
 export function BasketHeadline({ basket }: { basket: BasketDetail }) {
   const { t } = useTranslation('ideas');
@@ -26,7 +20,7 @@ export function BasketHeadline({ basket }: { basket: BasketDetail }) {
       )}
       {plan && <Text variant="secondary">{formatPlanSummary(plan)}</Text>}
       {account && <Text variant="secondary">{formatAccountName(account)}</Text>}
-      {basket.has_holdings && account?.currency !== currency && <ConversionNote />}
+      {basket.has_holdings && <RateNote amounts={basket} />}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { SectionLabel } from '@/components/base/SectionLabel';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { Text } from '@/components/base/Text';
 import { TextLink } from '@/components/base/TextLink';
+import { RateNote } from '@/components/features/portfolio/RateNote';
 import { QueryState } from '@/components/global/QueryState';
 import { joinDetails } from '@/formatting/details';
 import { formatCurrency, formatLead, formatPercent, getDirection, toNumber } from '@/formatting/numbers';
@@ -55,6 +56,7 @@ export function BasketList() {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const query = useBasketsQuery();
+  const investedBasket = query.data?.find(({ value }) => toNumber(value));
   const openEditor = () => navigation.navigate('BasketEditor');
 
   return (
@@ -80,6 +82,7 @@ export function BasketList() {
           </Section>
         )}
       </QueryState>
+      {investedBasket && <RateNote amounts={investedBasket} className="px-4 pt-1.5" />}
     </View>
   );
 }

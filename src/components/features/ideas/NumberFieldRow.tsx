@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useField } from 'formik';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { FieldError } from '@/components/base/FieldError';
@@ -10,6 +10,9 @@ import { ListRow, type ListRowProps } from '@/components/base/ListRow';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+
+// On a narrower screen the name needs the tile's width.
+const MIN_WINDOW_WIDTH_FOR_TILE = 360;
 
 interface NumberFieldRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
   symbol: string;
@@ -29,13 +32,15 @@ export function NumberFieldRow(props: NumberFieldRowProps) {
   // A percentage has about five characters, and a share count up to ten.
   const fieldWidthClass = suffix ? 'w-[92px]' : 'w-[116px]';
   const visibleError = touched ? error : undefined;
+  const hasTile = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_TILE;
 
   return (
     <View className={visibleError && 'pb-2.5'}>
       <ListRow
+        subtitle={hasTile ? undefined : symbol}
         {...rowProps}
-        titleLines={1}
-        leading={<SymbolTile symbol={symbol} />}
+        titleLines={2}
+        leading={hasTile ? <SymbolTile symbol={symbol} /> : undefined}
         trailing={
           <View className="flex-row items-center">
             <View

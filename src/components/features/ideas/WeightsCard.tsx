@@ -32,8 +32,8 @@ function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWei
     >
       <SymbolTile symbol={symbol} />
       <View className="flex-1 gap-1">
-        <View className={hasLargeText ? undefined : 'flex-row items-baseline justify-between gap-2'}>
-          <Text variant="label" numberOfLines={hasLargeText ? undefined : 1} className="shrink">
+        <View className={hasLargeText ? undefined : 'flex-row flex-wrap items-baseline justify-between gap-x-2'}>
+          <Text variant="label" className="shrink">
             {name}
           </Text>
           <Text variant="secondary" className="shrink-0">
