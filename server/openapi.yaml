@@ -3517,6 +3517,10 @@ components:
           nullable: true
         currency:
           type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
         value:
           type: string
           format: decimal
@@ -3541,6 +3545,7 @@ components:
       - account
       - created_at
       - currency
+      - fx_rate_date
       - has_holdings
       - id
       - is_off_target
@@ -3722,6 +3727,10 @@ components:
           type: integer
         currency:
           type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
         value:
           type: string
           format: decimal
@@ -3740,6 +3749,7 @@ components:
       - basket_return
       - benchmark_return
       - currency
+      - fx_rate_date
       - id
       - is_off_target
       - item_count
@@ -6602,6 +6612,18 @@ components:
           x-spec-enum-id: d28c4d24a671a61e
       required:
       - type
+    SpellingCorrection:
+      type: object
+      description: Serializes Meta.dataclass. Every field is required in the schema,
+        also where the dataclass has a default.
+      properties:
+        typed_word:
+          type: string
+        corrected_word:
+          type: string
+      required:
+      - corrected_word
+      - typed_word
     StartBrokerLoginRequest:
       type: object
       properties:
@@ -6749,7 +6771,12 @@ components:
           type: array
           items:
             type: string
+        corrections:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpellingCorrection'
       required:
+      - corrections
       - exclusions
       - has_enough_matches
       - items
