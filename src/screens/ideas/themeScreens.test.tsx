@@ -27,7 +27,7 @@ describe('Ideas', () => {
   it('shows a basket’s drift and its lead over the index', async () => {
     const basket = { id: 'basket-1', name: 'Mine', theme: '', item_count: 5, currency: 'USD', value: '8214.3' };
     stubApi('GET /baskets', {
-      results: [{ ...basket, is_off_target: true, basket_return: 0.178, benchmark_return: 0.132 }],
+      results: [{ ...basket, fx_rate_date: null, is_off_target: true, basket_return: 0.178, benchmark_return: 0.132 }],
     });
     await renderScreen('Ideas');
 
