@@ -33,6 +33,16 @@ def find_account(text: str, accounts: Sequence[LinkedAccount]) -> AccountMatch |
     return _find_full_name(text, accounts) or _find_description(text, accounts)
 
 
+def list_account_ids(text: str, accounts: Sequence[LinkedAccount]) -> list[UUID]:
+    """Return every account that text names unambiguously, in the order of the text."""
+    matches = []
+    while match := find_account(text, accounts):
+        matches.append(match)
+        text = f"{text[: match.start]}{'#' * (match.end - match.start)}{text[match.end :]}"
+    matches.sort(key=lambda match: match.start)
+    return list(dict.fromkeys(match.account_id for match in matches if match.account_id))
+
+
 def _find_full_name(text: str, accounts: Sequence[LinkedAccount]) -> AccountMatch | None:
     """Match "my <name> account", whatever words and punctuation the name has."""
     names = {account.id: account.name.lower().removesuffix(" account") for account in accounts}

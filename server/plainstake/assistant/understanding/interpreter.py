@@ -5,11 +5,12 @@ from dataclasses import dataclass, replace
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
 from plainstake.assistant.analyses.results import AnalysisResult
 from plainstake.assistant.understanding import clarification, follow_ups
+from plainstake.assistant.understanding.accounts import list_account_ids
 from plainstake.assistant.understanding.classifier import IntentClassifier
 from plainstake.assistant.understanding.follow_ups import Antecedent
 from plainstake.assistant.understanding.mentions import Mentions, find_mentions
 from plainstake.assistant.understanding.requests import GENERAL_INTENTS, SUBJECT_REQUIRING_INTENTS, build_request
-from plainstake.assistant.understanding.splitting import split_questions, split_topics
+from plainstake.assistant.understanding.splitting import MAX_QUESTION_COUNT, split_questions, split_topics
 from plainstake.assistant.understanding.unknown_names import ask_about_unknown_name
 from plainstake.assistant.understanding.vocabulary import UserVocabulary
 
@@ -20,6 +21,13 @@ TOPIC_INTENTS = frozenset(
     {
         *(Intent.PERFORMANCE, Intent.CONCENTRATION, Intent.RISK, Intent.ANALYST_VIEW, Intent.EARNINGS),
         *(Intent.DIVIDENDS, Intent.GOAL_PROGRESS, Intent.BASKET_STATUS, Intent.ACTIVITY_HISTORY),
+    }
+)
+# The intents whose answers name the account that they cover.
+PER_ACCOUNT_INTENTS = frozenset(
+    {
+        *(Intent.PORTFOLIO_SUMMARY, Intent.PERFORMANCE, Intent.CONCENTRATION, Intent.RISK, Intent.DAILY_MOVERS),
+        *(Intent.DIVIDENDS, Intent.ACTIVITY_HISTORY),
     }
 )
 
@@ -36,7 +44,9 @@ class Interpreter:
         """Return one interpretation for each thing that text asks."""
         questions = split_questions(text)
         requests = self._interpret_separately(questions, antecedent) if len(questions) > 1 else []
-        return [*(requests or self._interpret_topics(text))] or [self.interpret_question(text, antecedent)]
+        if requests := requests or self._interpret_topics(text):
+            return [*requests]
+        return self._repeat_for_each_account(self.interpret_question(text, antecedent))
 
     def interpret_question(self, text: str, antecedent: Antecedent | None) -> Interpretation:
         mentions = find_mentions(text, self.vocabulary)
@@ -49,6 +59,13 @@ class Interpreter:
         if needs_account and mentions.account and mentions.account.account_id is None:
             return clarification.ask_for_account(mentions, self.vocabulary)
         return interpretation
+
+    def _repeat_for_each_account(self, request: Interpretation) -> list[Interpretation]:
+        """Return one request per account for "is my Roth doing better than my joint account"."""
+        if not isinstance(request, AnalysisRequest) or request.intent not in PER_ACCOUNT_INTENTS:
+            return [request]
+        account_ids = list_account_ids(request.text, self.vocabulary.accounts)[:MAX_QUESTION_COUNT]
+        return [replace(request, account_id=account_id) for account_id in account_ids] or [request]
 
     def _interpret_separately(self, questions: list[str], antecedent: Antecedent | None) -> list[AnalysisRequest]:
         """Return no requests unless every question is understood on its own."""

@@ -98,6 +98,12 @@ def test_account_is_found_by_name(text, expected_account_id):
     assert interpret(text)[0].account_id == expected_account_id
 
 
+def test_question_about_two_accounts_is_answered_for_each():
+    requests = interpret("is my roth doing better than my individual account")
+
+    assert [request.account_id for request in requests] == [ROTH_ACCOUNT.id, INDIVIDUAL_ACCOUNT.id]
+
+
 def test_unknown_account_is_asked_about():
     [result] = interpret("how much is in my 401k")
 
