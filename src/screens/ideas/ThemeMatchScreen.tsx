@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/base/EmptyState';
@@ -15,7 +17,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { ThemeMatch } from '@/services/api/generated';
 
-function MatchResult({ match, draft }: { match: ThemeMatch; draft: BasketDraft }) {
+function MatchResult({ match, draft }: { match: ThemeMatch; draft: BasketDraft }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { items, exclusions, unmatched_terms: unmatchedTerms } = match;
@@ -52,7 +54,7 @@ function MatchResult({ match, draft }: { match: ThemeMatch; draft: BasketDraft }
   );
 }
 
-export function ThemeMatchScreen({ navigation, route }: ScreenProps<'ThemeMatch'>) {
+export function ThemeMatchScreen({ navigation, route }: ScreenProps<'ThemeMatch'>): ReactElement {
   const { t } = useTranslation('ideas');
   const { text } = route.params;
   const query = useThemeMatchQuery(text);

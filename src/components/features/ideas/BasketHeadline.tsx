@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +10,7 @@ import type { BasketDetail } from '@/services/api/generated';
 
 import { formatAccountName, formatPlanSummary } from './basketText';
 
-export function BasketHeadline({ basket }: { basket: BasketDetail }) {
+export function BasketHeadline({ basket }: { basket: BasketDetail }): ReactElement {
   const { t } = useTranslation('ideas');
   const { account, plan, currency } = basket;
   return (

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +20,7 @@ import type { BasketSummary } from '@/services/api/generated';
 
 import { getThemeStyle } from './themeStyles';
 
-function BasketRow({ basket }: { basket: BasketSummary }) {
+function BasketRow({ basket }: { basket: BasketSummary }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { value, currency, basket_return: basketReturn, benchmark_return: benchmarkReturn } = basket;
@@ -52,7 +54,7 @@ function BasketRow({ basket }: { basket: BasketSummary }) {
   );
 }
 
-export function BasketList() {
+export function BasketList(): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const query = useBasketsQuery();

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { MutationSheet } from '@/components/global/MutationSheet';
@@ -9,7 +11,14 @@ import type { BasketDetail } from '@/services/api/generated';
 
 type MenuAction = 'Invest' | 'BasketShares' | 'BasketEditor' | 'delete';
 
-export function BasketMenu({ basket, ...sheetProps }: { basket: BasketDetail; isOpen: boolean; onClose: () => void }) {
+export function BasketMenu({
+  basket,
+  ...sheetProps
+}: {
+  basket: BasketDetail;
+  isOpen: boolean;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['ideas', 'common']);
   const navigation = useAppNavigation();
   const confirmation = useDisclosure();

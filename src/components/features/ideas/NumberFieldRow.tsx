@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useField } from 'formik';
 import { View, useWindowDimensions } from 'react-native';
@@ -26,7 +26,7 @@ interface NumberFieldRowProps extends Pick<ListRowProps, 'title' | 'subtitle'> {
 }
 
 /** A holding with a number input at its right. The error takes the row's full width. */
-export function NumberFieldRow(props: NumberFieldRowProps) {
+export function NumberFieldRow(props: NumberFieldRowProps): ReactElement {
   const { symbol, name, label, defaultText, suffix, accessory, ...rowProps } = props;
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField<string | null>(name);
   // A percentage has about five characters, and a share count up to ten.

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/base/FieldError';
@@ -9,7 +11,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { RecurringPlanDetail } from '@/services/api/generated';
 
-export function PlanStatusSection({ basketId, plan }: { basketId: string; plan: RecurringPlanDetail }) {
+export function PlanStatusSection({ basketId, plan }: { basketId: string; plan: RecurringPlanDetail }): ReactElement {
   const { t } = useTranslation('ideas');
   const isOnline = useIsOnline();
   const statusChange = usePlanStatusMutation(basketId);
@@ -30,7 +32,7 @@ export function PlanStatusSection({ basketId, plan }: { basketId: string; plan: 
   );
 }
 
-export function DeletePlanSection({ basketId, onDeleted }: { basketId: string; onDeleted: () => void }) {
+export function DeletePlanSection({ basketId, onDeleted }: { basketId: string; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation('ideas');
   const deletion = useDeletePlanMutation(basketId);
 

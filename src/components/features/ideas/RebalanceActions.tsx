@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -12,7 +14,13 @@ import type { RebalanceProposal } from '@/services/api/generated';
 
 import { CopyTradesButton } from './TradeList';
 
-export function RebalanceActions({ basketId, proposal }: { basketId: string; proposal: RebalanceProposal }) {
+export function RebalanceActions({
+  basketId,
+  proposal,
+}: {
+  basketId: string;
+  proposal: RebalanceProposal;
+}): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();

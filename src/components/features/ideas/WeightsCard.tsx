@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +20,7 @@ import { formatWeight } from './basketText';
 // The ratio of the track to the longest bar.
 const TRACK_SCALE = 1.18;
 
-function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWeight: number }) {
+function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWeight: number }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
@@ -58,7 +60,7 @@ function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWei
   );
 }
 
-export function WeightsCard({ basket }: { basket: BasketDetail }) {
+export function WeightsCard({ basket }: { basket: BasketDetail }): ReactElement {
   const { t } = useTranslation('ideas');
   const weights = basket.items.flatMap((item) => [Number(item.target_weight), Number(item.actual_weight)]);
   const fullBarWeight = Math.min(Math.max(...weights) * TRACK_SCALE, 1);

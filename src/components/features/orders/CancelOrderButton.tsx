@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
@@ -10,7 +12,7 @@ import type { OrderBatchDetail, OrderDetail } from '@/services/api/generated';
 import { isOpenOrder } from './orderText';
 
 /** Renders no button for an order that has finished. */
-export function CancelOrderButton({ order, batch }: { order: OrderDetail; batch: OrderBatchDetail }) {
+export function CancelOrderButton({ order, batch }: { order: OrderDetail; batch: OrderBatchDetail }): ReactElement {
   const { t } = useTranslation('orders');
   const isOnline = useIsOnline();
   const sheet = useDisclosure();

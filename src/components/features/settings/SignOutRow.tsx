@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/base/ListRow';
@@ -6,7 +8,7 @@ import { useSession } from '@/hooks/auth/session';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-export function SignOutRow() {
+export function SignOutRow(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const session = useSession();
   const isOnline = useIsOnline();
