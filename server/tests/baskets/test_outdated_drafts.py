@@ -3,7 +3,7 @@ import pytest
 from dev.failures import Failure, set_failure
 from plainstake.baskets.tasks import settle_baskets
 from plainstake.orders.tasks import reconcile_orders
-from tests.orders.trading_client import get_error
+from tests.responses import get_error
 
 REVIEW_OUTDATED = (409, "review_outdated")
 
