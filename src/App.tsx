@@ -22,6 +22,12 @@ export interface AppProps {
   children?: ReactNode;
 }
 
+/** Mounts with the first screen: after the offline cache is restored and the launch link is resolved. */
+function SplashScreenHider() {
+  useEffect(() => SplashScreen.hide(), []);
+  return null;
+}
+
 export function App({ apiUrl, services, children }: AppProps) {
   const [session] = useState(() => createSession(apiUrl, services));
   const [isSessionRestored, setIsSessionRestored] = useState(false);
@@ -32,11 +38,6 @@ export function App({ apiUrl, services, children }: AppProps) {
     void session.restore().then(() => setIsSessionRestored(true));
   }, [session]);
 
-  // The splash screen stays until the offline cache is restored, so that the first frame shows cached data.
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
   if (!isReady) return null;
   return (
     <AppProviders services={services} session={session}>
@@ -46,6 +47,7 @@ export function App({ apiUrl, services, children }: AppProps) {
           <RootNavigator />
         </OverlayProvider>
       </ErrorBoundary>
+      <SplashScreenHider />
       {children}
     </AppProviders>
   );
