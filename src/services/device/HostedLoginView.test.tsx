@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createHostedLoginView } from './HostedLoginView';
 
@@ -37,4 +38,30 @@ it('passes the callback URL on without loading it', () => {
 
   expect(props.onShouldStartLoadWithRequest({ url })).toBe(false);
   expect(onCallback).toHaveBeenCalledWith(url);
+});
+
+it('does not report the callback URL as a page that failed to load', () => {
+  const { props, onError } = renderWebView();
+
+  props.onError({ nativeEvent: { url: 'plainstake://broker-login?state=abc' } });
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('reports a page that failed to load', () => {
+  const { props, onError } = renderWebView();
+
+  props.onError({ nativeEvent: { url: 'https://broker.test/verify' } });
+
+  expect(onError).toHaveBeenCalled();
+});
+
+it('handles the back button only after the first page', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { props } = renderWebView();
+  expect(addEventListener).not.toHaveBeenCalled();
+
+  act(() => props.onNavigationStateChange({ canGoBack: true }));
+
+  expect(addEventListener).toHaveBeenCalledWith('hardwareBackPress', expect.any(Function));
 });
