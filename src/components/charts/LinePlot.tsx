@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, memo, useMemo } from 'react';
 
 import { Circle, DashPathEffect, Group, LinearGradient, Rect, Line as Segment, vec } from '@shopify/react-native-skia';
 import { useTranslation } from 'react-i18next';
@@ -65,7 +65,12 @@ function ScrubCursor(props: { scrubState: ScrubState; bounds: ChartBounds; color
 }
 
 /** A filled line with an optional dashed benchmark. Points are evenly spaced, so closed days leave no gaps. */
-export function LinePlot({ points, summary, scrubState, markerDate }: LinePlotProps): ReactElement {
+export const LinePlot = memo(function LinePlot({
+  points,
+  summary,
+  scrubState,
+  markerDate,
+}: LinePlotProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const data = useMemo(() => normalizePoints(points), [points]);
@@ -144,4 +149,4 @@ export function LinePlot({ points, summary, scrubState, markerDate }: LinePlotPr
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -124,7 +124,7 @@ function ProgressCardView({ card }: { card: ProgressCard }): ReactElement {
   );
 }
 
-export function AnswerCardView({ card }: { card: AnswerCard }): ReactElement {
+export const AnswerCardView = memo(function AnswerCardView({ card }: { card: AnswerCard }): ReactElement {
   return (
     <>
       {card.chart && <ChartCardView card={card.chart} />}
@@ -140,4 +140,4 @@ export function AnswerCardView({ card }: { card: AnswerCard }): ReactElement {
       {card.progress && <ProgressCardView card={card.progress} />}
     </>
   );
-}
+});
