@@ -3,13 +3,16 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
-hash_api_files() {
-  find server/openapi.yaml src/services/api/generated -type f | sort | xargs cksum
-}
+# Inside the project, because the generator reads the nearest tsconfig.json.
+output_directory=$(mktemp -d "$PWD/api-check.XXXXXX")
+trap 'rm -r "$output_directory"' EXIT
 
-previous_hashes=$(hash_api_files)
-npm run --silent generate:api >/dev/null
-if [ "$previous_hashes" != "$(hash_api_files)" ]; then
-  echo "server/openapi.yaml or src/services/api/generated was stale and has been regenerated. Commit the result." >&2
+poetry -C server run python manage.py spectacular --validate --fail-on-warn --settings dev.settings \
+  --file "$output_directory/openapi.yaml"
+npx openapi-ts --silent --output "$output_directory/client"
+
+if ! diff -q "$output_directory/openapi.yaml" server/openapi.yaml ||
+  ! diff -qr "$output_directory/client" src/services/api/generated; then
+  echo 'server/openapi.yaml or the API client is stale. Run `npm run generate:api` and commit the result.' >&2
   exit 1
 fi
