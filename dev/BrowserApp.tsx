@@ -1,9 +1,14 @@
 import { DevApp } from './DevApp';
 import { DEV_API_URL } from './apiUrl';
 import { browserServices } from './standIns/browserServices';
+import { installColorScheme } from './standIns/colorScheme';
+import { installFontScale } from './standIns/fontScale';
 
 // Playwright sets `apiUrl`, so that an exported preview works with a server on any port.
 const apiUrl = localStorage.getItem('apiUrl') ?? DEV_API_URL;
+
+installColorScheme();
+installFontScale(Number(localStorage.getItem('fontScale') ?? 1));
 
 export function BrowserApp() {
   return <DevApp apiUrl={apiUrl} services={browserServices} />;

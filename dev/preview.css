@@ -9,3 +9,10 @@
 textarea {
   field-sizing: content;
 }
+
+/* A phone's text field has no focus ring and no minimum width. */
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}

@@ -1,6 +1,4 @@
-import { useSyncExternalStore } from 'react';
-
-import { Appearance } from 'react-native';
+import { useColorScheme } from 'react-native';
 
 import { CHART_SERIES, COLORS, type ColorScheme, TINTS, type Tint, type TintColors } from '@/constants/colors';
 
@@ -12,19 +10,8 @@ const SEEDED_TINTS = ['indigo', 'teal', 'amber', 'pink'] as const;
 
 export type ThemeColors = (typeof THEME_COLORS)[ColorScheme];
 
-// The scheme is stored instead of read on each render: in Chromium, a read during a change suppresses its event.
-let systemScheme = Appearance.getColorScheme();
-Appearance.addChangeListener(({ colorScheme }) => {
-  systemScheme = colorScheme;
-});
-
-function subscribeToScheme(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(() => listener());
-  return () => subscription.remove();
-}
-
 export function useScheme(): ColorScheme {
-  return useSyncExternalStore(subscribeToScheme, () => (systemScheme === 'dark' ? 'dark' : 'light'));
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
 /** Color values for props that take no class name. */

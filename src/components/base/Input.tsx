@@ -16,7 +16,7 @@ export function Input({ className, ...inputProps }: InputProps): ReactElement {
     <TextInput
       placeholderTextColor={colors.secondary}
       cursorColor={colors.accent}
-      className={twMerge('min-w-0 flex-1 py-3 font-normal text-[16px] text-primary outline-none', className)}
+      className={twMerge('flex-1 py-3 font-normal text-[16px] text-primary', className)}
       {...inputProps}
     />
   );

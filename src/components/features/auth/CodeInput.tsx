@@ -53,7 +53,7 @@ export function CodeInput({ label, value, hasError, onChange }: CodeInputProps) 
         onChangeText={(text) => onChange(extractCode(text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className="absolute inset-0 text-transparent outline-none"
+        className="absolute inset-0 text-transparent"
       />
     </View>
   );
