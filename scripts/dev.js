@@ -98,7 +98,7 @@ function getAppCommand() {
   const hostOptions = options.phone ? '--dev-client --lan' : '--localhost';
   return {
     name: 'app',
-    command: `setup-skia-web dev/public && expo start ${hostOptions} --port ${APP_PORT} dev`,
+    command: `setup-skia-web dev/public >/dev/null && expo start ${hostOptions} --port ${APP_PORT} dev`,
     cwd: ROOT_DIRECTORY,
     env: { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: hostAddress },
   };
