@@ -1,8 +1,8 @@
 import { allowNotifications, submitAlertText } from '../alertSteps';
+import { askQuestion } from '../askSteps';
 import { buildItem, createBasket } from '../basketSteps';
 import { test as baseTest, expect } from '../fixtures';
 import { createDraft, getFirstAccount } from '../orderSteps';
-import { askQuestion } from '../thread';
 
 const SCROLL_DISTANCE_PX = 620;
 
