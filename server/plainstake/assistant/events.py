@@ -1,7 +1,6 @@
 """The frames of the WebSocket, and their publication to a user's open sockets."""
 
 import json
-from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -61,7 +60,8 @@ def publish_message(message: Message) -> None:
     """Send message on commit. A failure is only logged, because the app refetches a silent, unfinished message."""
     event = {"type": "message", "conversation": message.conversation, "message": message}
     frame = JSONRenderer().render(MESSAGE_EVENT_SERIALIZER.to_representation(event)).decode()
-    transaction.on_commit(partial(_send_frame, message.conversation.user_id, frame), robust=True)
+    # Not functools.partial: Django logs a failed callback by its __qualname__, which a partial lacks.
+    transaction.on_commit(lambda: _send_frame(message.conversation.user_id, frame), robust=True)
 
 
 def add_socket_components(result: dict[str, Any], generator: SchemaGenerator, **kwargs: Any) -> dict[str, Any]:

@@ -9,6 +9,7 @@ import time_machine
 from django.utils import timezone
 from redis import RedisError
 
+from config.settings.connections import build_channel_layer_settings
 from plainstake.assistant.answer import DISCLAIMER
 from plainstake.assistant.answering import REQUEUE_DELAY, RESTART_DELAY, STALL_TIMEOUT
 from plainstake.assistant.interface import AssistantTimeoutError
@@ -176,6 +177,13 @@ def test_answer_whose_worker_died_is_restarted_once(pending_answer, delay_count,
         requeue_pending_answers()
 
     assert Message.objects.get(id=pending_answer.id).status == expected_status
+
+
+@pytest.mark.django_db(transaction=True)
+def test_answer_completes_when_its_socket_events_cannot_be_sent(ask_question, settings, tmp_path):
+    settings.CHANNEL_LAYERS = build_channel_layer_settings(f"unix://{tmp_path}/missing.sock")
+
+    assert ask_question("why?")["status"] == "complete"
 
 
 def test_late_worker_does_not_overwrite_a_stalled_answer(ask_question, stub_assistant):
