@@ -27,7 +27,6 @@ export function Banner({ tone = 'info', icon, title, message, action, className 
   const { backgroundClass, color, defaultIcon } = TONES[tone];
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
       className={twMerge('flex-row gap-2 rounded-control px-3 py-2.5', backgroundClass, className)}
     >
@@ -38,7 +37,12 @@ export function Banner({ tone = 'info', icon, title, message, action, className 
             {title}
           </Text>
         ) : null}
-        <Text variant="secondary" tone={color} className={title ? undefined : 'font-medium'}>
+        <Text
+          variant="secondary"
+          tone={color}
+          role={tone === 'error' ? 'alert' : undefined}
+          className={title ? undefined : 'font-medium'}
+        >
           {message}
         </Text>
         {action && (
