@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import { Text } from './Text';
 
 interface ValueRowProps {
@@ -12,13 +14,19 @@ interface ValueRowProps {
 
 export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactElement {
   const variant = isTotal ? 'label' : 'body';
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible className="min-h-[44px] flex-row items-center justify-between gap-3 py-2.5">
+    <View
+      accessible
+      className={
+        hasLargeText ? 'items-start py-2.5' : 'min-h-[44px] flex-row items-center justify-between gap-3 py-2.5'
+      }
+    >
       <Text variant={variant} tone={isTotal ? 'primary' : 'secondary'} className="shrink">
         {label}
       </Text>
       {typeof value === 'string' ? (
-        <Text variant={variant} tabular className="max-w-[65%] text-right">
+        <Text variant={variant} tabular className={hasLargeText ? undefined : 'max-w-[65%] text-right'}>
           {value}
         </Text>
       ) : (

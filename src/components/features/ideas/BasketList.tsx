@@ -15,6 +15,7 @@ import { QueryState } from '@/components/global/QueryState';
 import { joinDetails } from '@/formatting/details';
 import { formatCurrency, formatLead, formatPercent, getDirection, toNumber } from '@/formatting/numbers';
 import { useBasketsQuery } from '@/hooks/ideas/baskets';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BasketSummary } from '@/services/api/generated';
 
@@ -23,6 +24,7 @@ import { getThemeStyle } from './themeStyles';
 function BasketRow({ basket }: { basket: BasketSummary }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { value, currency, basket_return: basketReturn, benchmark_return: benchmarkReturn } = basket;
   const details: string[] = [t('holdingCount', { count: basket.item_count })];
   if (basket.is_off_target) details.push(t('tab.offTarget'));
@@ -35,7 +37,7 @@ function BasketRow({ basket }: { basket: BasketSummary }): ReactElement {
       subtitle={joinDetails(...details)}
       onPress={() => navigation.navigate('BasketDetail', { basketId: basket.id })}
       trailing={
-        <View className="items-end gap-0.5">
+        <View className={hasLargeText ? 'gap-0.5' : 'items-end gap-0.5'}>
           {toNumber(value) === 0 ? (
             <Text variant="secondary">{t('tab.notInvested')}</Text>
           ) : (

@@ -13,6 +13,7 @@ import type { Tint } from '@/constants/colors';
 import { formatShortDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/details';
 import { useResearchNotesQuery } from '@/hooks/research/instruments';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { WatchPoint } from '@/services/api/generated';
 
 import { SourceRow } from './SourceRow';
@@ -31,8 +32,9 @@ const TILES: Record<WatchPoint['kind'], { icon: IconName; tint: Tint }> = {
 export function WatchCard({ symbol }: { symbol: string }): ReactElement {
   const { t } = useTranslation('research');
   const query = useResearchNotesQuery(symbol);
+  const hasLargeText = useHasLargeText();
   return (
-    <Card title={t('watch.title')} accessory={<Icon name="creation" size={20} />}>
+    <Card title={t('watch.title')} accessory={!hasLargeText && <Icon name="creation" size={20} />}>
       <QueryState query={query} skeleton={<SkeletonRows count={3} className="p-0" />}>
         {({ watch_points }) =>
           watch_points.length === 0 ? (
