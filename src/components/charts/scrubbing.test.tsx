@@ -13,7 +13,7 @@ const POINTS = [
 ];
 
 function scrubToIndex(index: number) {
-  const { chartPressState } = jest.mocked(CartesianChart).mock.calls[0]?.[0] as { chartPressState: ScrubState };
+  const chartPressState: ScrubState = (CartesianChart as jest.Mock).mock.calls[0][0].chartPressState;
   return act(async () => {
     chartPressState.matchedIndex.set(index);
     chartPressState.isActive.set(true);
