@@ -160,12 +160,12 @@ test.describe('with little cash', () => {
     await capture('rebalance-loading');
     await app.stubError('/baskets/*/investment*');
     await app.openScreen('Invest', { basketId });
-    await expect(page.getByText('Try again')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
     await capture('invest-error');
     await app.tap('Close');
     await app.stubError('/baskets/*/plan/preview*');
     await app.openScreen('RecurringSetup', { basketId });
-    await expect(page.getByText('Try again')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
     await capture('recurring-error');
   });
 
