@@ -16,6 +16,8 @@ import {
   type HoldingDetail,
   type Performance,
   type PerformanceDetail,
+  Portfolio,
+  PortfolioAccount,
   type WeekSummary,
   getConcentrationDetailOptions,
   getDailyMoversOptions,
@@ -26,7 +28,6 @@ import {
   getWeekSummaryOptions,
   syncConnectionsMutation,
 } from '@/services/api/generated';
-import type { Portfolio, PortfolioAccount } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
 const FIRST_SYNC_POLL_INTERVAL_MS = 2000;
