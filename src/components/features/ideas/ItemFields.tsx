@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { NumberFieldRow } from './NumberFieldRow';
 import { type BasketFormValues, type DraftItem, type ItemValues, toItemValues } from './basketFormValues';
-import { formatWeight } from './basketText';
+import { formatBasketWeight } from './basketText';
 import { MAX_ITEM_COUNT, MAX_WEIGHT, MIN_ITEM_COUNT, MIN_WEIGHT, preserveEqualWeights } from './weights';
 
 /** Inserts `item` unless the list is full or already has its symbol. */
@@ -54,8 +54,8 @@ export function ItemFields({ addedItem }: { addedItem?: DraftItem }): ReactEleme
   const limits = t('editor.limits', {
     minCount: MIN_ITEM_COUNT,
     maxCount: MAX_ITEM_COUNT,
-    minWeight: formatWeight(MIN_WEIGHT),
-    maxWeight: formatWeight(MAX_WEIGHT),
+    minWeight: formatBasketWeight(MIN_WEIGHT),
+    maxWeight: formatBasketWeight(MAX_WEIGHT),
   });
 
   return (

@@ -17,7 +17,7 @@ import type { ThemeDetail, ThemeItem } from '@/services/api/generated';
 
 import { BasketChartCard } from './BasketChartCard';
 import type { BasketDraft } from './basketFormValues';
-import { formatWeight } from './basketText';
+import { formatBasketWeight } from './basketText';
 import { getThemeStyle } from './themeStyles';
 import { MIN_ITEM_COUNT } from './weights';
 
@@ -60,7 +60,7 @@ export function ThemeHoldingsCard({ items }: { items: ThemeItem[] }): ReactEleme
             trailing={
               hasWeights && (
                 <Text variant="label" tabular className="self-start">
-                  {formatWeight(target_weight)}
+                  {formatBasketWeight(target_weight)}
                 </Text>
               )
             }

@@ -13,7 +13,7 @@ import { useToast } from '@/components/global/Toast';
 import { formatPrice } from '@/formatting/numbers';
 import type { InvestmentProposal, ProposedTrade, RebalanceProposal } from '@/services/api/generated';
 
-import { formatWeight } from './basketText';
+import { formatBasketWeight } from './basketText';
 
 interface TradeListProps {
   title: string;
@@ -42,9 +42,9 @@ export function TradeList({ title, trades, currency }: TradeListProps): ReactEle
             </Text>
             <Text variant="secondary">
               {t('trades.weightChange', {
-                current: formatWeight(trade.current_weight ?? 0),
-                resulting: formatWeight(trade.resulting_weight),
-                target: formatWeight(trade.target_weight),
+                current: formatBasketWeight(trade.current_weight ?? 0),
+                resulting: formatBasketWeight(trade.resulting_weight),
+                target: formatBasketWeight(trade.target_weight),
               })}
             </Text>
           </View>

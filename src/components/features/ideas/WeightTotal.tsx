@@ -9,7 +9,7 @@ import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 
 import type { BasketFormValues } from './basketFormValues';
-import { formatWeight } from './basketText';
+import { formatBasketWeight } from './basketText';
 import { PERCENT_DECIMALS, equalizeWeights, sumWeights } from './weights';
 
 export function WeightTotal(): ReactElement | null {
@@ -18,12 +18,12 @@ export function WeightTotal(): ReactElement | null {
   const { total, isComplete } = sumWeights(values.items);
   if (values.items.length === 0) return null;
 
-  const amount = formatWeight(Math.abs(1 - total), PERCENT_DECIMALS);
+  const amount = formatBasketWeight(Math.abs(1 - total), PERCENT_DECIMALS);
   return (
     <View className="flex-row items-center gap-2 px-1 py-1">
       <Icon name={isComplete ? 'check-circle' : 'alert-circle'} size={20} color={isComplete ? 'gain' : 'warning'} />
       <Text variant="label" aria-live="polite" className="flex-1">
-        {t('editor.total', { total: formatWeight(total, PERCENT_DECIMALS) })}
+        {t('editor.total', { total: formatBasketWeight(total, PERCENT_DECIMALS) })}
         {!isComplete && (
           <Text variant="span" tone="warning" className="font-normal">
             {` · ${t(total < 1 ? 'editor.remaining' : 'editor.excess', { amount })}`}

@@ -15,7 +15,7 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BasketDetail, BasketItemDetail } from '@/services/api/generated';
 
-import { formatWeight } from './basketText';
+import { formatBasketWeight } from './basketText';
 
 // The ratio of the track to the longest bar.
 const TRACK_SCALE = 1.18;
@@ -25,7 +25,7 @@ function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWei
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
   const { symbol, name, actual_weight: actualWeight } = item;
-  const [actual, target] = [formatWeight(actualWeight), formatWeight(item.target_weight)];
+  const [actual, target] = [formatBasketWeight(actualWeight), formatBasketWeight(item.target_weight)];
 
   return (
     <Touchable

@@ -6,7 +6,7 @@ import { formatShareCount } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { AssignableShares, BasketInputRequest } from '@/services/api/generated';
 
-import { formatWeight } from './basketText';
+import { formatBasketWeight } from './basketText';
 import {
   MAX_WEIGHT,
   MIN_ITEM_COUNT,
@@ -87,9 +87,9 @@ function checkDecimals(value: number, limit: number): string | undefined {
 
 function checkWeight(percentage: number): string | undefined {
   if (percentage / 100 < MIN_WEIGHT)
-    return i18n.t('ideas:editor.errors.weightTooLow', { limit: formatWeight(MIN_WEIGHT) });
+    return i18n.t('ideas:editor.errors.weightTooLow', { limit: formatBasketWeight(MIN_WEIGHT) });
   if (percentage / 100 > MAX_WEIGHT)
-    return i18n.t('ideas:editor.errors.weightTooHigh', { limit: formatWeight(MAX_WEIGHT) });
+    return i18n.t('ideas:editor.errors.weightTooHigh', { limit: formatBasketWeight(MAX_WEIGHT) });
   return checkDecimals(percentage, PERCENT_DECIMALS);
 }
 
@@ -127,5 +127,5 @@ export function findFormError({ items }: BasketFormValues, errors: FormikErrors<
   const { total, isComplete } = sumWeights(items);
   return isComplete
     ? undefined
-    : i18n.t('ideas:editor.errors.weightSum', { total: formatWeight(total, PERCENT_DECIMALS) });
+    : i18n.t('ideas:editor.errors.weightSum', { total: formatBasketWeight(total, PERCENT_DECIMALS) });
 }

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 import type { LinkedAccount, RecurringPlanDetail } from '@/services/api/generated';
 
 /** Formats a weight with only the decimals that it needs, up to `digits`. */
-export function formatWeight(weight: Numeric, digits = 1): string {
+export function formatBasketWeight(weight: Numeric, digits = 1): string {
   return formatPercent(weight, { digits, trimZeros: true });
 }
 
