@@ -31,6 +31,7 @@ def build_cache_settings(redis_url: str) -> dict[str, Any]:
 
 
 def build_channel_layer_settings(redis_url: str) -> dict[str, Any]:
-    # socket_timeout must exceed the layer's 5 s blocking read, or idle WebSockets disconnect.
-    host = {"address": redis_url, "socket_timeout": 15, "max_connections": 10_000}
+    # With a socket_timeout, redis-py sends through asyncio.wait_for, which can swallow a cancellation on Python 3.11
+    # and leave a consumer running after its WebSocket has closed. TCP keepalive detects a dead connection instead.
+    host = {"address": redis_url, "socket_timeout": None, "socket_connect_timeout": 5, "max_connections": 10_000}
     return {"default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [host]}}}
