@@ -3,9 +3,9 @@ from pathlib import Path
 import pytest
 from django.core.cache import cache
 from hypothesis import settings as hypothesis_settings
-from rest_framework.test import APIClient
 
 from plainstake.users.sessions import create_session
+from tests.api_client import ValidatingAPIClient
 from tests.users.factories import UserFactory
 
 pytest_plugins = [f"tests.fixtures.{path.stem}" for path in (Path(__file__).parent / "fixtures").glob("[!_]*.py")]
@@ -27,7 +27,7 @@ def user(db):
 @pytest.fixture
 def create_api_client():
     def _create_api_client(user):
-        return APIClient(headers={"Authorization": f"Bearer {create_session(user).access}"})
+        return ValidatingAPIClient(headers={"Authorization": f"Bearer {create_session(user).access}"})
 
     return _create_api_client
 
@@ -39,4 +39,4 @@ def api_client(create_api_client, user):
 
 @pytest.fixture
 def anonymous_client(db):
-    return APIClient()
+    return ValidatingAPIClient()

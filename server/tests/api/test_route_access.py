@@ -1,15 +1,15 @@
 """Tries every operation in openapi.yaml as no user, and on the objects of another user."""
 
 import re
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 import yaml
 
+from tests.api_client import SCHEMA_PATH
 from tests.users.factories import UserFactory
 
-PATHS = yaml.safe_load((Path(__file__).parents[2] / "openapi.yaml").read_text())["paths"]
+PATHS = yaml.safe_load(SCHEMA_PATH.read_text())["paths"]
 OPERATIONS = [(method, path) for path, operations in PATHS.items() for method in operations]
 PRIVATE_OPERATIONS = [(method, path) for method, path in OPERATIONS if not path.startswith(("/auth/", "/config"))]
 OWNED_ID_NAMES = {

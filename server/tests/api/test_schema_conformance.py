@@ -1,7 +1,5 @@
 """A short, seeded Schemathesis run over every operation, as a user who owns one object of each kind."""
 
-from pathlib import Path
-
 import hypothesis
 import pytest
 import schemathesis
@@ -15,8 +13,8 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from plainstake.users.sessions import create_session
+from tests.api_client import SCHEMA_PATH
 
-SCHEMA_PATH = Path(__file__).parents[2] / "openapi.yaml"
 CHECKS = [not_a_server_error, status_code_conformance, content_type_conformance, response_schema_conformance]
 EXAMPLE_COUNT = 5
 

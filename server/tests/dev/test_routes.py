@@ -2,12 +2,12 @@ from urllib.parse import urlsplit
 
 import pytest
 from django.core.mail import get_connection, send_mail
-from rest_framework.test import APIClient
 
 from dev.failures import Failure, get_enabled_failures, set_failure
 from dev.market_controls import clear_market_overrides, update_market
 from plainstake.market_data.selectors import get_latest_fx_rates, get_market_status, get_quotes
 from plainstake.users.models import User
+from tests.api_client import ValidatingAPIClient
 from tests.market_data.scenarios import build_account, build_instrument, build_scenario, build_series
 from tests.responses import get_error
 
@@ -23,7 +23,7 @@ def small_scenario(load_scenario):
 def create_session_client(anonymous_client):
     def _create_session_client():
         access_token = anonymous_client.post("/dev/sessions", SESSION_BODY).json()["access"]
-        return APIClient(headers={"Authorization": f"Bearer {access_token}"})
+        return ValidatingAPIClient(headers={"Authorization": f"Bearer {access_token}"})
 
     return _create_session_client
 
