@@ -84,7 +84,7 @@ def score_misspelled_match(entry: CatalogEntry, query_symbol: str, query_key: st
 
 
 def search_descriptions(text: str, limit: int = DEFAULT_RESULT_LIMIT) -> list[DescriptionMatch]:
-    """Return the instruments whose industry, description, name or sector has any word of text, best first."""
+    """Return the instruments whose industry, description, name or sector contains a word of text, best first."""
     terms = list(dict.fromkeys(re.findall(r"[^\W_]+", text.casefold())))[:MAX_SEARCH_TERM_COUNT]
     if not terms:
         return []
