@@ -2782,8 +2782,6 @@ components:
   schemas:
     AccountPosition:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         account_id:
           type: string
@@ -2854,8 +2852,6 @@ components:
       - kind
     AlertDraft:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         needs_confirmation:
           type: boolean
@@ -2920,8 +2916,6 @@ components:
       - threshold
     AlertOverview:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         alerts:
           type: array
@@ -2939,8 +2933,6 @@ components:
       - triggers
     AlertSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -3026,8 +3018,6 @@ components:
       - text
     AlertTextResult:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         outcome:
           enum:
@@ -3048,8 +3038,6 @@ components:
       - outcome
     AlertTriggerSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -3110,8 +3098,6 @@ components:
       - threshold
     AllocationSlice:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -3137,8 +3123,6 @@ components:
       - weight
     AnalystRangeCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -3180,8 +3164,6 @@ components:
       - target_mean
     AnalystTargets:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -3219,8 +3201,6 @@ components:
       - target_mean
     AnswerAction:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -3276,8 +3256,6 @@ components:
       - symbol
     AnswerCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         chart:
           allOf:
@@ -3317,8 +3295,6 @@ components:
       - weights
     AnswerOption:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         action:
           enum:
@@ -3382,8 +3358,6 @@ components:
       - weight_after
     AnswerSection:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         sentences:
           type: array
@@ -3408,8 +3382,6 @@ components:
       - sentences
     AnswerSentence:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         text:
           type: string
@@ -3422,8 +3394,6 @@ components:
       - text
     AnswerSource:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         title:
           type: string
@@ -3442,8 +3412,6 @@ components:
       - url
     AppConfig:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         minimum_app_version:
           type: string
@@ -3470,8 +3438,6 @@ components:
       - text
     AssignableShares:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -3487,8 +3453,6 @@ components:
       - symbol
     AssignableSharesList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -3498,8 +3462,6 @@ components:
       - results
     BasketDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -3584,8 +3546,6 @@ components:
       - name
     BasketItemDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -3637,8 +3597,6 @@ components:
       - target_weight
     BasketList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -3648,8 +3606,6 @@ components:
       - results
     BasketPerformance:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         start_date:
           type: string
@@ -3676,8 +3632,6 @@ components:
       - start_date
     BasketPerformancePoint:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         date:
           type: string
@@ -3713,8 +3667,6 @@ components:
       - items
     BasketSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -3758,8 +3710,6 @@ components:
       - value
     Broker:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -3776,8 +3726,6 @@ components:
       - supports_trading
     BrokerList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -3787,8 +3735,6 @@ components:
       - results
     ChartCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         subject_label:
           type: string
@@ -3809,8 +3755,6 @@ components:
       - subject_return
     ChartCardPoint:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         date:
           type: string
@@ -3827,8 +3771,6 @@ components:
       - subject_return
     CompanyExposure:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -3874,8 +3816,6 @@ components:
       - callback_url
     Concentration:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         top_position:
           allOf:
@@ -3908,8 +3848,6 @@ components:
       - warnings
     ConcentrationDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -3940,8 +3878,6 @@ components:
       - total_value
     ConcentrationWarning:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -3979,8 +3915,6 @@ components:
       - order_ids
     ConnectionDependents:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         basket_names:
           type: array
@@ -4003,8 +3937,6 @@ components:
       - plan_basket_names
     Contribution:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -4036,8 +3968,6 @@ components:
       - symbol
     ContributionsCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -4050,8 +3980,6 @@ components:
       - rows
     ContributionsCardRow:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         label:
           type: string
@@ -4131,8 +4059,6 @@ components:
       - symbol
     CurrentUser:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -4158,8 +4084,6 @@ components:
       - time_zone
     DailyMovers:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -4193,8 +4117,6 @@ components:
       - trading_day
     DisplayCurrency:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         code:
           type: string
@@ -4217,8 +4139,6 @@ components:
       - symbol
     DisplayCurrencyList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -4228,8 +4148,6 @@ components:
       - results
     DraftTotals:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         available_cash:
           type: string
@@ -4256,8 +4174,6 @@ components:
       - priced_at
     EarningsDate:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -4333,8 +4249,6 @@ components:
       - type
     FundConstituent:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -4350,8 +4264,6 @@ components:
       - weight
     FundExposure:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -4374,8 +4286,6 @@ components:
       - weight_in_fund
     GoalAccount:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -4392,8 +4302,6 @@ components:
       - value
     GoalList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -4403,8 +4311,6 @@ components:
       - results
     GoalProgress:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         status:
           enum:
@@ -4491,8 +4397,6 @@ components:
       - target_date
     HoldingDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -4531,8 +4435,6 @@ components:
       - trading_day
     HoldingPerformance:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -4568,8 +4470,6 @@ components:
       - total_return
     HostedLogin:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         login_url:
           type: string
@@ -4593,8 +4493,6 @@ components:
       - nonce
     InstrumentDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         profile:
           $ref: '#/components/schemas/InstrumentProfile'
@@ -4650,8 +4548,6 @@ components:
       - year_low
     InstrumentList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -4661,8 +4557,6 @@ components:
       - results
     InstrumentProfile:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -4719,8 +4613,6 @@ components:
       - symbol
     InstrumentQuote:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         price:
           type: string
@@ -4750,8 +4642,6 @@ components:
       - trading_day
     InstrumentSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -4790,8 +4680,6 @@ components:
       - amount
     InvestmentProposal:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         account:
           $ref: '#/components/schemas/LinkedAccount'
@@ -4837,8 +4725,6 @@ components:
       - uninvested_amount
     LinkedAccount:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -4897,8 +4783,6 @@ components:
       - type
     LinkedAccountList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -4908,8 +4792,6 @@ components:
       - results
     LinkedConnection:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -4956,8 +4838,6 @@ components:
       - supports_trading
     LinkedConnectionList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -4967,8 +4847,6 @@ components:
       - results
     ListCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         title:
           type: string
@@ -4981,8 +4859,6 @@ components:
       - title
     ListCardRow:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         label:
           type: string
@@ -5008,8 +4884,6 @@ components:
       - value
     LookThrough:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         companies:
           type: array
@@ -5172,8 +5046,6 @@ components:
       - text
     MoveEvent:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -5208,8 +5080,6 @@ components:
       - url
     MoveExplanation:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         beta:
           type: number
@@ -5244,8 +5114,6 @@ components:
       - own_return
     Mover:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -5290,8 +5158,6 @@ components:
       - symbol
     NewsItem:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -5316,8 +5182,6 @@ components:
       - url
     OrderAccount:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         account:
           $ref: '#/components/schemas/LinkedAccount'
@@ -5348,8 +5212,6 @@ components:
       - sellable_quantity
     OrderBatchDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5442,8 +5304,6 @@ components:
       - restriction
     OrderBatchSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5494,8 +5354,6 @@ components:
       - orders
     OrderContext:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -5512,8 +5370,6 @@ components:
       - symbol
     OrderDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5608,8 +5464,6 @@ components:
       - symbol
     OrderStatusChange:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         status:
           enum:
@@ -5673,8 +5527,6 @@ components:
           nullable: true
     PartialAccount:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5700,8 +5552,6 @@ components:
           minLength: 1
     PendingBatch:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5723,8 +5573,6 @@ components:
       - kind
     Performance:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         start_date:
           type: string
@@ -5767,8 +5615,6 @@ components:
       - start_date
     PerformanceDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -5813,8 +5659,6 @@ components:
       - performance
     PerformancePoint:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         date:
           type: string
@@ -5842,8 +5686,6 @@ components:
       - status
     Portfolio:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         currency:
           type: string
@@ -5922,8 +5764,6 @@ components:
       - trading_day
     PortfolioAccount:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5961,8 +5801,6 @@ components:
       - value
     PortfolioConnection:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -5990,8 +5828,6 @@ components:
       - status
     PortfolioNotice:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -6010,8 +5846,6 @@ components:
       - names
     PortfolioRisk:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         start_date:
           type: string
@@ -6044,8 +5878,6 @@ components:
       - unmeasured_weight
     Position:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -6123,8 +5955,6 @@ components:
       - weight
     PositionRisk:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -6142,8 +5972,6 @@ components:
       - weight
     PositionWeight:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -6169,8 +5997,6 @@ components:
       - weight
     PriceChart:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -6209,8 +6035,6 @@ components:
       - total_return
     PriceChartPoint:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         date:
           type: string
@@ -6231,8 +6055,6 @@ components:
       - total_return
     ProgressCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         rows:
           type: array
@@ -6242,8 +6064,6 @@ components:
       - rows
     ProgressCardRow:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         label:
           type: string
@@ -6258,8 +6078,6 @@ components:
       - progress
     ProposedTrade:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         side:
           enum:
@@ -6320,8 +6138,6 @@ components:
       - token
     ReasoningStep:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         title:
           type: string
@@ -6332,8 +6148,6 @@ components:
       - title
     RebalanceProposal:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         account:
           $ref: '#/components/schemas/LinkedAccount'
@@ -6394,8 +6208,6 @@ components:
       - trades
     RecurringPlanDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         account_id:
           type: string
@@ -6462,8 +6274,6 @@ components:
       - frequency
     RecurringPlanPreview:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         next_run_date:
           type: string
@@ -6483,8 +6293,6 @@ components:
       - next_run_date
     RecurringRun:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         due_date:
           type: string
@@ -6518,8 +6326,6 @@ components:
       - refresh
     ResearchNotes:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -6535,8 +6341,6 @@ components:
       - watch_points
     RiskStatistics:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         volatility:
           type: number
@@ -6559,8 +6363,6 @@ components:
       - volatility
     SessionTokens:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         access:
           type: string
@@ -6614,8 +6416,6 @@ components:
       - type
     SpellingCorrection:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         typed_word:
           type: string
@@ -6646,8 +6446,6 @@ components:
       - broker_id
     Suggestion:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         intent:
           enum:
@@ -6680,8 +6478,6 @@ components:
       - text
     SuggestionList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         holding_count:
           type: integer
@@ -6699,8 +6495,6 @@ components:
       - suggestions
     ThemeDetail:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -6722,8 +6516,6 @@ components:
       - risk
     ThemeItem:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         symbol:
           type: string
@@ -6741,8 +6533,6 @@ components:
       - target_weight
     ThemeList:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         results:
           type: array
@@ -6752,8 +6542,6 @@ components:
       - results
     ThemeMatch:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         name:
           type: string
@@ -6784,8 +6572,6 @@ components:
       - unmatched_terms
     ThemeSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         id:
           type: string
@@ -6821,8 +6607,6 @@ components:
       - text
     TopConstituents:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         as_of_date:
           type: string
@@ -6836,8 +6620,6 @@ components:
       - items
     WatchPoint:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -6869,8 +6651,6 @@ components:
       - title
     WeekChange:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         kind:
           enum:
@@ -6940,8 +6720,6 @@ components:
       - symbol
     WeekSummary:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         detail:
           $ref: '#/components/schemas/PerformanceDetail'
@@ -6959,8 +6737,6 @@ components:
       - highlights
     WeightsCard:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         title:
           type: string
@@ -6978,8 +6754,6 @@ components:
       - title
     WeightsCardRow:
       type: object
-      description: Serializes Meta.dataclass. Every field is required in the schema,
-        also where the dataclass has a default.
       properties:
         label:
           type: string

@@ -40,9 +40,8 @@ class PeriodField(serializers.ChoiceField):
         return Period(super().run_validation(data))
 
 
+# No docstring, because drf-spectacular would publish it as the description of every subclass's schema.
 class OutputSerializer(DataclassSerializer[DataclassT]):  # type: ignore[type-var]
-    """Serializes Meta.dataclass. Every field is required in the schema, also where the dataclass has a default."""
-
     serializer_field_mapping = {**DataclassSerializer.serializer_field_mapping, Decimal: DecimalOutputField}
 
     @property
@@ -50,6 +49,7 @@ class OutputSerializer(DataclassSerializer[DataclassT]):  # type: ignore[type-va
         return OutputSerializer
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+        """Every field is required in the schema, also where the dataclass has a default."""
         fields = super().get_fields()
         for field in fields.values():
             field.required = True
