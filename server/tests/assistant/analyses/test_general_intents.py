@@ -3,9 +3,9 @@
 import pytest
 
 from plainstake.assistant.analyses.dispatch import ANALYSES
-from plainstake.assistant.analyses.intents.definition import find_terms, load_glossary
+from plainstake.assistant.analyses.intents.definition.analysis import find_terms, load_glossary
+from plainstake.assistant.analyses.intents.definition.own_figures import OWN_FIGURES
 from plainstake.assistant.analyses.requests import Intent
-from plainstake.assistant.analyses.wording.own_figures import OWN_FIGURES
 from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding
 
 UNUSUAL_ACCOUNTS = {

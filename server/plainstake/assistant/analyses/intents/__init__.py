@@ -1,1 +1,1 @@
-"""One module per intent. Each has one entry point, which fills an AnswerBuilder."""
+"""One module or package per intent, named after it. No intent imports another."""

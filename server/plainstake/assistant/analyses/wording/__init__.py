@@ -1,1 +1,1 @@
-"""Sentences, reasoning steps and inputs that the intents are composed of."""
+"""The sentences and reasoning steps that more than one intent uses."""

@@ -6,9 +6,7 @@ from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first
-from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT, join_limited
-from plainstake.assistant.analyses.wording.market_facts import build_news_source, describe_news
-from plainstake.assistant.analyses.wording.move_explanations import (
+from plainstake.assistant.analyses.intents.daily_movers.explanations import (
     DAILY_DIGITS,
     add_attribution_sentence,
     add_effect_step,
@@ -19,6 +17,8 @@ from plainstake.assistant.analyses.wording.move_explanations import (
     describe_effect,
     find_news,
 )
+from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT, join_limited
+from plainstake.assistant.analyses.wording.market_facts import build_news_source, describe_news
 from plainstake.market_data.selectors import get_news, get_prices
 from plainstake.portfolio.results.changes import DailyMovers, Mover
 from plainstake.portfolio.selectors.movers import get_daily_movers

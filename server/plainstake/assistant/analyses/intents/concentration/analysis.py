@@ -6,14 +6,15 @@ from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT, SECTOR_WEI
 from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words, spell_count
-from plainstake.assistant.analyses.wording.allocation import (
+from plainstake.assistant.analyses.inputs.sectors import SECTOR_PATTERNS
+from plainstake.assistant.analyses.intents.concentration.categories import CATEGORY_PATTERNS, answer_category
+from plainstake.assistant.analyses.intents.concentration.sectors import (
     add_top_sector_sentence,
     answer_asset_mix,
     answer_missing_sectors,
     answer_sector,
     answer_sectors,
 )
-from plainstake.assistant.analyses.wording.categories import CATEGORY_PATTERNS, answer_category
 from plainstake.assistant.analyses.wording.exposure import (
     add_fund_exposure,
     add_look_through_step,
@@ -21,7 +22,6 @@ from plainstake.assistant.analyses.wording.exposure import (
     describe_fund_holding,
 )
 from plainstake.assistant.analyses.wording.holdings import add_value_step, describe_fall_cost, describe_stake
-from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS
 from plainstake.portfolio.selectors.concentration import get_company_exposure, get_look_through
 
 DETAIL_PATTERNS = {

@@ -3,18 +3,18 @@
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, get_tone, join_words
-from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.exposure import describe_fund_holding
-from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT, describe_stake
-from plainstake.assistant.analyses.wording.instrument_returns import describe_instrument_return, list_period_points
-from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target
-from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period
-from plainstake.assistant.analyses.wording.research_details import (
+from plainstake.assistant.analyses.intents.ticker_research.details import (
     DETAIL_WRITERS,
     add_description,
     add_fee,
     add_past_price,
 )
+from plainstake.assistant.analyses.intents.ticker_research.returns import describe_instrument_return, list_period_points
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.exposure import describe_fund_holding
+from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT, describe_stake
+from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target
+from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period
 from plainstake.market_data.instrument_details import InstrumentDetail, get_instrument_detail
 from plainstake.market_data.selectors import get_prices
 from plainstake.portfolio.selectors.concentration import get_company_exposure

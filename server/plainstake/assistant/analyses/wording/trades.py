@@ -7,10 +7,10 @@ from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT
 from plainstake.analytics.holding_options import HoldingOption, Situation, classify_situation
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.inputs.trade_subject import OptionSubject
 from plainstake.assistant.analyses.requests import TradeSide
 from plainstake.assistant.analyses.results import AnswerAction, AnswerOption
 from plainstake.assistant.analyses.wording.holdings import describe_quantity
-from plainstake.assistant.analyses.wording.option_inputs import OptionSubject
 
 # The case for and the case against, by situation.
 KEEP_ARGUMENTS = {

@@ -7,8 +7,8 @@ from plainstake.analytics.goals import GoalStatus, calculate_required_return
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ProgressCard, ProgressCardRow
 from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.inputs.named_items import select_named_items
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.named_items import select_named_items
 from plainstake.goals.selectors import GoalProgress, list_goal_progress
 
 NAMED_TARGET_PATTERN = r"\b(hit|reach|get to|road to|from|until|till)\b"

@@ -14,6 +14,13 @@ from plainstake.analytics.holding_options import (
 )
 from plainstake.assistant.analyses.builder import MAX_SENTENCE_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first, spell_count
+from plainstake.assistant.analyses.inputs.trade_subject import (
+    OptionSubject,
+    build_requested_option,
+    find_requested_quantity,
+    find_requested_side,
+    load_option_subject,
+)
 from plainstake.assistant.analyses.results import AnswerAction
 from plainstake.assistant.analyses.wording.exposure import add_look_through_step, describe_fund_holding
 from plainstake.assistant.analyses.wording.holdings import add_value_step, describe_fall_cost
@@ -23,14 +30,7 @@ from plainstake.assistant.analyses.wording.market_facts import (
     describe_target,
     describe_target_range,
 )
-from plainstake.assistant.analyses.wording.option_inputs import (
-    OptionSubject,
-    build_requested_option,
-    find_requested_quantity,
-    find_requested_side,
-    load_option_subject,
-)
-from plainstake.assistant.analyses.wording.option_wording import (
+from plainstake.assistant.analyses.wording.trades import (
     add_sale_limits_step,
     add_trade_step,
     build_answer_option,

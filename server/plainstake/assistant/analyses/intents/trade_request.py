@@ -4,17 +4,17 @@ from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
-from plainstake.assistant.analyses.requests import TradeSide
-from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.holdings import describe_quantity
-from plainstake.assistant.analyses.wording.option_inputs import (
+from plainstake.assistant.analyses.inputs.trade_subject import (
     OptionSubject,
     build_requested_option,
     find_requested_quantity,
     find_requested_side,
     load_option_subject,
 )
-from plainstake.assistant.analyses.wording.option_wording import (
+from plainstake.assistant.analyses.requests import TradeSide
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.holdings import describe_quantity
+from plainstake.assistant.analyses.wording.trades import (
     add_sale_limits_step,
     add_trade_step,
     describe_accounts,

@@ -7,9 +7,9 @@ from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint, ListCardRow
 from plainstake.assistant.analyses.formatting import get_tone
+from plainstake.assistant.analyses.inputs.named_items import select_named_items
 from plainstake.assistant.analyses.results import AnswerAction
 from plainstake.assistant.analyses.wording.holdings import join_limited
-from plainstake.assistant.analyses.wording.named_items import select_named_items
 from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period
 from plainstake.baskets.models import PlanStatus
 from plainstake.baskets.performance import get_basket_performance

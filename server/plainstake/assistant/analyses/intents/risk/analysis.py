@@ -6,8 +6,8 @@ from plainstake.analytics.risk import MINIMUM_RETURN_COUNT, RiskStatistics
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first
-from plainstake.assistant.analyses.wording.holdings import describe_fall_cost
-from plainstake.assistant.analyses.wording.scenarios import (
+from plainstake.assistant.analyses.inputs.sectors import SECTOR_PATTERNS
+from plainstake.assistant.analyses.intents.risk.scenarios import (
     answer_sector_scenario,
     answer_symbol_scenario,
     describe_change,
@@ -15,7 +15,7 @@ from plainstake.assistant.analyses.wording.scenarios import (
     get_exposed_value,
     get_requested_change,
 )
-from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS
+from plainstake.assistant.analyses.wording.holdings import describe_fall_cost
 from plainstake.portfolio.results.concentration import PortfolioRisk
 from plainstake.portfolio.selectors.risk import get_portfolio_risk, get_symbol_risks
 

@@ -4,8 +4,8 @@ import re
 from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.inputs.sectors import sum_sector
 from plainstake.assistant.analyses.wording.holdings import EXAMPLE_FALL
-from plainstake.assistant.analyses.wording.sectors import sum_sector
 from plainstake.market_data.selectors import get_prices
 from plainstake.portfolio.selectors.concentration import get_company_exposure, get_look_through
 

@@ -7,8 +7,8 @@ from plainstake.analytics.concentration import SECTOR_WEIGHT_LIMIT, AllocationSl
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.inputs.sectors import SECTOR_PATTERNS, get_slice_label, is_in_sector, sum_sector
 from plainstake.assistant.analyses.wording.holdings import describe_stake, join_limited
-from plainstake.assistant.analyses.wording.sectors import SECTOR_PATTERNS, get_slice_label, is_in_sector, sum_sector
 from plainstake.portfolio.selectors.concentration import get_look_through
 
 NAMED_SECTOR_COUNT = 3

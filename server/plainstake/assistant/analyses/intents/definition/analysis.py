@@ -11,7 +11,7 @@ from rapidfuzz import fuzz, process
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first
-from plainstake.assistant.analyses.wording.own_figures import OWN_FIGURES
+from plainstake.assistant.analyses.intents.definition.own_figures import OWN_FIGURES
 
 GLOSSARY_PATH = Path(__file__).with_name("glossary.toml")
 MAX_NAME_WORD_COUNT = 4

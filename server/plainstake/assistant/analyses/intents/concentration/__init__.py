@@ -1,0 +1,1 @@
+"""How much depends on one company or sector, held directly and through funds."""

@@ -1,0 +1,1 @@
+"""What moved on the current trading day, and why."""

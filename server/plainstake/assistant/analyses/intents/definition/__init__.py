@@ -1,0 +1,1 @@
+"""Explains a term from the glossary, with the user's own figure where there is one."""

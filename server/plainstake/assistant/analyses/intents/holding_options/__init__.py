@@ -1,0 +1,1 @@
+"""The position, what bears on it, and two or three options. None is recommended."""

@@ -1,0 +1,1 @@
+"""Volatility, beta, drawdown, and what a fall would cost."""
