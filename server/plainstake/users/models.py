@@ -30,7 +30,10 @@ class Session(BaseModel):
     """One signed-in device. Deleting the row ends its access, refresh and push tokens."""
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sessions")
-    refresh_token_id = models.CharField(max_length=32, help_text="The jti of the only valid refresh token.")
+    refresh_token_id = models.CharField(max_length=32, help_text="The jti of the newest refresh token.")
+    previous_refresh_token_id = models.CharField(
+        max_length=32, db_default="", default="", help_text="The jti that was exchanged, until the newest pair is used."
+    )
     expires_at = models.DateTimeField()
 
 

@@ -12,6 +12,7 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 from plainstake.users.models import Session, User
 
 SESSION_ID_CLAIM = "sid"
+REFRESH_TOKEN_ID_CLAIM = "rid"
 
 
 @dataclass(frozen=True)
@@ -26,17 +27,25 @@ def create_session(user: User) -> SessionTokens:
 
 @transaction.atomic
 def rotate_session(encoded_refresh_token: str) -> SessionTokens:
-    """Exchange a refresh token for a new pair. The row lock makes each refresh token single-use."""
+    """Exchange a refresh token for a new pair.
+
+    The response can be lost, so the token stays valid until either token of the new pair is used. A repeated exchange
+    invalidates the refresh token of the earlier one, so that only one holder can continue the session.
+    """
     token = _decode_token(RefreshToken, encoded_refresh_token)
-    sessions = Session.objects.select_for_update()
-    session = sessions.filter(id=token[SESSION_ID_CLAIM], refresh_token_id=token["jti"]).first()
-    if session is None:
+    session = Session.objects.select_for_update().filter(id=token[SESSION_ID_CLAIM]).first()
+    if session is None or token["jti"] not in (session.refresh_token_id, session.previous_refresh_token_id):
         raise _create_session_error()
+    session.previous_refresh_token_id = token["jti"]
     return _issue_tokens(session)
 
 
 def authenticate_access_token(encoded_access_token: str) -> Session:
-    return _get_token_session(_decode_token(AccessToken, encoded_access_token))
+    token = _decode_token(AccessToken, encoded_access_token)
+    session = _get_token_session(token)
+    if session.previous_refresh_token_id:
+        _confirm_rotation(session, token)
+    return session
 
 
 def get_refresh_token_session(encoded_refresh_token: str) -> Session:
@@ -60,13 +69,21 @@ def _close_sockets(group_name: str) -> None:
         async_to_sync(channel_layer.group_send)(group_name, {"type": "session.ended"})
 
 
+def _confirm_rotation(session: Session, access_token: Token) -> None:
+    """Invalidate the previous refresh token if access_token belongs to the newest pair."""
+    sessions = Session.objects.filter(id=session.id, refresh_token_id=access_token.get(REFRESH_TOKEN_ID_CLAIM))
+    sessions.update(previous_refresh_token_id="")
+
+
 def _issue_tokens(session: Session) -> SessionTokens:
     refresh_token = RefreshToken()
     refresh_token[SESSION_ID_CLAIM] = str(session.id)
+    access_token = refresh_token.access_token
+    access_token[REFRESH_TOKEN_ID_CLAIM] = refresh_token["jti"]
     session.refresh_token_id = refresh_token["jti"]
     session.expires_at = timezone.now() + RefreshToken.lifetime
     session.save()
-    return SessionTokens(access=str(refresh_token.access_token), refresh=str(refresh_token))
+    return SessionTokens(access=str(access_token), refresh=str(refresh_token))
 
 
 def _decode_token(token_class: type[Token], encoded_token: str) -> Token:

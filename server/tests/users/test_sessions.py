@@ -31,10 +31,42 @@ def test_rotated_refresh_token_can_be_refreshed(tokens, refresh_session):
     assert refresh_session(refresh_session(tokens.refresh).json()["refresh"]).status_code == 200
 
 
-def test_refresh_token_is_single_use(tokens, refresh_session):
+def test_refresh_can_be_repeated_after_lost_responses(tokens, refresh_session):
+    refresh_session(tokens.refresh)
     refresh_session(tokens.refresh)
 
+    with time_machine.travel(timezone.now() + timedelta(days=1)):
+        new_tokens = refresh_session(tokens.refresh).json()
+
+        assert refresh_session(new_tokens["refresh"]).status_code == 200
+
+
+def test_request_with_previous_access_token_keeps_the_refresh_repeatable(tokens, refresh_session, get_current_user):
+    refresh_session(tokens.refresh)
+
+    get_current_user(tokens.access)
+
+    assert refresh_session(tokens.refresh).status_code == 200
+
+
+def test_refresh_token_ends_when_the_new_access_token_is_used(tokens, refresh_session, get_current_user):
+    get_current_user(refresh_session(tokens.refresh).json()["access"])
+
     assert get_error(refresh_session(tokens.refresh)) == (401, "session_invalid")
+
+
+def test_refresh_token_ends_when_the_new_refresh_token_is_used(tokens, refresh_session):
+    refresh_session(refresh_session(tokens.refresh).json()["refresh"])
+
+    assert get_error(refresh_session(tokens.refresh)) == (401, "session_invalid")
+
+
+def test_repeated_refresh_ends_the_refresh_token_of_the_first_response(tokens, refresh_session):
+    first_tokens = refresh_session(tokens.refresh).json()
+
+    refresh_session(tokens.refresh)
+
+    assert get_error(refresh_session(first_tokens["refresh"])) == (401, "session_invalid")
 
 
 def test_access_token_expires_after_fifteen_minutes(tokens, get_current_user):
