@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from plainstake.assistant.analyses.context import AnalysisContext
 from plainstake.assistant.analyses.dispatch import ANALYSES
-from plainstake.assistant.analyses.intents.definition.analysis import load_glossary
+from plainstake.assistant.analyses.glossary import load_glossary
 from plainstake.assistant.built_in import interpret_question
 from plainstake.assistant.interface import Question
 from tests.assistant.analyses.scenarios import build_account, build_closes, build_holding, build_scenario

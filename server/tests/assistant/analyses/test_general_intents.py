@@ -3,7 +3,7 @@
 import pytest
 
 from plainstake.assistant.analyses.dispatch import ANALYSES
-from plainstake.assistant.analyses.intents.definition.analysis import find_terms, load_glossary
+from plainstake.assistant.analyses.glossary import find_terms, load_glossary
 from plainstake.assistant.analyses.intents.definition.own_figures import OWN_FIGURES
 from plainstake.assistant.analyses.requests import Intent
 from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding
