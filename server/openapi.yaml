@@ -295,7 +295,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/IdentityTokenRequest'
+              $ref: '#/components/schemas/AppleCredentialRequest'
         required: true
       responses:
         '200':
@@ -3423,6 +3423,23 @@ components:
       - is_apple_enabled
       - is_google_enabled
       - minimum_app_version
+    AppleCredentialRequest:
+      type: object
+      properties:
+        id_token:
+          type: string
+          minLength: 1
+        nonce:
+          type: string
+          minLength: 1
+          maxLength: 256
+        authorization_code:
+          type: string
+          minLength: 1
+          description: Exchanged for the token that is revoked when the user is deleted.
+      required:
+      - id_token
+      - nonce
     AskQuestionRequest:
       type: object
       properties:

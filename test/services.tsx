@@ -31,8 +31,10 @@ export function createFakeServices(storedSession: StoredSession | null = TEST_SE
       unregister: jest.fn(async () => {}),
     },
     identityProviders: {
-      apple: { requestIdToken: jest.fn().mockResolvedValue('apple-id-token') },
-      google: { requestIdToken: jest.fn().mockResolvedValue('google-id-token') },
+      apple: {
+        requestCredential: jest.fn().mockResolvedValue({ idToken: 'apple-id-token', authorizationCode: 'apple-code' }),
+      },
+      google: { requestCredential: jest.fn().mockResolvedValue({ idToken: 'google-id-token' }) },
     },
     network: { addStatusListener: createListenerMock() },
     system: { appVersion: '1.0.0', openAppSettings: jest.fn(), openStoreListing: jest.fn() },

@@ -6,9 +6,9 @@ import { showSystemPrompt } from '../tools/SystemPrompt';
 function createFakeProvider(name: IdentityProviderName, title: string): IdentityProvider {
   const email = `${name}-user@example.com`;
   return {
-    async requestIdToken(hashedNonce) {
+    async requestCredential(hashedNonce) {
       const isAccepted = await showSystemPrompt(title, `Continue as ${email}?`, { Continue: true, Cancel: false });
-      return isAccepted ? createIdentityToken(name, hashedNonce, email) : null;
+      return isAccepted ? { idToken: await createIdentityToken(name, hashedNonce, email) } : null;
     },
   };
 }

@@ -9,6 +9,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 EVERY_MINUTE = crontab()
 TASK_SCHEDULES = {
     "plainstake.users.tasks.delete_expired_credentials": crontab(minute=15, hour=3),
+    "plainstake.users.tasks.revoke_apple_tokens": crontab(minute=45),
     "plainstake.market_data.tasks.refresh_quotes": EVERY_MINUTE,
     "plainstake.market_data.tasks.refresh_market_data": crontab(minute=5),
     "plainstake.notifications.tasks.send_pending_notifications": EVERY_MINUTE,

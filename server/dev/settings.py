@@ -35,6 +35,8 @@ DEFAULT_FROM_EMAIL = "Plainstake <sign-in@plainstake.example>"
 
 APPLE_CLIENT_IDS = GOOGLE_CLIENT_IDS = ["plainstake-development"]
 APPLE_KEY_SET_URL = GOOGLE_KEY_SET_URL = f"{API_URL}/dev/identity-keys"
+# The development sign-in sends no authorization code, so there is nothing to exchange or revoke.
+APPLE_TOKEN_URL = APPLE_REVOCATION_URL = ""
 
 LOGGING = {
     "version": 1,

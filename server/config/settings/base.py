@@ -105,6 +105,9 @@ MINIMUM_APP_VERSION: str = env.str("MINIMUM_APP_VERSION", default="1.0.0")
 APPLE_CLIENT_IDS: list[str] = env.list("APPLE_CLIENT_IDS", default=[])
 GOOGLE_CLIENT_IDS: list[str] = env.list("GOOGLE_CLIENT_IDS", default=[])
 APPLE_KEY_SET_URL = "https://appleid.apple.com/auth/keys"
+APPLE_TOKEN_URL = "https://appleid.apple.com/auth/token"
+APPLE_REVOCATION_URL = "https://appleid.apple.com/auth/revoke"
+APPLE_TEAM_ID = APPLE_KEY_ID = APPLE_PRIVATE_KEY = ""
 GOOGLE_KEY_SET_URL = "https://www.googleapis.com/oauth2/v3/certs"
 
 ASSISTANT: str = env.str("ASSISTANT", default="plainstake.assistant.built_in.BuiltInAssistant")

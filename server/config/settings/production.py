@@ -1,7 +1,7 @@
 """Production settings. A variable without a default is required: start-up fails and names it."""
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import env
+from config.settings.base import APPLE_CLIENT_IDS, env
 from config.settings.connections import build_cache_settings, build_channel_layer_settings, build_database_settings
 
 ONE_YEAR_IN_SECONDS = 365 * 24 * 60 * 60
@@ -23,6 +23,11 @@ CELERY_BROKER_URL = REDIS_URL
 BROKER_GATEWAY = env.str("BROKER_GATEWAY")
 MARKET_DATA = env.str("MARKET_DATA")
 PUSH_SENDER = env.str("PUSH_SENDER")
+
+if APPLE_CLIENT_IDS:
+    APPLE_TEAM_ID = env.str("APPLE_TEAM_ID")
+    APPLE_KEY_ID = env.str("APPLE_KEY_ID")
+    APPLE_PRIVATE_KEY = env.str("APPLE_PRIVATE_KEY", multiline=True)
 
 EMAIL_HOST = env.str("EMAIL_HOST")
 EMAIL_PORT = env.int("EMAIL_PORT", default=587)

@@ -21,7 +21,8 @@ from plainstake.brokers.interface import (
 )
 from plainstake.brokers.models import BrokerConnection, ConnectionStatus, LoginAttempt
 from plainstake.brokers.selectors import BrokerOutageError, get_connection, list_brokers
-from plainstake.brokers.tokens import encrypt_token, get_connection_token
+from plainstake.brokers.tokens import get_connection_token
+from plainstake.common.encryption import encrypt_token
 from plainstake.common.errors import BadRequestError, InvalidFieldError
 from plainstake.common.provider_slots import acquire_provider_slot
 from plainstake.users.models import User
@@ -66,9 +67,9 @@ def start_login(*, user: User, broker_id: str, mode: ConnectionMode, connection_
 @acquire_provider_slot()
 def complete_login(*, user: User, callback_url: str) -> BrokerConnection:
     """Return the new connection, or the existing one that the login was started for. It is not synced yet."""
-    attempt = consume_login_attempt(user=user, callback_url=callback_url)
+    attempt = _consume_login_attempt(user=user, callback_url=callback_url)
     broker = get_broker(attempt.broker_id)
-    grant = request_grant(callback_url)
+    grant = _request_grant(callback_url)
     is_trading = attempt.mode == grant.mode == ConnectionMode.TRADING
     fields = {
         "broker_id": broker.id,
@@ -81,7 +82,8 @@ def complete_login(*, user: User, callback_url: str) -> BrokerConnection:
     }
     if attempt.connection_id is None:
         return BrokerConnection.objects.create(user=user, **fields)
-    return BrokerConnection.objects.update_or_create(user=user, id=attempt.connection_id, defaults=fields)[0]
+    connection, _ = BrokerConnection.objects.update_or_create(user=user, id=attempt.connection_id, defaults=fields)
+    return connection
 
 
 def get_broker(broker_id: str) -> Broker:
@@ -91,8 +93,10 @@ def get_broker(broker_id: str) -> Broker:
     raise InvalidFieldError("broker_id", "unknown_broker", f"broker_id {broker_id!r} is not a supported broker.")
 
 
-def consume_login_attempt(*, user: User, callback_url: str) -> LoginAttempt:
-    states = parse_qs(callback_url.partition("?")[2].partition("#")[0]).get("state", [])
+def _consume_login_attempt(*, user: User, callback_url: str) -> LoginAttempt:
+    # urlsplit would raise for some malformed URLs, and PostgreSQL for a state that contains NUL.
+    query = callback_url.partition("?")[2].partition("#")[0]
+    states = parse_qs(query).get("state", [])
     attempts = LoginAttempt.objects.filter(user=user, created_at__gte=timezone.now() - LOGIN_LIFETIME)
     attempt = next((candidate for candidate in attempts if [candidate.state] == states), None)
     # Of two concurrent requests, only one deletes the row.
@@ -101,7 +105,7 @@ def consume_login_attempt(*, user: User, callback_url: str) -> LoginAttempt:
     return attempt
 
 
-def request_grant(callback_url: str) -> LoginGrant:
+def _request_grant(callback_url: str) -> LoginGrant:
     try:
         return get_broker_gateway().complete_login(callback_url)
     except LoginCancelledError as error:

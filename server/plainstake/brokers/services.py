@@ -2,7 +2,8 @@ from django.db import transaction
 
 from plainstake.brokers.models import BrokerConnection, ConnectionStatus, PendingRevocation
 from plainstake.brokers.tasks import revoke_pending_tokens
-from plainstake.brokers.tokens import build_cipher
+from plainstake.common.encryption import decrypt_token, encrypt_token
+from plainstake.users.models import AppleToken
 
 
 def mark_needs_reauth(connection: BrokerConnection) -> None:
@@ -12,24 +13,19 @@ def mark_needs_reauth(connection: BrokerConnection) -> None:
         connection.status = ConnectionStatus.NEEDS_REAUTH
 
 
-def queue_token_revocation(connection: BrokerConnection) -> None:
-    PendingRevocation.objects.create(encrypted_token=connection.encrypted_token)
-    # The scheduler finds the row even if queueing fails.
-    transaction.on_commit(lambda: revoke_pending_tokens.delay(), robust=True)
-
-
 @transaction.atomic
 def remove_connection(connection: BrokerConnection) -> None:
-    queue_token_revocation(connection)
+    PendingRevocation.objects.create(encrypted_token=connection.encrypted_token)
     connection.delete()
+    # The scheduler finds the revocation even if queueing fails.
+    transaction.on_commit(lambda: revoke_pending_tokens.delay(), robust=True)
 
 
 def reencrypt_tokens() -> int:
     """Encrypt every stored token with the first key of settings.BROKER_TOKEN_KEYS, and return the token count."""
-    cipher = build_cipher()
     token_count = 0
-    for rows in (BrokerConnection.objects.all(), PendingRevocation.objects.all()):
+    for rows in (BrokerConnection.objects.all(), PendingRevocation.objects.all(), AppleToken.objects.all()):
         for row_id, encrypted_token in rows.values_list("id", "encrypted_token").iterator():
             unchanged_row = rows.filter(id=row_id, encrypted_token=encrypted_token)
-            token_count += unchanged_row.update(encrypted_token=cipher.rotate(encrypted_token).decode())
+            token_count += unchanged_row.update(encrypted_token=encrypt_token(decrypt_token(encrypted_token)))
     return token_count

@@ -12,7 +12,7 @@ from plainstake.brokers.interface import (
     get_broker_gateway,
 )
 from plainstake.brokers.models import PendingRevocation
-from plainstake.brokers.tokens import decrypt_token
+from plainstake.common.encryption import decrypt_token
 
 logger = logging.getLogger(__name__)
 
@@ -22,12 +22,12 @@ MAX_RETRY_DELAY = timedelta(hours=6)
 
 @shared_task
 def revoke_pending_tokens() -> None:
-    while revocation := claim_due_revocation():
-        revoke_token(revocation)
+    while revocation := _claim_due_revocation():
+        _revoke_token(revocation)
 
 
 @transaction.atomic
-def claim_due_revocation() -> PendingRevocation | None:
+def _claim_due_revocation() -> PendingRevocation | None:
     """Schedule the next attempt before making this one, so that a crash leads to a retry."""
     now = timezone.now()
     revocation = PendingRevocation.objects.select_for_update(skip_locked=True).filter(next_attempt_at__lte=now).first()
@@ -38,7 +38,7 @@ def claim_due_revocation() -> PendingRevocation | None:
     return revocation
 
 
-def revoke_token(revocation: PendingRevocation) -> None:
+def _revoke_token(revocation: PendingRevocation) -> None:
     try:
         get_broker_gateway().revoke_connection(decrypt_token(revocation.encrypted_token))
     except BrokerAuthenticationError:

@@ -1,21 +1,5 @@
-"""Broker tokens at rest. The first key of settings.BROKER_TOKEN_KEYS encrypts, and every key decrypts."""
-
-from cryptography.fernet import Fernet, MultiFernet
-from django.conf import settings
-
 from plainstake.brokers.models import BrokerConnection
-
-
-def build_cipher() -> MultiFernet:
-    return MultiFernet([Fernet(key) for key in settings.BROKER_TOKEN_KEYS])
-
-
-def encrypt_token(token: str) -> str:
-    return build_cipher().encrypt(token.encode()).decode()
-
-
-def decrypt_token(encrypted_token: str) -> str:
-    return build_cipher().decrypt(encrypted_token).decode()
+from plainstake.common.encryption import decrypt_token
 
 
 def get_connection_token(connection: BrokerConnection) -> str:

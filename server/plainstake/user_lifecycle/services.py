@@ -7,6 +7,7 @@ from plainstake.market_data.selectors import get_latest_fx_rates
 from plainstake.sync.locks import lock_user_sync
 from plainstake.users.models import EmailCode, User
 from plainstake.users.sessions import end_session, get_refresh_token_session
+from plainstake.users.tasks import revoke_apple_tokens
 
 
 def update_preferences(user: User, *, display_currency: str | None = None, time_zone: str | None = None) -> None:
@@ -14,10 +15,9 @@ def update_preferences(user: User, *, display_currency: str | None = None, time_
         raise InvalidFieldError(
             "display_currency", "currency_unavailable", f"No exchange rate is stored for {display_currency}."
         )
-    changes = {
-        name: value for name, value in [("display_currency", display_currency), ("time_zone", time_zone)] if value
-    }
-    User.objects.filter(id=user.id).update(**changes)
+    # Only the given fields are written, so that a concurrent update of the other one is kept.
+    preferences = {"display_currency": display_currency, "time_zone": time_zone}
+    User.objects.filter(id=user.id).update(**{name: value for name, value in preferences.items() if value})
     user.refresh_from_db()
 
 
@@ -31,7 +31,7 @@ def unlink_connection(connection: BrokerConnection) -> None:
 
 
 def delete_user(user: User) -> None:
-    """Every row that belongs to user cascades from it. Broker tokens are kept, detached, until they are revoked."""
+    """Every row that belongs to user cascades from it. Broker and Apple tokens stay, detached, until revoked."""
     with lock_user_sync(user.id), transaction.atomic():
         for connection in user.connections.all():
             remove_connection(connection)
@@ -39,3 +39,4 @@ def delete_user(user: User) -> None:
             end_session(session)
         EmailCode.objects.filter(email=user.email).delete()
         user.delete()
+        transaction.on_commit(lambda: revoke_apple_tokens.delay(), robust=True)

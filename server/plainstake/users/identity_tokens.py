@@ -14,6 +14,8 @@ from django.utils.crypto import constant_time_compare
 from plainstake.common.errors import BadRequestError, ServiceUnavailableError
 from plainstake.users.models import IdentityProvider
 
+APPLE_ISSUER = "https://appleid.apple.com"
+GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"]
 KEY_SET_TIMEOUT_SECONDS = 5
 CLOCK_SKEW_SECONDS = 30
 GMAIL_SUFFIXES = ("@gmail.com", "@googlemail.com")
@@ -29,18 +31,15 @@ class IdentityProviderConfig:
 @dataclass(frozen=True)
 class VerifiedIdentity:
     provider: IdentityProvider
+    client_id: str
     subject: str
     verified_email: str | None
 
 
 def get_provider_config(provider: IdentityProvider) -> IdentityProviderConfig:
     if provider == IdentityProvider.APPLE:
-        return IdentityProviderConfig(
-            settings.APPLE_KEY_SET_URL, ["https://appleid.apple.com"], settings.APPLE_CLIENT_IDS
-        )
-    return IdentityProviderConfig(
-        settings.GOOGLE_KEY_SET_URL, ["https://accounts.google.com", "accounts.google.com"], settings.GOOGLE_CLIENT_IDS
-    )
+        return IdentityProviderConfig(settings.APPLE_KEY_SET_URL, [APPLE_ISSUER], settings.APPLE_CLIENT_IDS)
+    return IdentityProviderConfig(settings.GOOGLE_KEY_SET_URL, GOOGLE_ISSUERS, settings.GOOGLE_CLIENT_IDS)
 
 
 def verify_identity_token(*, provider: IdentityProvider, id_token: str, nonce: str) -> VerifiedIdentity:
@@ -52,7 +51,7 @@ def verify_identity_token(*, provider: IdentityProvider, id_token: str, nonce: s
     remaining_seconds = int(claims["exp"] - time.time()) + CLOCK_SKEW_SECONDS
     if not shared_cache.add(f"identity_nonce:{nonce_hash}", True, remaining_seconds):
         raise BadRequestError("identity_token_invalid", "The nonce was already used.")
-    return VerifiedIdentity(provider, claims["sub"], _get_verified_email(provider, claims))
+    return VerifiedIdentity(provider, claims["aud"], claims["sub"], _get_verified_email(provider, claims))
 
 
 def _get_verified_email(provider: IdentityProvider, claims: dict[str, Any]) -> str | None:

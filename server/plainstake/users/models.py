@@ -64,3 +64,11 @@ class ExternalIdentity(BaseModel):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["provider", "subject"], name="one_identity_per_subject")]
+
+
+class AppleToken(BaseModel):
+    """Apple's refresh token, kept only to be revoked. identity is null from the user's deletion until then."""
+
+    identity = models.OneToOneField(ExternalIdentity, on_delete=models.SET_NULL, null=True, related_name="+")
+    client_id = models.CharField(max_length=255)
+    encrypted_token = models.TextField()

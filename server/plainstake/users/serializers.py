@@ -29,6 +29,12 @@ class IdentityTokenSerializer(serializers.Serializer[Any]):
     nonce = serializers.CharField(max_length=256)
 
 
+class AppleCredentialSerializer(IdentityTokenSerializer):
+    authorization_code = serializers.CharField(
+        required=False, help_text="Exchanged for the token that is revoked when the user is deleted."
+    )
+
+
 class RefreshTokenSerializer(serializers.Serializer[Any]):
     refresh = serializers.CharField()
 

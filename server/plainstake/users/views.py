@@ -4,7 +4,7 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
-from drf_spectacular.utils import extend_schema, extend_schema_view
+from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -13,11 +13,10 @@ from rest_framework.views import APIView
 from plainstake.common.serializers import validate_input
 from plainstake.users import services
 from plainstake.users.authentication import SessionTokenAuthentication
-from plainstake.users.identity_tokens import verify_identity_token
-from plainstake.users.models import IdentityProvider
 from plainstake.users.serializers import (
     AppConfig,
     AppConfigSerializer,
+    AppleCredentialSerializer,
     EmailCodeSerializer,
     EmailSerializer,
     IdentityTokenSerializer,
@@ -27,7 +26,7 @@ from plainstake.users.serializers import (
 from plainstake.users.sessions import rotate_session
 from plainstake.users.throttles import CodeByEmailThrottle, CodeByIpThrottle
 
-APPLE_CALLBACK_FIELDS = ("id_token", "state", "error")
+APPLE_CALLBACK_FIELDS = ("code", "id_token", "state", "error")
 
 
 class PublicView(APIView):
@@ -68,25 +67,22 @@ class CodeVerificationView(PublicView):
         return Response(SessionTokensSerializer(tokens).data)
 
 
-class IdentitySignInView(PublicView):
+class AppleSignInView(PublicView):
     throttle_scope = "sign_in"
-    provider: IdentityProvider
 
-    @extend_schema(request=IdentityTokenSerializer, responses=SessionTokensSerializer)
+    @extend_schema(operation_id="signInWithApple", request=AppleCredentialSerializer, responses=SessionTokensSerializer)
     def post(self, request: Request) -> Response:
-        fields = validate_input(IdentityTokenSerializer, request.data)
-        tokens = services.sign_in_with_identity(verify_identity_token(provider=self.provider, **fields))
+        tokens = services.sign_in_with_apple(**validate_input(AppleCredentialSerializer, request.data))
         return Response(SessionTokensSerializer(tokens).data)
 
 
-@extend_schema_view(post=extend_schema(operation_id="signInWithApple"))
-class AppleSignInView(IdentitySignInView):
-    provider = IdentityProvider.APPLE
+class GoogleSignInView(PublicView):
+    throttle_scope = "sign_in"
 
-
-@extend_schema_view(post=extend_schema(operation_id="signInWithGoogle"))
-class GoogleSignInView(IdentitySignInView):
-    provider = IdentityProvider.GOOGLE
+    @extend_schema(operation_id="signInWithGoogle", request=IdentityTokenSerializer, responses=SessionTokensSerializer)
+    def post(self, request: Request) -> Response:
+        tokens = services.sign_in_with_google(**validate_input(IdentityTokenSerializer, request.data))
+        return Response(SessionTokensSerializer(tokens).data)
 
 
 class SessionRefreshView(PublicView):

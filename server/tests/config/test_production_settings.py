@@ -43,6 +43,12 @@ def test_missing_setting_is_named_at_start_up(missing_name):
     assert f"Set the {missing_name} environment variable" in run_deployment_check(environment).stderr
 
 
+def test_apple_sign_in_requires_its_signing_settings():
+    result = run_deployment_check(PRODUCTION_ENVIRONMENT | {"APPLE_CLIENT_IDS": "com.example.sign-in"})
+
+    assert "Set the APPLE_TEAM_ID environment variable" in result.stderr
+
+
 def test_log_line_omits_request_and_task_arguments():
     record = logging.makeLogRecord({"msg": "Failed", "request": "/callback?code=secret", "data": {"args": "secret"}})
 

@@ -2,7 +2,7 @@ from django.apps import apps
 from django.db.models import CASCADE
 
 from plainstake.brokers.models import PendingRevocation
-from plainstake.users.models import User
+from plainstake.users.models import AppleToken, User
 from tests.goals.factories import GoalFactory
 from tests.notifications.factories import PushTokenFactory
 
@@ -14,7 +14,7 @@ def list_personal_models():
         for model in apps.get_models(include_auto_created=True)
         if model._meta.app_config.name.startswith("plainstake.")
         and model._meta.app_label != "market_data"
-        and model is not PendingRevocation
+        and model not in (PendingRevocation, AppleToken)
     ]
 
 

@@ -1,59 +1,14 @@
-import hashlib
-import json
-import threading
-import time
-from http.server import BaseHTTPRequestHandler, HTTPServer
-
-import jwt
 import pytest
-from cryptography.hazmat.primitives.asymmetric import rsa
-from jwt.algorithms import RSAAlgorithm
 
 from plainstake.users.models import User
 from tests.responses import get_error
-
-PROVIDER_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-UNKNOWN_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
-ISSUERS = {"apple": "https://appleid.apple.com", "google": "https://accounts.google.com"}
-
-
-class KeySetHandler(BaseHTTPRequestHandler):
-    def do_GET(self):
-        self.send_response(200 if self.path == "/keys" else 500)
-        self.end_headers()
-        key = {**RSAAlgorithm.to_jwk(PROVIDER_KEY.public_key(), as_dict=True), "kid": "test", "use": "sig"}
-        self.wfile.write(json.dumps({"keys": [key]}).encode())
-
-
-@pytest.fixture(scope="module")
-def key_server_url():
-    with HTTPServer(("127.0.0.1", 0), KeySetHandler) as server:
-        threading.Thread(target=server.serve_forever).start()
-        yield f"http://127.0.0.1:{server.server_port}"
-        server.shutdown()
+from tests.users.identity_server import UNKNOWN_KEY, build_credential
 
 
 @pytest.fixture(params=["apple", "google"])
-def sign_in(request, anonymous_client, settings, key_server_url):
-    settings.APPLE_KEY_SET_URL = settings.GOOGLE_KEY_SET_URL = f"{key_server_url}/keys"
-    settings.APPLE_CLIENT_IDS = settings.GOOGLE_CLIENT_IDS = ["client"]
-
-    def post_token(*, raw_nonce="nonce", key=PROVIDER_KEY, **claim_overrides):
-        claims = {
-            "iss": ISSUERS[request.param],
-            "aud": "client",
-            "exp": time.time() + 600,
-            "sub": "subject",
-            "email": "new@example.com",
-            "email_verified": True,
-            "hd": "example.com",
-            "nonce": hashlib.sha256(raw_nonce.encode()).hexdigest(),
-            **claim_overrides,
-        }
-        id_token = jwt.encode(claims, key, "RS256", headers={"kid": "test"})
-        return anonymous_client.post(f"/auth/{request.param}", {"id_token": id_token, "nonce": raw_nonce})
-
-    return post_token
+def sign_in(request, anonymous_client, identity_server):
+    provider = request.param
+    return lambda **options: anonymous_client.post(f"/auth/{provider}", build_credential(provider, **options))
 
 
 def test_valid_token_creates_user(sign_in):
@@ -107,7 +62,7 @@ def test_token_is_single_use(sign_in):
     assert get_error(sign_in()) == (400, "identity_token_invalid")
 
 
-def test_malformed_token_is_refused(anonymous_client):
+def test_malformed_token_is_refused(anonymous_client, identity_server):
     response = anonymous_client.post("/auth/google", {"id_token": "malformed", "nonce": "nonce"})
 
     assert get_error(response) == (400, "identity_token_invalid")
@@ -119,8 +74,8 @@ def test_provider_without_client_id_is_refused(sign_in, settings):
     assert get_error(sign_in()) == (400, "identity_provider_disabled")
 
 
-def test_key_set_outage_is_reported(sign_in, settings, key_server_url):
-    settings.APPLE_KEY_SET_URL = settings.GOOGLE_KEY_SET_URL = f"{key_server_url}/failing"
+def test_key_set_outage_is_reported(sign_in, identity_server):
+    identity_server.failing_paths.add("/auth/keys")
 
     assert get_error(sign_in()) == (503, "identity_provider_unavailable")
 
@@ -134,6 +89,6 @@ def test_config_enables_only_configured_providers(anonymous_client, settings):
 
 
 def test_apple_callback_redirects_to_app(client):
-    response = client.post("/auth/apple/callback", {"id_token": "a.b.c", "state": "x&y", "user": "{}"})
+    response = client.post("/auth/apple/callback", {"code": "c", "id_token": "a.b.c", "state": "x&y", "user": "{}"})
 
-    assert response["Location"] == "plainstake://auth/apple?id_token=a.b.c&state=x%26y"
+    assert response["Location"] == "plainstake://auth/apple?code=c&id_token=a.b.c&state=x%26y"

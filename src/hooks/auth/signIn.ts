@@ -36,9 +36,10 @@ export function useProviderSignInMutation() {
       // The provider sees only the hash, so an intercepted ID token cannot be used without the nonce.
       const nonce = randomUUID();
       const hashedNonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
-      const idToken = await identityProviders[name]?.requestIdToken(hashedNonce);
-      if (!idToken) return;
-      const { data: tokens } = await SIGN_IN_OPERATIONS[name]({ body: { id_token: idToken, nonce } });
+      const credential = await identityProviders[name]?.requestCredential(hashedNonce);
+      if (!credential) return;
+      const body = { id_token: credential.idToken, authorization_code: credential.authorizationCode, nonce };
+      const { data: tokens } = await SIGN_IN_OPERATIONS[name]({ body });
       await session.start(tokens);
     },
   });

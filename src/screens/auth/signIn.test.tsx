@@ -131,8 +131,19 @@ describe('Apple and Google', () => {
 
     const body = signIn.mock.lastCall?.[0].body;
     const expectedHash = createHash('sha256').update(String(body?.nonce)).digest('hex');
-    expect(body?.id_token).toBe('apple-id-token');
-    expect(services.identityProviders.apple?.requestIdToken).toHaveBeenCalledWith(expectedHash);
+    expect(services.identityProviders.apple?.requestCredential).toHaveBeenCalledWith(expectedHash);
+  });
+
+  it("sends Apple's ID token and authorization code to the server", async () => {
+    const signIn = stubApi('POST /auth/apple', TOKENS);
+    const { getCurrentRoute } = await renderSignedOut();
+    await pressButton('Apple');
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
+
+    expect(signIn.mock.lastCall?.[0].body).toMatchObject({
+      id_token: 'apple-id-token',
+      authorization_code: 'apple-code',
+    });
   });
 
   it('explains a rejected token', async () => {

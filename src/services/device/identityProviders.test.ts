@@ -35,9 +35,10 @@ it('offers no provider without a client id', () => {
 });
 
 it("asks Apple to post the ID token to the server's callback", async () => {
-  stubRedirect((state) => `id_token=apple-token&state=${state}`);
+  stubRedirect((state) => `code=apple-code&id_token=apple-token&state=${state}`);
 
-  expect(await apple?.requestIdToken('hashed-nonce')).toBe('apple-token');
+  await apple?.requestCredential('hashed-nonce');
+
   expect(getAuthorizationParameters()).toMatchObject({
     nonce: 'hashed-nonce',
     redirect_uri: `${API_URL}/auth/apple/callback`,
@@ -45,10 +46,18 @@ it("asks Apple to post the ID token to the server's callback", async () => {
   });
 });
 
-it("percent-encodes the space in Apple's response type", async () => {
-  stubRedirect((state) => `id_token=apple-token&state=${state}`);
+it("resolves to Apple's ID token and authorization code", async () => {
+  stubRedirect((state) => `code=apple-code&id_token=apple-token&state=${state}`);
 
-  await apple?.requestIdToken('hashed-nonce');
+  const credential = await apple?.requestCredential('hashed-nonce');
+
+  expect(credential).toEqual({ idToken: 'apple-token', authorizationCode: 'apple-code' });
+});
+
+it("percent-encodes the space in Apple's response type", async () => {
+  stubRedirect((state) => `code=apple-code&id_token=apple-token&state=${state}`);
+
+  await apple?.requestCredential('hashed-nonce');
 
   expect(jest.mocked(openAuthSessionAsync).mock.lastCall?.[0]).toContain('response_type=code%20id_token');
 });
@@ -56,13 +65,13 @@ it("percent-encodes the space in Apple's response type", async () => {
 it('rejects a response with another state', async () => {
   stubRedirect(() => 'id_token=apple-token&state=other');
 
-  await expect(apple?.requestIdToken('hashed-nonce')).rejects.toThrow('state_mismatch');
+  await expect(apple?.requestCredential('hashed-nonce')).rejects.toThrow('state_mismatch');
 });
 
 it('resolves to null when the user cancels', async () => {
   stubRedirect((state) => `error=user_cancelled_authorize&state=${state}`);
 
-  expect(await apple?.requestIdToken('hashed-nonce')).toBeNull();
+  expect(await apple?.requestCredential('hashed-nonce')).toBeNull();
 });
 
 it("exchanges Google's code and the PKCE verifier for an ID token", async () => {
@@ -72,7 +81,7 @@ it("exchanges Google's code and the PKCE verifier for an ID token", async () => 
     json: async () => ({ access_token: 'access', id_token: 'google-token' }),
   } as Response);
 
-  expect(await google?.requestIdToken('hashed-nonce')).toBe('google-token');
+  expect(await google?.requestCredential('hashed-nonce')).toEqual({ idToken: 'google-token' });
   expect(getAuthorizationParameters()).toMatchObject({ nonce: 'hashed-nonce', code_challenge_method: 'S256' });
   expect(fetchMock.mock.lastCall?.[1]?.body).toMatch(/code_verifier=\w+/);
 });

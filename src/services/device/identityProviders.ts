@@ -11,19 +11,22 @@ const APPLE_DISCOVERY = { authorizationEndpoint: 'https://appleid.apple.com/auth
 const APPLE_RETURN_URL = 'plainstake://auth/apple';
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 
-/** Returns the named response parameter, or null if the user cancelled. */
-function getResponseParameter(result: AuthSessionResult, name: string): string | null {
+/** Returns null if the user cancelled. */
+function getResponseParameters(result: AuthSessionResult): Record<string, string> | null {
   if (result.type !== 'success' && result.type !== 'error') return null;
   if (CANCELLATION_ERRORS.includes(result.params.error ?? '')) return null;
-  if (result.type === 'error' || !result.params[name]) {
-    throw new Error(`The authorization response has no valid ${name}, error code: ${result.error?.code}`);
-  }
-  return result.params[name];
+  if (result.type === 'error') throw new Error(`The authorization failed with error code ${result.error?.code}`);
+  return result.params;
+}
+
+function requireParameter(parameters: Record<string, string>, name: string): string {
+  if (!parameters[name]) throw new Error(`The authorization response has no ${name}`);
+  return parameters[name];
 }
 
 function createAppleProvider(clientId: string, apiUrl: string): IdentityProvider {
   return {
-    async requestIdToken(hashedNonce) {
+    async requestCredential(hashedNonce) {
       // Apple posts its response to an HTTPS address only. The server redirects it to APPLE_RETURN_URL.
       const request = new AuthRequest({
         clientId,
@@ -36,14 +39,21 @@ function createAppleProvider(clientId: string, apiUrl: string): IdentityProvider
       // AuthRequest encodes a space as "+", which Apple's native sign-in sheet does not decode.
       const url = (await request.makeAuthUrlAsync(APPLE_DISCOVERY)).replaceAll('+', '%20');
       const result = await openAuthSessionAsync(url, APPLE_RETURN_URL);
-      return result.type === 'success' ? getResponseParameter(request.parseReturnUrl(result.url), 'id_token') : null;
+      if (result.type !== 'success') return null;
+
+      const parameters = getResponseParameters(request.parseReturnUrl(result.url));
+      if (!parameters) return null;
+      return {
+        idToken: requireParameter(parameters, 'id_token'),
+        authorizationCode: requireParameter(parameters, 'code'),
+      };
     },
   };
 }
 
 function createGoogleProvider(clientId: string): IdentityProvider {
   return {
-    async requestIdToken(hashedNonce) {
+    async requestCredential(hashedNonce) {
       const redirectUri = `${applicationId}:/oauthredirect`;
       const request = new AuthRequest({
         clientId,
@@ -52,13 +62,14 @@ function createGoogleProvider(clientId: string): IdentityProvider {
         prompt: Prompt.SelectAccount,
         extraParams: { nonce: hashedNonce },
       });
-      const code = getResponseParameter(await request.promptAsync(googleDiscovery), 'code');
-      if (code === null) return null;
+      const parameters = getResponseParameters(await request.promptAsync(googleDiscovery));
+      if (!parameters) return null;
 
+      const code = requireParameter(parameters, 'code');
       const extraParams = { code_verifier: request.codeVerifier ?? '' };
       const { idToken } = await exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, googleDiscovery);
       if (!idToken) throw new Error('The token response from Google has no id_token');
-      return idToken;
+      return { idToken };
     },
   };
 }

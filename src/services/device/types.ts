@@ -61,9 +61,15 @@ export interface HostedLoginViewProps {
 
 export type IdentityProviderName = 'apple' | 'google';
 
+export interface IdentityCredential {
+  idToken: string;
+  /** Apple only. The server exchanges it for the token that it revokes when the account is deleted. */
+  authorizationCode?: string;
+}
+
 export interface IdentityProvider {
   /** Resolves to an ID token whose nonce claim is `hashedNonce`, or to null if the user cancels. */
-  requestIdToken(hashedNonce: string): Promise<string | null>;
+  requestCredential(hashedNonce: string): Promise<IdentityCredential | null>;
 }
 
 export interface DateTimePickerProps {
