@@ -1,6 +1,7 @@
 import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import {
   type Broker,
   completeBrokerLogin,
@@ -8,9 +9,6 @@ import {
   startBrokerLoginMutation,
 } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
-
-// The server reads every account from the broker before it responds, and the callback URL is valid only once.
-const COMPLETION_TIMEOUT_MS = 60_000;
 
 export function useBrokersQuery(): UseQueryResult<Broker[]> {
   return useQuery({ ...listBrokersOptions(), select: ({ results }) => results });
@@ -29,7 +27,8 @@ export function useCompleteBrokerLoginMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(callbackUrl: string) {
-      return (await completeBrokerLogin({ body: { callback_url: callbackUrl }, timeout: COMPLETION_TIMEOUT_MS })).data;
+      const body = { callback_url: callbackUrl };
+      return (await completeBrokerLogin({ body, timeout: BROKER_REQUEST_TIMEOUT_MS })).data;
     },
     // Also after an error, because a request that timed out may have created the connection.
     async onSettled() {

@@ -1,5 +1,6 @@
 import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import {
   type ConnectionDependents,
   type LinkedConnection,
@@ -32,7 +33,7 @@ export function useConnectionDependentsQuery(connectionId: string): UseQueryResu
 export function useRemoveConnectionMutation(connectionId: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => removeConnection({ path: { connection_id: connectionId } }),
+    mutationFn: () => removeConnection({ path: { connection_id: connectionId }, timeout: BROKER_REQUEST_TIMEOUT_MS }),
     onSuccess: () => void queryClient.invalidateQueries(),
   });
 }

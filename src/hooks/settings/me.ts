@@ -1,6 +1,7 @@
 import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useSession, useSessionState } from '@/hooks/auth/session';
+import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import {
   type CurrentUser,
   acceptDisclaimer,
@@ -65,5 +66,8 @@ export function useConfirmEmailChangeMutation(email: string) {
 
 export function useDeleteAccountMutation() {
   const session = useSession();
-  return useMutation({ mutationFn: () => deleteCurrentUser(), onSuccess: () => session.end('deleted') });
+  return useMutation({
+    mutationFn: () => deleteCurrentUser({ timeout: BROKER_REQUEST_TIMEOUT_MS }),
+    onSuccess: () => session.end('deleted'),
+  });
 }

@@ -45,6 +45,7 @@ export const brokers = {
     viewPortfolio: 'See my portfolio',
     connectAnother: 'Connect another broker',
   },
+  slowSync: 'Your broker is slow today. Your holdings will update when it answers.',
   missing: { title: 'Connection removed', message: 'This broker is no longer connected to Plainstake.' },
   reauth: {
     title: '{{broker}} needs you to sign in',

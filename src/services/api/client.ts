@@ -4,6 +4,8 @@ import { client } from './generated/client.gen';
 import type { Session } from './session';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** For a request that reads every account from a broker, or waits for the lock of a sync that does. */
+export const BROKER_REQUEST_TIMEOUT_MS = 120_000;
 
 export function getApiUrl(): string {
   return client.getConfig().baseURL ?? '';
