@@ -96,14 +96,8 @@ def _fire_alerts(quotes: Sequence[InstrumentPrice]) -> None:
 
     quote_by_symbol = {quote.symbol: quote for quote in quotes}
     body_by_symbol = {quote.symbol: describe_quote(quote) for quote in quotes}
-    queue_notifications(
-        [
-            NotificationRequest(
-                user_id,
-                describe_crossing(kind, threshold, quote_by_symbol[symbol]),
-                body_by_symbol[symbol],
-                ALERTS_LINK,
-            )
-            for user_id, symbol, kind, threshold in fired_rows
-        ]
-    )
+    requests: list[NotificationRequest] = []
+    for user_id, symbol, kind, threshold in fired_rows:
+        title = describe_crossing(kind, threshold, quote_by_symbol[symbol])
+        requests.append({"user_id": user_id, "title": title, "body": body_by_symbol[symbol], "link": ALERTS_LINK})
+    queue_notifications(requests)

@@ -26,8 +26,7 @@ MAX_ATTEMPT_COUNT = 10
 def deliver_due_notifications() -> None:
     due_notifications = (
         PendingNotification.objects.filter(next_attempt_at__lte=timezone.now())
-        .select_related("push_token__session")
-        .select_for_update(skip_locked=True, of=["self"])
+        .select_for_update(skip_locked=True)
         .order_by("next_attempt_at")
     )
     while True:
@@ -42,12 +41,13 @@ def deliver_due_notifications() -> None:
 
 
 def _attempt_delivery(notification: PendingNotification) -> bool:
-    """Send notification, then delete or reschedule it. Return False if its token or session has expired."""
-    if notification.push_token.session.expires_at <= timezone.now():
+    """Send notification, then delete or reschedule it. Return False if its token is deleted or has expired."""
+    push_token = PushToken.objects.filter(id=notification.push_token_id, session__expires_at__gt=timezone.now()).first()
+    if push_token is None:
         notification.delete()
         return False
     try:
-        get_push_sender().send_notification(_build_message(notification))
+        get_push_sender().send_notification(_build_message(notification, push_token))
     except PushTokenExpiredError:
         notification.delete()
         return False
@@ -62,12 +62,12 @@ def _attempt_delivery(notification: PendingNotification) -> bool:
     return True
 
 
-def _build_message(notification: PendingNotification) -> PushMessage:
+def _build_message(notification: PendingNotification, push_token: PushToken) -> PushMessage:
     return PushMessage(
         id=notification.id,
-        user_id=notification.push_token.user_id,
-        token=notification.push_token.token,
-        platform=cast(DevicePlatform, notification.push_token.platform),
+        user_id=push_token.user_id,
+        token=push_token.token,
+        platform=cast(DevicePlatform, push_token.platform),
         title=notification.title,
         body=notification.body,
         link=notification.link,

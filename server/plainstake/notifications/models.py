@@ -21,7 +21,9 @@ class PushToken(BaseModel):
 class PendingNotification(BaseModel):
     """The outbox: one row per notification and device, deleted once it is delivered or given up."""
 
-    push_token = models.ForeignKey(PushToken, on_delete=models.CASCADE)
+    # With a constraint, a sign-out would fail whenever a notification is queued during its cascade. Such a row is
+    # deleted at its first delivery attempt.
+    push_token = models.ForeignKey(PushToken, on_delete=models.CASCADE, db_constraint=False)
     title = models.TextField()
     body = models.TextField()
     link = models.TextField()

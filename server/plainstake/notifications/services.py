@@ -1,7 +1,7 @@
 import json
 from collections.abc import Sequence
 from math import ceil
-from typing import NamedTuple
+from typing import TypedDict
 from uuid import UUID
 
 from django.db import connection, transaction
@@ -18,18 +18,16 @@ MAX_TOKENS_PER_USER = 10
 NOTIFICATIONS_PER_DELIVERY_TASK = 100
 MAX_DELIVERY_TASK_COUNT = 16
 
-# FOR KEY SHARE skips a token that a concurrent sign-out deletes, instead of failing the caller's transaction.
 INSERT_NOTIFICATIONS_SQL = """
     INSERT INTO notifications_pendingnotification
         (id, created_at, push_token_id, title, body, link, attempt_count, next_attempt_at)
     SELECT gen_random_uuid(), %(now)s, push_token.id, request.title, request.body, request.link, 0, %(now)s
     FROM json_to_recordset(%(requests)s) AS request (user_id uuid, title text, body text, link text)
     JOIN notifications_pushtoken AS push_token USING (user_id)
-    FOR KEY SHARE OF push_token
 """
 
 
-class NotificationRequest(NamedTuple):
+class NotificationRequest(TypedDict):
     """title and body appear on the lock screen, so they must not contain balances."""
 
     user_id: str
@@ -58,14 +56,13 @@ def register_push_token(*, session: Session, token: str, platform: DevicePlatfor
 
 
 def queue_notification(*, user_id: UUID, title: str, body: str, link: str) -> None:
-    queue_notifications([NotificationRequest(str(user_id), title, body, link)])
+    queue_notifications([NotificationRequest(user_id=str(user_id), title=title, body=body, link=link)])
 
 
 def queue_notifications(requests: Sequence[NotificationRequest]) -> None:
     """Store each request for every device of its user in the caller's transaction, and start delivery on commit."""
-    requests_json = json.dumps([request._asdict() for request in requests])
     with connection.cursor() as cursor:
-        cursor.execute(INSERT_NOTIFICATIONS_SQL, {"now": timezone.now(), "requests": requests_json})
+        cursor.execute(INSERT_NOTIFICATIONS_SQL, {"now": timezone.now(), "requests": json.dumps(requests)})
         task_count = min(ceil(cursor.rowcount / NOTIFICATIONS_PER_DELIVERY_TASK), MAX_DELIVERY_TASK_COUNT)
     for _ in range(task_count):
         # robust: if Redis is unreachable, the scheduled run of the same task delivers the stored rows.
