@@ -13,7 +13,7 @@ EXPIRED_TOKEN_PREFIX = "expired-"
 
 
 class FakePushSender:
-    """Records each delivery in FakePush."""
+    """Records each delivery in FakePush. A repeated message replaces the first, as it does on a phone."""
 
     def register_token(self, *, user_id: UUID, token: str, platform: DevicePlatform) -> None:
         _raise_if_failing()
@@ -23,9 +23,8 @@ class FakePushSender:
         _raise_if_failing()
         if message.token.startswith(EXPIRED_TOKEN_PREFIX):
             raise PushTokenExpiredError(f"The token of message {message.id} has expired.")
-        FakePush.objects.create(
-            token=message.token, user_id=message.user_id, title=message.title, body=message.body, link=message.link
-        )
+        fields = {name: getattr(message, name) for name in ("token", "user_id", "title", "body", "link")}
+        FakePush.objects.update_or_create(id=message.id, defaults=fields)
 
 
 def flush_notifications() -> None:

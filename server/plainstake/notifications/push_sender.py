@@ -19,7 +19,7 @@ class PushTokenExpiredError(Exception):
 
 @dataclass(frozen=True)
 class PushMessage:
-    # The same on every attempt. Send it as the collapse key, so that a repeated delivery replaces the first.
+    # The same on every attempt. See send_notification.
     id: UUID
     user_id: UUID
     token: str
@@ -35,7 +35,11 @@ class PushSender(Protocol):
         """Associate an APNs or FCM device token with user_id, replacing any earlier user. Raises PushDeliveryError."""
 
     def send_notification(self, message: PushMessage) -> None:
-        """Deliver message to one device. Raises PushDeliveryError or PushTokenExpiredError."""
+        """Deliver message to one device. Raises PushDeliveryError or PushTokenExpiredError.
+
+        A message with the id of an earlier one must replace it on the device. For APNs, send the id as the
+        apns-collapse-id header. For FCM, send it as both android.notification.tag and data.tag.
+        """
 
 
 def get_push_sender() -> PushSender:

@@ -1,7 +1,7 @@
 """What every PushSender implementation must do.
 
 Subclass PushSenderContract and provide the fixtures push_sender, token and expired_token (both of iOS devices), and
-list_deliveries: a function that returns the (title, body, link) of each notification that reached token.
+list_deliveries: a function that returns the (title, body, link) of each notification that token's device shows.
 """
 
 from dataclasses import replace
@@ -25,6 +25,18 @@ class PushSenderContract:
         push_sender.send_notification(message)
 
         assert list_deliveries() == [(message.title, message.body, message.link)]
+
+    def test_message_with_a_repeated_id_replaces_the_first(self, push_sender, message, list_deliveries):
+        push_sender.send_notification(message)
+        push_sender.send_notification(message)
+
+        assert len(list_deliveries()) == 1
+
+    def test_messages_with_different_ids_both_arrive(self, push_sender, message, list_deliveries):
+        push_sender.send_notification(message)
+        push_sender.send_notification(replace(message, id=uuid4()))
+
+        assert len(list_deliveries()) == 2
 
     def test_token_can_be_registered_for_another_user(self, push_sender, message, list_deliveries):
         other_user_id = uuid4()

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from unittest import mock
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -16,7 +17,7 @@ from tests.notifications.factories import PushTokenFactory
 pytestmark = pytest.mark.django_db
 
 
-def queue_for(user, title="Title"):
+def queue_sample_notification(user, title="Title"):
     queue_notification(user_id=user.id, title=title, body="Body", link="plainstake://alerts")
 
 
@@ -29,14 +30,14 @@ def test_notification_reaches_each_device_of_its_user_on_commit(user, django_cap
     PushTokenFactory()
 
     with django_capture_on_commit_callbacks(execute=True):
-        queue_for(user)
+        queue_sample_notification(user)
 
     assert {push.token for push in FakePush.objects.all()} == {token.token for token in tokens}
 
 
 def test_text_is_delivered_unchanged():
     title = "50% \"off\" 'x'; \\ %(now)s €"
-    queue_for(PushTokenFactory().user, title)
+    queue_sample_notification(PushTokenFactory().user, title)
 
     deliver_due_notifications()
 
@@ -45,7 +46,7 @@ def test_text_is_delivered_unchanged():
 
 def test_failed_delivery_is_retried_after_the_delay(time_machine):
     time_machine.move_to(0, tick=False)
-    queue_for(PushTokenFactory().user)
+    queue_sample_notification(PushTokenFactory().user)
     set_failure(Failure.PUSH_FAILURE)
     deliver_due_notifications()
     set_failure(Failure.PUSH_FAILURE, is_enabled=False)
@@ -61,7 +62,7 @@ def test_failed_delivery_is_retried_after_the_delay(time_machine):
 
 def test_delivery_stops_after_the_last_attempt(time_machine):
     time_machine.move_to(0, tick=False)
-    queue_for(PushTokenFactory().user)
+    queue_sample_notification(PushTokenFactory().user)
     set_failure(Failure.PUSH_FAILURE)
 
     pending_counts = []
@@ -75,8 +76,8 @@ def test_delivery_stops_after_the_last_attempt(time_machine):
 
 def test_unexpected_adapter_error_does_not_block_later_notifications():
     user = PushTokenFactory().user
-    queue_for(user, "First")
-    queue_for(user, "Second")
+    queue_sample_notification(user, "First")
+    queue_sample_notification(user, "Second")
 
     with mock.patch.object(get_push_sender(), "send_notification", side_effect=[KeyError, None]):
         deliver_due_notifications()
@@ -84,8 +85,28 @@ def test_unexpected_adapter_error_does_not_block_later_notifications():
     assert PendingNotification.objects.get().title == "First"
 
 
+def test_crash_after_sending_repeats_the_message_with_the_same_id():
+    queue_sample_notification(PushTokenFactory().user)
+
+    with mock.patch.object(get_push_sender(), "send_notification") as send_notification:
+        with mock.patch.object(PendingNotification, "delete", side_effect=SystemExit), pytest.raises(SystemExit):
+            deliver_due_notifications()
+        deliver_due_notifications()
+
+    first_message, second_message = (call.args[0] for call in send_notification.call_args_list)
+    assert first_message.id == second_message.id
+
+
+def test_notification_queued_during_the_deletion_of_its_token_is_discarded():
+    PendingNotification.objects.create(push_token_id=uuid4(), next_attempt_at=timezone.now())
+
+    deliver_due_notifications()
+
+    assert (PendingNotification.objects.count(), FakePush.objects.count()) == (0, 0)
+
+
 def test_expired_token_is_deleted():
-    queue_for(PushTokenFactory(token=f"{EXPIRED_TOKEN_PREFIX}1").user)
+    queue_sample_notification(PushTokenFactory(token=f"{EXPIRED_TOKEN_PREFIX}1").user)
 
     deliver_due_notifications()
 
@@ -100,10 +121,10 @@ def test_repeated_registration_stores_one_token(api_client, user):
 
 
 def test_token_that_moves_to_another_user_drops_the_first_users_notifications(api_client, user):
-    queue_for(PushTokenFactory(token="phone").user, "For the first user")
+    queue_sample_notification(PushTokenFactory(token="phone").user, "For the first user")
 
     register_token(api_client, "phone")
-    queue_for(user, "For the second user")
+    queue_sample_notification(user, "For the second user")
     deliver_due_notifications()
 
     assert FakePush.objects.get().title == "For the second user"
@@ -124,7 +145,7 @@ def test_registration_reports_an_unreachable_push_service(api_client):
 
 
 def test_device_with_an_expired_session_gets_no_notification():
-    queue_for(PushTokenFactory(session__expires_at=timezone.now()).user)
+    queue_sample_notification(PushTokenFactory(session__expires_at=timezone.now()).user)
 
     deliver_due_notifications()
 
