@@ -7,8 +7,7 @@ from plainstake.market_data.symbol_finder import SymbolMatch, find_symbols
 
 def parse_alert_text(text: str) -> AlertDraft:
     symbol_matches = [match for match in find_symbols(text) if not _is_alert_word(text, match)]
-    quotes = get_prices({match.symbol for match in symbol_matches})
-    return build_draft(text, symbol_matches, {symbol: quote.price for symbol, quote in quotes.items()})
+    return build_draft(text, symbol_matches, get_prices({match.symbol for match in symbol_matches}))
 
 
 def _is_alert_word(text: str, match: SymbolMatch) -> bool:

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from operator import attrgetter
 from typing import cast
 
 from plainstake.alerts.conditions import calculate_distance, is_condition_met
@@ -13,17 +14,17 @@ RECENT_TRIGGER_COUNT = 10
 
 def get_alert_overview(user: User) -> AlertOverview:
     return AlertOverview(
-        alerts=summarize_alerts(list(user.alerts.order_by("-created_at"))),
+        alerts=_summarize_alerts(list(user.alerts.order_by("-created_at"))),
         triggers=_list_recent_triggers(user),
         active_limit=MAX_ACTIVE_ALERT_COUNT,
     )
 
 
 def summarize_alert(alert: Alert) -> AlertSummary:
-    return summarize_alerts([alert])[0]
+    return _summarize_alerts([alert])[0]
 
 
-def summarize_alerts(alerts: Sequence[Alert]) -> list[AlertSummary]:
+def _summarize_alerts(alerts: Sequence[Alert]) -> list[AlertSummary]:
     symbols = {alert.symbol for alert in alerts}
     instruments = get_instruments(symbols)
     prices = get_prices(symbols)
@@ -58,9 +59,7 @@ def _list_recent_triggers(user: User) -> list[AlertTriggerSummary]:
     rearmable_triggers = set(
         user_triggers.filter(alert__status=Alert.Status.TRIGGERED).order_by("alert", "-created_at").distinct("alert")
     )
-    triggers = sorted(
-        {*recent_triggers, *rearmable_triggers}, key=lambda item: (item.created_at, item.id), reverse=True
-    )
+    triggers = sorted({*recent_triggers, *rearmable_triggers}, key=attrgetter("created_at", "id"), reverse=True)
     instruments = get_instruments({trigger.symbol for trigger in triggers})
     return [
         AlertTriggerSummary(

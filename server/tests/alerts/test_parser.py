@@ -11,6 +11,7 @@ from plainstake.market_data.catalog import invalidate_catalog
 from plainstake.market_data.interface import AssetType, Listing
 from plainstake.market_data.services import ensure_market_data
 from plainstake.market_data.storage import store_listings
+from tests.alerts.scenarios import build_scenario
 
 NAME_BY_SYMBOL = {
     "AAPL": "Apple",
@@ -80,6 +81,20 @@ def test_phrasing_is_saved_or_confirmed_as_labelled(text, expected):
     assert expected in list_labels(parse_alert_text(text))
 
 
+@pytest.mark.parametrize("text", ["please tell me if Apple drops below 200", "send me a recap every Monday at 8am"])
+def test_unknown_word_at_any_position_needs_confirmation(text):
+    words = text.split()
+    texts = [" ".join([*words[:index], "zorblax", *words[index:]]) for index in range(len(words) + 1)]
+
+    assert [text for text in texts if not parse_alert_text(text).needs_confirmation] == []
+
+
+def test_draft_with_an_unknown_word_keeps_what_was_understood():
+    draft = parse_alert_text("tell me if Apple lingers below 200")
+
+    assert (draft.kind, draft.symbol, draft.threshold) == ("price_below", "AAPL", Decimal(200))
+
+
 def test_draft_without_direction_keeps_symbol_and_threshold():
     draft = parse_alert_text("tell me when Nvidia hits 200")
 
@@ -102,6 +117,18 @@ def test_draft_without_time_keeps_day():
     ("text", "expected"), [("AAA rises over $10", "relative_price"), ("AAA rises over $160", "price_above AAA 160")]
 )
 def test_amount_after_rises_over_is_a_level_only_near_the_price(market, text, expected):
+    ensure_market_data(["AAA"])
+
+    assert expected in list_labels(parse_alert_text(text))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("AAA below $150", "foreign_currency"), ("AAA below 150", "price_below AAA 150")]
+)
+def test_dollar_amount_is_foreign_for_an_instrument_in_euros(load_scenario, text, expected):
+    scenario = build_scenario({"2026-03-02": 155, "2026-03-03": 155})
+    scenario["instruments"][0]["currency"] = "EUR"
+    load_scenario(scenario)
     ensure_market_data(["AAA"])
 
     assert expected in list_labels(parse_alert_text(text))

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 
 from plainstake.alerts.parsing import vocabulary
 from plainstake.alerts.parsing.normalization import SYMBOL_MARKER, normalize_text
-from plainstake.alerts.parsing.price_condition import DIRECTION_WORDS
 from plainstake.alerts.parsing.recap_schedule import has_day
 from plainstake.market_data.symbol_finder import SymbolMatch
 
@@ -20,7 +19,7 @@ STATEMENT_PATTERN = re.compile(
     r"((hey|hi|ok|okay|so|well|and|but|since|because|just|right now) )*"
     r"(i|im|ive|id|ill|my|we|its|it is|thats|dont care|doesnt matter|not sure|currently|bought|sold|got|been|thinking"
     rf"|worried|nervous|looking|planning|hoping|waiting|{SYMBOL_MARKER} (stock )?(is|s|was|has|looks|seems|keeps|just"
-    r"|feels|closed|sits|trades|reports)|not urgent|no rush|([a-z]+ ){1,2}(is|are|was|were))\b"
+    r"|feels|closed|sits|trades|reports)|not urgent|no rush|(the )?markets?|([a-z]+ ){1,2}(is|are|was|were))\b"
 )
 # With any of these, a remark can change the request, and is parsed as part of it.
 QUALIFYING_WORDS = (
@@ -83,5 +82,5 @@ def _join_clauses(clauses: Sequence[Clause]) -> Clause:
 def _is_remark(clause: Clause) -> bool:
     text = normalize_text(clause.text)
     words = set(text.split())
-    is_condition = re.search(r"\d", text) and words & (DIRECTION_WORDS | {"if", "when"})
+    is_condition = re.search(r"\d", text) and words & (vocabulary.DIRECTION_WORDS | {"if", "when"})
     return bool(STATEMENT_PATTERN.match(text)) and not (is_condition or words & QUALIFYING_WORDS or has_day(text))

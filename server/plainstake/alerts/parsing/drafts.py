@@ -1,20 +1,21 @@
-"""Combines the symbols in a text with its condition or schedule. Pure: the caller finds the symbols and prices."""
+"""Combines the symbols in a text with its condition or schedule. Pure: the caller finds the symbols and quotes."""
 
 import re
 from collections.abc import Mapping, Sequence
-from decimal import Decimal
+from dataclasses import replace
 
 from plainstake.alerts.parsing import vocabulary
 from plainstake.alerts.parsing.background import Clause, remove_background
 from plainstake.alerts.parsing.normalization import SYMBOL_MARKER, normalize_text
 from plainstake.alerts.parsing.price_condition import has_condition_word, parse_price_condition
-from plainstake.alerts.parsing.qualifiers import has_unknown_qualifier
-from plainstake.alerts.parsing.recap_schedule import has_day, has_recap_word, parse_recap_schedule
+from plainstake.alerts.parsing.recap_schedule import WEEKDAYS_PATTERN, has_day, has_recap_word, parse_recap_schedule
 from plainstake.alerts.types import AlertDraft, ConfirmationReason
+from plainstake.market_data.selectors import InstrumentPrice
 from plainstake.market_data.symbol_finder import SymbolMatch
 
 # An index's level is not the price of a fund that tracks it.
 INDEX_NAME_PATTERN = re.compile(r"(the )?(s ?(&|and)? ?p|nasdaq|dow|russell)(?![a-z])", re.IGNORECASE)
+DOLLAR_AMOUNT_PATTERN = re.compile(r"\$\s?\d|\d\s?\$|dollar|usd|bucks", re.IGNORECASE)
 QUESTION_PATTERN = re.compile(
     rf"(when )?(is|are|was|were|did|does|has|why|what|whats|who|which|how(?! about)|should (i|we)"
     rf"|(will|would|could|can) {SYMBOL_MARKER}) "
@@ -25,17 +26,17 @@ OPINION_PATTERN = re.compile(rf"\b(think|bet|said|says|heard)\b|{SYMBOL_MARKER} 
 # Saving "move my recap to Tuesday" would leave the user with two recaps.
 EXISTING_ALERT_PATTERN = re.compile(
     r"\b(change|move|update|switch|reschedule|raise|lower|adjust) (my|the|that) (\S+ ){0,2}(alert|recap|summary)\b"
-    rf"|\bmy {SYMBOL_MARKER} (price )?alert\b|\balready (have|set) an? (alert|recap)\b"
+    rf"|\bmy {SYMBOL_MARKER} (price )?alert\b|\b(already (have|set)|do i have) an? (alert|recap)\b"
+    r"|^(please )?(drop|clear|dump|lose|thanks for) (the|my|that) "
 )
-RECAP_NEGATION_EXCEPTIONS_PATTERN = re.compile(r"\b(until|till) fri")
 
 
-def build_draft(text: str, symbol_matches: Sequence[SymbolMatch], prices: Mapping[str, Decimal]) -> AlertDraft:
+def build_draft(text: str, symbol_matches: Sequence[SymbolMatch], quotes: Mapping[str, InstrumentPrice]) -> AlertDraft:
     request = remove_background(Clause(_mask_symbols(text, symbol_matches), symbol_matches))
     normalized_text = normalize_text(request.text)
     if _is_recap(normalized_text, has_symbol=bool(request.symbol_matches)):
         return _build_recap_draft(text, normalized_text)
-    return _build_price_draft(text, normalized_text, request, prices)
+    return _build_price_draft(text, normalized_text, request.symbol_matches, quotes)
 
 
 def _mask_symbols(text: str, symbol_matches: Sequence[SymbolMatch]) -> str:
@@ -54,12 +55,7 @@ def _is_recap(text: str, *, has_symbol: bool) -> bool:
 
 def _build_recap_draft(source_text: str, text: str) -> AlertDraft:
     schedule = parse_recap_schedule(text)
-    reason = _check_request(RECAP_NEGATION_EXCEPTIONS_PATTERN.sub("", text)) or schedule.reason
-    unsupported_words = (vocabulary.TRADE_WORDS - {"short"}) | vocabulary.OTHER_TOPIC_WORDS | {SYMBOL_MARKER}
-    if unsupported_words.intersection(text.split()):
-        reason = reason or "unsupported_condition"
-    if not has_recap_word(text):
-        reason = reason or "not_understood"
+    reason = _check_request(WEEKDAYS_PATTERN.sub("weekdays", text)) or schedule.reason
     return AlertDraft(
         needs_confirmation=reason is not None,
         reason=reason,
@@ -73,12 +69,16 @@ def _build_recap_draft(source_text: str, text: str) -> AlertDraft:
     )
 
 
-def _build_price_draft(source_text: str, text: str, request: Clause, prices: Mapping[str, Decimal]) -> AlertDraft:
-    symbol_matches = request.symbol_matches
+def _build_price_draft(
+    source_text: str, text: str, symbol_matches: Sequence[SymbolMatch], quotes: Mapping[str, InstrumentPrice]
+) -> AlertDraft:
     symbol = symbol_matches[0].symbol if symbol_matches else None
-    condition = parse_price_condition(text, prices.get(symbol) if symbol else None)
+    quote = quotes.get(symbol) if symbol else None
+    condition = parse_price_condition(text, quote.price if quote else None)
+    if quote and quote.currency != "USD" and DOLLAR_AMOUNT_PATTERN.search(source_text):
+        condition = replace(condition, threshold=None, reason="foreign_currency")
     reason = _check_request(text) or _check_symbols(source_text, symbol_matches) or condition.reason
-    if reason is None and (_is_comment(text) or has_unknown_qualifier(request.text)):
+    if reason is None and _is_comment(text):
         reason = "not_understood"
     if not symbol_matches and condition.kind is None and condition.threshold is None:
         reason = "not_understood"

@@ -1,7 +1,7 @@
 """The grammar of price and percent-move alerts.
 
-Each check looks for a reason not to save. The words between the symbol and the threshold must all be known, so
-that "if Apple's RSI drops below 30" is never read as a price.
+Each check looks for a reason not to save. Every word must be known, so that "if Apple's RSI drops below 30" is never
+read as a price.
 """
 
 import re
@@ -21,20 +21,25 @@ SINGLE_DAY_PATTERN = re.compile(
     r"|\b(in|within|over) (24 (hours|hrs|h)|1 d)\b"
 )
 EITHER_DIRECTION_PATTERN = re.compile(r"\b(either|any|both) (way|ways|direction|directions)\b|\bplus (or )?minus\b")
-OR_BEYOND_PATTERN = re.compile(r"(dollars |usd )?(a share |per share )?(or|and) (goes |anything |even )?\w+")
-RELATIVE_AMOUNT_PATTERN = re.compile(r"\b(by|more than|at least|or more|gains|loses|sheds|(is|s) (up|down) over)\b")
-# The user's own gain or loss, which is not a share price.
-OWN_RESULT_PATTERN = re.compile(
-    r"\b(if|when) (i|im|i am|ive) (up|down|make|made|lose|lost|gain)\b|\bmy (\S+ )?gains?\b"
+OR_BEYOND_PATTERN = re.compile(
+    r"(dollars |usd )?(a share |per share )?(or|and) (goes |anything |even )?"
+    rf"({'|'.join(vocabulary.DIRECTION_WORDS)}|up|down)\b"
 )
-# In "if Tesla nosedives below 300", the word before the preposition can only be a verb.
-VERB_PATTERN = re.compile(rf"\b(?:if|when) {SYMBOL_MARKER} (?:ever )?([a-z]+s) (?:below|under|beneath|above|over) ")
+RELATIVE_AMOUNT_PATTERN = re.compile(r"\b(by|more than|at least|or more|gains|loses|sheds|(is|s) (up|down) over)\b")
+# Known words that together name something other than a share price alert.
+UNSUPPORTED_PHRASE_PATTERN = re.compile(
+    # The user's own gain, loss or position.
+    r"\b(if|when) (i|im|i am|ive|we) (up|down|make|made|lose|lost|gain|have|hold|got)\b"
+    r"|\bmy (\S+ )?(gains?|costs?)\b|\bmy\b.*\bworth\b"
+    # The opening or closing price.
+    r"|\b(starts|begins|ends) today\b"
+    # An instruction to trade or to edit.
+    r"|^(please |can you |could you )?(buy|sell|short|purchase|change)\b"
+)
+SECOND_REQUEST_PATTERN = re.compile(r"\b(or|and|then) (if|when|buy|sell)\b")
 # "Rises over 10" can name a level or the size of a move. Below this fraction of the price, it is not read as a level.
 MIN_LEVEL_TO_PRICE_RATIO = Decimal("0.1")
 MOVE_OVER_PATTERN = re.compile(rf"\b({'|'.join(vocabulary.RISE_WORDS | vocabulary.MOVE_WORDS)}) over\b")
-DIRECTION_WORDS = vocabulary.BELOW_WORDS | vocabulary.ABOVE_WORDS | vocabulary.BEYOND_WORDS
-CONDITION_WORDS = DIRECTION_WORDS | vocabulary.FALL_WORDS | vocabulary.RISE_WORDS | vocabulary.MOVE_WORDS
-CLAUSE_WORDS = CONDITION_WORDS | vocabulary.NEUTRAL_WORDS | vocabulary.NOTIFY_WORDS | {SYMBOL_MARKER}
 
 
 @dataclass(frozen=True)
@@ -45,7 +50,7 @@ class PriceCondition:
 
 
 def has_condition_word(text: str) -> bool:
-    return not CONDITION_WORDS.isdisjoint(text.split()) or "percent" in text
+    return not vocabulary.CONDITION_WORDS.isdisjoint(text.split()) or "percent" in text
 
 
 def parse_price_condition(text: str, current_price: Decimal | None) -> PriceCondition:
@@ -66,17 +71,12 @@ def parse_price_condition(text: str, current_price: Decimal | None) -> PriceCond
         kind, reason = "pct_move", _check_percent_move(words, start_index)
     else:
         kind, reason = _parse_price_level(before, after)
-        if vocabulary.MULTI_DAY_WORDS.intersection(words):
-            reason = reason or "unsupported_condition"
-        is_far_below_price = threshold and current_price and threshold < current_price * MIN_LEVEL_TO_PRICE_RATIO
-        if is_far_below_price and MOVE_OVER_PATTERN.search(text):
-            reason = "relative_price"
 
     if vocabulary.FOREIGN_CURRENCY_WORDS.intersection(words):
         # The number is not a price in the instrument's currency, so the form must not be filled with it.
         return PriceCondition(kind, None, "foreign_currency")
-    if reason == "relative_price":
-        return PriceCondition(kind, None, reason)
+    if reason == "relative_price" or (kind != "pct_move" and _is_size_of_move(text, threshold, current_price)):
+        return PriceCondition(kind, None, "relative_price")
     if not threshold or threshold > MAX_THRESHOLD or threshold % MIN_THRESHOLD:
         return PriceCondition(kind, None, "missing_threshold")
     if len(number_indexes) > 1 and reason != "multi_day_percent":
@@ -107,8 +107,8 @@ def _parse_price_level(before: list[str], after: list[str]) -> tuple[AlertKind |
     remainder = set(after[len(suffix) :])
     kind = _find_price_kind(condition_words)
 
-    if remainder & CONDITION_WORDS and not CONDITION_WORDS.isdisjoint(before):
-        return kind, "relative_price" if remainder & DIRECTION_WORDS else "multiple_conditions"
+    if remainder & vocabulary.CONDITION_WORDS and not vocabulary.CONDITION_WORDS.isdisjoint(before):
+        return kind, "relative_price" if remainder & vocabulary.DIRECTION_WORDS else "multiple_conditions"
     if _is_difference(condition_words) or vocabulary.REFERENCE_WORDS.intersection(before + after):
         return kind, "relative_price"
     if kind is None:
@@ -133,26 +133,41 @@ def _is_difference(words: list[str]) -> bool:
         return False
     if word_set & {"to", "through", "thru", "hits", "reaches"}:
         return "by" in word_set
-    return bool(RELATIVE_AMOUNT_PATTERN.search(" ".join(words))) or word_set.isdisjoint(DIRECTION_WORDS)
+    return bool(RELATIVE_AMOUNT_PATTERN.search(" ".join(words))) or word_set.isdisjoint(vocabulary.DIRECTION_WORDS)
+
+
+def _is_size_of_move(text: str, threshold: Decimal | None, current_price: Decimal | None) -> bool:
+    if not threshold or not current_price:
+        return False
+    return threshold < current_price * MIN_LEVEL_TO_PRICE_RATIO and MOVE_OVER_PATTERN.search(text) is not None
 
 
 def _check_wording(words: list[str], number_index: int) -> ConfirmationReason | None:
-    word_set = set(words)
-    if word_set & vocabulary.UNSUPPORTED_WORDS or not word_set.isdisjoint(vocabulary.DAY_CODE_BY_NAME):
-        return "unsupported_condition"
-    if OWN_RESULT_PATTERN.search(" ".join(words)):
-        return "unsupported_condition"
-    if vocabulary.UNIT_WORDS.intersection(words[number_index + 1 : number_index + 2]):
-        return "unsupported_condition"
-    if SYMBOL_MARKER not in word_set:
+    if SYMBOL_MARKER not in words:
         return "missing_symbol"
-    symbol_index = words.index(SYMBOL_MARKER)
-    if {"my", "worth"} <= word_set or words[0] == "change" or "price target" in " ".join(words[symbol_index:]):
+    if _is_unsupported(words, number_index):
         return "unsupported_condition"
-    if word_set & vocabulary.TRADE_WORDS and not word_set & vocabulary.NOTIFY_WORDS:
-        return "unsupported_condition"
-    if re.search(r"\b(or|and|then) (if|when|buy|sell)\b", " ".join(words[number_index:])):
+    if SECOND_REQUEST_PATTERN.search(" ".join(words[number_index:])):
         return "multiple_conditions"
-    start_index, end_index = sorted((symbol_index, number_index))
-    unknown_words = set(words[start_index:end_index]) - CLAUSE_WORDS - {words[number_index]}
-    return "not_understood" if unknown_words - set(VERB_PATTERN.findall(" ".join(words))) else None
+    return "not_understood" if _has_unknown_word(words, number_index) else None
+
+
+def _is_unsupported(words: list[str], number_index: int) -> bool:
+    word_set = set(words)
+    has_other_unit = not vocabulary.UNIT_WORDS.isdisjoint(words[number_index + 1 : number_index + 2])
+    is_order = word_set & vocabulary.TRADE_WORDS and not word_set & vocabulary.NOTIFY_WORDS
+    return bool(
+        has_other_unit
+        or is_order
+        or word_set & (vocabulary.UNSUPPORTED_WORDS | vocabulary.MULTI_DAY_WORDS)
+        or word_set.intersection(vocabulary.DAY_CODE_BY_NAME)
+        or UNSUPPORTED_PHRASE_PATTERN.search(" ".join(words))
+    )
+
+
+def _has_unknown_word(words: list[str], number_index: int) -> bool:
+    """Between the symbol and the threshold, only CLAUSE_WORDS are known: "Tesla buy orders above 400" is no price."""
+    start_index, end_index = sorted((words.index(SYMBOL_MARKER), number_index))
+    clause_words = set(words[start_index + 1 : end_index]) - {SYMBOL_MARKER}
+    other_words = set(words[:start_index] + words[end_index + 1 :]) - {SYMBOL_MARKER}
+    return not (clause_words <= vocabulary.CLAUSE_WORDS and other_words <= vocabulary.PRICE_ALERT_WORDS)

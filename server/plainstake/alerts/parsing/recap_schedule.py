@@ -4,8 +4,13 @@ import re
 from dataclasses import dataclass
 
 from plainstake.alerts.parsing import vocabulary
+from plainstake.alerts.parsing.normalization import SYMBOL_MARKER
 from plainstake.alerts.types import ConfirmationReason
 
+RECAP_PHRASE_PATTERN = re.compile(
+    r"\b(how (my|i|im|am i|things|the (week|day))|what (moved|changed|happened)|my gains"
+    r"|catch me up|fill me in|check in)\b"
+)
 WEEKDAYS_PATTERN = re.compile(
     r"\b(weekdays?|(week|work|working|business|trading|market) days?|(during the )?work ?week"
     r"|mon(days?)? (to|through|thru|until|till) fri(days?)?)\b"
@@ -16,15 +21,9 @@ DAILY_PATTERN = re.compile(
 )
 # "Next Monday" is one date, "after 5pm" is not one time, and "for a week" has an end.
 INEXACT_SCHEDULE_PATTERN = re.compile(
-    rf"\b(this|next|first) ({'|'.join(vocabulary.DAY_CODE_BY_NAME)})\b|\b(before|after) \d"
+    rf"\b(this|next|first) ({'|'.join(vocabulary.DAY_CODE_BY_NAME)})\b|\b(before|after) \d|\b[ap]m (and|or) [ap]m\b"
     r"|\b(one time|for (a|1|this|next) week)\b"
 )
-# A second day or time that is not recognized as one: "Monday and Wendesdy", "8am and pm".
-SECOND_OCCURRENCE_PATTERN = re.compile(
-    rf"\b({'|'.join(vocabulary.DAY_CODE_BY_NAME)}) (and|or) (mo|tu|we|th|fr|sa|su)[a-z]*ys?\b|\b[ap]m (and|or) [ap]m\b"
-)
-# "8am Tokyo time"
-PLACE_TIME_PATTERN = re.compile(r"\b(am|pm|\d+) (?!(am|pm|my|our|local|every|each|on|at) )([a-z]+ ){1,2}time\b")
 TIME_PATTERN = re.compile(
     r"\b(?:(?P<offset>half past|quarter past|quarter to) )?"
     r"(?P<hour>\d{1,2}?)(?:(?:[:.]| h | )?(?P<minute>[0-5]\d))?(?![\d.,:])"
@@ -43,11 +42,7 @@ class RecapSchedule:
 
 
 def has_recap_word(text: str) -> bool:
-    asks_for_results = re.search(
-        r"\b(how (my|i|im|am i|things|the (week|day))|what (moved|changed|happened)|catch me up|fill me in|check in)\b",
-        text,
-    )
-    return bool(asks_for_results or vocabulary.RECAP_WORDS.intersection(text.split()))
+    return bool(RECAP_PHRASE_PATTERN.search(text) or vocabulary.RECAP_WORDS.intersection(text.split()))
 
 
 def has_day(text: str) -> bool:
@@ -64,24 +59,25 @@ def parse_recap_schedule(text: str) -> RecapSchedule:
     other_words = set(TIME_PATTERN.sub("", remainder).split())
 
     reason: ConfirmationReason | None = None
-    if other_words & vocabulary.TIME_ZONE_WORDS or PLACE_TIME_PATTERN.search(remainder):
+    if other_words & vocabulary.TIME_ZONE_WORDS:
         time, reason = None, "missing_time"
     elif len(days) > 1 or len(time_matches) > 1 or _has_unsupported_recurrence(text, other_words):
         reason = "unsupported_schedule"
     elif not days:
         reason = "missing_day"
-    elif time is None or other_words & {"quarter", "half", "past"}:
+    elif time is None:
         reason = "missing_time"
+    elif SYMBOL_MARKER in other_words:
+        reason = "unsupported_condition"
+    elif not has_recap_word(text) or not other_words <= vocabulary.RECAP_REQUEST_WORDS:
+        reason = "not_understood"
     return RecapSchedule(days[0] if days else None, time, reason)
 
 
 def _has_unsupported_recurrence(text: str, other_words: set[str]) -> bool:
     is_contradictory = "weekly" in other_words and _find_days(text) in (["DAILY"], ["WEEKDAYS"])
     return bool(
-        is_contradictory
-        or SECOND_OCCURRENCE_PATTERN.search(text)
-        or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS
-        or INEXACT_SCHEDULE_PATTERN.search(text)
+        is_contradictory or other_words & vocabulary.UNSUPPORTED_SCHEDULE_WORDS or INEXACT_SCHEDULE_PATTERN.search(text)
     )
 
 
