@@ -26,14 +26,11 @@ interface RenderOptions {
 
 const TAB_NAMES = ['Portfolio', 'Ask', 'Ideas', 'Alerts', 'Settings'];
 
-/** Restores a session from the fake token storage. Its queries are not retried and start no cleanup timers. */
+/** Restores a session from the fake token storage. Its queries are not retried. */
 export async function createTestSession(services: FakeServices) {
   const session = createSession(TEST_API_URL, services);
-  const { queries, mutations } = session.queryClient.getDefaultOptions();
-  session.queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity, retry: false },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
+  const defaultOptions = session.queryClient.getDefaultOptions();
+  session.queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, retry: false } });
   await session.restore();
   return session;
 }

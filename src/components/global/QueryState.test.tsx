@@ -16,7 +16,7 @@ function Total({ fetchTotal }: { fetchTotal: () => Promise<string> }) {
 }
 
 function renderTotal(fetchTotal: () => Promise<string>) {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity, retry: false } } });
+  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
   render(
     <QueryClientProvider client={queryClient}>
       <Total fetchTotal={fetchTotal} />

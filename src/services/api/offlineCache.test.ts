@@ -7,10 +7,8 @@ function serializeQueries(queryClient: QueryClient): string {
   return serializeCache({ buster: '', timestamp: 0, clientState });
 }
 
-const createQueryClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-
 it('stores the data of a failed refetch without its error', async () => {
-  const queryClient = createQueryClient();
+  const queryClient = new QueryClient();
   queryClient.setQueryData(['goals'], 'cached goals');
   await queryClient.prefetchQuery({ queryKey: ['goals'], queryFn: () => Promise.reject({ token: 'secret-token' }) });
 
@@ -21,7 +19,7 @@ it('stores the data of a failed refetch without its error', async () => {
 });
 
 it('drops the least recently updated queries above the size limit', () => {
-  const queryClient = createQueryClient();
+  const queryClient = new QueryClient();
   queryClient.setQueryData(['older'], 'x'.repeat(1_000_000), { updatedAt: 1 });
   queryClient.setQueryData(['newer'], 'x'.repeat(1_000_000), { updatedAt: 2 });
 
