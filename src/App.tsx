@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -22,13 +22,13 @@ export interface AppProps {
   children?: ReactNode;
 }
 
-/** Mounts with the first screen: after the offline cache is restored and the launch link is resolved. */
-function SplashScreenHider() {
+/** Mounts with the first screen, after the offline cache is restored. */
+function SplashScreenHider(): null {
   useEffect(() => SplashScreen.hide(), []);
   return null;
 }
 
-export function App({ apiUrl, services, children }: AppProps) {
+export function App({ apiUrl, services, children }: AppProps): ReactElement | null {
   const [session] = useState(() => createSession(apiUrl, services));
   const [isSessionRestored, setIsSessionRestored] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SystemUI from 'expo-system-ui';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,7 +13,9 @@ import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 
 import '@/i18n';
 
+import { LinkHandler } from '@/navigation/LinkHandler';
 import { linkingOptions } from '@/navigation/linkingOptions';
+import type { RootStackParamList } from '@/navigation/types';
 import type { Session } from '@/services/api/session';
 import type { DeviceServices } from '@/services/device/types';
 
@@ -25,6 +27,7 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, session, children }: AppProvidersProps): ReactElement {
   const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
 
   // The root view shows behind screen transitions and the keyboard.
   useEffect(() => {
@@ -38,8 +41,9 @@ export function AppProviders({ services, session, children }: AppProvidersProps)
           <DeviceServicesContext value={services}>
             <SessionContext value={session}>
               <QueryClientProvider client={session.queryClient}>
-                <NavigationContainer theme={theme} linking={linkingOptions}>
+                <NavigationContainer ref={navigationRef} theme={theme} linking={linkingOptions}>
                   {children}
+                  <LinkHandler navigationRef={navigationRef} />
                 </NavigationContainer>
               </QueryClientProvider>
             </SessionContext>

@@ -10,6 +10,7 @@ import { TabNavigator } from './TabNavigator';
 import { signedInRoutes } from './routes';
 import { disclaimerRoutes, signedOutRoutes } from './routes/auth';
 import { Stack, useStackScreens } from './stack';
+import type { FeatureRoutes, RootStackParamList } from './types';
 
 export function RootNavigator(): ReactElement {
   const { screenOptions, renderScreens } = useStackScreens();
@@ -17,7 +18,7 @@ export function RootNavigator(): ReactElement {
   const isSignedIn = useSessionState().status === 'signedIn';
   const { data: user } = useMeQuery();
 
-  function getRoutes() {
+  function getRoutes(): FeatureRoutes<RootStackParamList> {
     if (!isSignedIn) return signedOutRoutes;
     if (!user?.disclaimer_accepted_at) return disclaimerRoutes;
     return { Tabs: { component: TabNavigator }, ...signedInRoutes };

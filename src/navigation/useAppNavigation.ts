@@ -3,6 +3,6 @@ import type { StackNavigationProp } from '@react-navigation/stack';
 
 import type { RootStackParamList } from './types';
 
-export function useAppNavigation() {
+export function useAppNavigation(): StackNavigationProp<RootStackParamList> {
   return useNavigation<StackNavigationProp<RootStackParamList>>();
 }

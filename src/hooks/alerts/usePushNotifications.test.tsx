@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { replyWithError, stubApi } from '@test/api';
 import { buildAlert, buildAlertOverview, buildTrigger } from '@test/factories/alerts';
-import { renderApp, renderScreen } from '@test/render';
+import { renderScreen } from '@test/render';
 import { createFakeServices } from '@test/services';
 
 const ALERTS_LINK = 'plainstake://alerts';
@@ -65,36 +65,4 @@ it('shows a trigger that arrives in the foreground', async () => {
   act(() => services.notifications.addReceivedListener.mock.lastCall?.[0]({ link: ALERTS_LINK }));
 
   expect(await screen.findByText('NVDA fell below $170')).toBeOnTheScreen();
-});
-
-it('opens the link of a notification tapped above another screen', async () => {
-  const { services, navigate, getCurrentRoute } = await renderApp();
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
-  await navigate('AlertForm');
-
-  act(() => services.notifications.addOpenedListener.mock.lastCall?.[0]({ link: ALERTS_LINK }));
-
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Alerts'));
-});
-
-it('opens the link of the notification that launched the app', async () => {
-  const services = createFakeServices();
-  services.notifications.addOpenedListener.mockImplementationOnce((listener) => {
-    listener({ link: ALERTS_LINK });
-    return () => {};
-  });
-
-  const { getCurrentRoute } = await renderApp({ services });
-
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Alerts'));
-});
-
-it('reports a link to an unknown screen and stays on the current one', async () => {
-  const { services, getCurrentRoute } = await renderApp();
-  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
-
-  act(() => services.notifications.addOpenedListener.mock.lastCall?.[0]({ link: 'plainstake://unknown' }));
-
-  expect(services.crashReporter.reportError).toHaveBeenCalledTimes(1);
-  expect(getCurrentRoute()?.name).toBe('Portfolio');
 });

@@ -1,12 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useNotificationPermission } from '@/hooks/settings/notificationPermission';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
-import { LINK_PREFIX, useOpenLink } from '@/navigation/linking';
 import { registerPushToken } from '@/services/api/generated';
-import type { PushNotification, PushToken } from '@/services/device/types';
+import type { PushToken } from '@/services/device/types';
 
 const REGISTRATION_QUERY_KEY = ['pushRegistration'];
 
@@ -40,28 +39,6 @@ function usePushRegistration(): void {
   );
 }
 
-/** Opens the link of each tapped notification. */
-function useNotificationLinks(): void {
-  const { notifications, crashReporter } = useDeviceServices();
-  const openLink = useOpenLink();
-  // On a cold start the listener fires before the navigator can handle actions, so the link waits for one render.
-  const [openedNotification, setOpenedNotification] = useState<PushNotification | null>(null);
-
-  const openNotification = useEffectEvent(({ link }: PushNotification) => {
-    try {
-      if (link?.startsWith(LINK_PREFIX)) openLink(link);
-    } catch (error) {
-      // A newer server can link to a screen that this version lacks.
-      crashReporter.reportError(error as Error);
-    }
-  });
-
-  useEffect(() => notifications.addOpenedListener(setOpenedNotification), [notifications]);
-  useEffect(() => {
-    if (openedNotification) openNotification(openedNotification);
-  }, [openedNotification]);
-}
-
 /** Every notification announces a change on the server: a trigger, a recap, new drafts or a fill. */
 function useRefetchOnNotification(): void {
   const { notifications } = useDeviceServices();
@@ -79,6 +56,5 @@ function useRefetchOnNotification(): void {
 /** Mounted once while the user is signed in. */
 export function usePushNotifications(): void {
   usePushRegistration();
-  useNotificationLinks();
   useRefetchOnNotification();
 }
