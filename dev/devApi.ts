@@ -1,4 +1,4 @@
-import { create } from 'axios';
+import { type AxiosInstance, create } from 'axios';
 
 import { getApiUrl } from '@/services/api/client';
 import type { IdentityProviderName } from '@/services/device/types';
@@ -9,7 +9,9 @@ export interface Outbox {
   broker_orders: { symbol: string; side: 'buy' | 'sell'; quantity: string }[];
 }
 
-const getClient = () => create({ baseURL: `${getApiUrl()}/dev` });
+function getClient(): AxiosInstance {
+  return create({ baseURL: `${getApiUrl()}/dev` });
+}
 
 export async function getOutbox(): Promise<Outbox> {
   return (await getClient().get('/outbox')).data;

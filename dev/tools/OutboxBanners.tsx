@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import * as Clipboard from 'expo-clipboard';
 import { View } from 'react-native';
@@ -32,10 +32,14 @@ function toBanners({ emails, pushes }: Outbox): OutboxBanner[] {
   });
   const pushBanners = pushes
     .filter(({ token }) => token === FAKE_PUSH_TOKEN)
-    .map(({ id, title, body, link }): OutboxBanner => {
-      const onReceive = () => receivedPushes.emit({ link });
-      return { id, icon: 'bell', title, text: body, onReceive, onPress: () => openedPushes.emit({ link }) };
-    });
+    .map(({ id, title, body, link }): OutboxBanner => ({
+      id,
+      icon: 'bell',
+      title,
+      text: body,
+      onReceive: () => receivedPushes.emit({ link }),
+      onPress: () => openedPushes.emit({ link }),
+    }));
   return [...emailBanners, ...pushBanners];
 }
 
@@ -65,20 +69,16 @@ export function OutboxBanners(): ReactElement {
   const insets = useSafeAreaInsets();
   const [banners, setBanners] = useState<OutboxBanner[]>([]);
 
-  useEffect(
-    () =>
-      watchOutbox((banner) => {
-        banner.onReceive?.();
-        setBanners((shownBanners) => [banner, ...shownBanners]);
-        setTimeout(
-          () => setBanners((shownBanners) => shownBanners.filter((other) => other !== banner)),
-          BANNER_DURATION_MS,
-        );
-      }),
-    [],
-  );
+  function dismissBanner(id: string): void {
+    setBanners((shownBanners) => shownBanners.filter((banner) => banner.id !== id));
+  }
 
-  const dismissBanner = (id: string) => setBanners(banners.filter((banner) => banner.id !== id));
+  const showBanner = useEffectEvent((banner: OutboxBanner) => {
+    banner.onReceive?.();
+    setBanners((shownBanners) => [banner, ...shownBanners]);
+    setTimeout(() => dismissBanner(banner.id), BANNER_DURATION_MS);
+  });
+  useEffect(() => watchOutbox((banner) => showBanner(banner)), []);
 
   return (
     <View testID="dev-tools" className="gap-2" style={{ position: 'absolute', top: insets.top + 4, left: 8, right: 8 }}>

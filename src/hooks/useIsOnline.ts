@@ -2,7 +2,9 @@ import { useSyncExternalStore } from 'react';
 
 import { onlineManager } from '@tanstack/react-query';
 
-const subscribeToOnlineStatus = (listener: () => void) => onlineManager.subscribe(listener);
+function subscribeToOnlineStatus(listener: () => void): () => void {
+  return onlineManager.subscribe(listener);
+}
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToOnlineStatus, () => onlineManager.isOnline());

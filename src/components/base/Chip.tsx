@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/layout';
-
-import { Icon, type IconName } from './Icon';
+import { type IconName, InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -40,13 +38,8 @@ export function Chip(props: ChipProps): ReactElement {
         !onPress && className,
       )}
     >
-      {icon && <Icon name={icon} size={15} color={color} />}
-      <Text
-        variant="caption"
-        tone={color}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        className="shrink font-semibold"
-      >
+      {icon && <InlineIcon name={icon} size={15} color={color} />}
+      <Text variant="caption" tone={color} className="shrink font-semibold">
         {label}
       </Text>
     </View>

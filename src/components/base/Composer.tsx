@@ -26,6 +26,7 @@ interface ComposerProps extends InputProps {
   variant?: keyof typeof VARIANTS;
 }
 
+/** A field for one sentence, which wraps. The keyboard's return key submits it. */
 export function Composer({
   onSubmit,
   label,
@@ -41,9 +42,10 @@ export function Composer({
   const { containerClass, icon } = VARIANTS[variant];
   const text = inputProps.value.trim();
   const canSubmit = text !== '' && !disabled && !isSending;
-  const submitText = () => {
+
+  function submitText(): void {
     if (canSubmit) onSubmit(text);
-  };
+  }
 
   return (
     <View className={twMerge('min-h-[50px] flex-row items-center pl-4 pr-0.5', containerClass, className)}>
@@ -51,10 +53,11 @@ export function Composer({
         aria-label={label ?? inputProps.placeholder}
         aria-disabled={disabled}
         editable={!disabled}
+        multiline
         returnKeyType="send"
         submitBehavior="submit"
         onSubmitEditing={submitText}
-        className={twMerge('max-h-[132px]', disabled && 'opacity-50')}
+        className={twMerge('max-h-[144px]', disabled && 'opacity-50')}
         {...inputProps}
       />
       <View className="h-12 w-11 items-center justify-center self-end">

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import { FONT_SCALE_LIMIT } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -16,4 +18,10 @@ interface IconProps {
 /** A decorative icon. The control around it carries the accessibility label. */
 export function Icon({ name, size = 22, color = 'accent' }: IconProps): ReactElement {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
+}
+
+/** An icon in a line of text, which follows the system text size. */
+export function InlineIcon({ size, ...iconProps }: IconProps & { size: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return <Icon size={size * Math.min(fontScale, FONT_SCALE_LIMIT)} {...iconProps} />;
 }

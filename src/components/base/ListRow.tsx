@@ -66,7 +66,11 @@ export function ListRow({
           {children}
         </View>
         {value !== undefined && (
-          <Text tone="secondary" numberOfLines={1} className={hasLargeText ? undefined : 'max-w-[62%]'}>
+          <Text
+            tone="secondary"
+            numberOfLines={hasLargeText ? undefined : 1}
+            className={hasLargeText ? 'max-w-full' : 'max-w-[62%]'}
+          >
             {value}
           </Text>
         )}
@@ -82,8 +86,10 @@ export function ListRow({
   );
 
   if (!onPress) {
+    // A screen reader offers accessibility actions only on a row that it reads as one element.
+    const hasActions = accessibilityProps.accessibilityActions !== undefined;
     return (
-      <View accessible={accessibilityProps.accessibilityActions && true} className={rowClass} {...accessibilityProps}>
+      <View accessible={hasActions} className={rowClass} {...accessibilityProps}>
         {content}
       </View>
     );

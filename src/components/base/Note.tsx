@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { Icon, type IconName } from './Icon';
+import { type IconName, InlineIcon } from './Icon';
 import { Text } from './Text';
 
 interface NoteProps {
@@ -15,7 +15,7 @@ interface NoteProps {
 export function Note({ icon = 'information', className, children }: NoteProps): ReactElement {
   return (
     <View className={twMerge('flex-row gap-2 px-1', className)}>
-      <Icon name={icon} size={17} color="secondary" />
+      <InlineIcon name={icon} size={17} color="secondary" />
       <Text variant="secondary" className="flex-1">
         {children}
       </Text>

@@ -16,7 +16,9 @@ interface ProgressBarProps {
   className?: string;
 }
 
-const toPercentage = (fraction: number) => Math.min(Math.max(fraction, 0), 1) * 100;
+function toPercentage(fraction: number): number {
+  return Math.min(Math.max(fraction, 0), 1) * 100;
+}
 
 export function ProgressBar({ label, value, marker, tint = 'indigo', className }: ProgressBarProps): ReactElement {
   const { solid } = useTintColors(tint);

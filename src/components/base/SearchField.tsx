@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
 import { IconButton } from './IconButton';
 import type { InputProps } from './Input';
 import { TextField } from './TextField';
@@ -14,6 +16,7 @@ interface SearchFieldProps extends InputProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const clearButton = (
     <IconButton
       icon="close"
@@ -30,7 +33,10 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       icon="magnify"
       autoCapitalize="none"
       autoCorrect={false}
+      // A single-line field would clip its placeholder.
+      multiline={hasLargeText}
       returnKeyType="search"
+      submitBehavior="blurAndSubmit"
       trailing={props.value !== '' && clearButton}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { type ReactElement, cloneElement } from 'react';
 
-import { type AccessibilityProps, View } from 'react-native';
+import { type AccessibilityActionEvent, type AccessibilityProps, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { twMerge } from 'tailwind-merge';
 
@@ -21,37 +21,52 @@ interface SwipeRowProps {
   children: ReactElement<AccessibilityProps>;
 }
 
+function ActionButton({ label, icon, onPress, isDestructive }: SwipeAction): ReactElement {
+  return (
+    <Touchable
+      onPress={onPress}
+      className={twMerge('w-[72px] items-center justify-center gap-0.5', isDestructive ? 'bg-danger' : 'bg-muted')}
+    >
+      <Icon name={icon} size={20} color="onButton" />
+      <Text variant="caption" tone="onButton" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
-  const renderActions = (swipeable: SwipeableMethods) =>
-    actions.map(({ label, icon, onPress, isDestructive }) => (
-      <Touchable
-        key={label}
-        onPress={() => {
-          swipeable.close();
-          onPress();
-        }}
-        className={twMerge('w-[72px] items-center justify-center gap-0.5', isDestructive ? 'bg-danger' : 'bg-muted')}
-      >
-        <Icon name={icon} size={20} color="onButton" />
-        <Text variant="caption" tone="onButton" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
-          {label}
-        </Text>
-      </Touchable>
-    ));
+  function renderActions(swipeable: SwipeableMethods): ReactElement {
+    return (
+      <View className="flex-row">
+        {actions.map((action) => (
+          <ActionButton
+            key={action.label}
+            {...action}
+            onPress={() => {
+              swipeable.close();
+              action.onPress();
+            }}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress();
+  }
 
   return (
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={{ marginHorizontal: -PAGE_MARGIN }}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <View className="flex-row">{renderActions(swipeable)}</View>
-      )}
+      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >
       <View className="bg-card px-4">
         {cloneElement(children, {
           accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-          onAccessibilityAction: (event) =>
-            actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress(),
+          onAccessibilityAction: runAccessibilityAction,
         })}
       </View>
     </ReanimatedSwipeable>

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { COMPACT_FONT_SCALE_LIMIT } from '@/constants/layout';
+import { COMPACT_FONT_SCALE_LIMIT, FONT_SCALE_LIMIT } from '@/constants/layout';
 
 const VARIANT_CLASSES = {
-  total: 'font-bold text-[38px] leading-[44px] tracking-[-1px] text-primary',
+  // No line height: with one, iOS shrinks `adjustsFontSizeToFit` text that fits (react-native issue 52642).
+  total: 'font-bold text-[38px] tracking-[-1px] text-primary',
   title: 'font-bold text-[28px] leading-[34px] tracking-[-0.7px] text-primary',
   heading: 'font-bold text-[22px] leading-[28px] tracking-[-0.4px] text-primary',
   cardTitle: 'font-semibold text-[18px] leading-[24px] tracking-[-0.2px] text-primary',
@@ -33,7 +34,12 @@ const TONE_CLASSES = {
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextTone = keyof typeof TONE_CLASSES;
 
-const DISPLAY_VARIANTS: TextVariant[] = ['total', 'title', 'heading'];
+// Large variants scale less, and still stay above the size of `cardTitle`.
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  total: COMPACT_FONT_SCALE_LIMIT,
+  title: 1.4,
+  heading: 1.7,
+};
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps extends NativeTextProps {
@@ -44,9 +50,10 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone, tabular, className, style, ...textProps }: TextProps): ReactElement {
+  const fontScaleLimit = FONT_SCALE_LIMITS[variant] ?? FONT_SCALE_LIMIT;
   return (
     <NativeText
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? COMPACT_FONT_SCALE_LIMIT : undefined}
+      maxFontSizeMultiplier={variant === 'span' ? undefined : fontScaleLimit}
       className={twMerge(VARIANT_CLASSES[variant], tone && TONE_CLASSES[tone], className)}
       style={tabular ? [TABULAR_STYLE, style] : style}
       {...textProps}

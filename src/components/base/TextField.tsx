@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
@@ -53,6 +54,7 @@ export function TextField({
         {prefix ? <Text tone="secondary">{prefix}</Text> : null}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           className={inputClassName}
           onFocus={(event) => {
             setIsFocused(true);
@@ -67,11 +69,7 @@ export function TextField({
         {suffix ? <Text tone="secondary">{suffix}</Text> : null}
         {trailing}
       </View>
-      {error ? (
-        <Text variant="secondary" tone="loss" role="alert" aria-live="polite" className="px-1">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <Text variant="secondary" className="px-1">
           {hint}

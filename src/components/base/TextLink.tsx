@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { twMerge } from 'tailwind-merge';
 
 import type { Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import { type IconName, InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +24,7 @@ export function TextLink({ label, onPress, icon, accessibilityLabel, className }
       <Text variant="secondary" tone="accent" className="shrink font-medium">
         {label}
       </Text>
-      {icon && <Icon name={icon} size={16} />}
+      {icon && <InlineIcon name={icon} size={16} />}
     </Touchable>
   );
 }

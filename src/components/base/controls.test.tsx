@@ -1,5 +1,6 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Formik } from 'formik';
+import { AccessibilityInfo } from 'react-native';
 import { object } from 'yup';
 
 import { createNumberSchema } from '@/formatting/numberInput';
@@ -9,6 +10,7 @@ import { Composer } from './Composer';
 import { FormField } from './FormField';
 import { ListRow } from './ListRow';
 import { SwipeRow } from './SwipeRow';
+import { TextField } from './TextField';
 
 it('ignores a press on a loading button', async () => {
   const onPress = jest.fn();
@@ -53,6 +55,16 @@ it('shows a form field’s error once the field loses focus', async () => {
   await userEvent.type(screen.getByLabelText('Amount'), 'ten');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number, such as 1250.5.');
+});
+
+it('announces a field’s error to the screen reader', () => {
+  render(<TextField label="Price" />);
+
+  screen.rerender(<TextField label="Price" error="Enter a price." />);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('Enter a price.', {
+    queue: true,
+  });
 });
 
 it('offers a swipe action as an accessibility action', () => {

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import type { Action } from '@/components/base/Button';
-import { Icon, type IconName } from '@/components/base/Icon';
+import { type IconName, InlineIcon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const TONES = {
   info: { backgroundClass: 'bg-accent-soft', color: 'accent', defaultIcon: 'information' },
@@ -25,12 +26,14 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', icon, title, message, action, className }: BannerProps): ReactElement {
   const { backgroundClass, color, defaultIcon } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
-      aria-live="polite"
+      aria-live={isError ? undefined : 'polite'}
       className={twMerge('flex-row gap-2 rounded-control px-3 py-2.5', backgroundClass, className)}
     >
-      <Icon name={icon ?? defaultIcon} size={18} color={color} />
+      <InlineIcon name={icon ?? defaultIcon} size={18} color={color} />
       <View className="flex-1 gap-0.5">
         {title ? (
           <Text variant="secondary" tone={color} className="font-semibold">
@@ -40,7 +43,7 @@ export function Banner({ tone = 'info', icon, title, message, action, className 
         <Text
           variant="secondary"
           tone={color}
-          role={tone === 'error' ? 'alert' : undefined}
+          role={isError ? 'alert' : undefined}
           className={title ? undefined : 'font-medium'}
         >
           {message}
@@ -53,7 +56,7 @@ export function Banner({ tone = 'info', icon, title, message, action, className 
             <Text variant="secondary" tone={color} className="shrink font-bold">
               {action.label}
             </Text>
-            <Icon name="chevron-right" size={18} color={color} />
+            <InlineIcon name="chevron-right" size={18} color={color} />
           </Touchable>
         )}
       </View>

@@ -37,15 +37,15 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   static contextType = DeviceServicesContext;
   state = { hasError: false };
 
-  static getDerivedStateFromError() {
+  static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
   }
 
-  componentDidCatch(error: Error) {
+  componentDidCatch(error: Error): void {
     (this.context as ContextType<typeof DeviceServicesContext>)?.crashReporter.reportError(error);
   }
 
-  render() {
+  render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return <ErrorFallback onReset={() => this.setState({ hasError: false })} />;
   }

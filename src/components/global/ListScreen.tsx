@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { ScreenFooter } from './ScreenFooter';
@@ -18,10 +19,13 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
   const { title, variant, actions, onBack, footer, onRefresh, header, ...listProps } = props;
   const { isScrolled, scrollProps } = useScreenScroll({ variant, footer, onRefresh });
   const hasListHeader = variant === 'tab' || Boolean(header);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <View className="flex-1 bg-background">
       <ScreenHeader title={title} variant={variant} actions={actions} onBack={onBack} isScrolled={isScrolled} />
       <FlashList
+        ref={listRef}
         // FlashList would otherwise follow the first visible row when the rows are sorted or filtered.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryFilters, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { ErrorState } from '@/components/base/ErrorState';
 import { Banner } from './Banner';
 
 export const SLOW_REQUEST_TIMEOUT_MS = 15_000;
+const QUERIES_WITHOUT_DATA: QueryFilters = { type: 'active', predicate: ({ state }) => state.data === undefined };
 
 /** The part of a TanStack Query result that QueryState reads. */
 export interface Query<Data> {
@@ -36,10 +37,10 @@ function LoadingState({ onRetry, children }: { onRetry: () => void; children: Re
     return () => clearTimeout(timer);
   }, [isSlow]);
 
-  const retryRequest = () => {
+  function retryRequest(): void {
     setIsSlow(false);
     onRetry();
-  };
+  }
 
   return (
     <View className="gap-3">
@@ -65,10 +66,10 @@ export function QueryState<Data>({ query, skeleton, errorMessage, children }: Qu
   if (query.data !== undefined && !(query.isPlaceholderData && query.isPaused)) return children(query.data);
 
   // refetch() joins a first request that is still in flight, so that request is cancelled beforehand.
-  const restartRequest = async () => {
-    await queryClient.cancelQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
-    await queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
-  };
+  async function restartRequest(): Promise<void> {
+    await queryClient.cancelQueries(QUERIES_WITHOUT_DATA);
+    await queryClient.refetchQueries(QUERIES_WITHOUT_DATA);
+  }
 
   if (query.isPaused) return <ErrorState icon="cloud-off-outline" message={t('states.offlineWithoutData')} />;
   if (query.isError && !query.isFetching) return <ErrorState message={errorMessage} onRetry={() => query.refetch()} />;

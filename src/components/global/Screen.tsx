@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 
+import { useScrollToTop } from '@react-navigation/native';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ScreenFooter } from './ScreenFooter';
 import { LargeTitle, ScreenHeader } from './ScreenHeader';
@@ -18,10 +19,12 @@ interface ScreenProps extends ScrollingScreenProps {
 export function Screen({ footer, onRefresh, children, ...headerProps }: ScreenProps): ReactElement {
   const { isScrolled, scrollProps } = useScreenScroll({ variant: headerProps.variant, footer, onRefresh });
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <View className="flex-1 bg-background">
       <ScreenHeader isScrolled={isScrolled} {...headerProps} />
-      <KeyboardAwareScrollView bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN} {...scrollProps}>
+      <KeyboardAwareScrollView ref={scrollViewRef} bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN} {...scrollProps}>
         <View className="gap-3">
           {headerProps.variant === 'tab' && <LargeTitle title={headerProps.title} />}
           {children}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import {
   BottomSheetBackdrop,
@@ -7,13 +7,16 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { PAGE_MARGIN } from '@/constants/layout';
+
+import { useModalSheet } from './OverlayProvider';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -34,11 +37,33 @@ function Handle(): ReactElement {
   return <View className="mt-2 h-1 w-9 self-center rounded-full bg-chart-benchmark opacity-40" />;
 }
 
+/** Closes an open sheet on Android's back button, and when a link opens another screen under it. */
+function useCloseOnNavigation({ isOpen, onClose }: Pick<SheetProps, 'isOpen' | 'onClose'>): void {
+  const navigation = useNavigation();
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const removeBlurListener = navigation.addListener('blur', () => closeSheet());
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    return () => {
+      removeBlurListener();
+      backSubscription.remove();
+    };
+  }, [isOpen, navigation]);
+}
+
 function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactElement {
   const { isOpen, onClose, onDismiss, title, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<View>(null);
+  useModalSheet(isOpen);
+  useCloseOnNavigation({ isOpen, onClose });
 
   useEffect(() => {
     if (isOpen) {
@@ -49,14 +74,9 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
 
   return (
     <BottomSheetModal
@@ -67,6 +87,7 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={focusTitle}
       onDismiss={onDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -79,9 +100,11 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
           style={{ paddingBottom: insets.bottom + PAGE_MARGIN }}
         >
           <View className="-mr-2 flex-row items-center pl-9">
-            <Text variant="figure" role="heading" className="flex-1 text-center">
-              {title}
-            </Text>
+            <View ref={titleRef} accessible role="heading" className="flex-1">
+              <Text variant="figure" className="text-center">
+                {title}
+              </Text>
+            </View>
             <IconButton icon="close" variant="muted" label={t('actions.close')} onPress={onClose} />
           </View>
           {children}
@@ -97,10 +120,10 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (props.isOpen && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
 
-  const handleDismiss = () => {
+  function handleDismiss(): void {
     setIsMounted(false);
     // A drag or a tap on the backdrop dismisses the sheet without its owner knowing.
     if (props.isOpen) props.onClose();
-  };
+  }
   return <PresentedSheet {...props} onDismiss={handleDismiss} />;
 }

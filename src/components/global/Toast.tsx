@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, createContext, useContext, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, createContext, use, useEffect, useState } from 'react';
 
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from '@/components/base/Button';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
+import { PAGE_MARGIN } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export const TOAST_DURATION_MS = 6000;
 // Clears the tab bar, and a footer with one row of buttons.
@@ -23,7 +25,7 @@ type ShowToast = (toast: ToastContent) => void;
 const ToastContext = createContext<ShowToast | null>(null);
 
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
+  const showToast = use(ToastContext);
   if (!showToast) throw new Error('useToast must be called inside ToastProvider');
   return showToast;
 }
@@ -55,10 +57,10 @@ function Toast({ message, action, onHide }: ToastContent & { onHide: () => void 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -69,7 +71,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          style={{ position: 'absolute', left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
+          style={{ position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN, bottom: insets.bottom + BOTTOM_OFFSET }}
         >
           <Animated.View key={toast.message} entering={FadeInDown}>
             <Toast {...toast} onHide={() => setToast(null)} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
@@ -18,14 +18,20 @@ export interface ScrollingScreenProps extends ScreenHeaderProps {
   onRefresh?: () => Promise<unknown>;
 }
 
+interface ScreenScroll {
+  /** Whether a tab screen's large title has scrolled away. */
+  isScrolled: boolean;
+  scrollProps: Omit<ScrollViewProps, 'maintainVisibleContentPosition' | 'style'>;
+}
+
 /** The height covered by the tab bar on a tab screen, and by the home indicator elsewhere. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  return use(BottomTabBarHeightContext) ?? insets.bottom;
 }
 
 /** The scroll behavior that Screen and ListScreen share. */
-export function useScreenScroll({ variant, footer, onRefresh }: Omit<ScrollingScreenProps, 'title'>) {
+export function useScreenScroll({ variant, footer, onRefresh }: Omit<ScrollingScreenProps, 'title'>): ScreenScroll {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -35,18 +41,20 @@ export function useScreenScroll({ variant, footer, onRefresh }: Omit<ScrollingSc
   const isTab = variant === 'tab';
   const paddingTop = isTab ? insets.top : insets.top + HEADER_HEIGHT + CONTENT_GAP;
 
-  const refreshContent = async () => {
+  async function refreshContent(): Promise<void> {
     setIsRefreshing(true);
     await Promise.allSettled([onRefresh?.()]);
     setIsRefreshing(false);
-  };
+  }
 
-  const scrollProps = {
+  const scrollProps: ScreenScroll['scrollProps'] = {
     contentContainerStyle: {
       paddingTop,
       paddingHorizontal: PAGE_MARGIN,
       paddingBottom: PAGE_MARGIN + (footer ? 0 : bottomInset),
     },
+    // iOS adds the safe area to these insets.
+    scrollIndicatorInsets: { top: HEADER_HEIGHT, bottom: footer ? 0 : bottomInset - insets.bottom },
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
@@ -62,7 +70,7 @@ export function useScreenScroll({ variant, footer, onRefresh }: Omit<ScrollingSc
         progressBackgroundColor={colors.card}
       />
     ),
-  } satisfies ScrollViewProps;
+  };
 
   return { isScrolled, scrollProps };
 }

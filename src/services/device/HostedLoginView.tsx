@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -9,9 +9,15 @@ import type { DeviceServices, HostedLoginViewProps } from './types';
 /** The view loads HTTPS pages and pages under `apiUrl`, which is plain HTTP in development only. */
 export function createHostedLoginView(apiUrl: string): DeviceServices['HostedLoginView'] {
   const allowedPrefixes = ['https://', `${apiUrl}/`, 'about:'];
-  const isAllowedUrl = (url: string) => allowedPrefixes.some((prefix) => url.startsWith(prefix));
+  const isAllowedUrl = (url: string): boolean => allowedPrefixes.some((prefix) => url.startsWith(prefix));
 
-  return function HostedLoginView({ url, callbackUrl, onCallback, onLoad, onError }: HostedLoginViewProps) {
+  return function HostedLoginView({
+    url,
+    callbackUrl,
+    onCallback,
+    onLoad,
+    onError,
+  }: HostedLoginViewProps): ReactElement {
     const webViewRef = useRef<WebView>(null);
     const [canGoBack, setCanGoBack] = useState(false);
 
