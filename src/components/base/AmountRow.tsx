@@ -17,10 +17,12 @@ interface AmountRowProps {
   /** Shown below the amount. */
   change?: ReactNode;
   onPress?: () => void;
+  accessibilityLabel?: string;
 }
 
 /** A list row whose two lines share their width separately, so that a long amount narrows only the title. */
-export function AmountRow({ leading, title, amount, subtitle, change, onPress }: AmountRowProps): ReactElement {
+export function AmountRow(props: AmountRowProps): ReactElement {
+  const { leading, title, amount, subtitle, change, onPress, accessibilityLabel } = props;
   const hasLargeText = useHasLargeText();
   const lineClass = hasLargeText ? undefined : 'flex-row justify-between gap-3';
   const content = (
@@ -45,11 +47,11 @@ export function AmountRow({ leading, title, amount, subtitle, change, onPress }:
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} className={ROW_CLASS}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} className={ROW_CLASS}>
       {content}
     </Touchable>
   ) : (
-    <View accessible className={ROW_CLASS}>
+    <View accessible aria-label={accessibilityLabel} className={ROW_CLASS}>
       {content}
     </View>
   );

@@ -26,7 +26,11 @@ export interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -81,7 +85,10 @@ function PresentedSheet(props: SheetProps & { onDismiss: () => void }): ReactEle
   return (
     <BottomSheetModal
       ref={modalRef}
+      // By default a screen reader takes the whole sheet for one slider named "Bottom Sheet".
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       topInset={insets.top + PAGE_MARGIN}
       backdropComponent={Backdrop}
