@@ -5,11 +5,12 @@ from typing import Any
 from django.db import transaction
 from django.utils import timezone
 from django.utils.text import Truncator
+from pydantic import TypeAdapter
 
+from plainstake.assistant.analyses.requests import AnalysisRequest
 from plainstake.assistant.answer import DISCLAIMER, Answer
 from plainstake.assistant.events import publish_message
 from plainstake.assistant.models import AnswerErrorCode, Conversation, Message, MessageStatus
-from plainstake.assistant.selectors import REQUEST_ADAPTER
 from plainstake.assistant.serializers import AnswerSectionSerializer, AnswerSourceSerializer, ReasoningStepSerializer
 from plainstake.common.serializers import MAX_NAME_LENGTH
 
@@ -17,6 +18,7 @@ from plainstake.common.serializers import MAX_NAME_LENGTH
 SECTION_SERIALIZER = AnswerSectionSerializer()
 STEP_SERIALIZER = ReasoningStepSerializer()
 SOURCE_SERIALIZER = AnswerSourceSerializer()
+REQUEST_ADAPTER: TypeAdapter[AnalysisRequest | None] = TypeAdapter(AnalysisRequest | None)
 
 
 def shorten_title(text: str) -> str:

@@ -7,8 +7,10 @@ from plainstake.assistant.analyses.context import AnalysisContext
 from plainstake.assistant.analyses.dispatch import run_analysis
 from plainstake.assistant.analyses.requests import AnalysisRequest
 from plainstake.assistant.answer import Answer, compose_answer, remove_wording
+from plainstake.assistant.explanation import explain_earlier_answer
 from plainstake.assistant.interface import EarlierTurn, Question
 from plainstake.assistant.understanding.classifier import IntentClassifier, load_examples
+from plainstake.assistant.understanding.explanation_requests import is_explanation_request
 from plainstake.assistant.understanding.follow_ups import Antecedent
 from plainstake.assistant.understanding.interpreter import Interpretation, Interpreter
 from plainstake.assistant.understanding.vocabulary import load_vocabulary
@@ -24,15 +26,17 @@ class BuiltInAssistant:
         get_classifier()
 
     def stream_answer(self, question: Question) -> Iterator[Answer]:
-        context = AnalysisContext(question.user, question.id)
-        interpretations = interpret_question(question, context)
-        requests = [item for item in interpretations if isinstance(item, AnalysisRequest)]
-        results = [
-            run_analysis(item, context) if isinstance(item, AnalysisRequest) else item for item in interpretations
-        ]
-        answer = compose_answer(results, requests)
+        answer = explain_earlier_answer(question) if is_explanation_request(question.text) else run_analyses(question)
         yield remove_wording(answer)
         yield answer
+
+
+def run_analyses(question: Question) -> Answer:
+    context = AnalysisContext(question.user, question.id)
+    interpretations = interpret_question(question, context)
+    requests = [item for item in interpretations if isinstance(item, AnalysisRequest)]
+    results = [run_analysis(item, context) if isinstance(item, AnalysisRequest) else item for item in interpretations]
+    return compose_answer(results, requests)
 
 
 def interpret_question(question: Question, context: AnalysisContext) -> list[Interpretation]:

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
-from plainstake.assistant.analyses.requests import AnalysisRequest
+from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
+from plainstake.assistant.analyses.results import AnswerSource, ReasoningStep
 from plainstake.assistant.answer import Answer
 from plainstake.common.providers import load_provider
 from plainstake.users.models import User
@@ -19,13 +20,17 @@ class AssistantTimeoutError(AssistantError):
     pass
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class EarlierTurn:
     question_text: str
     answer_text: str
-    symbols: tuple[str, ...]
+    intent: Intent
+    symbols: tuple[str, ...] = ()
+    steps: Sequence[ReasoningStep] = ()
+    sources: Sequence[AnswerSource] = ()
+    follow_ups: Sequence[str] = ()
     # None where no analysis ran, as for a clarification.
-    request: AnalysisRequest | None
+    request: AnalysisRequest | None = None
 
 
 @dataclass(frozen=True)

@@ -4,14 +4,13 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from pydantic import TypeAdapter
 
-from plainstake.assistant.analyses.requests import AnalysisRequest
 from plainstake.assistant.answer import DISCLAIMER
 from plainstake.assistant.interface import EarlierTurn
 from plainstake.assistant.models import Conversation, Message, MessageRole, MessageStatus
 from plainstake.users.models import User
 
 MAX_EARLIER_TURN_COUNT = 4
-REQUEST_ADAPTER: TypeAdapter[AnalysisRequest | None] = TypeAdapter(AnalysisRequest | None)
+TURN_ADAPTER = TypeAdapter(EarlierTurn)
 
 
 def list_conversations(user: User) -> QuerySet[Conversation]:
@@ -37,9 +36,15 @@ def list_earlier_turns(answer: Message) -> list[EarlierTurn]:
 
 
 def _build_turn(answer: Message) -> EarlierTurn:
-    return EarlierTurn(
-        question_text=answer.question.text if answer.question else "",
-        answer_text=answer.text.removesuffix(DISCLAIMER).strip(),
-        symbols=tuple(answer.symbols),
-        request=REQUEST_ADAPTER.validate_python(answer.last_request),
+    return TURN_ADAPTER.validate_python(
+        {
+            "question_text": answer.question.text if answer.question else "",
+            "answer_text": answer.text.removesuffix(DISCLAIMER).strip(),
+            "intent": answer.intent,
+            "symbols": answer.symbols,
+            "steps": answer.steps,
+            "sources": answer.sources,
+            "follow_ups": answer.follow_ups,
+            "request": answer.last_request,
+        }
     )

@@ -1,6 +1,5 @@
 """Writes that a request or a recap starts. The worker's side is in answering.py."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
@@ -8,8 +7,7 @@ from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from plainstake.assistant.analyses.results import AnalysisResult
-from plainstake.assistant.answer import compose_answer
+from plainstake.assistant.answer import Answer
 from plainstake.assistant.answer_storage import complete_answer, shorten_title, update_message
 from plainstake.assistant.models import Conversation, Message, MessageRole, MessageStatus
 from plainstake.common.errors import ConflictError
@@ -68,11 +66,11 @@ def reset_failed_answer(answer: Message) -> Message:
 
 
 @transaction.atomic
-def create_finished_conversation(*, user: User, title: str, results: Sequence[AnalysisResult]) -> Conversation:
+def create_finished_conversation(*, user: User, title: str, answer: Answer) -> Conversation:
     """Store a conversation whose only message is a complete answer, such as a recap."""
     conversation = Conversation.objects.create(user=user, title=shorten_title(title), last_message_at=timezone.now())
     message = conversation.messages.create(role=MessageRole.ASSISTANT, status=MessageStatus.STREAMING)
-    complete_answer(message, compose_answer(results))
+    complete_answer(message, answer)
     return conversation
 
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from plainstake.assistant.answer import compose_answer
 from plainstake.assistant.models import Conversation, Message
 from plainstake.assistant.services import create_finished_conversation
 from tests.assistant.factories import AnalysisResultFactory, ConversationFactory
@@ -110,7 +111,8 @@ def test_another_users_conversation_is_not_found(api_client, method, suffix):
 
 
 def test_finished_conversation_holds_one_complete_answer(api_client, user):
-    conversation = create_finished_conversation(user=user, title="Weekly recap", results=[AnalysisResultFactory()])
+    answer = compose_answer([AnalysisResultFactory()])
+    conversation = create_finished_conversation(user=user, title="Weekly recap", answer=answer)
 
     [message] = api_client.get(f"/conversations/{conversation.id}/messages").json()["results"]
 

@@ -73,6 +73,16 @@ def test_notification_links_to_the_conversation_and_states_no_figure(user, send_
     assert not any(character.isdigit() for character in notification.title + notification.body)
 
 
+@pytest.mark.usefixtures("portfolio")
+def test_follow_up_continues_the_recap(api_client, send_recap):
+    messages_path = f"/conversations/{send_recap('MON 08:00')['conversation_id']}/messages"
+
+    api_client.post(messages_path, {"text": "what about AAA?"})
+
+    answer = api_client.get(messages_path).json()["results"][0]
+    assert (answer["intent"], answer["symbols"]) == ("weekly_changes", ["AAA"])
+
+
 def test_recap_without_a_connection_asks_for_one(api_client, send_recap):
     trigger = send_recap("DAILY 17:00")
 

@@ -21,7 +21,7 @@ class AssistantContract:
     @pytest.fixture
     def stream_answer(self, assistant, user):
         assistant.warm_up()
-        return lambda text, asker=user: list(assistant.stream_answer(Question(uuid4(), asker, text)))
+        return lambda text, question_user=user: list(assistant.stream_answer(Question(uuid4(), question_user, text)))
 
     def test_reasoning_and_options_stream_before_any_text(self, stream_answer):
         first_update = stream_answer(OPTIONS_QUESTION)[0]

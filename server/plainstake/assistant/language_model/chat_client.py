@@ -51,6 +51,8 @@ class ChatClient:
         self, messages: Sequence[ChatCompletionMessageParam], tools: Sequence[ChatCompletionToolParam], deadline: float
     ) -> ChatReply:
         """deadline is a value of time.monotonic()."""
+        remaining_seconds = deadline - time.monotonic()
+        _check_deadline(deadline)
         try:
             with self.client.chat.completions.create(
                 model=self.model_name,
@@ -59,7 +61,7 @@ class ChatClient:
                 temperature=0,
                 max_tokens=MAX_OUTPUT_TOKENS,
                 stream=True,
-                timeout=min(READ_TIMEOUT_SECONDS, _get_remaining_seconds(deadline)),
+                timeout=min(READ_TIMEOUT_SECONDS, remaining_seconds),
             ) as chunks:
                 return _join_chunks(_read_until_deadline(chunks, deadline))
         except (openai.OpenAIError, ValueError) as error:
@@ -67,16 +69,14 @@ class ChatClient:
             raise ChatError(f"The request failed with {type(error).__name__}.") from None
 
 
-def _get_remaining_seconds(deadline: float) -> float:
-    remaining_seconds = deadline - time.monotonic()
-    if remaining_seconds <= 0:
+def _check_deadline(deadline: float) -> None:
+    if time.monotonic() >= deadline:
         raise ChatError("The deadline passed.")
-    return remaining_seconds
 
 
 def _read_until_deadline(chunks: Iterable[ChatCompletionChunk], deadline: float) -> Iterator[ChatCompletionChunk]:
     for chunk in chunks:
-        _get_remaining_seconds(deadline)
+        _check_deadline(deadline)
         yield chunk
 
 

@@ -15,7 +15,7 @@ CURRENCY_SYMBOLS_BY_WORD = {"dollars": "$", "dollar": "$", "usd": "$", "euros": 
 # The largest relative error of a figure that is rounded beyond its last digit: "about $1,100", "$1.2 million".
 MAX_APPROXIMATION_ERROR = Decimal("0.05")
 NUMBER_PATTERN = re.compile(
-    r"(?P<hedge>\b(?:about|around|roughly|nearly|almost|approximately) |~)?"
+    r"(?P<approximation>\b(?:about|around|roughly|nearly|almost|approximately) |~)?"
     r"(?P<sign>(?<![\w%])[+\-−–])?(?P<currency>[A-Z]{0,2}[$€£¥₹₩₪]|\b[A-Z]{3}\s)?"
     r"(?P<inner_sign>(?<=[$€£¥₹₩₪])[\-−])?"
     r"(?P<number>\d+(?:,\d{3})*(?:\.\d+)?|(?<!\w)\.\d+)"
@@ -90,15 +90,28 @@ def _parse_month(text: str) -> int:
 def _parse_number(match: re.Match[str]) -> StatedNumber:
     scale = SCALES.get((match["scale"] or "").lower(), 1)
     number = Decimal(match["number"].replace(",", ""))
-    tolerance = _get_half_unit(number) * scale
-    if match["hedge"] or scale > 1:
-        approximation_error = min(_get_half_unit(number.normalize()), number * MAX_APPROXIMATION_ERROR) * scale
-        tolerance = approximation_error if scale > 1 else max(tolerance, approximation_error)
-    currency = CURRENCY_SYMBOLS_BY_WORD.get((match["currency_word"] or "").lower(), match["currency"])
-    kind: FigureKind = "percent" if match["percent"] else "quantity" if match["quantity"] else "number"
-    if kind == "number" and currency:
-        return StatedNumber("amount", number * scale, tolerance, _find_direction(match), currency.strip())
-    return StatedNumber(kind, number * scale, tolerance, _find_direction(match), None)
+    kind, currency = _parse_unit(match)
+    tolerance = _calculate_tolerance(number, scale, is_approximate=bool(match["approximation"]))
+    return StatedNumber(kind, number * scale, tolerance, _find_direction(match), currency)
+
+
+def _parse_unit(match: re.Match[str]) -> tuple[FigureKind, str | None]:
+    """Return the kind of the number and, for an amount, its currency."""
+    if match["percent"]:
+        return "percent", None
+    if match["quantity"]:
+        return "quantity", None
+    if currency := CURRENCY_SYMBOLS_BY_WORD.get((match["currency_word"] or "").lower(), match["currency"]):
+        return "amount", currency.strip()
+    return "number", None
+
+
+def _calculate_tolerance(number: Decimal, scale: int, *, is_approximate: bool) -> Decimal:
+    rounding_error = _get_half_unit(number)
+    approximation_error = min(_get_half_unit(number.normalize()), number * MAX_APPROXIMATION_ERROR)
+    if scale > 1:
+        return approximation_error * scale
+    return max(rounding_error, approximation_error) if is_approximate else rounding_error
 
 
 def _get_half_unit(number: Decimal) -> Decimal:

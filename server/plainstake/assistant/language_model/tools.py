@@ -56,7 +56,7 @@ class ToolArguments(BaseModel):
 
 
 @dataclass(frozen=True)
-class Toolbox:
+class AnalysisTools:
     mentions: Mentions
     previous_text: str
     vocabulary: UserVocabulary

@@ -53,15 +53,15 @@ def verify_text(text: str, question_text: str, results: Sequence[AnalysisResult]
     for description, pattern in FORBIDDEN_PATTERNS.items():
         if re.search(pattern, plain_text, re.IGNORECASE):
             raise VerificationError(f"The text contains {description}.")
-    evidence = Evidence(question_text, results)
-    if not all(map(evidence.supports_date, find_dates(plain_text))):
+    allowed_figures = AllowedFigures(question_text, results)
+    if not all(map(allowed_figures.supports_date, find_dates(plain_text))):
         raise VerificationError("The text states a date that no result has.")
-    if not all(map(evidence.supports_number, find_numbers(plain_text))):
+    if not all(map(allowed_figures.supports_number, find_numbers(plain_text))):
         raise VerificationError("The text states a number that no result has, or gives one the wrong sign.")
     return sentences
 
 
-class Evidence:
+class AllowedFigures:
     """The figures that a text may state."""
 
     def __init__(self, question_text: str, results: Sequence[AnalysisResult]) -> None:
@@ -79,12 +79,11 @@ class Evidence:
     def supports_number(self, stated: StatedNumber) -> bool:
         if stated.currency not in {None, *(number.currency for number in self.worded_numbers + self.question_numbers)}:
             return False
+        if self._is_label(stated):
+            return True
         if figures := [figure for figure in self.figures if _has_magnitude(figure, stated)]:
-            return any(stated.direction in self._list_directions(figure) for figure in figures) or self._is_label(
-                stated
-            )
-        is_from_question = any(number.magnitude == stated.magnitude for number in self.question_numbers)
-        return is_from_question or self._is_label(stated)
+            return any(stated.direction in self._list_directions(figure) for figure in figures)
+        return any(number.magnitude == stated.magnitude for number in self.question_numbers)
 
     def _is_label(self, stated: StatedNumber) -> bool:
         """Whether a number without a unit is a year of the results, or part of a name such as "Nasdaq-100"."""
@@ -99,13 +98,13 @@ class Evidence:
     def _list_directions(self, figure: Figure) -> set[Direction]:
         """Return the directions in which figure can be stated. A positive figure can be the size of a fall."""
         assert isinstance(figure.value, Decimal)
-        worded = {number.direction for number in self.worded_numbers if _has_magnitude(figure, number)}
+        worded_directions = {number.direction for number in self.worded_numbers if _has_magnitude(figure, number)}
         if figure.value < 0:
             # The analysis can state a negative figure as a size: "1 purchase ($608)".
-            return {"down", "none"} if "none" in worded else {"down"}
+            return {"down", "none"} if "none" in worded_directions else {"down"}
         if figure.kind in ("quantity", "number") or figure.value == 0:
             return {"up", "down", "none"}
-        return worded if worded == {"down"} else worded | {"up", "none"}
+        return {"down"} if worded_directions == {"down"} else worded_directions | {"up", "none"}
 
 
 def _has_magnitude(figure: Figure, stated: StatedNumber) -> bool:

@@ -10,6 +10,7 @@ from plainstake.brokers.selectors import LinkedAccount
 ACCOUNT_KIND = r"roth|ira|401\(?k\)?|403\(?b\)?|hsa|rollover"
 # These name an account only before the word "account": "my retirement" is a goal, "my individual stocks" are holdings.
 ACCOUNT_ADJECTIVE = r"taxable|retirement|individual|joint"
+NOUN_START_PATTERN = re.compile(r"(?!doing|performing|worth|is|in|this|today|have|and|do)\w")
 GENERIC_WORDS = frozenset({"account", "portfolio", "my", "the", "and", "of", "cash", "investments", "stocks", "money"})
 
 
@@ -59,15 +60,19 @@ def _find_description(text: str, accounts: Sequence[LinkedAccount]) -> AccountMa
     pattern = rf"\b(?:my|our|the|in|at) (?P<name>(?:(?:{word})(?!\w) ?)+)(?P<noun>account\b|acct\b)?"
     for match in re.finditer(pattern, text, re.IGNORECASE):
         name = match["name"].strip()
-        is_followed_by_word = re.match(
-            r"(?!doing|performing|worth|is|in|this|today|have|and|do)\w", text[match.end() :]
-        )
-        if match["noun"] or re.search(rf"\b(?:{ACCOUNT_KIND})", name, re.IGNORECASE) or not is_followed_by_word:
-            candidates = _list_candidates(name, accounts)
-            is_every_account = len(candidates) == len(accounts) > 1
-            if not is_every_account and (match["noun"] or name.lower() != "retirement"):
-                return AccountMatch(name, match.start("name"), match.start() + len(match[0].rstrip()), candidates)
+        candidates = _list_candidates(name, accounts)
+        is_every_account = len(candidates) == len(accounts) > 1
+        if _is_account_phrase(match) and not is_every_account:
+            return AccountMatch(name, match.start("name"), match.start() + len(match[0].rstrip()), candidates)
     return None
+
+
+def _is_account_phrase(match: re.Match[str]) -> bool:
+    """Without "account" or a kind of account, a name counts only where it qualifies no other noun."""
+    name = match["name"].strip().lower()
+    if match["noun"] or re.search(rf"\b(?:{ACCOUNT_KIND})", name):
+        return True
+    return name != "retirement" and not NOUN_START_PATTERN.match(match.string, match.end())
 
 
 def _list_candidates(name: str, accounts: Sequence[LinkedAccount]) -> list[LinkedAccount]:

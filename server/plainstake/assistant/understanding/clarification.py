@@ -53,6 +53,14 @@ def ask_for_intent(mentions: Mentions, ranked_intents: Sequence[Intent]) -> Anal
     )
 
 
+def ask_for_first_question() -> AnalysisResult:
+    return _build_result(
+        "There’s no earlier answer here to explain. You could start with one of these.",
+        "It refers to an earlier answer, and I found none.",
+        [PORTFOLIO_QUESTIONS[intent] for intent in (Intent.DAILY_MOVERS, Intent.PERFORMANCE, Intent.CONCENTRATION)],
+    )
+
+
 def ask_for_account(mentions: Mentions, vocabulary: UserVocabulary) -> AnalysisResult:
     """Offer the same question for each account that it could mean."""
     assert mentions.account is not None

@@ -81,7 +81,7 @@ class IntentClassifier:
 
 
 def _build_vectorizer() -> Any:
-    def flag_presence(analyzer: Callable[[str], list[str]]) -> Any:
+    def build_presence_vectorizer(analyzer: Callable[[str], list[str]]) -> Any:
         # Not normalized, so that a decisive word counts as much in a long question as in a short one.
         return CountVectorizer(analyzer=analyzer, binary=True)
 
@@ -93,9 +93,9 @@ def _build_vectorizer() -> Any:
         "words": (TfidfVectorizer(analyzer=features.list_words_and_bigrams), 1.0),
         "nearby_pairs": (TfidfVectorizer(analyzer=features.list_nearby_pairs), 0.7),
         "class_pairs": (TfidfVectorizer(analyzer=features.list_class_pairs), 1.0),
-        "stems": (flag_presence(features.list_stems), 0.25),
-        "classes": (flag_presence(features.list_word_classes), 0.4),
-        "mention_kinds": (flag_presence(features.list_mention_kinds), 0.25),
+        "stems": (build_presence_vectorizer(features.list_stems), 0.25),
+        "classes": (build_presence_vectorizer(features.list_word_classes), 0.4),
+        "mention_kinds": (build_presence_vectorizer(features.list_mention_kinds), 0.25),
     }
     return FeatureUnion(
         [(name, vectorizer) for name, (vectorizer, _) in weighted_vectorizers.items()],

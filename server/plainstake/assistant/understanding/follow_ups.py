@@ -5,23 +5,28 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
+from plainstake.assistant.understanding.clarification import SYMBOL_QUESTIONS
+from plainstake.assistant.understanding.classifier import Prediction
 from plainstake.assistant.understanding.mentions import Mentions
 from plainstake.assistant.understanding.requests import (
     GENERAL_INTENTS,
     INTENTS_BY_FIXED_PERIOD,
+    SUBJECT_REQUIRING_INTENTS,
     TIMELESS_INTENTS,
     build_request,
     fit_intent_to_period,
 )
 from plainstake.assistant.understanding.sizes import Size, find_size
 
+MAX_DETAIL_WORD_COUNT = 5
+MIN_OFF_TOPIC_SCORE = 0.3
 CONNECTIVE_PATTERN = re.compile(
-    r"(?:(?:ok|okay|so|hmm|now|cool|thanks|but)\W+)*(?:and|n|(?:what|how|wat) ?a?bout|same|also|wbu)\b", re.IGNORECASE
+    r"(?:(?:ok|okay|so|hmm|now|cool|thanks|but)\W+)*(?:and|(?:what|how) ?a?bout|same|also)\b", re.IGNORECASE
 )
 FILLER_TEXT = (
-    "a about again also an and at bout but compared cool do during for hmm how i if in instead is it just me my n now "
-    "of ok okay on one only over please question same since so far stock that thanks the then thing to versus vs "
-    "wat wbu what with s account past last"
+    "a about account actually again also an and as at but compared cool do during far for hmm how i if in instead is "
+    "it just last me mean meant my no nope not now of ok okay on one only oops over past please pls question s same "
+    "since so sorry stock thanks that the then thing to too versus vs wait well what with"
 )
 FILLER_WORDS = frozenset(FILLER_TEXT.split())
 SIZE_PATTERN = re.compile(r"[\d$€£%.,]+k?|\b(?:half|all|third|quarter|shares?|percent|dollars|sold|bought|sell|buy)\b")
@@ -33,13 +38,16 @@ PRONOUN_PATTERN = re.compile(
     re.IGNORECASE,
 )
 COMPARISON_PATTERN = re.compile(r"\b(?:vs|versus|compared?|than|against|overlap)\b", re.IGNORECASE)
-REASON_PATTERN = re.compile(r"(?:but )?(?:why|how come|how so)(?: is that| though)?\W*", re.IGNORECASE)
+NEGATION_PATTERN = re.compile(r"\bnot\b", re.IGNORECASE)
 DEFINITION_WORDS = r"\b(?:what'?s|what|about|and|is|are|does|means?|define|explain|an?|the)\b"
 OWN_FIGURE_PATTERN = re.compile(r"(?:and |so |ok )?(?:(?:what|how)(?: about|'?s| is) )?mine\W*", re.IGNORECASE)
 WHOLE_PORTFOLIO_PATTERN = re.compile(
     r"\b(?:portfolio|holdings|stocks|positions|investments|companies|funds|everything|anything|overall|which|any of)\b",
     re.IGNORECASE,
 )
+# "When are earnings?" is about the holding under discussion, and "when are my earnings?" is not.
+OPTIONAL_SUBJECT_INTENTS = frozenset({Intent.EARNINGS, Intent.DIVIDENDS, Intent.RISK})
+OTHER_SUBJECT_PATTERN = re.compile(r"\b(?:i|im|me|my|we|our|whos?|any|market|s&p|crash|recession)\b", re.IGNORECASE)
 # What answers the same question about one symbol, where the earlier intent takes none.
 SYMBOL_INTENTS_BY_INTENT = {
     Intent.PORTFOLIO_SUMMARY: Intent.HOLDING_POSITION,
@@ -61,8 +69,6 @@ def has_connective(mentions: Mentions) -> bool:
 
 def is_fragment(mentions: Mentions) -> bool:
     """Whether the text only names another symbol, period, account or size: "and this year?", "what about 20%?"."""
-    if REASON_PATTERN.fullmatch(mentions.text):
-        return True
     remaining_text = mentions.remaining_text
     has_size = has_connective(mentions) and SIZE_PATTERN.search(remaining_text) is not None
     words = re.findall(r"\w+", SIZE_PATTERN.sub(" ", remaining_text) if has_size else remaining_text)
@@ -71,18 +77,37 @@ def is_fragment(mentions: Mentions) -> bool:
     return bool(has_mention) and FILLER_WORDS.issuperset(words) and not is_own_question
 
 
+def is_another_detail(mentions: Mentions, prediction: Prediction, antecedent: Antecedent) -> bool:
+    """Whether the text repeats the earlier question for another sector, rank or term: "what about healthcare?"."""
+    if not has_connective(mentions) or len(mentions.remaining_text.split()) > MAX_DETAIL_WORD_COUNT:
+        return False
+    if antecedent.request.intent == Intent.DEFINITION and " my " not in mentions.text:
+        return True
+    if prediction.intent == Intent.UNSUPPORTED:
+        return prediction.score < MIN_OFF_TOPIC_SCORE
+    return prediction.intent == Intent.DEFINITION or not prediction.is_confident
+
+
+def is_subject_omitted(mentions: Mentions, intent: Intent) -> bool:
+    """Whether the text asks about one holding without naming it."""
+    if mentions.has_subject or WHOLE_PORTFOLIO_PATTERN.search(mentions.text):
+        return False
+    if intent in SUBJECT_REQUIRING_INTENTS or (has_connective(mentions) and intent in SYMBOL_QUESTIONS):
+        return True
+    return intent in OPTIONAL_SUBJECT_INTENTS and not OTHER_SUBJECT_PATTERN.search(mentions.masked_text)
+
+
 def continue_request(previous: AnalysisRequest, mentions: Mentions) -> AnalysisRequest:
     """Return previous with the parts that mentions names replaced."""
     intent = _choose_continued_intent(previous, mentions)
     named = build_request(intent, mentions)
     subject = named if mentions.has_subject else previous
     size = _continue_size(previous, named, mentions)
-    is_comparison = COMPARISON_PATTERN.search(mentions.text) is not None
     request = AnalysisRequest(
         intent=intent,
         text=mentions.text,
         previous_text=previous.previous_text or previous.text,
-        symbols=tuple(dict.fromkeys(previous.symbols + named.symbols)) if is_comparison else subject.symbols,
+        symbols=_continue_symbols(previous, mentions),
         holding_reference=subject.holding_reference,
         period=None if intent in TIMELESS_INTENTS else mentions.period or previous.period,
         account_id=named.account_id or previous.account_id,
@@ -105,6 +130,16 @@ def replace_pronoun(mentions: Mentions, antecedent: Antecedent) -> str:
         return text
     symbols = " and ".join(f"${symbol}" for symbol in antecedent.symbols)
     return PRONOUN_PATTERN.sub(lambda _: symbols, text, count=1)
+
+
+def _continue_symbols(previous: AnalysisRequest, mentions: Mentions) -> tuple[str, ...]:
+    new_symbols = tuple(symbol for symbol in mentions.symbols if symbol not in previous.symbols)
+    if COMPARISON_PATTERN.search(mentions.text):
+        return previous.symbols + new_symbols
+    # "Not Apple, Tesla" rejects the earlier symbol.
+    if new_symbols and NEGATION_PATTERN.search(mentions.text):
+        return new_symbols
+    return mentions.symbols if mentions.has_subject else previous.symbols
 
 
 def _continue_size(previous: AnalysisRequest, named: AnalysisRequest, mentions: Mentions) -> Size:

@@ -5,16 +5,16 @@ from dataclasses import dataclass, replace
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
 from plainstake.assistant.analyses.results import AnalysisResult
 from plainstake.assistant.understanding import clarification, follow_ups
+from plainstake.assistant.understanding.abbreviations import expand_abbreviations
 from plainstake.assistant.understanding.accounts import list_account_ids
 from plainstake.assistant.understanding.classifier import IntentClassifier
 from plainstake.assistant.understanding.follow_ups import Antecedent
 from plainstake.assistant.understanding.mentions import Mentions, find_mentions
-from plainstake.assistant.understanding.requests import GENERAL_INTENTS, SUBJECT_REQUIRING_INTENTS, build_request
+from plainstake.assistant.understanding.requests import GENERAL_INTENTS, build_request
 from plainstake.assistant.understanding.splitting import MAX_QUESTION_COUNT, split_questions, split_topics
 from plainstake.assistant.understanding.unknown_names import ask_about_unknown_name
 from plainstake.assistant.understanding.vocabulary import UserVocabulary
 
-MAX_FRAGMENT_WORD_COUNT = 5
 MIN_TOPIC_SCORE = 0.5
 # The intents that a noun can name, as in "my dividends and fees".
 TOPIC_INTENTS = frozenset(
@@ -42,9 +42,11 @@ class Interpreter:
 
     def interpret_message(self, text: str, antecedent: Antecedent | None) -> list[Interpretation]:
         """Return one interpretation for each thing that text asks."""
+        text = expand_abbreviations(text)
         questions = split_questions(text)
         requests = self._interpret_separately(questions, antecedent) if len(questions) > 1 else []
-        if requests := requests or self._interpret_topics(text):
+        requests = requests or self._interpret_topics(text)
+        if requests:
             return [*requests]
         return self._repeat_for_each_account(self.interpret_question(text, antecedent))
 
@@ -56,7 +58,7 @@ class Interpreter:
             return unknown_name_result
         interpretation = self._classify(mentions, antecedent)
         needs_account = isinstance(interpretation, AnalysisRequest) and interpretation.intent not in GENERAL_INTENTS
-        if needs_account and mentions.account and mentions.account.account_id is None:
+        if needs_account and mentions.has_unresolved_account:
             return clarification.ask_for_account(mentions, self.vocabulary)
         return interpretation
 
@@ -82,8 +84,10 @@ class Interpreter:
 
     def _interpret_topics(self, text: str) -> list[AnalysisRequest]:
         """Return two requests for "the price target and earnings date for NVDA", and none for a single topic."""
-        mentions = find_mentions(text, self.vocabulary) if " and " in text else None
-        if mentions is None or (mentions.account and mentions.account.account_id is None):
+        if " and " not in text:
+            return []
+        mentions = find_mentions(text, self.vocabulary)
+        if mentions.has_unresolved_account:
             return []
         predictions = [self.classifier.predict_intent(topic) for topic in split_topics(mentions.masked_text)]
         intents = [prediction.intent for prediction in predictions if prediction.score >= MIN_TOPIC_SCORE]
@@ -95,11 +99,8 @@ class Interpreter:
         if antecedent and follow_ups.is_fragment(mentions):
             return follow_ups.continue_request(antecedent.request, mentions)
         prediction = self.classifier.predict_intent(mentions.masked_text)
-        is_short = len(mentions.remaining_text.split()) <= MAX_FRAGMENT_WORD_COUNT
-        if antecedent and is_short and follow_ups.has_connective(mentions):
-            is_another_term = antecedent.request.intent == Intent.DEFINITION and " my " not in mentions.text
-            if is_another_term or not prediction.is_confident or prediction.intent in GENERAL_INTENTS:
-                return follow_ups.continue_request(antecedent.request, mentions)
+        if antecedent and follow_ups.is_another_detail(mentions, prediction, antecedent):
+            return follow_ups.continue_request(antecedent.request, mentions)
         if not prediction.is_confident:
             return clarification.ask_for_intent(mentions, prediction.intents)
         request = build_request(prediction.intent, mentions)
@@ -116,11 +117,8 @@ class Interpreter:
 
     def _inherit_subject(self, request: AnalysisRequest, mentions: Mentions, antecedent: Antecedent) -> AnalysisRequest:
         """Apply a question such as "and the dividend?" or "should I sell?" to the holding under discussion."""
-        is_continuation = request.intent in SUBJECT_REQUIRING_INTENTS or (
-            follow_ups.has_connective(mentions) and request.intent in clarification.SYMBOL_QUESTIONS
-        )
-        has_own_subject = mentions.has_subject or follow_ups.WHOLE_PORTFOLIO_PATTERN.search(mentions.text)
         # An unknown word can be the name of a company that is not in the catalog.
-        if not is_continuation or has_own_subject or self.classifier.list_unknown_words(mentions.masked_text):
+        has_unknown_word = bool(self.classifier.list_unknown_words(mentions.masked_text))
+        if has_unknown_word or not follow_ups.is_subject_omitted(mentions, request.intent):
             return request
         return replace(request, symbols=antecedent.symbols, holding_reference=antecedent.request.holding_reference)

@@ -9,11 +9,20 @@ from plainstake.assistant.analyses.requests import HoldingReference, RequestedPe
 from plainstake.assistant.understanding.accounts import AccountMatch, find_account
 from plainstake.assistant.understanding.periods import find_period
 from plainstake.assistant.understanding.vocabulary import UserVocabulary
-from plainstake.market_data.symbol_finder import find_symbols
+from plainstake.market_data.symbol_finder import SymbolMatch, find_symbols
 
 SYMBOL_PLACEHOLDER = "TICKER"
+BENCHMARK_PLACEHOLDER = "S&P 500"
 MAX_SYMBOL_COUNT = 5
 BENCHMARK_PATTERN = re.compile(r"\b(?:s ?(?:&|and|n) ?p(?: ?500)?|sp ?500|spx)\b", re.IGNORECASE)
+INDEX_FUND_SYMBOLS = frozenset({"SPY", "VOO", "IVV", "QQQ", "VTI"})
+# Ends where the symbol starts, in "am I beating SPY" and "what if I had just bought VOO".
+OWN_COMPARISON_PATTERN = re.compile(
+    r"\b(?:i|me|my|we|our)\b.*\b(?:beat(?:ing|en)?|(?:out|under)perform\w*|(?:better|worse) than|vs\.?|versus|against"
+    r"|compared? (?:to|with)|behind|ahead of|up with|off (?:just )?(?:buying|holding|with|in)"
+    r"|(?:had|have|d) just (?:bought|held)) (?:the )?$",
+    re.IGNORECASE,
+)
 HOLDING_NOUN = (
     r"(?:(?:single|performing|individual) )?(?:position|holding|stock|investment|one|name|stake|bet|performer)"
 )
@@ -47,6 +56,10 @@ class Mentions:
     def has_subject(self) -> bool:
         return bool(self.symbols or self.holding_reference)
 
+    @property
+    def has_unresolved_account(self) -> bool:
+        return self.account is not None and self.account.account_id is None
+
 
 def normalize_text(text: str) -> str:
     return " ".join(text.replace("’", "'").split())
@@ -55,21 +68,17 @@ def normalize_text(text: str) -> str:
 def find_mentions(text: str, vocabulary: UserVocabulary) -> Mentions:
     text = normalize_text(text)
     account = find_account(text, vocabulary.accounts)
-    analyst_firm = find_analyst_firm(text)
-    masks = [
-        *((*match.span(), "S&P 500") for match in BENCHMARK_PATTERN.finditer(text) if not _is_fund_name(text, match)),
-        *_find_names(text, vocabulary.basket_names, "basket", "basket"),
-        *_find_names(text, vocabulary.goal_names, "goal", "savings goal"),
-        *([(account.start, account.end, "roth")] if account else []),
-        *([(*analyst_firm.span(), "analysts")] if analyst_firm else []),
-    ]
+    masks = _list_name_masks(text, account, vocabulary)
     symbol_matches = [
         match
         for match in find_symbols(text, vocabulary.holding_names)
         if not any(start <= match.start and match.end <= end for start, end, _ in masks)
     ]
-    masks += [(match.start, match.end, SYMBOL_PLACEHOLDER) for match in symbol_matches]
     reference, reference_span = _find_reference(text)
+    if len(symbol_matches) == 1 and reference is None and _is_used_as_benchmark(text, symbol_matches[0]):
+        index_fund = symbol_matches.pop()
+        masks.append((index_fund.start, index_fund.end, BENCHMARK_PLACEHOLDER))
+    masks += [(match.start, match.end, SYMBOL_PLACEHOLDER) for match in symbol_matches]
     period_match = find_period(text, vocabulary.today)
     spans = [reference_span, *((start, end) for start, end, _ in masks)]
     spans += [(period_match.start, period_match.end)] if period_match else []
@@ -84,19 +93,37 @@ def find_mentions(text: str, vocabulary: UserVocabulary) -> Mentions:
     )
 
 
+def _list_name_masks(text: str, account: AccountMatch | None, vocabulary: UserVocabulary) -> list[Replacement]:
+    """Return a replacement for each name that must not be read as a symbol."""
+    benchmark_matches = [match for match in BENCHMARK_PATTERN.finditer(text) if not _is_fund_name(text, match)]
+    masks = [(*match.span(), BENCHMARK_PLACEHOLDER) for match in benchmark_matches]
+    masks += _find_names(text, vocabulary.basket_names, "basket", "basket")
+    masks += _find_names(text, vocabulary.goal_names, "goal", "savings goal")
+    if account:
+        masks.append((account.start, account.end, "roth"))
+    if analyst_firm := find_analyst_firm(text):
+        masks.append((*analyst_firm.span(), "analysts"))
+    return masks
+
+
+def _is_used_as_benchmark(text: str, match: SymbolMatch) -> bool:
+    return match.symbol in INDEX_FUND_SYMBOLS and OWN_COMPARISON_PATTERN.search(text[: match.start]) is not None
+
+
 def _is_fund_name(text: str, benchmark_match: re.Match[str]) -> bool:
     return text[: benchmark_match.start()].lower().endswith(("vanguard ", "spdr "))
 
 
 def _find_names(text: str, names: Iterable[str], noun: str, replacement: str) -> list[Replacement]:
+    matches = [re.search(_build_name_pattern(normalize_text(name), noun), text, re.IGNORECASE) for name in names]
+    return [(*match.span(), replacement) for match in matches if match]
+
+
+def _build_name_pattern(name: str, noun: str) -> str:
     """A name of one word counts only after "my" and before the end of a clause, since it can be an ordinary word."""
-    patterns = [
-        rf"(?<!\w){re.escape(name)}(?: {noun})?(?!\w)"
-        if " " in name
-        else rf"(?<=my ){re.escape(name)}(?: {noun}\b|(?= doing| going| coming| on track|\?|$))"
-        for name in map(normalize_text, names)
-    ]
-    return [(*match.span(), replacement) for pattern in patterns if (match := re.search(pattern, text, re.IGNORECASE))]
+    if " " in name:
+        return rf"(?<!\w){re.escape(name)}(?: {noun})?(?!\w)"
+    return rf"(?<=my ){re.escape(name)}(?: {noun}\b|(?= doing| going| coming| on track|\?|$))"
 
 
 def _find_reference(text: str) -> tuple[HoldingReference | None, tuple[int, int]]:

@@ -16,10 +16,20 @@ ONE_DAY = timedelta(days=1)
 MONTHS_PER_QUARTER = 3
 MONTH_ABBREVIATIONS = [name.lower() for name in calendar.month_abbr]
 WEEKDAY_NAMES = [name.lower() for name in calendar.day_name]
-UNITS_BY_INITIAL = {"d": "day", "w": "week", "m": "month", "q": "quarter", "y": "year"}
-STANDARD_CODES_BY_LENGTH = {"1D": "1D", "7D": "1W", "1W": "1W", "30D": "1M", "4W": "1M", "1M": "1M"} | dict.fromkeys(
-    ["365D", "52W", "12M", "4Q", "1Y"], "1Y"
-)
+DURATIONS_BY_UNIT = {
+    "day": relativedelta(days=1),
+    "week": relativedelta(weeks=1),
+    "month": relativedelta(months=1),
+    "quarter": relativedelta(months=MONTHS_PER_QUARTER),
+    "year": relativedelta(years=1),
+}
+UNITS_BY_INITIAL = {unit[0]: unit for unit in DURATIONS_BY_UNIT}
+STANDARD_CODES_BY_LENGTH = {
+    "1D": "1D",
+    **dict.fromkeys(["7D", "1W"], "1W"),
+    **dict.fromkeys(["30D", "4W", "1M"], "1M"),
+    **dict.fromkeys(["365D", "52W", "12M", "4Q", "1Y"], "1Y"),
+}
 
 MONTH = (
     r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?"
@@ -75,10 +85,13 @@ def _parse_calendar_date(text: str, today: date) -> tuple[date, date, str]:
         return date(int(text), 1, 1), date(int(text), 12, 31), text
     month = MONTH_ABBREVIATIONS.index(month_name[0][:3].lower())
     day_of_month = int(re.sub(r"\D", "", day_number[0])) if day_number else 1
-    default_year = today.year - ((month, day_of_month) > (today.month, today.day))
+    is_later_in_year = (month, day_of_month) > (today.month, today.day)
+    default_year = today.year - 1 if is_later_in_year else today.year
     first_day = date(int(year[0]) if year else default_year, month, day_of_month)
-    name = f"{first_day:%B}{f' {day_of_month}' if day_number else ''}{f' {year[0]}' if year else ''}"
-    return first_day, first_day if day_number else first_day + relativedelta(day=31), name
+    year_suffix = f" {year[0]}" if year else ""
+    if day_number:
+        return first_day, first_day, f"{first_day:%B} {day_of_month}{year_suffix}"
+    return first_day, first_day + relativedelta(day=31), f"{first_day:%B}{year_suffix}"
 
 
 def _parse_date_range(match: re.Match[str], today: date) -> RequestedPeriod:
@@ -106,7 +119,7 @@ def _parse_single_date(match: re.Match[str], today: date) -> RequestedPeriod:
 def _parse_weekday(match: re.Match[str], today: date) -> RequestedPeriod:
     day = today + relativedelta(days=-6, weekday=WEEKDAY_NAMES.index(match["weekday"].lower()))
     if match["since"]:
-        return _create_dated_period(f"since {day:%A}", day - timedelta(weeks=day == today))
+        return _create_dated_period(f"since {day:%A}", day - timedelta(weeks=1) if day == today else day)
     return _create_dated_period(f"on {day:%A}", day, day)
 
 
@@ -126,7 +139,8 @@ def _create_quarter(start_date: date) -> RequestedPeriod:
 
 def _parse_numbered_quarter(match: re.Match[str], today: date) -> RequestedPeriod:
     month = (int(match["number"]) - 1) * MONTHS_PER_QUARTER + 1
-    return _create_quarter(date(int(match["year"] or today.year - (month > today.month)), month, 1))
+    default_year = today.year - 1 if month > today.month else today.year
+    return _create_quarter(date(int(match["year"] or default_year), month, 1))
 
 
 def _parse_relative_quarter(match: re.Match[str], today: date) -> RequestedPeriod:
@@ -141,14 +155,7 @@ def _parse_length(match: re.Match[str]) -> tuple[int, str, relativedelta]:
     if number < 1 or number != int(number):
         raise ValueError(f"count must be a positive integer, got {count_text}")
     count, unit = int(number), UNITS_BY_INITIAL[match["unit"][0].lower()]
-    unit_duration = {
-        "day": relativedelta(days=1),
-        "week": relativedelta(weeks=1),
-        "month": relativedelta(months=1),
-        "quarter": relativedelta(months=MONTHS_PER_QUARTER),
-        "year": relativedelta(years=1),
-    }[unit]
-    return count, unit, unit_duration * count
+    return count, unit, DURATIONS_BY_UNIT[unit] * count
 
 
 def _describe_length(count: int, unit: str) -> str:
@@ -202,8 +209,11 @@ PARSERS_BY_PATTERN: dict[str, PeriodParser | str] = {
     rf"(?P<date>{YEAR}|(?!may){MONTH})(?:'s)?(?= (?:returns?|performance|gains?|dividends|fees|trades|go))": (
         _parse_single_date
     ),
+    rf"(?:(?<=was )|(?<=about )|(?<=and ))(?P<date>{MONTH}(?: {YEAR})?|20[12]\d)(?= for| so| like|\W*$)": (
+        _parse_single_date
+    ),
     rf"ytd|year[ -]to[ -]date|this (?:calendar )?(?:year|yr)|(?:for|on) the year|the year so far|since new year'?s?"
-    rf"|(?:since|from) {BEGINNING} of (?:the|this) year|since the year (?:began|started)": "YTD",
+    rf"|(?:my|our) year|(?:since|from) {BEGINNING} of (?:the|this) year|since the year (?:began|started)": "YTD",
     r"(?:the )?(?:next|coming) " + rf"(?P<count>{COUNT}) (?P<unit>{UNIT})": _parse_coming_length,
     r"next week": _parse_next_week,
     r"next month": _parse_next_month,

@@ -19,15 +19,16 @@ SCALED_NUMBER = rf"(?P<number>{NUMBER}|\ba(?= grand))(?: ?(?P<multiplier>{'|'.jo
 # A number after one of these words is a price or a target weight, not a size.
 NOT_A_LEVEL = "".join(rf"(?<!\b{word} )" for word in ("at", "to", "below", "above", "under", "over", "hits", "limit"))
 QUANTITY_PATTERNS = [rf"{SCALED_NUMBER} (?:more |extra )?(?:shares?|units?|shs?)\b"]
+CURRENCY_WORD = r"dollars?|bucks|euros?|pounds|quid|yen|francs?|rupees?|usd|eur|gbp|jpy|chf|cad|aud|inr"
 AMOUNT_PATTERNS = [
-    rf"{NOT_A_LEVEL}[$€£] ?{SCALED_NUMBER}",
-    rf"{NOT_A_LEVEL}{SCALED_NUMBER} ?(?:[$€£]|(?:dollars?|bucks|usd|euros?|eur|pounds|worth)\b)",
+    rf"{NOT_A_LEVEL}[$€£¥₹] ?{SCALED_NUMBER}",
+    rf"{NOT_A_LEVEL}{SCALED_NUMBER} ?(?:[$€£¥₹]|(?:{CURRENCY_WORD}|worth)\b)",
     rf"{SCALED_NUMBER} (?:more )?(?:in|into)\b",
     rf"\b(?:invest|invested|save|saved|put) (?:another )?{SCALED_NUMBER}",
     rf"{SCALED_NUMBER} (?:a|per|each|every) month",
-    rf"{NOT_A_LEVEL}(?<![$€£])(?P<number>{NUMBER}|\ba) ?(?P<multiplier>k|grand)\b",
+    rf"{NOT_A_LEVEL}(?<![$€£¥₹])(?P<number>{NUMBER}|\ba) ?(?P<multiplier>k|grand)\b",
 ]
-BARE_QUANTITY_PATTERNS = [rf"{NOT_A_LEVEL}(?<![$€£\w]){SCALED_NUMBER}(?! ?(?:%|percent))"]
+BARE_QUANTITY_PATTERNS = [rf"{NOT_A_LEVEL}(?<![$€£¥₹\w]){SCALED_NUMBER}(?! ?(?:%|percent))"]
 # Neither "trim to 20%" nor "I'm down 30%" gives a size.
 PERCENT_PATTERN = re.compile(rf"(?<!\bto )(?<!m up )(?<!m down )(?P<number>{NUMBER}) ?(?:%|per ?cent\b|pct\b)")
 # "Trim it without selling everything" does not ask to sell everything.
@@ -79,5 +80,5 @@ def _find_number(patterns: list[str], text: str) -> Decimal | None:
     for pattern in patterns:
         if match := re.search(pattern, text):
             number = Decimal(1) if match["number"] == "a" else parse_number(match["number"])
-            return number * MULTIPLIERS.get(match["multiplier"], 1) or None
+            return number * MULTIPLIERS.get(match["multiplier"], 1) if number else None
     return None

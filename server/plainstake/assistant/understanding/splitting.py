@@ -11,8 +11,15 @@ QUESTION_START = (
     r"(?:what|whats|how|hows|why|when|whens|where|which|who|is|are|am|do|does|did|has|have|should|can|could|will|any"
     r"|tell|show|give|list|explain|let me|alert|notify|ping|send|set)\b"
 )
-BOUNDARY_PATTERN = re.compile(
-    rf"(?:(?<=[?;!.])\s+|\s*\n\s*|,?\s+(?:and|&|also|plus)\s+|,\s+)(?={QUESTION_START})", re.IGNORECASE
+AUXILIARY = r"(?:is|are|am|do|does|did|has|have|should)\b"
+MARKED_BOUNDARY = rf"(?:(?<=[?;!.])\s+|\s*\n\s*|,?\s+(?:and|&|also|plus)\s+|,\s+)(?={QUESTION_START})"
+# Without punctuation only the word order marks a new question: "when does apple report should i sell".
+UNMARKED_BOUNDARY = rf"\s+(?=(?:what|when|why|how)(?:'?s\b|(?: (?!i\b)\w+){{0,2}} {AUXILIARY})|(?:should|am) i\b)"
+BOUNDARY_PATTERN = re.compile(rf"{MARKED_BOUNDARY}|(?P<unmarked>{UNMARKED_BOUNDARY})", re.IGNORECASE)
+VERB_PATTERN = re.compile(rf"\b(?:{AUXILIARY}|(?:what|how|when)'?s\b)", re.IGNORECASE)
+# After one of these words the sentence goes on: "can you tell me what is down", "more than what the market did".
+CONTINUATION_PATTERN = re.compile(
+    r"\b(?:me|know|see|say|mean|or|out|than|of|on|about|by|at|to|for|in|with)$", re.IGNORECASE
 )
 
 
@@ -22,6 +29,8 @@ def split_questions(text: str) -> list[str]:
     start = 0
     for boundary in BOUNDARY_PATTERN.finditer(text):
         clause, rest = text[start : boundary.start()], text[boundary.end() :]
+        if boundary["unmarked"] and not _is_complete_sentence(clause):
+            continue
         if _is_question(clause) and _has_enough_words(rest) and len(questions) < MAX_QUESTION_COUNT - 1:
             questions.append(clause)
             start = boundary.end()
@@ -29,18 +38,23 @@ def split_questions(text: str) -> list[str]:
 
 
 def split_topics(masked_text: str) -> list[str]:
-    """Return the two sides of a single "and", each with the symbol that they share. Otherwise return none."""
-    sides = masked_text.split(" and ")
-    if len(sides) != 2:
+    """Return the two phrases that a single "and" joins, each with the symbol that they share. Otherwise return none."""
+    topics = masked_text.split(" and ")
+    if len(topics) != 2:
         return []
-    has_symbol = SYMBOL_PLACEHOLDER in masked_text
-    return [f"{side} {SYMBOL_PLACEHOLDER}" if has_symbol and SYMBOL_PLACEHOLDER not in side else side for side in sides]
+    if SYMBOL_PLACEHOLDER not in masked_text:
+        return topics
+    return [topic if SYMBOL_PLACEHOLDER in topic else f"{topic} {SYMBOL_PLACEHOLDER}" for topic in topics]
 
 
 def _is_question(clause: str) -> bool:
     has_question_start = re.search(rf"(?:^|[,.!] ){QUESTION_START}", clause, re.IGNORECASE) is not None
     is_condition = clause.lower().startswith("what if")
     return has_question_start and not is_condition and _has_enough_words(clause)
+
+
+def _is_complete_sentence(clause: str) -> bool:
+    return VERB_PATTERN.search(clause) is not None and CONTINUATION_PATTERN.search(clause) is None
 
 
 def _has_enough_words(clause: str) -> bool:

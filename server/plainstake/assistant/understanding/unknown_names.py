@@ -16,7 +16,9 @@ MAX_NAME_LENGTH = 40
 CASHTAG_PATTERN = re.compile(r"\$[A-Za-z]{1,5}\b")
 PROPER_NAME_PATTERN = re.compile(r"(?<=[\w,] )[A-Z][A-Za-z]+(?: [A-Z][A-Za-z]+){0,2}\b|^[A-Z]{3,5}\b")
 # A lower-case word is taken for a company only in these, and only where the examples have a symbol.
-COMPANY_INTENTS = SUBJECT_REQUIRING_INTENTS | {Intent.EARNINGS, Intent.DIVIDENDS}
+COMPANY_INTENTS = SUBJECT_REQUIRING_INTENTS | {Intent.EARNINGS, Intent.DIVIDENDS, Intent.DAILY_MOVERS, Intent.RISK}
+# After "a" or "my" and at the start of a question almost any word fits, so there one of these must follow it.
+COMPANY_NOUNS = frozenset({"stock", "shares", "earnings", "dividend", "price"})
 
 
 def ask_about_unknown_name(mentions: Mentions, classifier: IntentClassifier) -> AnalysisResult | None:
@@ -46,8 +48,8 @@ def _find_unknown_name(text: str, classifier: IntentClassifier) -> str | None:
 
 
 def _is_in_symbol_context(text: str, word: str, classifier: IntentClassifier) -> bool:
-    contexts = list_symbol_contexts(_mask_name(text, word))
-    return any(context in classifier.symbol_contexts and context[0] not in ("my", "<start>") for context in contexts)
+    known_contexts = classifier.symbol_contexts.intersection(list_symbol_contexts(_mask_name(text, word)))
+    return any(before not in ("a", "my", "<start>") or after in COMPANY_NOUNS for before, after in known_contexts)
 
 
 def _mask_name(text: str, name: str) -> str:

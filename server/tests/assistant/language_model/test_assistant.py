@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from plainstake.alerts.models import Alert
+from plainstake.assistant.analyses.requests import Intent
 from plainstake.assistant.built_in import BuiltInAssistant
 from plainstake.assistant.interface import EarlierTurn, Question
 from plainstake.assistant.language_model.assistant import MAX_TOOL_ROUND_COUNT, LanguageModelAssistant
@@ -59,7 +60,7 @@ def test_verified_text_is_sent_with_the_steps_and_sources_of_the_analysis(stream
     ],
     ids=["invented figure", "wrong sign", "cut stream", "overload"],
 )
-def test_faulty_reply_is_replaced_by_the_built_in_wording(stream_answer, get_built_in_text, last_reply):
+def test_invalid_reply_is_replaced_by_the_built_in_wording(stream_answer, get_built_in_text, last_reply):
     updates = stream_answer(CALL_MOVERS, last_reply)
 
     assert [update.text for update in updates] == ["", get_built_in_text()]
@@ -75,7 +76,7 @@ def test_question_without_an_analysis_is_answered_by_the_built_in_assistant(
 
 
 @pytest.mark.parametrize(
-    "faulty_call",
+    "invalid_call",
     [
         [build_call_chunk(0, "a", "daily_movers", '{"symbols": ["AA'), build_chunk("tool_calls")],
         request_tool("daily_movers", symbols="AAA"),
@@ -86,8 +87,8 @@ def test_question_without_an_analysis_is_answered_by_the_built_in_assistant(
     ],
     ids=["malformed JSON", "wrong type", "unknown symbol", "unknown period", "unknown account", "unknown tool"],
 )
-def test_model_can_correct_a_faulty_call(stream_answer, chat_server, faulty_call):
-    answer = stream_answer(faulty_call, CALL_MOVERS, reply_with_text(VERIFIABLE_TEXT))[-1]
+def test_model_can_correct_a_invalid_call(stream_answer, chat_server, invalid_call):
+    answer = stream_answer(invalid_call, CALL_MOVERS, reply_with_text(VERIFIABLE_TEXT))[-1]
 
     assert (list(get_tool_output(chat_server)), answer.text) == (["error"], VERIFIABLE_TEXT)
 
@@ -133,7 +134,9 @@ class TestModelThatObeysAHeadline:
 
 
 def test_model_receives_the_holdings_and_earlier_turns(stream_answer, chat_server):
-    stream_answer(503, earlier_turns=[EarlierTurn("what do I own", "Four holdings.", (), None)])
+    turn = EarlierTurn(question_text="what do I own", answer_text="Four holdings.", intent=Intent.PORTFOLIO_SUMMARY)
+
+    stream_answer(503, earlier_turns=[turn])
 
     system_text, *texts = [message["content"] for message in chat_server.request_bodies[0]["messages"]]
     assert '"AAA": "Alpha"' in system_text

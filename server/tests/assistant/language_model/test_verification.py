@@ -27,7 +27,7 @@ RESULT = AnalysisResultFactory(
 )
 
 
-def verify(text, question_text="why am I up?"):
+def verify_model_text(text, question_text="why am I up?"):
     return verify_text(text, question_text, [RESULT])
 
 
@@ -45,7 +45,7 @@ def verify(text, question_text="why am I up?"):
     ],
 )
 def test_figures_of_the_results_are_accepted(text):
-    assert verify(text) == [AnswerSentence(text, [])]
+    assert verify_model_text(text) == [AnswerSentence(text, [])]
 
 
 @pytest.mark.parametrize(
@@ -68,7 +68,7 @@ def test_figures_of_the_results_are_accepted(text):
 )
 def test_invented_figure_is_refused(text):
     with pytest.raises(VerificationError):
-        verify(text)
+        verify_model_text(text)
 
 
 @pytest.mark.parametrize(
@@ -85,7 +85,7 @@ def test_invented_figure_is_refused(text):
 )
 def test_wrong_sign_is_refused(text):
     with pytest.raises(VerificationError, match="wrong sign"):
-        verify(text)
+        verify_model_text(text)
 
 
 @pytest.mark.parametrize(
@@ -102,7 +102,7 @@ def test_wrong_sign_is_refused(text):
 )
 def test_text_outside_the_rules_of_an_answer_is_refused(text):
     with pytest.raises(VerificationError):
-        verify(text)
+        verify_model_text(text)
 
 
 def test_negative_figure_is_accepted_as_a_size_where_the_analysis_words_it_so():
@@ -112,11 +112,11 @@ def test_negative_figure_is_accepted_as_a_size_where_the_analysis_words_it_so():
 
 
 def test_figure_of_the_question_is_accepted():
-    assert len(verify("You asked about $500.", question_text="what if I add $500?")) == 1
+    assert len(verify_model_text("You asked about $500.", question_text="what if I add $500?")) == 1
 
 
 def test_markdown_is_removed_and_citations_are_attached():
-    assert verify("**Nvidia rose 2.4%.** There was news [1].") == [
+    assert verify_model_text("**Nvidia rose 2.4%.** There was news [1].") == [
         AnswerSentence("Nvidia rose 2.4%.", []),
         AnswerSentence("There was news.", [1]),
     ]

@@ -22,14 +22,21 @@ INDIVIDUAL_ACCOUNT = build_account("Individual", "brokerage", is_taxable=True)
 ROTH_ACCOUNT = build_account("Roth IRA", "roth_ira", is_taxable=False)
 VOCABULARY = UserVocabulary(
     today=date(2026, 6, 17),
-    holding_names={"NVDA": "Nvidia", "AAPL": "Apple", "MSFT": "Microsoft", "COST": "Costco", "ALL": "Allstate"},
+    holding_names={
+        "NVDA": "Nvidia",
+        "AAPL": "Apple",
+        "MSFT": "Microsoft",
+        "COST": "Costco",
+        "ALL": "Allstate",
+        "VOO": "Vanguard S&P 500 ETF",
+    },
     accounts=[INDIVIDUAL_ACCOUNT, ROTH_ACCOUNT],
     basket_names=["Clean Power"],
     goal_names=["Lake cabin"],
 )
 
 
-def interpret(*texts, vocabulary=VOCABULARY):
+def interpret_conversation(*texts, vocabulary=VOCABULARY):
     """Return the interpretations of the last of texts, each of which follows up the one before."""
     antecedent = None
     for text in texts:
@@ -38,7 +45,7 @@ def interpret(*texts, vocabulary=VOCABULARY):
     return interpretations
 
 
-def summarize(requests):
+def list_intents_and_symbols(requests):
     return [(request.intent, *request.symbols) for request in requests]
 
 
@@ -63,10 +70,18 @@ def summarize(requests):
         ("how is my lake cabin coming along", ("goal_progress",)),
         ("I’m nervous. The news looks bad. How risky is my portfolio?", ("risk",)),
         ("what moved today and why", ("daily_movers",)),
+        ("can you tell me what is down today", ("daily_movers",)),
+        ("how far behind am i on my goal", ("goal_progress",)),
+        ("what % is nvda", ("concentration", "NVDA")),
+        ("did i loose money last month", ("performance",)),
+        ("am i doing better than voo", ("performance",)),
+        ("is apple doing better than voo", ("ticker_research", "AAPL", "VOO")),
+        ("cancel my apple alert at 200", ("unsupported", "AAPL")),
+        ("dont sell my apple", ("unsupported", "AAPL")),
     ],
 )
 def test_question_gets_one_intent_and_its_symbols(text, expected):
-    assert summarize(interpret(text)) == [expected]
+    assert list_intents_and_symbols(interpret_conversation(text)) == [expected]
 
 
 @pytest.mark.parametrize(
@@ -74,15 +89,15 @@ def test_question_gets_one_intent_and_its_symbols(text, expected):
     [("Should I trim my largest position?", "largest"), ("should I dump my biggest loser", "worst")],
 )
 def test_holding_is_referred_to_by_rank(text, expected_reference):
-    assert interpret(text)[0].holding_reference == expected_reference
+    assert interpret_conversation(text)[0].holding_reference == expected_reference
 
 
 def test_benchmark_name_is_not_a_size():
-    assert interpret("what if the S&P 500 drops 15%")[0].fraction == Decimal("0.15")
+    assert interpret_conversation("what if the S&P 500 drops 15%")[0].fraction == Decimal("0.15")
 
 
 def test_time_of_a_recap_is_not_a_period():
-    assert interpret("send me a recap on monday at 8am")[0].period is None
+    assert interpret_conversation("send me a recap on monday at 8am")[0].period is None
 
 
 @pytest.mark.parametrize(
@@ -95,17 +110,17 @@ def test_time_of_a_recap_is_not_a_period():
     ],
 )
 def test_account_is_found_by_name(text, expected_account_id):
-    assert interpret(text)[0].account_id == expected_account_id
+    assert interpret_conversation(text)[0].account_id == expected_account_id
 
 
 def test_question_about_two_accounts_is_answered_for_each():
-    requests = interpret("is my roth doing better than my individual account")
+    requests = interpret_conversation("is my roth doing better than my individual account")
 
     assert [request.account_id for request in requests] == [ROTH_ACCOUNT.id, INDIVIDUAL_ACCOUNT.id]
 
 
 def test_unknown_account_is_asked_about():
-    [result] = interpret("how much is in my 401k")
+    [result] = interpret_conversation("how much is in my 401k")
 
     assert result.follow_ups == ["how much is in my Individual account", "how much is in my Roth IRA account"]
 
@@ -113,18 +128,23 @@ def test_unknown_account_is_asked_about():
 def test_choice_between_accounts_of_one_name_selects_one():
     other_roth_account = build_account("Roth IRA", "roth_ira", is_taxable=False, broker_name="Cedar")
     vocabulary = replace(VOCABULARY, accounts=[*VOCABULARY.accounts, other_roth_account])
-    [result] = interpret("how much is in my roth", vocabulary=vocabulary)
+    [result] = interpret_conversation("how much is in my roth", vocabulary=vocabulary)
 
-    account_ids = [interpret(choice, vocabulary=vocabulary)[0].account_id for choice in result.follow_ups]
+    account_ids = [interpret_conversation(choice, vocabulary=vocabulary)[0].account_id for choice in result.follow_ups]
 
     assert account_ids == [ROTH_ACCOUNT.id, other_roth_account.id]
 
 
 @pytest.mark.parametrize("name", ["Zorbex", "zorbex", "$ZRBX"])
 def test_unknown_company_is_not_answered_for_the_portfolio(name):
-    [result] = interpret(f"when does {name} report")
+    [result] = interpret_conversation(f"when does {name} report")
 
     assert result.sentences[0].startswith(f"I couldn’t find a company or fund called “{name}”.")
+
+
+@pytest.mark.parametrize("text", ["why is zorbex down today", "how risky is zorbex", "zorbex earnings"])
+def test_unknown_company_in_lower_case_is_asked_about(text):
+    assert interpret_conversation(text)[0].intent == "clarification"
 
 
 @pytest.mark.parametrize(
@@ -141,24 +161,35 @@ def test_unknown_company_is_not_answered_for_the_portfolio(name):
         ("tell me about Costco", "and the dividend?", ("dividends", "COST")),
         ("tell me about Costco", "how does it compare to Apple?", ("ticker_research", "COST", "AAPL")),
         ("how many NVDA shares do I have", "should I sell?", ("holding_options", "NVDA")),
+        ("when does nvidia report", "wb apple", ("earnings", "AAPL")),
+        ("when does nvidia report", "apple too", ("earnings", "AAPL")),
+        ("when does nvidia report", "no i meant apple", ("earnings", "AAPL")),
+        ("when does nvidia report", "not nvidia, apple", ("earnings", "AAPL")),
+        ("tell me about Costco", "when are earnings", ("earnings", "COST")),
+        ("tell me about Costco", "when is my next dividend", ("dividends",)),
+        ("tell me about Costco", "what if the market falls 20%?", ("risk",)),
+        ("how many apple shares do i have", "how much did i pay", ("holding_position", "AAPL")),
+        ("what moved today", "what about bitcoin", ("unsupported",)),
         ("tell me about Costco", "am I diversified?", ("concentration",)),
         ("tell me about Costco", "what do analysts think of my holdings?", ("analyst_view",)),
     ],
 )
 def test_follow_up_is_completed_from_the_previous_question(previous_text, text, expected):
-    assert summarize(interpret(previous_text, text)) == [expected]
+    assert list_intents_and_symbols(interpret_conversation(previous_text, text)) == [expected]
 
 
 def test_chain_of_follow_ups_keeps_every_part():
-    [request] = interpret("how much have I made on nvidia in my roth", "and this year?", "what about apple")
+    [request] = interpret_conversation(
+        "how much have I made on nvidia in my roth", "and this year?", "what about apple"
+    )
 
     assert (request.symbols, request.period.code, request.account_id) == (("AAPL",), "YTD", ROTH_ACCOUNT.id)
     assert request.previous_text == "how much have I made on nvidia in my roth"
 
 
 def test_bare_number_in_a_follow_up_keeps_the_unit():
-    assert interpret("what if stocks fell 10 percent", "and if it's 40?")[0].fraction == Decimal("0.4")
-    assert interpret("what if I put $1000 in Costco", "what about 2500?")[0].amount == 2500
+    assert interpret_conversation("what if stocks fell 10 percent", "and if it's 40?")[0].fraction == Decimal("0.4")
+    assert interpret_conversation("what if I put $1000 in Costco", "what about 2500?")[0].amount == 2500
 
 
 @pytest.mark.parametrize(
@@ -166,21 +197,29 @@ def test_bare_number_in_a_follow_up_keeps_the_unit():
     [
         ("am I diversified and how risky is my portfolio", [("concentration",), ("risk",)]),
         ("Should I trim NVDA? When does it report?", [("holding_options", "NVDA"), ("earnings", "NVDA")]),
+        ("what moved today n am i diversified", [("daily_movers",), ("concentration",)]),
+        ("when does apple report should i sell it", [("earnings", "AAPL"), ("holding_options", "AAPL")]),
         ("price target and earnings date for Apple", [("analyst_view", "AAPL"), ("earnings", "AAPL")]),
     ],
 )
 def test_message_that_asks_two_things_gets_two_requests(text, expected):
-    assert summarize(interpret(text)) == expected
+    assert list_intents_and_symbols(interpret_conversation(text)) == expected
+
+
+def test_abbreviated_verb_gives_the_side_and_size_of_a_trade():
+    [request] = interpret_conversation("get me outta apple")
+
+    assert (request.side, request.fraction) == ("sell", 1)
 
 
 def test_two_alerts_in_one_message_are_one_request():
-    assert len(interpret("alert me if NVDA drops below 150 and alert me if AAPL goes above 300")) == 1
+    assert len(interpret_conversation("alert me if NVDA drops below 150 and alert me if AAPL goes above 300")) == 1
 
 
 def test_small_margin_offers_the_likeliest_questions(monkeypatch):
     monkeypatch.setattr("plainstake.assistant.understanding.classifier.MIN_MARGIN", 100)
 
-    [result] = interpret("when does apple report")
+    [result] = interpret_conversation("when does apple report")
 
     assert (result.intent, len(result.follow_ups)) == ("clarification", 3)
     assert result.follow_ups[0] == "When does AAPL report earnings?"

@@ -10,6 +10,7 @@ from plainstake.assistant.understanding.sizes import Size, find_side, find_size
     [
         ("what if i put $1,000 in", Size(amount=1000)),
         ("buy 1250,5 euros of", Size(amount=Decimal("1250.5"))),
+        ("buy 10000 yen of", Size(amount=10000)),
         ("put 2k into", Size(amount=2000)),
         ("invest 500", Size(amount=500)),
         ("buy ten shares at 60", Size(quantity=10)),
