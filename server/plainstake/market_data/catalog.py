@@ -1,7 +1,9 @@
 """An in-memory index of the instruments' symbols and names, rebuilt in each process when the catalog changes."""
 
 import re
+import sys
 import uuid
+from bisect import bisect_left, bisect_right
 from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -13,7 +15,7 @@ from django.db.models import F
 from plainstake.market_data.models import Instrument
 
 CATALOG_VERSION_KEY = "market_data:catalog_version"
-NON_ALPHANUMERIC_PATTERN = re.compile(r"[\W_]+")
+WORD_PATTERN = re.compile(r"[^\W_]+")
 
 
 @dataclass(frozen=True)
@@ -21,27 +23,55 @@ class CatalogEntry:
     symbol: str
     names: tuple[str, ...]
 
-    @cached_property
-    def name_keys(self) -> tuple[str, ...]:
-        return tuple({build_name_key(name) for name in (self.symbol, *self.names)})
 
-    @cached_property
-    def name_words(self) -> frozenset[str]:
-        return frozenset(NON_ALPHANUMERIC_PATTERN.split(" ".join(self.names).casefold()))
+class PrefixIndex:
+    """Sorted keys, each with the rank of its entry, which is that entry's index in Catalog.entries."""
+
+    def __init__(self, keys_and_ranks: Iterable[tuple[str, int]]) -> None:
+        items = sorted(set(keys_and_ranks))
+        self.keys = [key for key, _ in items]
+        self.ranks = [rank for _, rank in items]
+
+    def find_exact_ranks(self, key: str) -> set[int]:
+        return set(self.ranks[bisect_left(self.keys, key) : bisect_right(self.keys, key)])
+
+    def find_prefix_ranks(self, prefix: str) -> set[int]:
+        last_possible_key = prefix + chr(sys.maxunicode)
+        return set(self.ranks[bisect_left(self.keys, prefix) : bisect_right(self.keys, last_possible_key)])
 
 
 @dataclass(frozen=True)
 class Catalog:
-    """entries and symbols_by_name_key are in descending order of market capitalization."""
+    """entries and both mappings are in descending order of market capitalization."""
 
     entries: tuple[CatalogEntry, ...]
-    symbols: frozenset[str]
+    ranks_by_symbol: dict[str, int]
     symbols_by_name_key: dict[str, str]
+
+    @cached_property
+    def name_index(self) -> PrefixIndex:
+        """The keys of each entry's symbol and names."""
+        return PrefixIndex(
+            (build_name_key(name), rank)
+            for rank, entry in enumerate(self.entries)
+            for name in (entry.symbol, *entry.names)
+        )
+
+    @cached_property
+    def word_index(self) -> PrefixIndex:
+        """The words of each entry's names."""
+        return PrefixIndex(
+            (word, rank) for rank, entry in enumerate(self.entries) for word in split_words(" ".join(entry.names))
+        )
+
+
+def split_words(text: str) -> list[str]:
+    return WORD_PATTERN.findall(text.casefold())
 
 
 def build_name_key(name: str) -> str:
     """Return the form in which names are compared, so that "JP Morgan" equals "JPMorgan"."""
-    return NON_ALPHANUMERIC_PATTERN.sub("", name.casefold())
+    return "".join(split_words(name))
 
 
 def build_catalog(entries: Iterable[CatalogEntry]) -> Catalog:
@@ -52,7 +82,8 @@ def build_catalog(entries: Iterable[CatalogEntry]) -> Catalog:
         for name in entry.names:
             if name != entry.symbol:
                 symbols_by_name_key.setdefault(build_name_key(name), entry.symbol)
-    return Catalog(ordered_entries, frozenset(entry.symbol for entry in ordered_entries), symbols_by_name_key)
+    ranks_by_symbol = {entry.symbol: rank for rank, entry in enumerate(ordered_entries)}
+    return Catalog(ordered_entries, ranks_by_symbol, symbols_by_name_key)
 
 
 def get_catalog() -> Catalog:
@@ -76,7 +107,7 @@ def _get_catalog_version() -> uuid.UUID | None:
 def _load_profile_words(version: uuid.UUID) -> tuple[str, ...]:
     word_counts = Counter[str]()
     for texts in Instrument.objects.values_list("sector", "industry", "description"):
-        word_counts.update(NON_ALPHANUMERIC_PATTERN.split(" ".join(texts).casefold()))
+        word_counts.update(split_words(" ".join(texts)))
     return tuple(word for word, _ in word_counts.most_common() if word.isalpha())
 
 

@@ -1,4 +1,3 @@
-import re
 from dataclasses import dataclass
 from decimal import Decimal
 from functools import reduce
@@ -6,11 +5,10 @@ from operator import or_
 
 from django.contrib.postgres.search import SearchQuery, SearchRank
 from django.db.models import F, Q
-from rapidfuzz import fuzz
+from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
-from rapidfuzz.utils import default_process
 
-from plainstake.market_data.catalog import CatalogEntry, build_name_key, get_catalog
+from plainstake.market_data.catalog import Catalog, build_name_key, get_catalog, split_words
 from plainstake.market_data.models import SEARCH_CONFIG, Instrument
 from plainstake.market_data.selectors import InstrumentSummary, get_instruments
 from plainstake.market_data.symbols import normalize_symbol
@@ -43,49 +41,21 @@ def search_instruments(query: str, limit: int = DEFAULT_RESULT_LIMIT) -> list[In
     query_key = build_name_key(query)
     if not query_key:
         return []
-    entries = get_catalog().entries
-    query_symbol, query_words = normalize_symbol(query), default_process(query).split()
-    scores = {entry.symbol: score_spelled_match(entry, query_symbol, query_key, query_words) for entry in entries}
-    if not any(scores.values()) and len(query_key) >= MIN_MISSPELLED_QUERY_LENGTH:
-        scores = {entry.symbol: score_misspelled_match(entry, query_symbol, query_key) for entry in entries}
-    symbols = sorted((symbol for symbol, score in scores.items() if score), key=lambda symbol: -scores[symbol])
-    return list_instruments_in_order(symbols[:limit])
+    catalog = get_catalog()
+    scores = _score_spelled_matches(catalog, query)
+    if not scores and len(query_key) >= MIN_MISSPELLED_QUERY_LENGTH:
+        scores = _score_misspelled_matches(catalog, query)
+    ranks = sorted(scores, key=lambda rank: (-scores[rank], rank))
+    return _list_instruments_in_order([catalog.entries[rank].symbol for rank in ranks[:limit]])
 
 
 def list_largest_instruments(limit: int = DEFAULT_RESULT_LIMIT) -> list[InstrumentSummary]:
-    return list_instruments_in_order([entry.symbol for entry in get_catalog().entries[:limit]])
-
-
-def list_instruments_in_order(symbols: list[str]) -> list[InstrumentSummary]:
-    instruments = get_instruments(symbols)
-    return [instruments[symbol] for symbol in symbols if symbol in instruments]
-
-
-def score_spelled_match(entry: CatalogEntry, query_symbol: str, query_key: str, query_words: list[str]) -> float:
-    if entry.symbol == query_symbol:
-        return EXACT_SYMBOL_SCORE
-    if query_key in entry.name_keys:
-        return EXACT_NAME_SCORE
-    if any(key.startswith(query_key) for key in entry.name_keys):
-        return PREFIX_SCORE
-    if all(any(word.startswith(query_word) for word in entry.name_words) for query_word in query_words):
-        return WORD_PREFIX_SCORE
-    return 0
-
-
-def score_misspelled_match(entry: CatalogEntry, query_symbol: str, query_key: str) -> float:
-    """Return a similarity of up to 100 to the symbol or to the start of a name, or 0 below MIN_SIMILARITY."""
-    name_similarity = max(
-        fuzz.ratio(query_key, candidate, score_cutoff=MIN_SIMILARITY)
-        for key in entry.name_keys
-        for candidate in (key, key[: len(query_key)])
-    )
-    return name_similarity or (MIN_SIMILARITY if OSA.distance(query_symbol, entry.symbol) == 1 else 0)
+    return _list_instruments_in_order([entry.symbol for entry in get_catalog().entries[:limit]])
 
 
 def search_descriptions(text: str, limit: int = DEFAULT_RESULT_LIMIT) -> list[DescriptionMatch]:
     """Return the instruments whose industry, description, name or sector contains a word of text, best first."""
-    terms = list(dict.fromkeys(re.findall(r"[^\W_]+", text.casefold())))[:MAX_SEARCH_TERM_COUNT]
+    terms = list(dict.fromkeys(split_words(text)))[:MAX_SEARCH_TERM_COUNT]
     if not terms:
         return []
     queries = [SearchQuery(term, config=SEARCH_CONFIG) for term in terms]
@@ -109,3 +79,36 @@ def search_descriptions(text: str, limit: int = DEFAULT_RESULT_LIMIT) -> list[De
         )
         for row in rows
     ]
+
+
+def _score_spelled_matches(catalog: Catalog, query: str) -> dict[int, float]:
+    """Return the score of each matching entry, by rank. A higher score overwrites a lower one."""
+    query_key, query_symbol = build_name_key(query), normalize_symbol(query)
+    word_prefix_ranks = set.intersection(*map(catalog.word_index.find_prefix_ranks, split_words(query)))
+    scores: dict[int, float] = dict.fromkeys(word_prefix_ranks, WORD_PREFIX_SCORE)
+    scores |= dict.fromkeys(catalog.name_index.find_prefix_ranks(query_key), PREFIX_SCORE)
+    scores |= dict.fromkeys(catalog.name_index.find_exact_ranks(query_key), EXACT_NAME_SCORE)
+    if query_symbol in catalog.ranks_by_symbol:
+        scores[catalog.ranks_by_symbol[query_symbol]] = EXACT_SYMBOL_SCORE
+    return scores
+
+
+def _score_misspelled_matches(catalog: Catalog, query: str) -> dict[int, float]:
+    """Return, by rank, a similarity from MIN_SIMILARITY to 100 to the symbol, a name or the start of a name."""
+    query_key, index = build_name_key(query), catalog.name_index
+    similar_symbols = process.extract(
+        normalize_symbol(query), catalog.ranks_by_symbol.keys(), scorer=OSA.distance, score_cutoff=1, limit=None
+    )
+    scores: dict[int, float] = {catalog.ranks_by_symbol[symbol]: MIN_SIMILARITY for symbol, _, _ in similar_symbols}
+    query_length = len(query_key)
+    for keys in (index.keys, [key[:query_length] for key in index.keys]):
+        similar_keys = process.extract(query_key, keys, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY, limit=None)
+        for _, similarity, key_index in similar_keys:
+            rank = index.ranks[key_index]
+            scores[rank] = max(similarity, scores.get(rank, 0))
+    return scores
+
+
+def _list_instruments_in_order(symbols: list[str]) -> list[InstrumentSummary]:
+    instruments = get_instruments(symbols)
+    return [instruments[symbol] for symbol in symbols if symbol in instruments]

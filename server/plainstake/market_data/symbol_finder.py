@@ -82,7 +82,7 @@ class SymbolFinder:
         return matches
 
     def is_symbol(self, symbol: str) -> bool:
-        return any(symbol in catalog.symbols for catalog in self.catalogs)
+        return any(symbol in catalog.ranks_by_symbol for catalog in self.catalogs)
 
     def get_word(self, index: int) -> str:
         return self.tokens[index].word if 0 <= index < len(self.tokens) else ""

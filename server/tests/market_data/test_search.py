@@ -6,7 +6,7 @@ from tests.responses import get_error
 pytestmark = pytest.mark.usefixtures("sample_catalog")
 
 
-def search(api_client, query):
+def search_symbols(api_client, query):
     return [item["symbol"] for item in api_client.get("/instruments", {"query": query}).json()["results"]]
 
 
@@ -18,6 +18,7 @@ def search(api_client, query):
         ("brk-b", "BRK.B"),
         ("micros", "MSFT"),
         ("depot", "HD"),
+        ("america bank", "BAC"),
         ("facebook", "META"),
         ("netflx", "NFLX"),
         ("apl", "AAPL"),
@@ -25,16 +26,20 @@ def search(api_client, query):
     ],
 )
 def test_intended_instrument_comes_first(api_client, query, expected):
-    assert search(api_client, query)[0] == expected
+    assert search_symbols(api_client, query)[0] == expected
+
+
+def test_equal_matches_are_ordered_by_market_capitalization(api_client):
+    assert search_symbols(api_client, "micro")[:2] == ["MSFT", "MU"]
 
 
 @pytest.mark.parametrize("query", ["zzzzzz", "%", "🙂"])
 def test_unrelated_query_finds_nothing(api_client, query):
-    assert search(api_client, query) == []
+    assert search_symbols(api_client, query) == []
 
 
 def test_blank_query_lists_largest_instruments(api_client):
-    assert search(api_client, "")[:3] == ["NVDA", "MSFT", "AAPL"]
+    assert search_symbols(api_client, "")[:3] == ["NVDA", "MSFT", "AAPL"]
 
 
 def test_long_query_is_refused(api_client):
