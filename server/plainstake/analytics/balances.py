@@ -67,6 +67,8 @@ def revert_transactions(balances: Balances, transactions: Sequence[Transaction])
 
 def revert_day(balances: Balances, transactions: Sequence[Transaction], splits: Mapping[str, Decimal]) -> Balances:
     """Return the balances at the previous close."""
+    if not transactions and not splits:
+        return balances
     inverse_splits = {symbol: 1 / ratio for symbol, ratio in splits.items()}
     return apply_splits(revert_transactions(balances, transactions), inverse_splits)
 

@@ -127,8 +127,8 @@ def calculate_valuations(
 def value_day(ledger: AccountLedger, opening: AccountClose, balances: Balances, day: date) -> DailyValuation:
     transactions = ledger.transactions.get(day, ())
     symbols: Set[str] = balances.quantities.keys()
-    if balances is not opening.balances:
-        traded_symbols = (item.symbol for item in transactions if item.symbol and item.quantity)
+    traded_symbols = [item.symbol for item in transactions if item.symbol and item.quantity]
+    if traded_symbols or balances.quantities is not opening.balances.quantities:
         symbols = {*symbols, *opening.balances.quantities, *traded_symbols}
     day_prices = ledger.market.get_day_prices(day, symbols, opening.prices)
     return calculate_daily_valuation(opening, balances, transactions, day_prices)

@@ -55,11 +55,10 @@ class MarketHistory:
         """A symbol without a close on day keeps its previous price."""
         closes, splits = self.closes, self.splits_by_day.get(day, {})
         prices = {symbol: close for symbol in symbols if (close := closes[symbol].get(day))}
-        for symbol in symbols - prices.keys() if len(prices) < len(symbols) else ():
-            if symbol in previous_prices:
-                prices[symbol] = previous_prices[symbol] / splits.get(symbol, ONE)
-            elif earlier_close := self._find_earlier_close(symbol, day):
-                prices[symbol] = earlier_close
+        if len(prices) < len(symbols):
+            prices |= self._carry_prices_forward(symbols - prices.keys(), day, previous_prices)
+        if not self.currencies:
+            return DayPrices(day, prices, self.multipliers, splits)
 
         factors = dict(self.multipliers)
         fx_rates = {currency: self._get_cross_rate(currency, day) for currency in set(self.currencies.values())}
@@ -92,6 +91,17 @@ class MarketHistory:
         """Return units of account_currency per unit of currency."""
         account_rate, rate = self.rates.get_rate(self.account_currency, day), self.rates.get_rate(currency, day)
         return account_rate / rate if account_rate and rate else None
+
+    def _carry_prices_forward(
+        self, symbols: Set[str], day: date, previous_prices: Mapping[str, Decimal]
+    ) -> dict[str, Decimal]:
+        prices = {}
+        for symbol in symbols:
+            if symbol in previous_prices:
+                prices[symbol] = previous_prices[symbol] / self.splits.get(symbol, {}).get(day, ONE)
+            elif earlier_close := self._find_earlier_close(symbol, day):
+                prices[symbol] = earlier_close
+        return prices
 
     def _find_earlier_close(self, symbol: str, day: date) -> Decimal | None:
         close_date = max((close_date for close_date in self.closes[symbol] if close_date < day), default=None)

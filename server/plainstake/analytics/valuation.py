@@ -135,7 +135,7 @@ def _find_changed_symbols(
     symbols = {*day.splits, *day.factors}
     opening_quantities = opening.balances.quantities
     if balances.quantities is not opening_quantities:
-        symbols.update(key for key, quantity in balances.quantities.items() if opening_quantities.get(key) != quantity)
+        symbols |= {key for key, quantity in balances.quantities.items() if opening_quantities.get(key) != quantity}
     if values.keys() != opening.values.keys():
         symbols.update(values.keys() ^ opening.values.keys())
     return {symbol for symbol in symbols if symbol in values or symbol in opening.values}
