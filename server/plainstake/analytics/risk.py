@@ -1,5 +1,6 @@
 """Risk statistics from daily total returns. NaN marks a day without a return."""
 
+import math
 from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal
@@ -29,11 +30,14 @@ def calculate_risk_statistics(daily_returns: ReturnSeries, benchmark_returns: Re
     if len(daily_returns) < MINIMUM_RETURN_COUNT:
         return RiskStatistics(volatility=None, beta=None, max_drawdown=None, return_count=len(daily_returns))
 
-    (variance, covariance), (_, benchmark_variance) = np.cov(daily_returns, benchmark_returns)
+    series = np.array([daily_returns, benchmark_returns])
+    deviations = series - series.mean(axis=1, keepdims=True)
+    # The sample covariance matrix. np.cov takes several times as long, which adds up over hundreds of holdings.
+    (variance, covariance), (_, benchmark_variance) = (deviations @ deviations.T / (len(daily_returns) - 1)).tolist()
     growth = calculate_growth(daily_returns)
     return RiskStatistics(
-        volatility=float(np.sqrt(variance * TRADING_DAYS_PER_YEAR)),
-        beta=float(covariance / benchmark_variance) if benchmark_variance > 0 else None,
+        volatility=math.sqrt(variance * TRADING_DAYS_PER_YEAR),
+        beta=covariance / benchmark_variance if benchmark_variance > 0 else None,
         max_drawdown=float(np.min(growth / np.maximum.accumulate(growth)) - 1),
         return_count=len(daily_returns),
     )

@@ -6,22 +6,23 @@ from datetime import date
 from decimal import Decimal
 
 import numpy as np
-from numpy.typing import NDArray
+from numpy.typing import ArrayLike, NDArray
 
 ReturnSeries = NDArray[np.float64]
 
 
 def calculate_daily_total_returns(
     trading_days: Sequence[date],
-    closes: Mapping[date, Decimal] | Mapping[date, float],
+    closes: ArrayLike,
     splits: Mapping[date, Decimal],
     dividends: Mapping[date, Decimal],
 ) -> ReturnSeries:
     """Return one value for each of trading_days[1:]: NaN up to the first close, and 0 for a day without a close.
 
-    splits holds new shares per old share, and dividends the amount per share by ex-date.
+    closes has an item for each of trading_days, which is NaN where there is no close. splits holds new shares per old
+    share, and dividends the amount per share by ex-date.
     """
-    prices = np.array([closes.get(day, np.nan) for day in trading_days], dtype=np.float64)
+    prices = np.array(closes, dtype=np.float64)
     split_ratios = _spread_events(splits, trading_days, default=1)
     dividend_amounts = _spread_events(dividends, trading_days, default=0)
     for index in np.flatnonzero(np.isnan(prices[1:])) + 1:
@@ -37,10 +38,10 @@ def calculate_growth(daily_returns: ReturnSeries) -> ReturnSeries:
 
 
 def _spread_events(amounts: Mapping[date, Decimal], trading_days: Sequence[date], default: float) -> ReturnSeries:
-    """Return one amount for each of trading_days."""
+    """Return one amount for each of trading_days. An event on another date counts on the next trading day."""
     series = np.full(len(trading_days), default, dtype=np.float64)
     for day, amount in amounts.items():
         index = bisect_left(trading_days, day)
-        if index < len(trading_days) and trading_days[index] == day:
+        if index < len(trading_days):
             series[index] = amount
     return series

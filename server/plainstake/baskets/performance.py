@@ -15,7 +15,7 @@ from plainstake.analytics.total_returns import ReturnSeries
 from plainstake.baskets.models import Basket
 from plainstake.baskets.results import BasketPerformance, BasketPerformancePoint
 from plainstake.market_data.selectors import get_benchmark_closes, get_fx_history, get_instruments, get_market_status
-from plainstake.portfolio.selectors.risk import load_daily_total_returns
+from plainstake.market_data.total_returns import load_daily_total_returns
 
 RETURNS_CACHE_SECONDS = 300
 

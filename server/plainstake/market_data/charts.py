@@ -5,8 +5,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from plainstake.analytics.periods import Period, find_trading_day_on_or_before, get_calendar_start
-from plainstake.analytics.total_returns import calculate_daily_total_returns, calculate_growth
+from plainstake.analytics.total_returns import calculate_growth
 from plainstake.market_data import selectors
+from plainstake.market_data.total_returns import load_daily_total_returns
 
 # Long enough to reach the close before a weekend, a holiday or a gap in the closes.
 START_LOOKBACK = datetime.timedelta(days=14)
@@ -63,9 +64,8 @@ def list_chart_points(symbol: str, calendar_start: datetime.date) -> list[PriceC
         return []
     start_date = find_trading_day_on_or_before(calendar_start, list(closes))
     days = [day for day in benchmark if day >= start_date]
-    actions = selectors.get_corporate_actions([symbol], start_date)[symbol]
-    growth = calculate_growth(calculate_daily_total_returns(days, closes, actions.splits, actions.dividends))
-    adjusted_closes = selectors.adjust_for_splits(closes, actions.splits, days[-1])
+    growth = calculate_growth(load_daily_total_returns([symbol], days)[symbol])
+    adjusted_closes = selectors.adjust_for_splits(closes, selectors.get_splits([symbol]).get(symbol, {}), days[-1])
 
     points = []
     price = adjusted_closes[start_date]

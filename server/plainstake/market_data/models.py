@@ -82,13 +82,13 @@ class SeriesKind(models.TextChoices):
 
 
 class SeriesYear(models.Model):
-    """One calendar year of a daily series, as parallel arrays, which read several times faster than a row per day."""
+    """One calendar year of a daily series. Text reads several times faster than arrays or a row per day."""
 
     kind = models.TextField(choices=SeriesKind)
     key = models.TextField(help_text="A symbol or a currency.")
     year = models.PositiveSmallIntegerField()
-    dates = ArrayField(models.DateField())
-    amounts = ArrayField(models.DecimalField(max_digits=MAX_DIGITS, decimal_places=DECIMAL_PLACES))
+    dates = models.TextField(help_text="Comma-separated ISO dates, ascending.")
+    amounts = models.TextField(help_text="Comma-separated decimals, one for each of dates.")
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["kind", "key", "year"], name="unique_series_year")]

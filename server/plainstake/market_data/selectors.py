@@ -31,7 +31,7 @@ from plainstake.market_data.models import (
     NewsArticle,
     SeriesKind,
 )
-from plainstake.market_data.series import BENCHMARK_KEY, read_series, read_series_as
+from plainstake.market_data.series import BENCHMARK_KEY, read_series
 
 EXCHANGE_TIME_ZONE = ZoneInfo("America/New_York")
 CLOSING_TIME = datetime.time(16, tzinfo=EXCHANGE_TIME_ZONE)
@@ -172,18 +172,6 @@ def get_daily_closes(
 ) -> dict[str, DailyValues]:
     """Return unadjusted closes."""
     return read_series(SeriesKind.CLOSE, symbols, start_date, end_date)
-
-
-def get_float_closes(
-    symbols: Iterable[str], start_date: datetime.date, end_date: datetime.date
-) -> dict[str, dict[datetime.date, float]]:
-    """Return unadjusted closes for statistics, which need no Decimal."""
-    return read_series_as(float, SeriesKind.CLOSE, symbols, start_date, end_date)
-
-
-def get_float_benchmark_closes(start_date: datetime.date) -> dict[datetime.date, float]:
-    closes = read_series_as(float, SeriesKind.BENCHMARK, [BENCHMARK_KEY], start_date, datetime.date.max)
-    return closes.get(BENCHMARK_KEY, {})
 
 
 def get_splits(symbols: Iterable[str]) -> dict[str, DailyValues]:

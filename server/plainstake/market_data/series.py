@@ -2,15 +2,14 @@
 
 from bisect import bisect_left, bisect_right
 from collections import defaultdict
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import date
 from decimal import Decimal
-from functools import lru_cache
+from functools import cache, lru_cache
 from itertools import groupby
-from typing import TypeVar
 
-from django.db.models import TextField
-from django.db.models.functions import Cast
+import numpy as np
+from numpy.typing import NDArray
 
 from plainstake.market_data.interface import DailyValues
 from plainstake.market_data.models import SeriesKind, SeriesYear
@@ -18,33 +17,34 @@ from plainstake.market_data.models import SeriesKind, SeriesYear
 BENCHMARK_KEY = "SPX"
 WRITE_BATCH_SIZE = 500
 
-AmountT = TypeVar("AmountT", Decimal, float)
-
 
 def read_series(
     kind: SeriesKind, keys: Iterable[str], start_date: date | None = None, end_date: date = date.max
 ) -> dict[str, DailyValues]:
-    return read_series_as(Decimal, kind, keys, start_date or date.min, end_date)
-
-
-def read_series_as(
-    parse_amount: Callable[[str], AmountT], kind: SeriesKind, keys: Iterable[str], start_date: date, end_date: date
-) -> dict[str, dict[date, AmountT]]:
-    """The arrays are read as text, so that only the amounts in the range are parsed."""
-    keys = list(keys)
-    if not keys:
-        return {}
-    years = (start_date.year, end_date.year)
-    rows = SeriesYear.objects.filter(kind=kind, key__any=keys, year__range=years).order_by("year")
-    series_by_key: dict[str, dict[date, AmountT]] = defaultdict(dict)
-    for key, date_array, amount_array in rows.values_list(
-        "key", Cast("dates", TextField()), Cast("amounts", TextField())
-    ):
-        dates = _parse_dates(date_array)
+    start_date = start_date or date.min
+    series_by_key: dict[str, DailyValues] = defaultdict(dict)
+    for key, date_text, amount_text in _read_rows(kind, keys, start_date, end_date):
+        dates = _parse_dates(date_text)
         in_range = slice(bisect_left(dates, start_date), bisect_right(dates, end_date))
-        amounts = map(parse_amount, _split_array(amount_array)[in_range])
+        amounts = map(Decimal, amount_text.split(",")[in_range])
         series_by_key[key].update(zip(dates[in_range], amounts, strict=True))
     return {key: series for key, series in series_by_key.items() if series}
+
+
+def read_series_arrays(kind: SeriesKind, keys: Iterable[str], days: Sequence[date]) -> dict[str, NDArray[np.float64]]:
+    """Return an array for every key, with its amount on each of days, or NaN where it has none."""
+
+    @cache
+    def match_dates(date_text: str) -> tuple[NDArray[np.intp], NDArray[np.intp]]:
+        _, day_indexes, amount_indexes = np.intersect1d(day_texts, date_text.split(","), return_indices=True)
+        return day_indexes, amount_indexes
+
+    day_texts = [day.isoformat() for day in days]
+    arrays = {key: np.full(len(days), np.nan) for key in keys}
+    for key, date_text, amount_text in _read_rows(kind, arrays, days[0], days[-1]):
+        day_indexes, amount_indexes = match_dates(date_text)
+        arrays[key][day_indexes] = _parse_floats(amount_text)[amount_indexes]
+    return arrays
 
 
 def merge_series(kind: SeriesKind, series_by_key: Mapping[str, DailyValues]) -> None:
@@ -58,12 +58,9 @@ def merge_series(kind: SeriesKind, series_by_key: Mapping[str, DailyValues]) -> 
     for key, series in sorted(updates.items()):
         stored_values = stored_series.get(key, {})
         changed_years = {day.year for day, amount in series.items() if stored_values.get(day) != amount}
-        merged_values = stored_values | series
-        for year, days in groupby(sorted(merged_values), key=lambda day: day.year):
+        for year, items in groupby(sorted((stored_values | series).items()), key=lambda item: item[0].year):
             if year in changed_years:
-                dates = list(days)
-                amounts = [merged_values[day] for day in dates]
-                rows.append(SeriesYear(kind=kind, key=key, year=year, dates=dates, amounts=amounts))
+                rows.append(_build_row(kind, key, year, dict(items)))
     SeriesYear.objects.bulk_create(
         rows,
         batch_size=WRITE_BATCH_SIZE,
@@ -73,11 +70,26 @@ def merge_series(kind: SeriesKind, series_by_key: Mapping[str, DailyValues]) -> 
     )
 
 
+def _build_row(kind: SeriesKind, key: str, year: int, series: DailyValues) -> SeriesYear:
+    dates = ",".join(day.isoformat() for day in series)
+    amounts = ",".join(f"{amount:f}" for amount in series.values())
+    return SeriesYear(kind=kind, key=key, year=year, dates=dates, amounts=amounts)
+
+
+def _read_rows(
+    kind: SeriesKind, keys: Iterable[str], start_date: date, end_date: date
+) -> Iterable[tuple[str, str, str]]:
+    rows = SeriesYear.objects.filter(kind=kind, key__any=keys, year__range=(start_date.year, end_date.year))
+    return rows.order_by("year").values_list("key", "dates", "amounts")
+
+
 @lru_cache(maxsize=256)
-def _parse_dates(date_array: str) -> tuple[date, ...]:
+def _parse_dates(date_text: str) -> tuple[date, ...]:
     """Cached because the series of one exchange all have the same dates."""
-    return tuple(map(date.fromisoformat, _split_array(date_array)))
+    return tuple(map(date.fromisoformat, date_text.split(",")))
 
 
-def _split_array(array_text: str) -> list[str]:
-    return array_text.strip("{}").split(",")
+@lru_cache(maxsize=4096)
+def _parse_floats(amount_text: str) -> NDArray[np.float64]:
+    """Cached because all users read the same rows. A full cache takes about 16 MB."""
+    return np.array(amount_text.split(","), dtype=np.float64)

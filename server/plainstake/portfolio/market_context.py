@@ -2,6 +2,7 @@ from bisect import bisect_right
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, timedelta
+from decimal import Decimal
 
 import numpy as np
 
@@ -9,7 +10,7 @@ from plainstake.analytics.currencies import CurrencyConverter
 from plainstake.analytics.total_returns import ReturnSeries
 from plainstake.market_data.selectors import (
     ExchangeRate,
-    get_float_benchmark_closes,
+    get_benchmark_closes,
     get_latest_fx_rates,
     get_market_status,
 )
@@ -25,7 +26,7 @@ class MarketContext:
 
     trading_days: list[date]
     is_open: bool
-    benchmark_closes: Mapping[date, float]
+    benchmark_closes: Mapping[date, Decimal]
     fx_rates: Mapping[str, ExchangeRate]
 
     @property
@@ -47,7 +48,7 @@ class MarketContext:
 
     def get_benchmark_returns(self, days: list[date]) -> ReturnSeries:
         """Return the daily returns for days[1:]. Only the current day can lack a close; its return is then 0."""
-        closes = np.array([self.benchmark_closes.get(day, np.nan) for day in days])
+        closes = np.array([self.benchmark_closes.get(day, np.nan) for day in days], dtype=np.float64)
         daily_returns: ReturnSeries = closes[1:] / closes[:-1] - 1
         return np.nan_to_num(daily_returns)
 
@@ -60,7 +61,7 @@ def load_market_context(first_date: date = date.max) -> MarketContext:
     """Load the trading days of the last year, and of everything from first_date on."""
     status = get_market_status()
     start_date = min(first_date, status.trading_day - MINIMUM_CALENDAR_LENGTH) - TRADING_DAY_MARGIN
-    benchmark_closes = get_float_benchmark_closes(start_date)
+    benchmark_closes = get_benchmark_closes(start_date)
     return MarketContext(
         trading_days=[*(day for day in benchmark_closes if day < status.trading_day), status.trading_day],
         is_open=status.is_open,

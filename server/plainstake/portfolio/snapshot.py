@@ -108,10 +108,14 @@ class Snapshot:
 
     def get_names(self, symbols: Iterable[str]) -> dict[str, str]:
         """Return a display name for each symbol, held or not."""
-        names = {position.symbol: position.name for position in self.portfolio.holdings}
-        other_symbols = set(symbols) - names.keys()
-        other_names = {symbol: item.short_name for symbol, item in get_instruments(other_symbols).items()}
-        return {symbol: symbol for symbol in other_symbols} | other_names | names
+        names = {symbol: symbol for symbol in symbols}
+        instruments = self.instruments | get_instruments(names.keys() - self.holdings_by_symbol.keys())
+        for symbol in names:
+            if symbol in instruments:
+                names[symbol] = instruments[symbol].short_name
+            elif symbol in self.holdings_by_symbol:
+                names[symbol] = self.holdings_by_symbol[symbol][0].holding.name
+        return names
 
 
 def load_snapshot(user: User, account_id: UUID | None = None) -> Snapshot:

@@ -13,12 +13,12 @@ BENCHMARK_RETURNS = np.array([0.01, -0.02, 0.015] * 20)
 DAYS = [date(2026, 3, day) for day in (2, 3, 4)]
 
 
+def build_events(amounts):
+    return {day: Decimal(amount) for day, amount in zip(DAYS, amounts, strict=False) if amount}
+
+
 def calculate_total_returns(closes, splits=(), dividends=()):
-    series = [
-        {day: Decimal(value) for day, value in zip(DAYS, values, strict=False) if value}
-        for values in (closes, splits, dividends)
-    ]
-    return calculate_daily_total_returns(DAYS, *series).tolist()
+    return calculate_daily_total_returns(DAYS, closes, build_events(splits), build_events(dividends)).tolist()
 
 
 def test_volatility_is_the_annualized_standard_deviation():
@@ -60,8 +60,8 @@ def test_total_return_includes_the_dividend():
 
 
 def test_total_return_ignores_a_split_on_a_day_without_a_close():
-    assert calculate_total_returns([400, None, 110], splits=[0, 4]) == pytest.approx([0, 0.1])
+    assert calculate_total_returns([400, np.nan, 110], splits=[0, 4]) == pytest.approx([0, 0.1])
 
 
 def test_total_return_is_unknown_before_the_first_close():
-    assert calculate_total_returns([None, 50, 55]) == pytest.approx([np.nan, 0.1], nan_ok=True)
+    assert calculate_total_returns([np.nan, 50, 55]) == pytest.approx([np.nan, 0.1], nan_ok=True)

@@ -13,6 +13,7 @@ from plainstake.analytics.total_returns import calculate_growth
 from plainstake.analytics.valuation import ZERO, AccountClose, calculate_symbol_gains, subtract_amounts
 from plainstake.market_data.selectors import get_splits
 from plainstake.market_data.symbols import normalize_symbol
+from plainstake.market_data.total_returns import load_daily_total_returns
 from plainstake.portfolio.account_states import AccountState, load_closes
 from plainstake.portfolio.positions import sum_by_symbol
 from plainstake.portfolio.results.performance import (
@@ -25,7 +26,6 @@ from plainstake.portfolio.results.performance import (
     PerformancePoint,
 )
 from plainstake.portfolio.selectors.period_series import PeriodSeries, load_period_series
-from plainstake.portfolio.selectors.risk import load_daily_total_returns
 from plainstake.portfolio.snapshot import Snapshot
 
 # More than a phone can draw apart, and more than the trading days of a year.

@@ -11,8 +11,7 @@ from plainstake.analytics.risk import (
     combine_daily_returns,
     estimate_market_fall_loss,
 )
-from plainstake.analytics.total_returns import ReturnSeries, calculate_daily_total_returns
-from plainstake.market_data.selectors import get_corporate_actions, get_float_closes, get_quotes
+from plainstake.market_data.total_returns import load_daily_total_returns
 from plainstake.portfolio.market_context import MarketContext, load_market_context
 from plainstake.portfolio.positions import list_position_weights
 from plainstake.portfolio.results.concentration import PortfolioRisk, PositionRisk
@@ -57,18 +56,6 @@ def get_symbol_risks(symbols: Collection[str], market: MarketContext | None = No
     return {
         symbol: calculate_risk_statistics(daily_returns, benchmark_returns)
         for symbol, daily_returns in load_daily_total_returns(symbols, days).items()
-    }
-
-
-def load_daily_total_returns(symbols: Collection[str], days: list[date]) -> dict[str, ReturnSeries]:
-    """Return every symbol's returns for days[1:]. The latest quote is the close of its own trading day."""
-    closes = get_float_closes(symbols, days[0], days[-1])
-    for symbol, quote in get_quotes(symbols).items():
-        if not quote.is_stale:
-            closes.setdefault(symbol, {})[quote.trading_day] = float(quote.price)
-    return {
-        symbol: calculate_daily_total_returns(days, closes.get(symbol, {}), actions.splits, actions.dividends)
-        for symbol, actions in get_corporate_actions(symbols, days[0]).items()
     }
 
 
