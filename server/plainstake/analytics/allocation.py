@@ -17,21 +17,23 @@ def calculate_minimum_amount(positions: Sequence[BasketPosition], quantity_incre
 
 def allocate_amount(positions: Sequence[BasketPosition], amount: Decimal, quantity_increment: Decimal) -> list[Trade]:
     """Return buys, by symbol, that cost at most amount."""
-    level = _calculate_level(positions, amount)
+    target_basket_value = _calculate_target_basket_value(positions, amount)
     quantities = {}
     remaining_amount = amount
     for position in positions:
-        allocation = min(level * position.target_weight - position.value, remaining_amount)
+        allocation = min(target_basket_value * position.target_weight - position.value, remaining_amount)
         is_tradable = allocation >= MINIMUM_INVESTMENT_AMOUNT
         quantity = calculate_quantity(allocation, position.price, quantity_increment) if is_tradable else Decimal(0)
         quantities[position.symbol] = quantity
         remaining_amount -= quantity * position.price
 
-    # Rounding leaves cash over. It goes to items that are still underweight, or to any item if nothing was bought.
-    final_basket_value = calculate_basket_value(positions) + amount
+    # The remainder from rounding goes to items that were and still are underweight, or to any if nothing was bought.
+    basket_value = calculate_basket_value(positions)
+    overweight_symbols = {item.symbol for item in positions if item.value > item.target_weight * basket_value}
     new_positions = [replace(item, quantity=item.quantity + quantities[item.symbol]) for item in positions]
     for position in _sort_most_underweight_first(new_positions):
-        is_underweight = position.value < position.target_weight * final_basket_value
+        target_value = position.target_weight * (basket_value + amount)
+        is_underweight = position.symbol not in overweight_symbols and position.value < target_value
         if remaining_amount >= MINIMUM_INVESTMENT_AMOUNT and (is_underweight or remaining_amount == amount):
             quantity = _calculate_extra_quantity(position, remaining_amount, quantity_increment)
             quantities[position.symbol] += quantity
@@ -44,16 +46,16 @@ def allocate_amount(positions: Sequence[BasketPosition], amount: Decimal, quanti
     ]
 
 
-def _calculate_level(positions: Sequence[BasketPosition], amount: Decimal) -> Decimal:
-    """Return the level at which raising every item to a value of level × target_weight costs exactly amount."""
-    level = value_sum = weight_sum = Decimal(0)
+def _calculate_target_basket_value(positions: Sequence[BasketPosition], amount: Decimal) -> Decimal:
+    """Return the value for which raising every item below value × target_weight to that product costs amount."""
+    target_basket_value = value_sum = weight_sum = Decimal(0)
     for position in _sort_most_underweight_first(positions):
-        if weight_sum and position.value >= level * position.target_weight:
+        if weight_sum and position.value >= target_basket_value * position.target_weight:
             break
         value_sum += position.value
         weight_sum += position.target_weight
-        level = (value_sum + amount) / weight_sum
-    return level
+        target_basket_value = (value_sum + amount) / weight_sum
+    return target_basket_value
 
 
 def _calculate_extra_quantity(position: BasketPosition, amount: Decimal, quantity_increment: Decimal) -> Decimal:

@@ -39,6 +39,14 @@ def test_cash_left_by_an_expensive_item_does_not_overweight_a_cheap_one():
     assert describe_trades(trades) == [("buy", "BBB", 50)]
 
 
+def test_cash_left_by_rounding_does_not_buy_an_item_that_was_overweight():
+    positions = [create_position("AAA", "0.5", 6), create_position("BBB", "0.5", 1, price=400)]
+
+    trades = allocate_amount(positions, Decimal(790), WHOLE_SHARE_INCREMENT)
+
+    assert describe_trades(trades) == [("buy", "AAA", 2), ("buy", "BBB", 1)]
+
+
 def test_amount_too_small_to_split_goes_to_one_item():
     positions = [create_position("AAA", "0.5"), create_position("BBB", "0.5")]
 
