@@ -1,6 +1,7 @@
 """Finds the instruments that a sentence mentions: by symbol, by company name, or by either with a typo."""
 
 import re
+import string
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from pathlib import Path
@@ -14,7 +15,8 @@ from plainstake.market_data.symbols import normalize_symbol
 MAX_NAME_WORD_COUNT = 6
 MIN_MISSPELLED_NAME_LENGTH = 5
 MIN_LENGTH_FOR_TWO_TYPOS = 9
-TRANSPOSED_SYMBOL_LENGTH = 4
+SHORT_TYPO_LENGTH = 4
+MIN_MISSPELLED_PHRASE_WORD_LENGTH = 3
 MIN_WORD_COUNT_FOR_CAPS_LOCK = 2
 
 # A word keeps a share class ("BRK.B") and an inner ampersand ("P&L"). A contraction's ending is skipped.
@@ -66,17 +68,16 @@ class SymbolFinder:
         self.text = text
         self.catalogs = catalogs
         self.tokens = [Token(match[1], *match.span(1)) for match in TOKEN_PATTERN.finditer(text)]
-        upper_case_word_count = sum(
-            token.word in COMMON_WORDS and not self.is_symbol(token.text) for token in self.tokens
-        )
-        self.is_caps_lock = text.isupper() and upper_case_word_count >= MIN_WORD_COUNT_FOR_CAPS_LOCK
+        common_word_count = sum(token.word in COMMON_WORDS and not self.is_symbol(token.text) for token in self.tokens)
+        self.is_caps_lock = text.isupper() and common_word_count >= MIN_WORD_COUNT_FOR_CAPS_LOCK
 
     def find_matches(self) -> list[SymbolMatch]:
         matches: list[SymbolMatch] = []
         for index, token in enumerate(self.tokens):
             if matches and token.start < matches[-1].end:
                 continue
-            match = self.match_name(index) or self.match_symbol(index) or self.match_misspelling(token)
+            match = self.match_name(index) or self.match_symbol(index)
+            match = match or self.match_misspelled_word(token) or self.match_misspelled_phrase(index)
             if match:
                 matches.append(match)
         return matches
@@ -138,25 +139,50 @@ class SymbolFinder:
         is_emphasis = token.word in COMMON_WORDS and self.get_word(index + 1) in WORDS_AFTER_EMPHASIS
         return token.text.isupper() and not self.is_caps_lock and not is_emphasis
 
-    def match_misspelling(self, token: Token) -> SymbolMatch | None:
+    def match_misspelled_word(self, token: Token) -> SymbolMatch | None:
         word = token.word.removeprefix("$")
         if not word.isalpha() or word in COMMON_WORDS or word in ABBREVIATIONS:
             return None
-        if len(word) == TRANSPOSED_SYMBOL_LENGTH:
-            symbols = self.list_transposed_symbols(word.upper())
+        if len(word) == SHORT_TYPO_LENGTH:
+            symbols = self.list_transposed_symbols(word.upper()) | self.list_symbols_of_shortened_name(word)
         else:
-            symbols = self.list_similarly_named_symbols(word)
+            max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
+            symbols = self.list_similarly_named_symbols(word, max_distance)
         return SymbolMatch(symbols.pop(), token.start, token.end, is_exact=False) if len(symbols) == 1 else None
+
+    def match_misspelled_phrase(self, index: int) -> SymbolMatch | None:
+        """Match a name of two words, of which at least one is not a common word: "eli lily" for Eli Lilly."""
+        words = [self.get_word(index), self.get_word(index + 1)]
+        if min(map(len, words)) < MIN_MISSPELLED_PHRASE_WORD_LENGTH or COMMON_WORDS.issuperset(words):
+            return None
+        start, end = self.tokens[index].start, self.tokens[index + 1].end
+        if end not in self.list_phrase_ends(index):
+            return None
+        symbols = self.list_similarly_named_symbols("".join(words), max_distance=1)
+        return SymbolMatch(symbols.pop(), start, end, is_exact=False) if len(symbols) == 1 else None
+
+    def list_symbols_of_shortened_name(self, word: str) -> set[str]:
+        """Return the symbols of the names that are word plus a last or a doubled letter: "appl", "exon".
+
+        Any other missing letter would also match ordinary words, as "lows" would Lowe's.
+        """
+        name_keys = {word + letter for letter in string.ascii_lowercase}
+        name_keys |= {word[: index + 1] + word[index:] for index in range(len(word))}
+        return {
+            catalog.symbols_by_name_key[name_key]
+            for catalog in self.catalogs
+            for name_key in name_keys - COMMON_WORDS
+            if name_key in catalog.symbols_by_name_key
+        }
 
     def list_transposed_symbols(self, word: str) -> set[str]:
         """Return the symbols that differ from word by a swap of two letters after the first: "TLSA" for TSLA."""
         swaps = (word[:index] + word[index + 1] + word[index] + word[index + 2 :] for index in range(1, len(word) - 1))
         return {swap for swap in swaps if self.is_symbol(swap) and swap.casefold() not in COMMON_WORDS}
 
-    def list_similarly_named_symbols(self, word: str) -> set[str]:
+    def list_similarly_named_symbols(self, word: str, max_distance: int) -> set[str]:
         if len(word) < MIN_MISSPELLED_NAME_LENGTH:
             return set()
-        max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
         return {
             catalog.symbols_by_name_key[name_key]
             for catalog in self.catalogs

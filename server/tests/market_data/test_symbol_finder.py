@@ -50,7 +50,18 @@ def test_company_names_and_aliases_are_found(text, expected):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected"), [("nvdia", "NVDA"), ("mircosoft", "MSFT"), ("berkshrie", "BRK.B"), ("tlsa", "TSLA")]
+    ("text", "expected"),
+    [
+        ("nvdia", "NVDA"),
+        ("mircosoft", "MSFT"),
+        ("berkshrie", "BRK.B"),
+        ("tlsa", "TSLA"),
+        ("APPL", "AAPL"),
+        ("tesl", "TSLA"),
+        ("exon", "XOM"),
+        ("eli lily", "LLY"),
+        ("home depo", "HD"),
+    ],
 )
 def test_typo_gives_inexact_match(text, expected):
     assert find_symbols(text) == [SymbolMatch(expected, 0, len(text), is_exact=False)]
@@ -68,6 +79,7 @@ def test_typo_gives_inexact_match(text, expected):
         "does the fee apply to my net gain",
         "me v the market",
         "should I take two steps back",
+        "which are near their lows",
         "",
     ],
 )
