@@ -9,7 +9,7 @@ from typing import Literal
 POSITION_WEIGHT_LIMIT = Decimal("0.2")
 SECTOR_WEIGHT_LIMIT = Decimal("0.4")
 
-WEIGHT_DECIMAL_PLACES = 10
+RATIO_DECIMAL_PLACES = 10
 
 AllocationKind = Literal["sector", "funds", "unknown", "cash"]
 
@@ -56,7 +56,7 @@ class Concentration:
 
 
 def calculate_weight(value: Decimal, total_value: Decimal) -> Decimal | None:
-    return _divide_values(value, total_value) if total_value > 0 else None
+    return divide_amounts(value, total_value) if total_value > 0 else None
 
 
 def calculate_concentration(positions: Sequence[PositionWeight], cash: Decimal) -> Concentration:
@@ -100,13 +100,13 @@ def build_slices(
         else:
             values["unknown", None] += value
     slices = [
-        AllocationSlice(kind, sector, value, _divide_values(value, total_value))
+        AllocationSlice(kind, sector, value, divide_amounts(value, total_value))
         for (kind, sector), value in values.items()
         if value
     ]
     return sorted(slices, key=lambda item: -item.value)
 
 
-def _divide_values(value: Decimal, total_value: Decimal) -> Decimal:
-    # Currency conversion leaves an error in the last digits, which must not push a weight above its limit.
-    return round(value / total_value, WEIGHT_DECIMAL_PLACES)
+def divide_amounts(dividend: Decimal, divisor: Decimal) -> Decimal:
+    """Round off the error that currency conversion leaves in the last digits, which could cross a limit."""
+    return round(dividend / divisor, RATIO_DECIMAL_PLACES)

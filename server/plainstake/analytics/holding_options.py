@@ -7,7 +7,7 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
-from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT
+from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT, divide_amounts
 from plainstake.analytics.trades import (
     FRACTIONAL_SHARE_INCREMENT,
     WHOLE_SHARE_INCREMENT,
@@ -68,7 +68,7 @@ class OptionInputs:
 
     @property
     def weight(self) -> Decimal:
-        return self.quantity * self.unit_value / self.total_value
+        return divide_amounts(self.quantity * self.unit_value, self.total_value)
 
 
 @dataclass(frozen=True)
@@ -115,7 +115,7 @@ def classify_situation(inputs: OptionInputs) -> Situation:
 
 
 def calculate_options(inputs: OptionInputs, requested_option: HoldingOption | None = None) -> list[HoldingOption]:
-    """Return the options of the situation, with requested_option in the place of the default trim or add."""
+    """Return the options of the situation, with requested_option replacing the default trim or add."""
     situation = classify_situation(inputs)
     keep = HoldingOption("keep", abs(inputs.quantity), ZERO, inputs.weight, ZERO, [])
     options = [keep, *(option for option in _build_default_trades(inputs, situation) if option)]
@@ -160,6 +160,23 @@ def build_exit(inputs: OptionInputs) -> HoldingOption | None:
     return _combine_legs(inputs, "exit", legs) if legs else None
 
 
+def build_default_add(inputs: OptionInputs) -> HoldingOption | None:
+    """Add a quarter to the position, or start one at SMALL_POSITION_WEIGHT, with up to half of an account's cash.
+
+    The quantity is in whole shares and at least one, unless the cash covers only a fraction of a share.
+    """
+    if inputs.quantity:
+        target_value = inputs.quantity * inputs.unit_value * DEFAULT_ADD_FRACTION
+    else:
+        target_value = inputs.total_value * SMALL_POSITION_WEIGHT
+    cash_limit = max(account.available_cash for account in inputs.accounts) * DEFAULT_ADD_CASH_FRACTION
+    quantity = divide_amounts(min(target_value, cash_limit), inputs.unit_value)
+    whole_quantity = max(quantity.quantize(WHOLE_SHARE_INCREMENT, ROUND_DOWN), WHOLE_SHARE_INCREMENT)
+    if purchase := build_purchase(inputs, whole_quantity):
+        return purchase
+    return build_purchase(inputs, quantity) if quantity * inputs.unit_value >= MIN_PURCHASE_VALUE else None
+
+
 def _build_default_trades(inputs: OptionInputs, situation: Situation) -> list[HoldingOption | None]:
     match situation:
         case Situation.NOT_HELD:
@@ -171,7 +188,7 @@ def _build_default_trades(inputs: OptionInputs, situation: Situation) -> list[Ho
             return trades if any(trades) else [build_exit(inputs)]
         case Situation.ABOVE_LIMIT:
             excess_value = inputs.quantity * inputs.unit_value - POSITION_WEIGHT_LIMIT * inputs.total_value
-            return [_build_trim(inputs, excess_value / inputs.unit_value, ROUND_UP), build_exit(inputs)]
+            return [_build_trim(inputs, divide_amounts(excess_value, inputs.unit_value), ROUND_UP), build_exit(inputs)]
         case Situation.SMALL:
             return [build_default_add(inputs), build_exit(inputs)]
         case Situation.MODERATE:
@@ -188,21 +205,6 @@ def _build_trim(inputs: OptionInputs, quantity: Decimal, rounding: str) -> Holdi
     return sale if sale and sale.action == "trim" else None
 
 
-def build_default_add(inputs: OptionInputs) -> HoldingOption | None:
-    """Add a quarter to the position, or start one at SMALL_POSITION_WEIGHT, with up to half of an account's cash.
-
-    The quantity is in whole shares and at least one, unless the cash covers only a fraction of a share.
-    """
-    position_value = inputs.quantity * inputs.unit_value
-    target_value = position_value * DEFAULT_ADD_FRACTION or inputs.total_value * SMALL_POSITION_WEIGHT
-    cash_limit = max(account.available_cash for account in inputs.accounts) * DEFAULT_ADD_CASH_FRACTION
-    quantity = min(target_value, cash_limit) / inputs.unit_value
-    whole_quantity = max(quantity.quantize(WHOLE_SHARE_INCREMENT, ROUND_DOWN), WHOLE_SHARE_INCREMENT)
-    if purchase := build_purchase(inputs, whole_quantity):
-        return purchase
-    return build_purchase(inputs, quantity) if quantity * inputs.unit_value >= MIN_PURCHASE_VALUE else None
-
-
 def _build_closing_leg(inputs: OptionInputs, account: OptionAccount, quantity_change: Decimal) -> OptionLeg:
     """The realized gain of covering a short position is unknown."""
     sell = Trade(Side.SELL, inputs.symbol, -quantity_change, inputs.unit_value)
@@ -217,7 +219,7 @@ def _combine_legs(inputs: OptionInputs, action: OptionAction, legs: Sequence[Opt
         action=action,
         quantity=abs(quantity_change),
         cash_change=-quantity_change * inputs.unit_value,
-        weight_after=(inputs.quantity + quantity_change) * inputs.unit_value / inputs.total_value,
+        weight_after=divide_amounts((inputs.quantity + quantity_change) * inputs.unit_value, inputs.total_value),
         realized_gain=sum(known_gains, ZERO) if len(known_gains) == len(legs) else None,
         legs=legs,
     )

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from plainstake.analytics.concentration import AllocationSlice, PositionWeight, build_slices
+from plainstake.analytics.concentration import AllocationSlice, PositionWeight, build_slices, divide_amounts
 
 
 @dataclass(frozen=True)
@@ -103,9 +103,9 @@ def _list_company_exposures(
                 name=company.name,
                 sector=company.sector,
                 value=value,
-                weight=value / total_value,
+                weight=divide_amounts(value, total_value),
                 direct_value=direct_value,
-                direct_weight=direct_value / total_value,
+                direct_weight=divide_amounts(direct_value, total_value),
                 funds=sorted(fund_exposures[symbol], key=lambda fund: -fund.value),
             )
         )

@@ -58,6 +58,15 @@ def test_trim_is_the_fewest_tradable_shares_that_reach_the_limit(is_fractional, 
     assert list_trades(inputs)[1] == ("trim", expected)
 
 
+@pytest.mark.parametrize("fx_rate", ["0.93", "0.87", "1.37", "7.3", "149"])
+@pytest.mark.parametrize(("quantity", "expected_trim"), [(35, 15), (20, 5)], ids=["above_limit", "at_limit"])
+def test_currency_conversion_does_not_change_the_trim(fx_rate, quantity, expected_trim):
+    rate = Decimal(fx_rate)
+    inputs = create_inputs(create_account(quantity), total_value=11300 / rate, unit_value=113 / rate)
+
+    assert list_trades(inputs)[1] == ("trim", expected_trim)
+
+
 def test_sale_takes_tax_advantaged_shares_first():
     inputs = create_inputs(create_account(30, 1500), create_account(5, 400, is_taxable=False))
 
