@@ -4104,6 +4104,10 @@ components:
       properties:
         currency:
           type: string
+        fx_rate_date:
+          type: string
+          format: date
+          nullable: true
         trading_day:
           type: string
           format: date
@@ -4129,6 +4133,7 @@ components:
       - currency
       - day_change
       - day_return
+      - fx_rate_date
       - movers
       - other_amount
       - trading_day

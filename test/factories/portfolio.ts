@@ -208,6 +208,7 @@ export function buildMover(overrides: Partial<Mover> = {}): Mover {
 export function buildDailyMovers(overrides: Partial<DailyMovers> = {}): DailyMovers {
   return {
     currency: 'USD',
+    fx_rate_date: null,
     trading_day: TODAY,
     day_change: '10',
     day_return: 0.0101,

@@ -9,6 +9,7 @@ from functools import cached_property
 from math import prod
 
 from plainstake.analytics.currencies import BASE_CURRENCY
+from plainstake.analytics.periods import find_trading_day_on_or_after
 from plainstake.analytics.valuation import DayPrices
 
 ONE = Decimal(1)
@@ -108,6 +109,15 @@ class MarketHistory:
         if close_date is None:
             return None
         return self.closes[symbol][close_date] / calculate_split_ratio(self.splits.get(symbol, {}), close_date, day)
+
+
+def move_splits_to_trading_days(splits: Mapping[date, Decimal], trading_days: Sequence[date]) -> dict[date, Decimal]:
+    """A foreign exchange can split a share on a date that is not in trading_days. It counts on the next one."""
+    moved_splits = {}
+    for day, ratio in splits.items():
+        trading_day = find_trading_day_on_or_after(day, trading_days) if day > trading_days[0] else None
+        moved_splits[trading_day or day] = ratio
+    return moved_splits
 
 
 def calculate_split_ratio(splits: Mapping[date, Decimal], start_date: date, end_date: date) -> Decimal:

@@ -2,10 +2,13 @@
 
 from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
 from enum import StrEnum
 
 from dateutil.relativedelta import relativedelta
+
+# Longer than any market holiday, so a range extended by it includes the last trading day before its start.
+TRADING_DAY_MARGIN = timedelta(days=14)
 
 
 class Period(StrEnum):

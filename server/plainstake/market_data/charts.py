@@ -4,13 +4,10 @@ import datetime
 from dataclasses import dataclass
 from decimal import Decimal
 
-from plainstake.analytics.periods import Period, find_trading_day_on_or_before, get_calendar_start
+from plainstake.analytics.periods import TRADING_DAY_MARGIN, Period, find_trading_day_on_or_before, get_calendar_start
 from plainstake.analytics.total_returns import calculate_growth
 from plainstake.market_data import selectors
 from plainstake.market_data.total_returns import load_daily_total_returns
-
-# Long enough to reach the close before a weekend, a holiday or a gap in the closes.
-START_LOOKBACK = datetime.timedelta(days=14)
 
 
 @dataclass(frozen=True)
@@ -57,7 +54,7 @@ def get_price_chart(instrument: selectors.InstrumentSummary, period: Period) -> 
 
 def list_chart_points(symbol: str, calendar_start: datetime.date) -> list[PriceChartPoint]:
     """Return a point per trading day from the last close on or before calendar_start, or from the first close."""
-    read_start = max(calendar_start, datetime.date.min + START_LOOKBACK) - START_LOOKBACK
+    read_start = max(calendar_start, datetime.date.min + TRADING_DAY_MARGIN) - TRADING_DAY_MARGIN
     benchmark = selectors.get_benchmark_closes(read_start)
     closes = {day: close for day, close in selectors.get_current_closes(symbol, read_start).items() if day in benchmark}
     if not closes:

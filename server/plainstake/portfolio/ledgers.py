@@ -11,7 +11,8 @@ from django.db.models import Q
 from plainstake.analytics.balances import Balances, Transaction, group_by_trading_day
 from plainstake.analytics.currencies import BASE_CURRENCY
 from plainstake.analytics.history import AccountLedger
-from plainstake.analytics.market_history import MarketHistory, RateHistory
+from plainstake.analytics.market_history import MarketHistory, RateHistory, move_splits_to_trading_days
+from plainstake.analytics.periods import TRADING_DAY_MARGIN
 from plainstake.analytics.price_estimates import interpolate_prices
 from plainstake.analytics.valuation import AccountClose
 from plainstake.brokers.models import Account
@@ -20,7 +21,7 @@ from plainstake.market_data.selectors import InstrumentPrice, get_daily_closes, 
 from plainstake.portfolio.encoding import decode_amounts, decode_balances, decode_close
 from plainstake.portfolio.holdings import CurrentHolding, get_broker_prices, get_multipliers
 from plainstake.portfolio.known_prices import load_known_prices
-from plainstake.portfolio.market_context import TRADING_DAY_MARGIN, MarketContext
+from plainstake.portfolio.market_context import MarketContext
 from plainstake.portfolio.models import AccountHistory, BalanceReport, Checkpoint
 from plainstake.portfolio.transactions import load_transactions
 
@@ -29,7 +30,7 @@ from plainstake.portfolio.transactions import load_transactions
 class LedgerRequest:
     """Asks for the days after start_day, at whose close the account held opening_symbols.
 
-    current_holdings, where given, takes the place of the current day's report.
+    current_holdings, where given, replaces the current day's report.
     """
 
     account: Account
@@ -72,7 +73,10 @@ def load_ledgers(requests: Sequence[LedgerRequest], market: MarketContext, end_d
     start_day = min((request.start_day for request in requests), default=end_day)
 
     latest_prices = get_prices(symbols, market.current_day)
-    splits = get_splits(symbols)
+    splits = {
+        symbol: move_splits_to_trading_days(ratios, market.trading_days)
+        for symbol, ratios in get_splits(symbols).items()
+    }
     # The latest prices cover the current and the previous day, which is all that most requests need.
     needs_closes = start_day < market.previous_day
     closes = get_daily_closes(symbols, start_day - TRADING_DAY_MARGIN, end_day) if needs_closes else {}
@@ -145,8 +149,10 @@ def _add_latest_prices(
     for symbol, price in latest_prices.items():
         symbol_closes = closes.setdefault(symbol, {})
         symbol_closes[current_day] = price.price
-        if previous_close := price.price if price.is_stale else price.previous_close:
-            symbol_closes.setdefault(previous_day, previous_close * splits.get(symbol, {}).get(current_day, 1))
+        adjusted_previous_close = price.price if price.is_stale else price.previous_close
+        if adjusted_previous_close:
+            split_ratio = splits.get(symbol, {}).get(current_day, 1)
+            symbol_closes.setdefault(previous_day, adjusted_previous_close * split_ratio)
 
 
 def _load_own_closes(

@@ -7,6 +7,7 @@ from decimal import Decimal
 import numpy as np
 
 from plainstake.analytics.currencies import CurrencyConverter
+from plainstake.analytics.periods import TRADING_DAY_MARGIN
 from plainstake.analytics.total_returns import ReturnSeries
 from plainstake.market_data.selectors import (
     ExchangeRate,
@@ -15,8 +16,6 @@ from plainstake.market_data.selectors import (
     get_market_status,
 )
 
-# Longer than any market holiday, so a range extended by it includes the last trading day before its start.
-TRADING_DAY_MARGIN = timedelta(days=14)
 MINIMUM_CALENDAR_LENGTH = timedelta(days=366)
 
 

@@ -65,3 +65,9 @@ def test_total_return_ignores_a_split_on_a_day_without_a_close():
 
 def test_total_return_is_unknown_before_the_first_close():
     assert calculate_total_returns([np.nan, 50, 55]) == pytest.approx([np.nan, 0.1], nan_ok=True)
+
+
+def test_dividend_on_a_closed_day_counts_on_the_next_trading_day():
+    friday, saturday, monday = (date(2026, 3, day) for day in (6, 7, 9))
+
+    assert calculate_daily_total_returns([friday, monday], [100, 98], {}, {saturday: Decimal(2)}).tolist() == [0]

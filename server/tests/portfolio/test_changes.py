@@ -90,6 +90,19 @@ def test_move_lists_the_events_since_the_previous_trading_day(link_portfolio, ge
     assert select_fields(events, "kind", "date") == [("earnings", DAYS[1]), ("ex_dividend", DAYS[2]), ("news", DAYS[2])]
 
 
+def test_move_lists_a_split_on_a_day_when_only_a_foreign_exchange_traded(link_portfolio, get_portfolio):
+    link_portfolio(
+        {"AAA": [400, 100, 101]},
+        build_account({"AAA": 40}),
+        benchmark=[1000, None, 1000],
+        instruments={"AAA": {"splits": {DAYS[1]: 4}}},
+    )
+
+    events = get_portfolio("/movers")["movers"][0]["explanation"]["events"]
+
+    assert select_fields(events, "kind", "date") == [("split", DAYS[1])]
+
+
 def test_week_reconciles_opening_to_closing_value(week):
     assert select_fields([week["detail"]], "opening_value", "gain", "net_flow", "closing_value") == [
         ("1000", "74", "-64", "1010")

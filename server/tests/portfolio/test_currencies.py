@@ -17,6 +17,12 @@ def test_amounts_are_shown_in_the_display_currency_with_the_rate_date(dollar_por
     assert select_fields([get_portfolio()], "currency", "total_value", "fx_rate_date") == [("EUR", "920", DAYS[1])]
 
 
+def test_movers_state_the_rate_date(dollar_portfolio, api_client, get_portfolio):
+    api_client.patch("/me", {"display_currency": "EUR"})
+
+    assert get_portfolio("/movers")["fx_rate_date"] == DAYS[1]
+
+
 def test_display_currency_without_a_rate_is_refused(dollar_portfolio, api_client):
     assert api_client.patch("/me", {"display_currency": "HKD"}).status_code == 400
 

@@ -161,7 +161,13 @@ def test_holding_performance_includes_dividends_in_the_total_return(growing_port
     assert performance["total_return"] == pytest.approx(0.217)
 
 
-def test_chart_of_a_long_history_is_thinned_but_keeps_both_ends(link_portfolio, get_portfolio, monkeypatch):
+def test_holding_without_a_close_on_the_first_day_starts_from_its_previous_close(link_portfolio, get_portfolio):
+    link_portfolio({"AAA": [400, None, 110]}, build_account({"AAA": 4}), instruments={"AAA": {"splits": {DAYS[1]: 4}}})
+
+    assert get_portfolio("/holdings/AAA/performance", first_date=DAYS[2])["total_return"] == pytest.approx(0.1)
+
+
+def test_chart_of_a_long_history_is_downsampled_but_keeps_both_ends(link_portfolio, get_portfolio, monkeypatch):
     monkeypatch.setattr("plainstake.portfolio.selectors.performance.MAX_POINT_COUNT", 10)
     link_portfolio({"AAA": RISING_CLOSES}, build_account({"AAA": 10}))
 

@@ -23,7 +23,7 @@ def test_large_deposit_invested_on_the_same_day_counts_from_the_start_of_the_day
     assert get_return() == 0.01
 
 
-def test_account_emptied_and_funded_again_links_both_spells(link_portfolio, get_return):
+def test_account_emptied_and_funded_again_compounds_both_periods(link_portfolio, get_return):
     activities = [
         build_activity(1, "sell", 1100, "AAA", -10),
         build_activity(1, "withdrawal", -1100),
@@ -158,5 +158,16 @@ def test_weekend_activity_belongs_to_the_next_trading_day(link_portfolio, get_po
 def test_weekend_deposit_before_the_first_sync_does_not_dilute_earlier_returns(link_portfolio, get_return):
     account = build_account({"AAA": 10}, [build_activity("2026-03-07", "deposit", 9000)], cash=9000)
     link_portfolio({"AAA": [100, 110, 110, 110, 110]}, account)
+
+    assert get_return() == 0.1
+
+
+def test_split_on_a_day_when_only_a_foreign_exchange_trades_is_not_a_loss(link_portfolio, get_return):
+    link_portfolio(
+        {"AAA": [400, 100, 110, 110]},
+        build_account({"AAA": 40}),
+        benchmark=[1000, None, 1000, 1000],
+        instruments={"AAA": {"splits": {DAYS[1]: 4}}},
+    )
 
     assert get_return() == 0.1

@@ -73,6 +73,7 @@ class DailyMovers:
     """movers is ordered by the size of amount. Their amounts and other_amount (income, fees, FX) sum to day_change."""
 
     currency: str
+    fx_rate_date: datetime.date | None
     trading_day: datetime.date
     day_change: Decimal
     day_return: float

@@ -1,7 +1,7 @@
 from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import replace
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 
 from plainstake.analytics.moves import split_move
@@ -30,6 +30,7 @@ def get_daily_movers(snapshot: Snapshot, extra_symbols: Collection[str] = ()) ->
     explanations = _explain_moves(snapshot, explained_movers, benchmark_return)
     return DailyMovers(
         currency=snapshot.currency,
+        fx_rate_date=snapshot.fx_rate_date,
         trading_day=market.current_day,
         day_change=snapshot.portfolio.day_change,
         day_return=snapshot.portfolio.day_return,
@@ -119,11 +120,10 @@ def _list_events(symbols: Collection[str], previous_day: date, current_day: date
     events = defaultdict(list)
     for earnings in get_earnings_dates(symbols, previous_day, current_day):
         events[earnings.symbol].append(MoveEvent("earnings", earnings.date))
-    for symbol, actions in get_corporate_actions(symbols, current_day).items():
-        if current_day in actions.dividends:
-            events[symbol].append(MoveEvent("ex_dividend", current_day, amount=actions.dividends[current_day]))
-        if current_day in actions.splits:
-            events[symbol].append(MoveEvent("split", current_day, amount=actions.splits[current_day]))
+    for symbol, actions in get_corporate_actions(symbols, previous_day + timedelta(days=1)).items():
+        dividends = [MoveEvent("ex_dividend", day, amount=amount) for day, amount in actions.dividends.items()]
+        splits = [MoveEvent("split", day, amount=ratio) for day, ratio in actions.splits.items()]
+        events[symbol] += [event for event in dividends + splits if event.date <= current_day]
     for item in get_news(symbols, previous_day):
         news_count = sum(event.kind == "news" for event in events[item.symbol])
         if item.date <= current_day and news_count < MAX_NEWS_COUNT:
