@@ -5562,6 +5562,18 @@ components:
       - id
       - name
       - start_date
+    PartialMatch:
+      type: object
+      properties:
+        topic:
+          type: string
+        matched_words:
+          type: array
+          items:
+            type: string
+      required:
+      - matched_words
+      - topic
     PatchedPreferencesRequest:
       type: object
       properties:
@@ -6581,6 +6593,10 @@ components:
           type: array
           items:
             type: string
+        partial_matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/PartialMatch'
         corrections:
           type: array
           items:
@@ -6591,6 +6607,7 @@ components:
       - has_enough_matches
       - items
       - name
+      - partial_matches
       - unmatched_terms
     ThemeSummary:
       type: object

@@ -29,6 +29,7 @@ export function buildThemeMatch(overrides: Partial<ThemeMatch> = {}): ThemeMatch
     items: [buildThemeItem('AMD'), buildThemeItem('TSM')],
     exclusions: [],
     unmatched_terms: [],
+    partial_matches: [],
     corrections: [],
     ...overrides,
   };

@@ -71,10 +71,18 @@ class SpellingCorrection:
 
 
 @dataclass(frozen=True)
+class PartialMatch:
+    """No profile has every word of topic. The items that were picked for it have only matched_words."""
+
+    topic: str
+    matched_words: list[str]
+
+
+@dataclass(frozen=True)
 class ThemeMatch:
     """Without has_enough_matches, items holds too few entries for a basket.
 
-    exclusions are the company names and topics that were left out. unmatched_terms are words that matched nothing.
+    exclusions are the company names and topics that were left out. unmatched_terms are the topics that matched nothing.
     """
 
     name: str
@@ -82,6 +90,7 @@ class ThemeMatch:
     items: list[ThemeItem]
     exclusions: list[str]
     unmatched_terms: list[str]
+    partial_matches: list[PartialMatch]
     corrections: list[SpellingCorrection]
 
 

@@ -1,6 +1,7 @@
 """Splits a described theme into what to look for and what to leave out."""
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 
 from plainstake.market_data.symbol_finder import find_symbols
@@ -39,7 +40,7 @@ FILLER_WORDS = frozenset(
     is it its large largest leaders leading like look looking made make maker makers makes making me more most my need
     of on ones please portfolio produce producers producing provide related sector sell selling sells shares should show
     similar so some something stock stocks stuff such that the their them theme they things think those to top up
-    competitors peers rivals use uses want we well which who will with work working would
+    based going everything competitors peers rivals use uses want we well which who will with work working would
     """.split()  # noqa: SIM905
 )
 # Everyday words for which company profiles use other terms.
@@ -53,7 +54,7 @@ SYNONYMS = {
     "tech": "technology",
     "healthcare": "health",
     "pharma": "pharmaceuticals",
-    "biotech": "biotech biotechnology",
+    "biotech": "biotechnology",
     "cyber": "cybersecurity",
     "defence": "defense",
     "military": "defense",
@@ -71,8 +72,8 @@ class Topic:
     words: list[str]
 
     @property
-    def terms(self) -> list[str]:
-        return list(dict.fromkeys(term for word in self.words for term in list_search_terms(word)))
+    def text(self) -> str:
+        return " ".join(self.words)
 
 
 @dataclass(frozen=True)
@@ -90,7 +91,12 @@ class ThemeRequest:
 
 
 def list_search_terms(word: str) -> list[str]:
-    return SYNONYMS.get(word, word).split()
+    return [word, *SYNONYMS.get(word, "").split()]
+
+
+def is_word_matched(word: str, matched_terms: Collection[str]) -> bool:
+    """A profile matches word if it has the word itself, or every term of its synonym."""
+    return word in matched_terms or set(SYNONYMS.get(word, word).split()).issubset(matched_terms)
 
 
 def parse_theme_text(text: str) -> ThemeRequest:
@@ -118,7 +124,7 @@ def parse_theme_text(text: str) -> ThemeRequest:
 
 
 def _parse_selection(text: str) -> Selection:
-    matches = find_symbols(text)
+    matches = [match for match in find_symbols(text) if match.is_exact]
     for match in reversed(matches):
         text = f"{text[: match.start]},{text[match.end :]}"
     topics = [Topic(words) for phrase in TOPIC_SEPARATOR_PATTERN.split(text) if (words := _list_words(phrase))]

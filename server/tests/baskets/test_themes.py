@@ -84,6 +84,7 @@ def test_preset_outside_the_catalog_is_not_offered(trader):
         ("eletric vehicels", {"VLT", "RDS", "TRK", "EVF"}),
         ("electric cars excpet Voltara", {"RDS", "TRK"}),
         ("robots, no surgicl", {"ARM"}),
+        ("electric cars, no Votlara", {"RDS", "TRK"}),
     ],
 )
 def test_description_finds_its_instruments(match_theme, text, expected_symbols):
@@ -130,12 +131,34 @@ def test_match_has_equal_weights_that_sum_to_one(match_theme):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_terms"), [("underwater weaving", ["underwater", "weaving"]), ("pet food", ["pet"]), ("?!", [])]
+    ("text", "expected_terms"), [("underwater weaving", ["underwater weaving"]), ("oil", []), ("?!", [])]
 )
 def test_too_few_matches_are_reported(match_theme, text, expected_terms):
     match = match_theme(text)
 
     assert (match["has_enough_matches"], match["unmatched_terms"]) == (False, expected_terms)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_words"),
+    [("luxury robots", ["robots"]), ("pet food", ["food"]), ("cheap electric cars", ["electric", "cars"])],
+)
+def test_partial_match_names_the_words_that_matched(match_theme, text, expected_words):
+    assert match_theme(text)["partial_matches"] == [{"topic": text, "matched_words": expected_words}]
+
+
+def test_match_of_every_word_is_not_partial(match_theme):
+    assert match_theme("electric cars and robots")["partial_matches"] == []
+
+
+def test_corrected_company_name_is_reported(match_theme):
+    assert match_theme("robots and Voltra")["corrections"] == [{"typed_word": "voltra", "corrected_word": "Voltara"}]
+
+
+def test_short_word_is_not_corrected_to_a_symbol(api_client, load_scenario):
+    load_scenario({})
+
+    assert api_client.post("/themes/match", {"text": "meat"}).json()["items"] == []
 
 
 def test_long_description_is_refused(api_client):

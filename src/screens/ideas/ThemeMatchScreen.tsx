@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { Note } from '@/components/base/Note';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { DescribeThemeCard } from '@/components/features/ideas/DescribeThemeCard';
+import { MatchNotices } from '@/components/features/ideas/MatchNotices';
 import { CreateBasketButton, ThemeChartCard, ThemeHoldingsCard } from '@/components/features/ideas/ThemeParts';
 import type { BasketDraft } from '@/components/features/ideas/basketFormValues';
-import { Banner } from '@/components/global/Banner';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { QueryState } from '@/components/global/QueryState';
 import { Screen } from '@/components/global/Screen';
@@ -20,20 +20,11 @@ import type { ThemeMatch } from '@/services/api/generated';
 function MatchResult({ match, draft }: { match: ThemeMatch; draft: BasketDraft }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
-  const { items, exclusions, unmatched_terms: unmatchedTerms } = match;
-  const corrections = match.corrections.map(({ typed_word: typed, corrected_word: corrected }) =>
-    t('theme.correction', { typed, corrected }),
-  );
+  const { items } = match;
 
   return (
     <>
-      {corrections.length > 0 && <Banner icon="spellcheck" message={corrections.join(' ')} />}
-      {exclusions.length > 0 && (
-        <Banner icon="minus-circle" message={t('theme.exclusions', { names: exclusions.join(', ') })} />
-      )}
-      {unmatchedTerms.length > 0 && (
-        <Banner tone="warning" message={t('theme.unmatchedTerms', { terms: unmatchedTerms.join(', ') })} />
-      )}
+      <MatchNotices match={match} />
       {!match.has_enough_matches && (
         <EmptyState
           icon="text-search"
@@ -63,7 +54,11 @@ export function ThemeMatchScreen({ navigation, route }: ScreenProps<'ThemeMatch'
   return (
     <Screen
       title={t('theme.ownTitle')}
-      footer={query.data?.has_enough_matches && <CreateBasketButton draft={toDraft(query.data)} />}
+      footer={
+        query.data?.has_enough_matches && (
+          <CreateBasketButton draft={toDraft(query.data)} isWeakMatch={query.data.partial_matches.length > 0} />
+        )
+      }
     >
       <OfflineBanner message={t('tab.offline')} />
       <DescribeThemeCard initialText={text} onSubmit={(newText) => navigation.setParams({ text: newText })} />

@@ -92,6 +92,16 @@ describe('a described theme', () => {
     expect(await screen.findByText('Read “robtos” as “robots”.')).toBeOnTheScreen();
   });
 
+  it('says that a partial match is weak, and which words matched', async () => {
+    const partialMatch = { topic: 'luxury brands', matched_words: ['brands'] };
+    stubApi('POST /themes/match', buildThemeMatch({ partial_matches: [partialMatch] }));
+    await renderScreen('ThemeMatch', { params });
+
+    expect(await screen.findByText('Only a weak match')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing matched all of “luxury brands”, so we matched only “brands”.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start from these anyway' })).toBeOnTheScreen();
+  });
+
   it('offers no ready basket when too little matches', async () => {
     stubApi('POST /themes/match', buildThemeMatch({ has_enough_matches: false, items: [] }));
     await renderScreen('ThemeMatch', { params });

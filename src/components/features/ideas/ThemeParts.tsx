@@ -72,13 +72,20 @@ export function ThemeHoldingsCard({ items }: { items: ThemeItem[] }): ReactEleme
   );
 }
 
-export function CreateBasketButton({ draft }: { draft: BasketDraft }): ReactElement {
+export function CreateBasketButton({
+  draft,
+  isWeakMatch,
+}: {
+  draft: BasketDraft;
+  isWeakMatch?: boolean;
+}): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   return (
     <Button
       icon="basket-plus"
-      label={t('theme.create')}
+      variant={isWeakMatch ? 'secondary' : 'primary'}
+      label={t(isWeakMatch ? 'theme.createAnyway' : 'theme.create')}
       onPress={() => navigation.navigate('BasketEditor', { draft })}
     />
   );
