@@ -81,3 +81,11 @@ def test_value_names_the_date_of_its_exchange_rate(trader, currency, expected):
 
     (summary,) = trader.get("/baskets")["results"]
     assert (basket["value"], basket["fx_rate_date"]) == (summary["value"], summary["fx_rate_date"]) == expected
+
+
+def test_list_has_no_return_for_a_basket_with_less_than_a_year_of_history(trader):
+    trader.create_basket()
+
+    (summary,) = trader.get("/baskets")["results"]
+
+    assert (summary["basket_return"], summary["benchmark_return"]) == (None, None)
