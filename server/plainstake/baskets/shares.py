@@ -14,7 +14,7 @@ from plainstake.baskets.models import Basket, BasketItem
 from plainstake.brokers.interface import OrderSide
 from plainstake.brokers.models import Account
 from plainstake.market_data.selectors import get_corporate_actions, get_market_status
-from plainstake.orders.models import Order
+from plainstake.orders.models import OPEN_STATUSES, Order
 from plainstake.orders.trading_state import TradingState, load_trading_state
 
 ItemKey = tuple[UUID, str]
@@ -105,9 +105,12 @@ def _sum_basket_orders(account: Account) -> tuple[dict[ItemKey, Decimal], dict[I
     orders = Order.objects.filter(batch__account=account, batch__basket_run__isnull=False, confirmed_at__isnull=False)
     filled_quantities = defaultdict[ItemKey, Decimal](Decimal)
     open_quantities = defaultdict[ItemKey, Decimal](Decimal)
-    needed_fields = ("symbol", "side", "status", "quantity", "filled_quantity")
-    for order in orders.only(*needed_fields).annotate(basket_id=F("batch__basket_run__basket_id")).order_by():
-        sign = 1 if order.side == OrderSide.BUY else -1
-        filled_quantities[order.basket_id, order.symbol] += sign * order.filled_quantity
-        open_quantities[order.basket_id, order.symbol] += sign * order.open_quantity
+    rows = orders.order_by().values_list(
+        "batch__basket_run__basket_id", "symbol", "side", "status", "quantity", "filled_quantity"
+    )
+    for basket_id, symbol, side, status, quantity, filled_quantity in rows:
+        sign = 1 if side == OrderSide.BUY else -1
+        filled_quantities[basket_id, symbol] += sign * filled_quantity
+        if status in OPEN_STATUSES:
+            open_quantities[basket_id, symbol] += sign * (quantity - filled_quantity)
     return dict(filled_quantities), dict(open_quantities)
