@@ -4,8 +4,9 @@ from django.db import transaction
 from plainstake.baskets.plan_runs import list_due_plans, run_due_plan
 from plainstake.baskets.rebalancing import draft_due_second_step, list_due_second_steps
 from plainstake.baskets.shares import list_newly_synced_account_ids, load_account_shares, store_account_shares
+from plainstake.orders.sync_check import sync_outdated_account
 from plainstake.orders.tasks import isolate_failure
-from plainstake.orders.trading_state import lock_account, sync_outdated_account
+from plainstake.orders.trading_state import lock_account
 
 
 @shared_task

@@ -15,14 +15,9 @@ from plainstake.orders.drafts import add_drafts
 from plainstake.orders.models import Order, OrderBatch, OrderStatus, StatusReason
 from plainstake.orders.pricing import Prices, require_current_prices
 from plainstake.orders.signals import pre_confirm
-from plainstake.orders.tasks import submit_batch
-from plainstake.orders.trading_state import (
-    TradingState,
-    load_trading_state,
-    lock_account,
-    require_trading,
-    sync_outdated_account,
-)
+from plainstake.orders.sync_check import claim_sync, require_recent_sync
+from plainstake.orders.tasks import submit_batch, sync_before_confirmation
+from plainstake.orders.trading_state import TradingState, load_trading_state, lock_account, require_trading
 from plainstake.orders.transitions import lock_orders, set_status
 from plainstake.users.models import User
 
@@ -41,9 +36,9 @@ def confirm_orders(*, user: User, order_ids: Collection[UUID]) -> UUID:
         raise InvalidFieldError("order_ids", "multiple_batches", "order_ids must belong to one batch.")
     batch = orders[0].batch
 
+    if batch.account_id and claim_sync(batch.account_id):
+        sync_before_confirmation.delay(str(batch.account_id))
     # Before the lock, so that a slow provider cannot hold it.
-    if batch.account_id:
-        sync_outdated_account(batch.account_id)
     refresh_quotes(order.symbol for order in orders)
     # Raised after the transaction has committed, so that the replacement drafts are kept.
     if not _confirm_or_replace_drafts(batch, set(order_ids)):
@@ -58,7 +53,9 @@ def _confirm_or_replace_drafts(batch: OrderBatch, order_ids: set[UUID]) -> bool:
     orders = lock_orders(Order.objects.filter(batch=batch))
     if order_ids <= {order.id for order in orders if order.confirmed_at}:
         return True
-    state = load_trading_state(require_trading(account))
+    account = require_trading(account)
+    require_recent_sync(account)
+    state = load_trading_state(account)
     pre_confirm.send(OrderBatch, batch=batch)
     drafts = list(batch.orders.filter(status=OrderStatus.DRAFT))
     if order_ids != {draft.id for draft in drafts}:

@@ -7,6 +7,7 @@ from celery import shared_task
 
 from plainstake.orders.models import Order, OrderStatus
 from plainstake.orders.submission import submit_order
+from plainstake.orders.sync_check import run_claimed_sync
 from plainstake.orders.tracking import (
     close_orders_without_account,
     get_pollable_orders,
@@ -29,10 +30,14 @@ def isolate_failure(row_id: UUID) -> Iterator[None]:
 
 
 @shared_task
+def sync_before_confirmation(account_id: str) -> None:
+    run_claimed_sync(UUID(account_id))
+
+
+@shared_task
 def submit_batch(batch_id: str) -> None:
-    for order_id in Order.objects.filter(batch_id=UUID(batch_id), status=OrderStatus.CONFIRMED).values_list(
-        "id", flat=True
-    ):
+    confirmed_orders = Order.objects.filter(batch_id=UUID(batch_id), status=OrderStatus.CONFIRMED)
+    for order_id in confirmed_orders.values_list("id", flat=True):
         with isolate_failure(order_id):
             submit_order(order_id)
     # Market orders usually fill at once, well before the next reconcile_orders.

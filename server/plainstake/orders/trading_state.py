@@ -2,13 +2,11 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import timedelta
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
-from django.utils import timezone
 
 from plainstake.analytics.trades import FRACTIONAL_SHARE_INCREMENT, WHOLE_SHARE_INCREMENT, TradingLimits
 from plainstake.brokers.interface import ConnectionMode, OrderSide
@@ -16,9 +14,6 @@ from plainstake.brokers.models import Account, BrokerConnection
 from plainstake.common.errors import ForbiddenError
 from plainstake.orders.models import OPEN_STATUSES, Order
 from plainstake.portfolio.selectors.holdings import CurrentHolding, list_current_holdings
-from plainstake.sync.services import sync_connection
-
-MAX_SYNC_AGE = timedelta(minutes=5)
 
 
 class TradingRestriction(StrEnum):
@@ -51,13 +46,6 @@ def require_trading(account: Account | None) -> Account:
     if account is None or restriction:
         raise ForbiddenError(str(restriction), "Orders need an account on an active trading connection.")
     return account
-
-
-def sync_outdated_account(account_id: UUID) -> None:
-    """Pick up what the user did at the broker since the last sync. Call it outside a transaction."""
-    connections = BrokerConnection.objects.filter(accounts=account_id, last_sync_at__lt=timezone.now() - MAX_SYNC_AGE)
-    if connection := connections.first():
-        sync_connection(connection.id)
 
 
 def lock_account(account_id: UUID | None) -> Account | None:

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
@@ -8,11 +9,22 @@ from dev.market_controls import update_market
 from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.services import mark_needs_reauth, remove_connection
 from plainstake.market_data.models import LatestQuote
-from plainstake.orders.tasks import reconcile_orders
+from plainstake.orders.tasks import reconcile_orders, sync_before_confirmation
 from tests.orders.trading_client import describe_trades, list_broker_orders
 from tests.responses import get_error
 
 REVIEW_OUTDATED = (409, "review_outdated")
+
+
+@pytest.fixture
+def queue_sync():
+    """Replaces eager execution of the task, so that the sync stays queued."""
+    with patch.object(sync_before_confirmation, "delay") as delay:
+        yield delay
+
+
+def expire_last_sync():
+    BrokerConnection.objects.update(last_sync_at=timezone.now() - timedelta(minutes=6))
 
 
 def test_confirmation_submits_fills_and_updates_holdings(transactional_db, trader):
@@ -66,9 +78,54 @@ def test_withdrawal_at_the_broker_since_the_last_sync_is_noticed(trader, load_sc
     batch = trader.draft(quantity="15")
     trader.scenario["accounts"][0]["cash_balance"] = 300
     load_scenario(trader.scenario)
-    BrokerConnection.objects.update(last_sync_at=timezone.now() - timedelta(minutes=6))
+    expire_last_sync()
 
     assert get_error(trader.confirm(batch)) == REVIEW_OUTDATED
+
+
+@pytest.mark.parametrize("failure", [Failure.BROKER_OUTAGE, Failure.BROKER_RATE_LIMIT])
+def test_failed_sync_refuses_the_confirmation_and_keeps_the_draft(trader, failure):
+    batch = trader.draft(quantity="5")
+    expire_last_sync()
+    set_failure(failure)
+
+    assert get_error(trader.confirm(batch)) == (409, "sync_failed")
+    assert trader.get_order(batch)["status"] == "draft"
+
+
+def test_confirmation_does_not_wait_for_a_queued_sync(trader, queue_sync):
+    batch = trader.draft(quantity="5")
+    expire_last_sync()
+
+    assert get_error(trader.confirm(batch)) == (409, "sync_in_progress")
+
+
+def test_repeated_confirmation_queues_one_sync(trader, queue_sync):
+    batch = trader.draft(quantity="5")
+    expire_last_sync()
+
+    trader.confirm(batch)
+    trader.confirm(batch)
+
+    queue_sync.assert_called_once_with(str(trader.account.id))
+
+
+def test_confirmation_succeeds_once_the_queued_sync_has_run(trader, queue_sync):
+    batch = trader.draft(quantity="5")
+    expire_last_sync()
+    trader.confirm(batch)
+
+    sync_before_confirmation(str(trader.account.id))
+
+    assert trader.confirm(batch).status_code == 200
+
+
+def test_confirmed_order_needs_no_sync_when_repeated(trader):
+    batch = trader.draft_and_confirm(quantity="5")
+    expire_last_sync()
+    set_failure(Failure.BROKER_OUTAGE)
+
+    assert trader.confirm(batch).status_code == 200
 
 
 def test_two_sells_cannot_together_exceed_the_position(trader):

@@ -2,6 +2,8 @@ import { useEffect, useRef } from 'react';
 
 import {
   type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
   type UseQueryResult,
   useInfiniteQuery,
   useMutation,
@@ -10,12 +12,14 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  type CreateOrderRequest,
   type OrderBatchDetail,
+  type OrderBatchSummary,
   type OrderContext,
-  cancelOrderMutation,
-  confirmOrdersMutation,
-  createOrderMutation,
-  discardOrderBatchMutation,
+  type OrderDetail,
+  cancelOrder,
+  createOrder,
+  discardOrderBatch,
   getOrderBatchOptions,
   getOrderBatchQueryKey,
   getOrderContextOptions,
@@ -73,7 +77,7 @@ export function useOrderBatchQuery(batchId: string): UseQueryResult<OrderBatchDe
   return query;
 }
 
-export function useOrderBatchesQuery(stage: 'draft' | 'placed') {
+export function useOrderBatchesQuery(stage: 'draft' | 'placed'): UseInfiniteQueryResult<OrderBatchSummary[]> {
   return useInfiniteQuery({
     ...listOrderBatchesInfiniteOptions({ query: { stage } }),
     initialPageParam: { query: { stage } },
@@ -84,16 +88,22 @@ export function useOrderBatchesQuery(stage: 'draft' | 'placed') {
   });
 }
 
-export function useCreateOrderMutation() {
+export function useCreateOrderMutation(): UseMutationResult<OrderDetail, Error, CreateOrderRequest> {
   const queryClient = useQueryClient();
-  return useMutation({ ...createOrderMutation(), onSuccess: () => invalidateOrderDependents(queryClient) });
+  return useMutation({
+    mutationFn: async (body) => (await createOrder({ body })).data,
+    onSuccess: () => invalidateOrderDependents(queryClient),
+  });
 }
 
 /** A failed request can also have changed the batch: a refused confirmation replaces its drafts. */
-function useBatchUpdateCallbacks() {
+export function useBatchMutation<Input>(
+  mutationFn: (input: Input) => Promise<OrderBatchDetail>,
+): UseMutationResult<OrderBatchDetail, Error, Input> {
   const queryClient = useQueryClient();
-  return {
-    onSuccess: async (batch: OrderBatchDetail) => {
+  return useMutation({
+    mutationFn,
+    onSuccess: async (batch) => {
       const queryKey = getOrderBatchQueryKey({ path: { batch_id: batch.id } });
       // A read that started before the change would overwrite it.
       await queryClient.cancelQueries({ queryKey });
@@ -104,17 +114,13 @@ function useBatchUpdateCallbacks() {
       void invalidateOperations(queryClient, ['getOrderBatch', 'listConnections']);
       invalidateOrderDependents(queryClient);
     },
-  };
+  });
 }
 
-export function useConfirmOrdersMutation() {
-  return useMutation({ ...confirmOrdersMutation(), ...useBatchUpdateCallbacks() });
+export function useCancelOrderMutation(): UseMutationResult<OrderBatchDetail, Error, string> {
+  return useBatchMutation(async (orderId) => (await cancelOrder({ path: { order_id: orderId } })).data);
 }
 
-export function useCancelOrderMutation() {
-  return useMutation({ ...cancelOrderMutation(), ...useBatchUpdateCallbacks() });
-}
-
-export function useDiscardBatchMutation() {
-  return useMutation({ ...discardOrderBatchMutation(), ...useBatchUpdateCallbacks() });
+export function useDiscardBatchMutation(): UseMutationResult<OrderBatchDetail, Error, string> {
+  return useBatchMutation(async (batchId) => (await discardOrderBatch({ path: { batch_id: batchId } })).data);
 }

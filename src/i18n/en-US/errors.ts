@@ -38,6 +38,8 @@ export const errors = {
   connection_removed: 'That account is no longer linked.',
   price_unavailable: 'We have no current price for this right now, so nothing was sent. Please try again soon.',
   review_outdated: 'These orders changed. Check them before you confirm.',
+  sync_failed: 'We couldn’t check your cash and shares with your broker, so nothing was sent. Please try again soon.',
+  sync_in_progress: 'Your broker is slow to report your cash and shares, so nothing was sent. Try again in a moment.',
   order_in_transit: 'This order is still on its way to your broker. Try again in a moment.',
 
   basket_limit_reached: 'You’ve reached the limit on baskets. Delete one to add another.',

@@ -50,6 +50,12 @@ describe('drafts', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('shows a price below one cent', async () => {
+    await renderReview(buildDraftBatch({ orders: [buildOrder({ estimated_price: '0.0042' })] }));
+
+    expect(screen.getByText('About $0.0042 each')).toBeOnTheScreen();
+  });
+
   it('says that the price is unknown while the market is closed', async () => {
     await renderReview(buildDraftBatch({ is_market_open: false }));
 
@@ -95,6 +101,8 @@ describe('drafts', () => {
 });
 
 describe('confirmation', () => {
+  afterEach(() => jest.useRealTimers());
+
   it('sends the ids on screen once, also after a double tap', async () => {
     const confirmOrders = stubBatchChange('POST /orders/confirm', buildPlacedBatch({ status: 'submitted' }));
     await renderReview(buildDraftBatch({ orders: [buildOrder(), buildOrder({ id: 'order-2', symbol: 'TSM' })] }));
@@ -144,6 +152,38 @@ describe('confirmation', () => {
 
     expect(await screen.findByText('Was 5 shares at $100.00')).toBeOnTheScreen();
     expect(confirmOrders).toHaveBeenCalledTimes(1);
+  });
+
+  it('repeats the request without a second authentication while the account syncs', async () => {
+    const confirmOrders = stubBatchChange('POST /orders/confirm', buildPlacedBatch({ status: 'submitted' }));
+    confirmOrders.mockReturnValueOnce(replyWithError(409, 'sync_in_progress'));
+    const { services } = await renderReview();
+
+    pressButton('Confirm order');
+
+    expect(await screen.findByText('Waiting to fill', {}, { timeout: 10_000 })).toBeOnTheScreen();
+    expect(services.deviceAuthentication.authenticate).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops repeating the request when the sync takes over 15 seconds', async () => {
+    stubApi('POST /orders/confirm', replyWithError(409, 'sync_in_progress'));
+    await renderReview();
+    jest.useFakeTimers();
+
+    pressButton('Confirm order');
+    await act(() => jest.advanceTimersByTimeAsync(17_000));
+
+    expect(screen.getByText(/Your broker is slow/)).toBeOnTheScreen();
+  });
+
+  it('names a failed sync and keeps the draft', async () => {
+    stubApi('POST /orders/confirm', replyWithError(409, 'sync_failed'));
+    await renderReview();
+
+    pressButton('Confirm order');
+
+    expect(await screen.findByText(/couldn’t check your cash and shares with your broker/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm order' })).toBeEnabled();
   });
 
   it('says that a retry is safe after a lost response', async () => {
