@@ -55,6 +55,10 @@ test('described themes without a broker', async ({ app, page, capture }) => {
   await expect(page.getByText('How this is measured')).toBeVisible();
   await capture('basket-no-broker');
 
+  await app.openScreen('ThemeMatch', { text: 'Luxury brands' });
+  await expect(page.getByText('Only a weak match')).toBeVisible();
+  await capture('match-weak');
+
   await app.openScreen('ThemeMatch', { text: 'zeppelins' });
   await expect(page.getByText('Not enough matches')).toBeVisible();
   await capture('match-too-few');
@@ -139,7 +143,7 @@ test.describe('with little cash', () => {
     await expect(page.getByText('Count all')).toBeVisible();
     await capture('shares');
     await app.openScreen('RecurringSetup', { basketId });
-    await expect(page.getByText('smallest amount')).toBeVisible();
+    await expect(page.getByText('needs a broker that takes orders')).toBeVisible();
     await capture('recurring-read-only');
   });
 

@@ -1,5 +1,6 @@
 import {
   type QueryClient,
+  type UseMutationResult,
   type UseQueryResult,
   keepPreviousData,
   useMutation,
@@ -89,18 +90,20 @@ export function useAssignableSharesQuery(
 }
 
 /** Updates the basket with `basketId`, or creates one without it. */
-export function useSaveBasketMutation(basketId?: string) {
+export function useSaveBasketMutation(basketId?: string): UseMutationResult<BasketDetail, Error, BasketInputRequest> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (body: BasketInputRequest) =>
-      (await (basketId ? updateBasket({ path: { basket_id: basketId }, body }) : createBasket({ body }))).data,
+    mutationFn: async (body: BasketInputRequest) => {
+      const request = basketId ? updateBasket({ path: { basket_id: basketId }, body }) : createBasket({ body });
+      return (await request).data;
+    },
     onSuccess: (basket) => storeBasket(queryClient, basket),
     onError: () => void invalidateOperations(queryClient, ['listAssignableShares']),
   });
 }
 
 /** Resolves once the list no longer has the basket. */
-export function useDeleteBasketMutation(basketId: string) {
+export function useDeleteBasketMutation(basketId: string): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteBasket({ path: { basket_id: basketId } }),

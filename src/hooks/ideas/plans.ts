@@ -1,4 +1,11 @@
-import { type UseQueryResult, keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   type PreviewRecurringPlanData,
@@ -24,7 +31,7 @@ export function usePlanPreviewQuery(
   });
 }
 
-export function useSavePlanMutation(basketId: string) {
+export function useSavePlanMutation(basketId: string): UseMutationResult<unknown, Error, RecurringPlanInputRequest> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: RecurringPlanInputRequest) => saveRecurringPlan({ path: { basket_id: basketId }, body }),
@@ -32,7 +39,9 @@ export function useSavePlanMutation(basketId: string) {
   });
 }
 
-export function usePlanStatusMutation(basketId: string) {
+export function usePlanStatusMutation(
+  basketId: string,
+): UseMutationResult<unknown, Error, RecurringPlanDetail['status']> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (status: RecurringPlanDetail['status']) =>
@@ -41,7 +50,7 @@ export function usePlanStatusMutation(basketId: string) {
   });
 }
 
-export function useDeletePlanMutation(basketId: string) {
+export function useDeletePlanMutation(basketId: string): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteRecurringPlan({ path: { basket_id: basketId } }),

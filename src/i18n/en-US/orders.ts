@@ -15,6 +15,7 @@ export const orders = {
   fillPrice: '{{price}} each',
   partialFill: '{{filled}} of {{total}} filled at {{price}}',
   availableCash: 'Available cash',
+  account: { label: 'Account', choose: 'Choose an account', changeHint: 'Changes the account' },
   statuses: {
     draft: 'To review',
     confirmed: 'Sending',
@@ -54,11 +55,10 @@ export const orders = {
       quantity: '{{broker}} trades whole shares.',
       amount: 'Rounded down to whole shares, which is what {{broker}} trades.',
     },
-    account: 'Account',
     accountOption: '{{broker}} · {{cash}} cash · {{shares}}',
     sellableShares: 'Shares you can sell',
     sellAll: 'Sell all {{shares}}',
-    note: 'You’ll see the estimate next. Nothing goes to your broker until you confirm.',
+    note: 'You’ll review the order next. Nothing goes to your broker until you confirm.',
     submit: 'Review order',
     errors: {
       quantityTooSmall: 'Enter more than 0 shares.',
@@ -88,7 +88,7 @@ export const orders = {
     title_one: 'Review order',
     title_other: 'Review orders',
     loadingTitle: 'Orders',
-    notFound: { title: 'These orders no longer exist', message: 'Your other drafts and past orders are still there.' },
+    notFound: { title: 'These orders no longer exist', message: 'Your other orders are still there.' },
     openOrders: 'See your orders',
     offline: 'You can confirm when you’re back online. Nothing is sent in the meantime.',
     estimatedCost: 'Estimated cost',
@@ -167,7 +167,7 @@ export const orders = {
       cancelled: 'Cancelled',
       unknown: 'Outcome unknown',
     },
-    brokerReference: 'Broker’s reference: {{id}}',
+    brokerReference: 'Broker’s reference:\n{{id}}',
     secondStep: 'The buys that waited for these sales get their own review.',
     holdingsUpdated: 'Your holdings are up to date.',
     cancel: {

@@ -18,7 +18,7 @@ it('shows each actual weight against its target', async () => {
 
 it('labels the chart and names its creation marker', async () => {
   await renderBasket();
-  expect(await screen.findByText(/bought on Mar 2.* and held\. Dotted line: basket created Mar 3/)).toBeOnTheScreen();
+  expect(await screen.findByText(/bought on Mar 2.* and held\. Vertical line: basket created Mar 3/)).toBeOnTheScreen();
 });
 
 it('names no marker for a basket that is older than the chart', async () => {

@@ -23,7 +23,7 @@ export function BasketEditorScreen({ route }: ScreenProps<'BasketEditor'>): Reac
   const title = t(basketId ? 'editor.editTitle' : 'editor.newTitle');
   if (!accounts) return <PendingScreen variant="modal" title={title} query={accountsQuery} />;
 
-  const renderForm = (basket?: BasketDetail) => (
+  const renderForm = (basket?: BasketDetail): ReactElement => (
     <BasketForm
       title={title}
       basket={basket}

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { BasketAccountLoader } from '@/components/features/ideas/BasketAccountLoader';
 import { BasketForm } from '@/components/features/ideas/BasketForm';
 import { BasketIdentity } from '@/components/features/ideas/BasketIdentity';
-import { BasketLoader } from '@/components/features/ideas/BasketLoader';
-import { NoAccountScreen } from '@/components/features/ideas/NoAccountScreen';
 import { toBasketValues } from '@/components/features/ideas/basketFormValues';
 import { formatAccountName } from '@/components/features/ideas/basketText';
 import type { ScreenProps } from '@/navigation/types';
@@ -14,16 +13,12 @@ export function BasketSharesScreen({ route }: ScreenProps<'BasketShares'>): Reac
   const { t } = useTranslation('ideas');
   const title = t('shares.title');
   return (
-    <BasketLoader basketId={route.params.basketId} variant="modal" title={title}>
-      {(basket) =>
-        basket.account ? (
-          <BasketForm title={title} basket={basket} initialValues={toBasketValues(basket, basket.account.id)}>
-            <BasketIdentity basket={basket} subtitle={formatAccountName(basket.account)} />
-          </BasketForm>
-        ) : (
-          <NoAccountScreen title={title} basket={basket} />
-        )
-      }
-    </BasketLoader>
+    <BasketAccountLoader basketId={route.params.basketId} title={title}>
+      {(basket, account) => (
+        <BasketForm title={title} basket={basket} initialValues={toBasketValues(basket, account.id)}>
+          <BasketIdentity basket={basket} subtitle={formatAccountName(account)} />
+        </BasketForm>
+      )}
+    </BasketAccountLoader>
   );
 }

@@ -62,6 +62,15 @@ it('needs trading to be turned on', async () => {
   expect(screen.getByRole('button', { name: 'Start recurring investment' })).toBeDisabled();
 });
 
+it('offers a list of buys in place of the form at a broker that takes no orders', async () => {
+  stubBasket(buildBasket({ account: buildAccount({ supports_trading: false }) }));
+  const { getCurrentRoute } = await renderScreen('RecurringSetup', { params: { basketId: 'basket-1' } });
+
+  await pressButton('Invest an amount');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Invest'));
+});
+
 it('pauses a plan', async () => {
   await renderSetup({ plan: buildPlan() });
   const pausedBasket = buildBasket({ plan: buildPlan({ status: 'paused', next_run_date: null }) });

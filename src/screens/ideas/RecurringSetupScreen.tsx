@@ -2,23 +2,29 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { BasketLoader } from '@/components/features/ideas/BasketLoader';
-import { NoAccountScreen } from '@/components/features/ideas/NoAccountScreen';
+import { BasketAccountLoader } from '@/components/features/ideas/BasketAccountLoader';
 import { PlanForm } from '@/components/features/ideas/PlanForm';
+import { PlanUnavailableScreen } from '@/components/features/ideas/PlanUnavailableScreen';
+import { useAccountsQuery } from '@/hooks/brokers/accounts';
 import type { ScreenProps } from '@/navigation/types';
+import type { BasketDetail, LinkedAccount } from '@/services/api/generated';
+
+function PlanSetup({ basket, account }: { basket: BasketDetail; account: LinkedAccount }): ReactElement {
+  const { data: linkedAccounts = [account] } = useAccountsQuery();
+  // A basket with shares has to invest in the account that holds them.
+  const accounts = basket.has_holdings ? [account] : linkedAccounts;
+  if (!basket.plan && !accounts.some(({ supports_trading }) => supports_trading)) {
+    return <PlanUnavailableScreen basketId={basket.id} broker={account.broker_name} />;
+  }
+  const hasOtherAccounts = accounts.length < linkedAccounts.length;
+  return <PlanForm basket={basket} basketAccount={account} accounts={accounts} hasOtherAccounts={hasOtherAccounts} />;
+}
 
 export function RecurringSetupScreen({ route }: ScreenProps<'RecurringSetup'>): ReactElement {
   const { t } = useTranslation('ideas');
-  const title = t('plan.title');
   return (
-    <BasketLoader basketId={route.params.basketId} variant="modal" title={title}>
-      {(basket) =>
-        basket.account ? (
-          <PlanForm basket={basket} basketAccount={basket.account} />
-        ) : (
-          <NoAccountScreen title={title} basket={basket} />
-        )
-      }
-    </BasketLoader>
+    <BasketAccountLoader basketId={route.params.basketId} title={t('plan.title')}>
+      {(basket, account) => <PlanSetup basket={basket} account={account} />}
+    </BasketAccountLoader>
   );
 }

@@ -64,7 +64,7 @@ export function EnableTradingScreen({ navigation, route }: ScreenProps<'EnableTr
   }
 
   const broker = connection.broker_name;
-  const openHostedLogin = () =>
+  const openHostedLogin = (): void =>
     navigation.navigate('BrokerLogin', { brokerId: connection.broker_id, mode: 'trading', connectionId });
   return (
     <Screen

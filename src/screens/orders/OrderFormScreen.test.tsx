@@ -41,6 +41,14 @@ it('takes an amount as people type it', async () => {
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('OrderReview'));
 });
 
+it('estimates the cost of the typed shares', async () => {
+  await renderForm();
+
+  await fillField('Shares', '12');
+
+  expect(screen.getByText('$1,200.00')).toBeOnTheScreen();
+});
+
 it('clears the size when its unit changes', async () => {
   await renderForm({ quantity: '500' });
 

@@ -10,13 +10,13 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BasketDetail } from '@/services/api/generated';
 
 function AccountButton({ basketId }: { basketId: string }): ReactElement {
-  const { t } = useTranslation('ideas');
+  const { t } = useTranslation(['ideas', 'orders']);
   const navigation = useAppNavigation();
   const { data: accounts } = useAccountsQuery();
   return accounts?.length === 0 ? (
     <Button label={t('account.connect')} onPress={() => navigation.navigate('ConnectBroker')} />
   ) : (
-    <Button label={t('account.choose')} onPress={() => navigation.navigate('BasketEditor', { basketId })} />
+    <Button label={t('orders:account.choose')} onPress={() => navigation.navigate('BasketEditor', { basketId })} />
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import type { AnyObjectSchema } from 'yup';
 
 import { Button } from '@/components/base/Button';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
@@ -52,7 +53,7 @@ export function BasketForm({ title, basket, summary, children, ...props }: Baske
   const sharesQuestion = useDisclosure();
   const undecidedSymbols = basket ? [] : listUndecidedSymbols(formik.values.items, sharesQuery.data ?? []);
 
-  function createSchema(): ReturnType<typeof createBasketSchema> {
+  function createSchema(): AnyObjectSchema {
     return createBasketSchema(sharesQuery.data ?? []);
   }
 

@@ -26,15 +26,17 @@ function BasketRow({ basket }: { basket: BasketSummary }): ReactElement {
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
   const { value, currency, basket_return: basketReturn, benchmark_return: benchmarkReturn } = basket;
-  const details: string[] = [t('holdingCount', { count: basket.item_count })];
-  if (basket.is_off_target) details.push(t('tab.offTarget'));
   const lead = basketReturn === null || benchmarkReturn === null ? null : basketReturn - benchmarkReturn;
 
   return (
     <ListRow
       leading={<IconTile icon={getThemeStyle(basket.theme).icon} />}
       title={basket.name}
-      subtitle={joinDetails(...details)}
+      titleLines={2}
+      subtitle={joinDetails(
+        t('holdingCount', { count: basket.item_count }),
+        basket.is_off_target && t('tab.offTarget'),
+      )}
       onPress={() => navigation.navigate('BasketDetail', { basketId: basket.id })}
       trailing={
         <View className={hasLargeText ? 'gap-0.5' : 'items-end gap-0.5'}>
@@ -61,7 +63,7 @@ export function BasketList(): ReactElement {
   const navigation = useAppNavigation();
   const query = useBasketsQuery();
   const investedBasket = query.data?.find(({ value }) => toNumber(value));
-  const openEditor = () => navigation.navigate('BasketEditor');
+  const openEditor = (): void => navigation.navigate('BasketEditor');
 
   return (
     <View>

@@ -25,10 +25,11 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorMessage } from '@/services/api/errors';
 import type { BasketDetail, InvestmentProposal, LinkedAccount } from '@/services/api/generated';
 
-import { AmountField, MIN_AMOUNT, checkAmount, parseAmount } from './AmountField';
+import { AmountField } from './AmountField';
 import { BasketIdentity } from './BasketIdentity';
 import { CopyTradesButton, ProposalTradeList } from './TradeList';
 import { TradingBanner } from './TradingBanner';
+import { MIN_AMOUNT, checkAmount, parseAmount } from './amounts';
 import { formatAccountName } from './basketText';
 
 const PREVIEW_DELAY_MS = 250;

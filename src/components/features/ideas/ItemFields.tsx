@@ -44,7 +44,7 @@ export function ItemFields({ addedItem }: { addedItem?: DraftItem }): ReactEleme
   function removeItem(item: ItemValues, index: number): void {
     const remainingItems = items.filter(({ symbol }) => symbol !== item.symbol);
     void setValues({ ...values, items: preserveEqualWeights(items, remainingItems) });
-    const restoreItem = () => void setValues((currentValues) => insertItem(currentValues, item, index));
+    const restoreItem = (): void => void setValues((currentValues) => insertItem(currentValues, item, index));
     showToast({
       message: t('editor.removed', { symbol: item.symbol }),
       action: { label: t('common:actions.undo'), onPress: restoreItem },

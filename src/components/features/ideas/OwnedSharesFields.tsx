@@ -25,7 +25,7 @@ export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesField
   const { values, setFieldValue } = useFormikContext<BasketFormValues>();
   const savedItems = basket?.account?.id === values.accountId ? basket.items : [];
   // An edited field stays visible when its shares stop being assignable, so that its error can be corrected.
-  const hasField = ({ symbol, shares }: ItemValues) =>
+  const hasField = ({ symbol, shares }: ItemValues): boolean =>
     getAssignableQuantity(assignableShares, symbol) > 0 || shares !== null;
 
   if (!values.items.some(hasField)) return <Note>{t('shares.nothingOwned')}</Note>;
@@ -39,8 +39,8 @@ export function OwnedSharesFields({ basket, assignableShares }: OwnedSharesField
 
   function describeShares(symbol: string): string {
     const assignableQuantity = getAssignableQuantity(assignableShares, symbol);
-    const otherQuantity =
-      Number(assignableShares.find((entry) => entry.symbol === symbol)?.held_quantity ?? 0) - assignableQuantity;
+    const heldQuantity = Number(assignableShares.find((entry) => entry.symbol === symbol)?.held_quantity ?? 0);
+    const otherQuantity = heldQuantity - assignableQuantity;
     const details: string[] = [t('shares.available', { shares: formatShareCount(assignableQuantity) })];
     if (otherQuantity > 0) details.push(t('shares.inOtherBaskets', { shares: formatShares(otherQuantity) }));
     return details.join('\n');

@@ -9,6 +9,7 @@ import { Button } from '@/components/base/Button';
 import { Note } from '@/components/base/Note';
 import { Section } from '@/components/base/Section';
 import { ValueRow } from '@/components/base/ValueRow';
+import { AccountRow } from '@/components/features/orders/AccountRow';
 import { Banner } from '@/components/global/Banner';
 import { DiscardChangesSheet } from '@/components/global/DiscardChangesSheet';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
@@ -17,7 +18,6 @@ import { formatShortDate, formatWeekday } from '@/formatting/dates';
 import { createNumberSchema, requireNumberInput } from '@/formatting/numberInput';
 import { UNKNOWN_VALUE, formatCurrency } from '@/formatting/numbers';
 import { usePermissionPrompt } from '@/hooks/alerts/permissionPrompt';
-import { useAccountsQuery } from '@/hooks/brokers/accounts';
 import { usePlanPreviewQuery, useSavePlanMutation } from '@/hooks/ideas/plans';
 import { useNotificationPermission } from '@/hooks/settings/notificationPermission';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
@@ -26,14 +26,14 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import type { BasketDetail, LinkedAccount } from '@/services/api/generated';
 
-import { AccountRow } from './AccountRow';
-import { AmountField, checkAmount, parseAmount } from './AmountField';
+import { AmountField } from './AmountField';
 import { BasketIdentity } from './BasketIdentity';
 import { DeletePlanSection, PlanStatusSection } from './PlanControls';
 import { PlanRuns } from './PlanRuns';
 import { ScheduleFields } from './ScheduleFields';
 import { TradingBanner } from './TradingBanner';
-import { formatPlanSummary } from './basketText';
+import { checkAmount, parseAmount } from './amounts';
+import { formatPlanSummary, toAccountOption } from './basketText';
 import { type PlanFormValues, findAmountWarning, toPlanValues, toSchedule } from './planFormValues';
 
 function NotificationsBanner(): ReactElement | null {
@@ -44,20 +44,21 @@ function NotificationsBanner(): ReactElement | null {
   return <Banner tone="warning" icon="bell-off" message={t('plan.notificationsOff')} action={action} />;
 }
 
-export function PlanForm({
-  basket,
-  basketAccount,
-}: {
+interface PlanFormProps {
   basket: BasketDetail;
   basketAccount: LinkedAccount;
-}): ReactElement {
+  /** The accounts that the plan can use. */
+  accounts: LinkedAccount[];
+  /** Whether the user has accounts that the plan cannot use. */
+  hasOtherAccounts: boolean;
+}
+
+export function PlanForm({ basket, basketAccount, accounts, hasOtherAccounts }: PlanFormProps): ReactElement {
   const { t } = useTranslation(['ideas', 'orders', 'common']);
   const isOnline = useIsOnline();
   const promptForPermission = usePermissionPrompt();
   const saving = useSavePlanMutation(basket.id);
   const { plan } = basket;
-  const { data: linkedAccounts = [basketAccount] } = useAccountsQuery();
-  const accounts = basket.has_holdings ? [basketAccount] : linkedAccounts;
   const [initialValues] = useState(() => toPlanValues(plan, basketAccount.id));
   const formik = useFormik({
     initialValues,
@@ -122,9 +123,9 @@ export function PlanForm({
         <AmountField currency={account.currency} minimumAmount={preview?.minimum_amount} />
         {amountWarning && <Banner tone="warning" message={amountWarning} />}
         <ScheduleFields />
-        <Section footer={accounts.length < linkedAccounts.length ? t('plan.fixedAccount') : undefined}>
+        <Section footer={hasOtherAccounts ? t('plan.fixedAccount') : undefined}>
           <AccountRow
-            accounts={accounts}
+            options={accounts.map(toAccountOption)}
             accountId={account.id}
             onChange={(accountId) => void formik.setFieldValue('accountId', accountId)}
           />

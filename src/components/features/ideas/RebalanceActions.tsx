@@ -27,7 +27,7 @@ export function RebalanceActions({
   const drafting = useDraftRebalanceMutation(basketId);
   const discarding = useDiscardSecondStepMutation(basketId);
   const confirmation = useDisclosure();
-  const draftOrders = () =>
+  const draftOrders = (): void =>
     drafting.mutate(undefined, { onSuccess: ({ id }) => navigation.replace('OrderReview', { batchId: id }) });
 
   return (

@@ -44,6 +44,7 @@ function ProposedTrades({ basketId, proposal }: RebalanceContentProps): ReactEle
   const navigation = useAppNavigation();
   const { account, currency, restriction } = proposal;
   const isSecondStep = proposal.state === 'second_step';
+  const hasSells = proposal.trades.some(({ side }) => side === 'sell');
 
   return (
     <>
@@ -61,8 +62,11 @@ function ProposedTrades({ basketId, proposal }: RebalanceContentProps): ReactEle
       <ProposalTradeList proposal={proposal} />
       <Section>
         <ValueRow label={t('orders:availableCash')} value={formatCurrency(proposal.available_cash, currency)} />
-        <ValueRow label={t('orders:review.estimatedCost')} value={formatCurrency(proposal.estimated_cost, currency)} />
-        {!isSecondStep && (
+        <ValueRow
+          label={t(hasSells ? 'orders:review.estimatedCostOfBuys' : 'orders:review.estimatedCost')}
+          value={formatCurrency(proposal.estimated_cost, currency)}
+        />
+        {hasSells && (
           <ValueRow
             label={t('orders:review.estimatedProceeds')}
             value={formatCurrency(proposal.estimated_proceeds, currency)}

@@ -31,10 +31,9 @@ function ThemeTile({ theme }: { theme: ThemeSummary }): ReactElement {
   const { t } = useTranslation('ideas');
   const navigation = useAppNavigation();
   const { icon, gradient } = getThemeStyle(theme.id);
-  const details: string[] = [t('holdingCount', { count: theme.item_count })];
-  if (theme.basket_return !== null) {
-    details.push(t('tab.oneYearReturn', { change: formatPercent(theme.basket_return, { signed: true }) }));
-  }
+  const oneYearReturn =
+    theme.basket_return !== null &&
+    t('tab.oneYearReturn', { change: formatPercent(theme.basket_return, { signed: true }) });
 
   return (
     <Touchable className={useTileClass()} onPress={() => navigation.navigate('ThemePreview', { themeId: theme.id })}>
@@ -45,7 +44,7 @@ function ThemeTile({ theme }: { theme: ThemeSummary }): ReactElement {
             {theme.name}
           </Text>
           <Text variant="caption" tone="onButton" className="tracking-[-0.2px]">
-            {joinDetails(...details)}
+            {joinDetails(t('holdingCount', { count: theme.item_count }), oneYearReturn)}
           </Text>
         </View>
       </Gradient>

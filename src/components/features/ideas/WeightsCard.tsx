@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/base/RowGroup';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
+import { joinDetails } from '@/formatting/details';
 import { formatShareCount } from '@/formatting/numbers';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -25,10 +26,14 @@ function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWei
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
   const { symbol, name, actual_weight: actualWeight } = item;
-  const [actual, target] = [formatBasketWeight(actualWeight), formatBasketWeight(item.target_weight)];
+  const actual = formatBasketWeight(actualWeight);
+  const target = formatBasketWeight(item.target_weight);
+  const summary = t(actualWeight === null ? 'basket.targetSummary' : 'basket.weightSummary', { name, actual, target });
+  const shares = Number(item.assigned_quantity) > 0 && formatShareCount(item.assigned_quantity);
 
   return (
     <Touchable
+      aria-label={joinDetails(summary, shares)}
       className="flex-row items-center gap-3 py-2.5"
       onPress={() => navigation.navigate('Research', { symbol })}
     >
@@ -48,13 +53,11 @@ function WeightRow({ item, fullBarWeight }: { item: BasketItemDetail; fullBarWei
           </Text>
         </View>
         <ProgressBar
-          label={t('basket.weightSummary', { name, actual, target })}
+          label={summary}
           value={Number(actualWeight) / fullBarWeight}
           marker={Number(item.target_weight) / fullBarWeight}
         />
-        {Number(item.assigned_quantity) > 0 && (
-          <Text variant="caption">{formatShareCount(item.assigned_quantity)}</Text>
-        )}
+        {shares && <Text variant="caption">{shares}</Text>}
       </View>
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import type { FormikErrors } from 'formik';
-import { array, lazy, object, string } from 'yup';
+import { type AnyObjectSchema, array, lazy, object, string } from 'yup';
 
 import { createNumberSchema, fitsDecimalPlaces, requireNumberInput } from '@/formatting/numberInput';
 import { formatShareCount } from '@/formatting/numbers';
@@ -98,8 +98,8 @@ function checkShares(quantity: number, assignableQuantity: number): string | und
   return i18n.t('ideas:editor.errors.sharesOutOfRange', { shares: formatShareCount(assignableQuantity) });
 }
 
-export function createBasketSchema(assignableShares: AssignableShares[]) {
-  const createItemSchema = ({ symbol, shares }: ItemValues) => {
+export function createBasketSchema(assignableShares: AssignableShares[]): AnyObjectSchema {
+  const createItemSchema = ({ symbol, shares }: ItemValues): AnyObjectSchema => {
     const assignableQuantity = getAssignableQuantity(assignableShares, symbol);
     return object({
       weight: createNumberSchema(checkWeight),

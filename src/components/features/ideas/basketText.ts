@@ -1,3 +1,4 @@
+import type { AccountOption } from '@/components/features/orders/AccountRow';
 import { formatShortDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/details';
 import { type Numeric, formatCurrency, formatPercent } from '@/formatting/numbers';
@@ -11,6 +12,15 @@ export function formatBasketWeight(weight: Numeric, digits = 1): string {
 
 export function formatAccountName({ broker_name, name }: LinkedAccount): string {
   return joinDetails(broker_name, name);
+}
+
+export function toAccountOption(account: LinkedAccount): AccountOption {
+  const { mode, broker_name: broker, cash_balance, currency } = account;
+  const description =
+    mode === 'trading'
+      ? i18n.t('ideas:account.option', { broker, cash: formatCurrency(cash_balance, currency) })
+      : i18n.t('ideas:account.readOnlyOption', { broker });
+  return { account, description };
 }
 
 export function formatPlanSummary({ amount, currency, frequency, next_run_date }: RecurringPlanDetail): string {

@@ -1,7 +1,7 @@
 import { formatNumberInput } from '@/formatting/numberInput';
 import { formatCurrency } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
-import type { RecurringPlanDetail, RecurringPlanPreview } from '@/services/api/generated';
+import type { PreviewRecurringPlanData, RecurringPlanDetail, RecurringPlanPreview } from '@/services/api/generated';
 
 /** Each frequency has its own day, so that switching back restores the earlier choice. */
 export interface PlanFormValues {
@@ -23,7 +23,12 @@ export function toPlanValues(plan: RecurringPlanDetail | null, accountId: string
   };
 }
 
-export function toSchedule({ accountId, frequency, weekday, monthDay }: PlanFormValues) {
+export function toSchedule({
+  accountId,
+  frequency,
+  weekday,
+  monthDay,
+}: PlanFormValues): PreviewRecurringPlanData['query'] {
   return { account_id: accountId, frequency, day: frequency === 'weekly' ? weekday : monthDay };
 }
 
@@ -31,8 +36,7 @@ export function toSchedule({ accountId, frequency, weekday, monthDay }: PlanForm
 export function findAmountWarning(amount: string | undefined, preview: RecurringPlanPreview): string | undefined {
   const { currency, minimum_amount: minimumAmount, available_cash: cash } = preview;
   if (amount === undefined) return undefined;
-  if (Number(amount) < Number(minimumAmount))
-    return i18n.t('ideas:plan.belowMinimum', { amount: formatCurrency(minimumAmount, currency) });
+  if (Number(amount) < Number(minimumAmount)) return i18n.t('ideas:plan.belowMinimum');
   return Number(amount) > Number(cash)
     ? i18n.t('ideas:plan.aboveCash', { cash: formatCurrency(cash, currency) })
     : undefined;

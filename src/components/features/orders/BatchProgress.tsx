@@ -40,10 +40,10 @@ function OrderList({ batch }: { batch: OrderBatchDetail }): ReactElement {
   const [selectedId, setSelectedId] = useState<string>();
   const selectedOrder = batch.orders.find(({ id }) => id === selectedId);
 
-  const openOrder = (orderId: string) => {
+  function openOrder(orderId: string): void {
     setSelectedId(orderId);
     sheet.open();
-  };
+  }
 
   return (
     <>

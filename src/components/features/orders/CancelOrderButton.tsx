@@ -33,7 +33,7 @@ export function CancelOrderButton({ order, batch }: { order: OrderDetail; batch:
         confirmLabel={t('progress.cancel.confirm')}
         cancelLabel={t('progress.cancel.keep')}
         mutation={mutation}
-        variables={{ path: { order_id: order.id } }}
+        variables={order.id}
       />
     </>
   );

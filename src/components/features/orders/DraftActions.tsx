@@ -28,9 +28,9 @@ export function DraftActions({
   const discardMutation = useDiscardBatchMutation();
   const drafts = listDrafts(batch);
 
-  const discardDrafts = async () => {
+  async function discardDrafts(): Promise<void> {
     try {
-      const { confirmed_at: confirmedAt } = await discardMutation.mutateAsync({ path: { batch_id: batch.id } });
+      const { confirmed_at: confirmedAt } = await discardMutation.mutateAsync(batch.id);
       // An earlier confirmation whose response was lost has placed the orders. The screen then shows their status.
       if (confirmedAt) return;
       showToast({ message: t('review.discarded') });
@@ -38,7 +38,7 @@ export function DraftActions({
     } catch (error) {
       showToast({ message: getErrorMessage(error) });
     }
-  };
+  }
 
   return (
     <View className="gap-1">

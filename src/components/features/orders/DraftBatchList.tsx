@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
 import { Section } from '@/components/base/Section';
 import { QueryState } from '@/components/global/QueryState';
-import type { useOrderBatchesQuery } from '@/hooks/orders/orders';
+import type { OrderBatchSummary } from '@/services/api/generated';
 
 import { BatchRow } from './BatchRow';
 
-export function DraftBatchList({ query }: { query: ReturnType<typeof useOrderBatchesQuery> }): ReactElement {
+export function DraftBatchList({ query }: { query: UseInfiniteQueryResult<OrderBatchSummary[]> }): ReactElement {
   const { t } = useTranslation('orders');
   return (
     <QueryState query={query} skeleton={null}>

@@ -4,18 +4,16 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/base/FormField';
-import { ListRow } from '@/components/base/ListRow';
 import { Section } from '@/components/base/Section';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { TextLink } from '@/components/base/TextLink';
 import { ValueRow } from '@/components/base/ValueRow';
-import { OptionSheet } from '@/components/global/OptionSheet';
 import { formatNumberInput } from '@/formatting/numberInput';
-import { formatCurrency, formatShareCount, formatShares } from '@/formatting/numbers';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatCurrency, formatShares } from '@/formatting/numbers';
 import type { OrderAccount } from '@/services/api/generated';
 
-import type { OrderFormValues } from './orderFormValues';
+import { AccountRow } from './AccountRow';
+import { type OrderFormValues, estimateValue, toAccountOption } from './orderFormValues';
 
 const SIDES = ['buy', 'sell'] as const;
 const UNITS = ['quantity', 'amount'] as const;
@@ -29,9 +27,8 @@ export function OrderFields({
 }): ReactElement {
   const { t } = useTranslation('orders');
   const { values, setFieldValue, setValues, resetForm } = useFormikContext<OrderFormValues>();
-  const accountSheet = useDisclosure();
   const { account, available_cash: cash, sellable_quantity: sellableQuantity } = selectedOption;
-  const hasAccountChoice = options.length > 1;
+  const estimatedValue = estimateValue(values, selectedOption);
   const isSell = values.side === 'sell';
 
   return (
@@ -52,7 +49,7 @@ export function OrderFields({
       <FormField
         name="size"
         label={t(`form.fields.${values.unit}`)}
-        keyboardType="decimal-pad"
+        inputMode="decimal"
         placeholder="0"
         inputClassName="py-3 font-semibold text-[28px]"
         suffix={values.unit === 'amount' ? account.currency : undefined}
@@ -74,36 +71,24 @@ export function OrderFields({
         }
       />
       <Section>
-        <ListRow
-          title={account.name}
-          subtitle={account.broker_name}
-          icon="bank"
-          accessibilityHint={t('form.account')}
-          hasChevron={hasAccountChoice}
-          onPress={hasAccountChoice ? accountSheet.open : undefined}
+        <AccountRow
+          options={options.map(toAccountOption)}
+          accountId={account.id}
+          onChange={(accountId) => void setFieldValue('accountId', accountId)}
         />
         {isSell ? (
           <ValueRow label={t('form.sellableShares')} value={formatShares(sellableQuantity)} />
         ) : (
           <ValueRow label={t('availableCash')} value={formatCurrency(cash, account.currency)} />
         )}
+        {estimatedValue !== null && (
+          <ValueRow
+            isTotal
+            label={t(isSell ? 'review.estimatedProceeds' : 'review.estimatedCost')}
+            value={formatCurrency(estimatedValue, account.currency)}
+          />
+        )}
       </Section>
-      <OptionSheet
-        isOpen={accountSheet.isOpen}
-        onClose={accountSheet.close}
-        title={t('form.account')}
-        options={options.map((option) => ({
-          value: option.account.id,
-          label: option.account.name,
-          description: t('form.accountOption', {
-            broker: option.account.broker_name,
-            cash: formatCurrency(option.available_cash, option.account.currency),
-            shares: formatShareCount(option.sellable_quantity),
-          }),
-        }))}
-        value={account.id}
-        onSelect={(accountId) => void setFieldValue('accountId', accountId)}
-      />
     </>
   );
 }

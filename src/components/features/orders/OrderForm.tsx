@@ -13,7 +13,7 @@ import { Banner } from '@/components/global/Banner';
 import { DiscardChangesSheet } from '@/components/global/DiscardChangesSheet';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { Screen } from '@/components/global/Screen';
-import { formatCurrency } from '@/formatting/numbers';
+import { formatPrice } from '@/formatting/numbers';
 import { useCreateOrderMutation } from '@/hooks/orders/orders';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -36,7 +36,7 @@ export function OrderForm({ context, options, initialValues }: OrderFormProps): 
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const mutation = useCreateOrderMutation();
-  const findOption = ({ accountId }: OrderFormValues) =>
+  const findOption = ({ accountId }: OrderFormValues): OrderAccount =>
     options.find(({ account }) => account.id === accountId) ?? options[0];
 
   const formik = useFormik({
@@ -46,7 +46,7 @@ export function OrderForm({ context, options, initialValues }: OrderFormProps): 
       const option = findOption(values);
       setStatus(undefined);
       try {
-        await mutation.mutateAsync({ body: buildOrderRequest(context.symbol, values, option) });
+        await mutation.mutateAsync(buildOrderRequest(context.symbol, values, option));
       } catch (error) {
         const sizeError = describeSizeError(getErrorCode(error), option);
         if (sizeError) setFieldError('size', sizeError);
@@ -86,7 +86,7 @@ export function OrderForm({ context, options, initialValues }: OrderFormProps): 
               {context.name}
             </Text>
             <Text variant="secondary">
-              {t('form.lastPrice', { symbol: context.symbol, price: formatCurrency(price, account.currency) })}
+              {t('form.lastPrice', { symbol: context.symbol, price: formatPrice(price, account.currency) })}
             </Text>
           </View>
         </View>

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/base/ListRow';
 import { ProgressBar } from '@/components/base/ProgressBar';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
-import { formatCurrency, formatShares } from '@/formatting/numbers';
+import { formatPrice, formatShares } from '@/formatting/numbers';
 import type { OrderBatchSummary, OrderDetail } from '@/services/api/generated';
 
 import { StatusChip } from './StatusChip';
@@ -24,8 +24,8 @@ export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps): 
   const status = getDisplayStatus(order);
   const explanation = explainOutcome(order, batch.broker_name);
 
-  const describePrice = () => {
-    const price = formatCurrency(order.average_fill_price ?? order.estimated_price, batch.currency);
+  function describePrice(): string {
+    const price = formatPrice(order.average_fill_price ?? order.estimated_price, batch.currency);
     if (!hasFill(order)) return t('estimatedPrice', { price });
     if (status === 'filled') return t('fillPrice', { price });
     return t('partialFill', {
@@ -33,7 +33,7 @@ export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps): 
       total: formatShares(order.quantity),
       price,
     });
-  };
+  }
 
   return (
     <View>

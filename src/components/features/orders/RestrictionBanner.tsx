@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '@/components/base/Button';
 import { Banner } from '@/components/global/Banner';
 import { useConnectionsQuery } from '@/hooks/brokers/connections';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -24,18 +25,20 @@ export function RestrictionBanner({
   const connection = useConnectionsQuery().data?.find(({ id }) => id === connectionId);
   if (!restriction) return null;
 
-  const createAction = () => {
+  function createAction(): Action | undefined {
     if (!connection || restriction === 'connection_removed') return undefined;
-    const onPress = () =>
-      restriction === 'connection_read_only'
-        ? navigation.navigate('EnableTrading', { connectionId: connection.id })
-        : navigation.navigate('BrokerLogin', {
-            brokerId: connection.broker_id,
-            mode: connection.mode,
-            connectionId: connection.id,
-          });
-    return { label: t(`restrictions.${restriction}.action`), onPress };
-  };
+    const { id, broker_id: brokerId, mode } = connection;
+    if (restriction === 'connection_read_only') {
+      return {
+        label: t('restrictions.connection_read_only.action'),
+        onPress: () => navigation.navigate('EnableTrading', { connectionId: id }),
+      };
+    }
+    return {
+      label: t('restrictions.connection_needs_reauth.action'),
+      onPress: () => navigation.navigate('BrokerLogin', { brokerId, mode, connectionId: id }),
+    };
+  }
 
   return (
     <Banner

@@ -1,10 +1,12 @@
-import { object } from 'yup';
+import { type AnyObjectSchema, object } from 'yup';
 
-import { createNumberSchema, formatNumberInput, requireNumberInput } from '@/formatting/numberInput';
-import { formatCurrency, formatShareCount } from '@/formatting/numbers';
+import { createNumberSchema, formatNumberInput, parseNumberInput, requireNumberInput } from '@/formatting/numberInput';
+import { formatCurrency, formatPrice, formatShareCount } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { OrdersParamList } from '@/navigation/routes/orders';
 import type { CreateOrderRequest, OrderAccount } from '@/services/api/generated';
+
+import type { AccountOption } from './AccountRow';
 
 export interface OrderFormValues {
   side: 'buy' | 'sell';
@@ -26,7 +28,7 @@ const SIZE_ERROR_CODES = [
 /** Prefers the requested account, then one that can trade, then the one with most to sell or to spend. */
 export function createInitialValues(params: OrdersParamList['OrderForm'], accounts: OrderAccount[]): OrderFormValues {
   const { side = 'buy', quantity, accountId } = params;
-  const getCapacity = (option: OrderAccount) =>
+  const getCapacity = (option: OrderAccount): number =>
     Number(side === 'sell' ? option.sellable_quantity : option.available_cash);
   const [bestOption] = [...accounts].sort(
     (first, second) =>
@@ -37,13 +39,28 @@ export function createInitialValues(params: OrdersParamList['OrderForm'], accoun
   return { side, unit: 'quantity', size: formatNumberInput(quantity), accountId: bestOption?.account.id ?? '' };
 }
 
-export function createOrderSchema({ unit }: OrderFormValues, currency: string) {
-  const checkSize = (size: number) => {
+export function createOrderSchema({ unit }: OrderFormValues, currency: string): AnyObjectSchema {
+  const checkSize = (size: number): string | undefined => {
     if (unit === 'quantity') return size > 0 ? undefined : i18n.t('orders:form.errors.quantityTooSmall');
     const amount = formatCurrency(MINIMUM_AMOUNT, currency, { trimZeros: true });
     return size >= MINIMUM_AMOUNT ? undefined : i18n.t('orders:form.errors.amountTooSmall', { amount });
   };
   return object({ size: createNumberSchema(checkSize) });
+}
+
+export function toAccountOption({ account, available_cash, sellable_quantity }: OrderAccount): AccountOption {
+  const description = i18n.t('orders:form.accountOption', {
+    broker: account.broker_name,
+    cash: formatCurrency(available_cash, account.currency),
+    shares: formatShareCount(sellable_quantity),
+  });
+  return { account, description };
+}
+
+/** Returns the value of the typed share count at the last price, or null without a positive count or a price. */
+export function estimateValue({ unit, size }: OrderFormValues, { price }: OrderAccount): number | null {
+  const quantity = Number(parseNumberInput(size).value ?? 0);
+  return unit === 'quantity' && quantity > 0 && price !== null ? quantity * Number(price) : null;
 }
 
 export function buildOrderRequest(
@@ -61,7 +78,7 @@ export function describeSizeError(code: string, option: OrderAccount): string | 
   const { broker_name: broker, currency } = option.account;
   return i18n.t(`orders:form.errors.${sizeErrorCode}`, {
     broker,
-    price: formatCurrency(option.price, currency),
+    price: formatPrice(option.price, currency),
     cash: formatCurrency(option.available_cash, currency),
     shares: formatShareCount(option.sellable_quantity),
   });
