@@ -35,9 +35,15 @@ test('portfolio', async ({ app, capturePages }) => {
   await app.signIn();
   await capturePages('portfolio', 5);
   await app.openScreen('HoldingDetail', { symbol: 'NVDA' });
-  await capturePages('holding', 2);
+  await capturePages('holding', 4);
   await app.openScreen('ConcentrationDetail');
-  await capturePages('concentration', 3);
+  await capturePages('concentration', 5);
+  await app.openScreen('PerformanceDetail');
+  await capturePages('performance', 3);
+  await app.openScreen('MoversDetail');
+  await capturePages('movers', 2);
+  await app.openScreen('WeekDetail');
+  await capturePages('week');
 });
 
 test('research', async ({ app, capturePages }) => {

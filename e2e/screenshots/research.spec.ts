@@ -40,3 +40,32 @@ for (const [symbol, name] of [
     }
   });
 }
+
+test('states', async ({ app, page, capture }) => {
+  await app.stubPending('/instruments/AMD');
+  await app.stubError('/instruments/TSLA');
+  await app.signIn();
+  await app.openScreen('Research', { symbol: 'AMD' });
+  await capture('loading');
+  await app.openScreen('Research', { symbol: 'TSLA' });
+  await expect(page.getByText('We couldn’t load TSLA.')).toBeVisible();
+  await capture('error');
+  await app.openScreen('Research', { symbol: 'COST' });
+  await expect(page.getByText(/You already own/)).toBeVisible();
+  await app.goOffline();
+  await capture('offline');
+  await app.openScreen('Search');
+  await capture('search-offline');
+});
+
+test.describe('at 320 points', () => {
+  test.use({ viewport: { width: 320, height: 844 } });
+
+  test('a week of a held company', async ({ app, page, capture }) => {
+    await app.signIn();
+    await app.openScreen('Research', { symbol: 'NVDA' });
+    await page.getByRole('radio', { name: '1W' }).last().click();
+    await expect(page.getByText(/You already own/)).toBeVisible();
+    await capture('narrow');
+  });
+});

@@ -16,41 +16,57 @@ interface AnalystRangeProps {
   currency: string;
 }
 
+/** Returns a function that maps a value to its percentage of the way from the least of `values` to the greatest. */
+function createPercentScale(values: number[]): (value: number) => number {
+  const minimum = Math.min(...values);
+  const range = Math.max(...values) - minimum;
+  return (value) => (range === 0 ? 50 : ((value - minimum) / range) * 100);
+}
+
+/** Centers `text` at `percent` of the width. Its box starts at the nearer edge, so that it never overflows. */
+function TickLabel({ percent, text }: { percent: number; text: string }): ReactElement {
+  const edgeDistance = Math.min(percent, 100 - percent);
+  return (
+    <View className={percent < 50 ? 'self-start' : 'self-end'} style={{ minWidth: `${edgeDistance * 2}%` }}>
+      <Text variant="caption" className="text-center">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** The range of analysts' targets with today's price, which may lie outside it. Any target may be missing. */
 export function AnalystRange({ price, currency, ...targets }: AnalystRangeProps): ReactElement {
   const { t } = useTranslation();
-  const [mean, currentPrice] = [toNumber(targets.mean), toNumber(price)];
+  const meanTarget = toNumber(targets.mean);
+  const currentPrice = toNumber(price);
   const knownTargets = TARGET_NAMES.map((name) => toNumber(targets[name])).filter((target) => target !== null);
-  const scaleValues = currentPrice === null ? knownTargets : [...knownTargets, currentPrice];
-  const [minimum, maximum] = [Math.min(...scaleValues), Math.max(...scaleValues)];
-  const getPosition = (value: number) => (minimum === maximum ? 50 : ((value - minimum) / (maximum - minimum)) * 100);
+  const toPercent = createPercentScale(currentPrice === null ? knownTargets : [...knownTargets, currentPrice]);
 
   return (
-    <View className="gap-1.5">
+    <View accessible className="gap-1.5">
       {currentPrice !== null && (
-        // The spacers share the free width in proportion, so the label follows the tick without overflowing.
-        <View className="flex-row">
-          <View style={{ flexGrow: getPosition(currentPrice) }} />
-          <Text variant="caption">{t('charts.now', { price: formatPrice(currentPrice, currency) })}</Text>
-          <View style={{ flexGrow: 100 - getPosition(currentPrice) }} />
-        </View>
+        <TickLabel percent={toPercent(currentPrice)} text={t('charts.now', { price: formatPrice(price, currency) })} />
       )}
-      <View aria-hidden className="h-4 justify-center">
+      <View className="h-4 justify-center">
         <View className="h-0.5 rounded-full bg-control" />
         <View
           className="absolute h-2 rounded-full bg-accent-soft"
           style={{
-            left: `${getPosition(Math.min(...knownTargets))}%`,
-            right: `${100 - getPosition(Math.max(...knownTargets))}%`,
+            left: `${toPercent(Math.min(...knownTargets))}%`,
+            right: `${100 - toPercent(Math.max(...knownTargets))}%`,
           }}
         />
-        {mean !== null && (
-          <View className="absolute -ml-2 h-4 w-4 rounded-full bg-accent" style={{ left: `${getPosition(mean)}%` }} />
+        {meanTarget !== null && (
+          <View
+            className="absolute -ml-2 h-4 w-4 rounded-full bg-accent"
+            style={{ left: `${toPercent(meanTarget)}%` }}
+          />
         )}
         {currentPrice !== null && (
           <View
             className="absolute -ml-px h-4 w-0.5 rounded-full bg-primary"
-            style={{ left: `${getPosition(currentPrice)}%` }}
+            style={{ left: `${toPercent(currentPrice)}%` }}
           />
         )}
       </View>

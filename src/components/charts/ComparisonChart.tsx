@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +8,12 @@ import { Chip } from '@/components/base/Chip';
 import { Text } from '@/components/base/Text';
 import { formatDate } from '@/formatting/dates';
 import { type Numeric, formatLead, formatPercent } from '@/formatting/numbers';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
-import { LinePlot, type PlotPoint } from './LinePlot';
-import { type ChartPoint, usePlotPoints } from './plotPoints';
-import { type ScrubState, useScrubIndex, useScrubState } from './useScrubbing';
+import { EmptyChart } from './EmptyChart';
+import { LinePlot } from './LinePlot';
+import { type ChartPoint, type Series, buildSeries } from './series';
+import { type ScrubState, useScrubState, useScrubbedPoint } from './useScrubbing';
 
 interface ComparisonChartProps {
   label: string;
@@ -20,14 +22,19 @@ interface ComparisonChartProps {
   markerDate?: string;
 }
 
-const formatReturn = (fraction: Numeric) => formatPercent(fraction, { signed: true });
+function formatReturn(fraction: Numeric): string {
+  return formatPercent(fraction, { signed: true });
+}
 
 function LegendItem({ label, value, dotClass }: { label: string; value: Numeric; dotClass: string }): ReactElement {
   return (
-    <View accessible className="gap-0.5">
+    // The minimum width keeps the next item still while scrubbing changes the number of digits.
+    <View accessible className="min-w-[68px] shrink gap-0.5">
       <View className="flex-row items-center gap-1.5">
         <View className={twMerge('h-2 w-2 rounded-full', dotClass)} />
-        <Text variant="secondary">{label}</Text>
+        <Text variant="secondary" numberOfLines={1} className="shrink">
+          {label}
+        </Text>
       </View>
       <Text variant="figure" tabular>
         {formatReturn(value)}
@@ -36,22 +43,20 @@ function LegendItem({ label, value, dotClass }: { label: string; value: Numeric;
   );
 }
 
-function Legend(props: { label: string; points: PlotPoint[]; scrubState: ScrubState }): ReactElement {
-  const { label, points, scrubState } = props;
+function Legend(props: { label: string; series: Series; scrubState: ScrubState }): ReactElement {
+  const { label, series, scrubState } = props;
   const { t } = useTranslation();
-  const scrubIndex = useScrubIndex(scrubState);
-  // A single point is the starting line, not a return of zero.
-  const point = points.length > 1 ? points.at(scrubIndex ?? -1) : undefined;
+  const hasLargeText = useHasLargeText();
+  const scrubbedPoint = useScrubbedPoint(scrubState, series);
+  const { value, benchmark } = scrubbedPoint ?? series.lastPoint;
   return (
-    <View className="flex-row items-start justify-between gap-2">
-      <View className="shrink flex-row flex-wrap gap-x-4">
-        <LegendItem label={label} value={point?.value} dotClass="bg-accent" />
-        <LegendItem label={t('benchmark')} value={point?.benchmark} dotClass="bg-chart-benchmark" />
+    <View className={twMerge('items-start gap-1', !hasLargeText && 'flex-row justify-between')}>
+      <View className="max-w-full shrink flex-row gap-3">
+        <LegendItem label={label} value={value} dotClass="bg-accent" />
+        <LegendItem label={t('benchmark')} value={benchmark} dotClass="bg-chart-benchmark" />
       </View>
-      {point && scrubIndex !== null && <Chip tone="neutral" label={formatDate(point.date)} />}
-      {point && scrubIndex === null && point.benchmark !== null && (
-        <Chip label={formatLead(point.value - point.benchmark)} />
-      )}
+      {scrubbedPoint && <Chip tone="neutral" label={formatDate(scrubbedPoint.date)} />}
+      {!scrubbedPoint && benchmark !== null && <Chip label={formatLead(value - benchmark)} />}
     </View>
   );
 }
@@ -60,19 +65,20 @@ function Legend(props: { label: string; points: PlotPoint[]; scrubState: ScrubSt
 export function ComparisonChart({ label, points, markerDate }: ComparisonChartProps): ReactElement {
   const { t } = useTranslation();
   const scrubState = useScrubState();
-  const { plotPoints, summary } = usePlotPoints(points, (firstPoint, lastPoint) =>
-    t('charts.comparisonSummary', {
-      label,
-      start: formatDate(firstPoint.date),
-      end: formatDate(lastPoint.date),
-      value: formatReturn(lastPoint.value),
-      benchmark: formatReturn(lastPoint.benchmark),
-    }),
-  );
+  const series = useMemo(() => buildSeries(points), [points]);
+  if (!series) return <EmptyChart />;
+
+  const summary = t('charts.comparisonSummary', {
+    label,
+    start: formatDate(series.firstPoint.date),
+    end: formatDate(series.lastPoint.date),
+    value: formatReturn(series.lastPoint.value),
+    benchmark: formatReturn(series.lastPoint.benchmark),
+  });
   return (
     <View className="gap-2">
-      <Legend label={label} points={plotPoints} scrubState={scrubState} />
-      <LinePlot points={plotPoints} summary={summary} scrubState={scrubState} markerDate={markerDate} />
+      <Legend label={label} series={series} scrubState={scrubState} />
+      <LinePlot series={series} summary={summary} scrubState={scrubState} markerDate={markerDate} />
     </View>
   );
 }

@@ -16,20 +16,26 @@ interface ContributionBarsProps {
   currency: string;
 }
 
+/** Estimates the width of the longest text. One width for every row keeps the zero line straight. */
+function estimateColumnWidth(texts: string[], fontScale: number): number {
+  const characterCount = Math.max(...texts.map(({ length }) => length)) + 1;
+  return characterCount * CHARACTER_WIDTH * fontScale;
+}
+
 /** Gains to the right and losses to the left of a shared zero line. */
 export function ContributionBars({ items, currency }: ContributionBarsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const amounts = items.map(({ amount }) => toNumber(amount) ?? 0);
-  const [minimum, maximum] = [Math.min(0, ...amounts), Math.max(0, ...amounts)];
+  const minimum = Math.min(0, ...amounts);
+  const maximum = Math.max(0, ...amounts);
+  const range = maximum - minimum || 1;
+  const toPercentage = (amount: number): `${number}%` => `${(amount / range) * 100}%`;
+
   const whole = Math.max(-minimum, maximum) >= MIN_WHOLE_AMOUNT;
-  const toPercentage = (amount: number) => `${(amount / (maximum - minimum || 1)) * 100}%` as const;
-  // Both text columns have one width in every row, which keeps the zero line straight.
-  const getColumnWidth = (texts: string[]) =>
-    Math.max(...texts.map(({ length }) => length + 1)) * CHARACTER_WIDTH * fontScale;
-  const labelWidth = getColumnWidth(items.map(({ label }) => label));
-  const amountWidth = getColumnWidth(
-    amounts.map((amount) => formatCurrency(amount, currency, { signed: true, whole })),
-  );
+  const labels = items.map(({ label }) => label);
+  const amountTexts = amounts.map((amount) => formatCurrency(amount, currency, { signed: true, whole }));
+  const labelWidth = estimateColumnWidth(labels, fontScale);
+  const amountWidth = estimateColumnWidth(amountTexts, fontScale);
 
   return (
     <View>

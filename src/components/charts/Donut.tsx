@@ -21,16 +21,27 @@ interface DonutProps {
   children?: ReactNode;
 }
 
-function calculateArcs(slices: readonly DonutSlice[]): { start: number; sweep: number; color: string }[] {
-  const positiveSlices = slices.filter(({ value }) => value > 0);
-  const total = positiveSlices.reduce((sum, { value }) => sum + value, 0);
-  const gap = positiveSlices.length > 1 ? GAP_DEGREES : 0;
-  let angle = START_DEGREES;
-  return positiveSlices.map(({ value, color }) => {
-    const start = angle;
-    angle += (value / total) * FULL_CIRCLE_DEGREES;
-    return { start: start + gap / 2, sweep: Math.max(angle - start - gap, 0), color };
-  });
+interface Arc {
+  start: number;
+  sweep: number;
+  color: string;
+}
+
+function sumValues(slices: readonly DonutSlice[]): number {
+  return slices.reduce((sum, { value }) => sum + Math.max(value, 0), 0);
+}
+
+/** Omits negative slices, and those narrower than a gap, which would show as a notch in the ring. */
+export function calculateArcs(slices: readonly DonutSlice[]): Arc[] {
+  const minimumValue = (sumValues(slices) * GAP_DEGREES) / FULL_CIRCLE_DEGREES;
+  const visibleSlices = slices.filter(({ value }) => value > minimumValue);
+  const degreesPerUnit = FULL_CIRCLE_DEGREES / sumValues(visibleSlices);
+  const gap = visibleSlices.length > 1 ? GAP_DEGREES : 0;
+  return visibleSlices.map(({ value, color }, index) => ({
+    start: START_DEGREES + sumValues(visibleSlices.slice(0, index)) * degreesPerUnit + gap / 2,
+    sweep: value * degreesPerUnit - gap,
+    color,
+  }));
 }
 
 export function Donut({ slices, size = 112, label, children }: DonutProps): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Card } from '@/components/base/Card';
 import { type Query, QueryState } from '@/components/global/QueryState';
@@ -12,17 +13,19 @@ interface PeriodChartCardProps<Data> {
   query: Query<Data>;
   period: Period;
   onPeriodChange: (period: Period) => void;
+  errorMessage?: string;
   footer?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** A chart with its loading states and period selector. The previous period's chart is dimmed while the next loads. */
 export function PeriodChartCard<Data>(props: PeriodChartCardProps<Data>): ReactElement {
-  const { query, period, onPeriodChange, footer, children } = props;
+  const { query, period, onPeriodChange, errorMessage, footer, children } = props;
+  const isLoadingNextPeriod = query.isPlaceholderData && !query.isPaused;
   return (
     <Card>
-      <View className={query.isPlaceholderData && !query.isPaused ? 'gap-2 opacity-40' : 'gap-2'}>
-        <QueryState query={query} skeleton={<ChartSkeleton />}>
+      <View className={twMerge('gap-2', isLoadingNextPeriod && 'opacity-40')}>
+        <QueryState query={query} skeleton={<ChartSkeleton />} errorMessage={errorMessage}>
           {children}
         </QueryState>
       </View>

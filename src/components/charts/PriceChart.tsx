@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,57 +8,63 @@ import { Text } from '@/components/base/Text';
 import { formatDate } from '@/formatting/dates';
 import { type Numeric, formatPrice } from '@/formatting/numbers';
 
-import { LinePlot, type PlotPoint } from './LinePlot';
-import { type ChartPoint, usePlotPoints } from './plotPoints';
-import { type ScrubState, useScrubIndex, useScrubState } from './useScrubbing';
+import { EmptyChart } from './EmptyChart';
+import { LinePlot } from './LinePlot';
+import { type ChartPoint, type Series, buildSeries } from './series';
+import { type ScrubState, useScrubState, useScrubbedPoint } from './useScrubbing';
 
 interface PriceChartProps {
   label: string;
   currency: string;
   points: readonly ChartPoint[];
   /** The change over the whole chart as a fraction, shown until the user scrubs. */
-  change?: Numeric;
+  priceReturn: Numeric;
 }
 
-interface ReadoutProps extends Pick<PriceChartProps, 'currency' | 'change'> {
-  points: PlotPoint[];
+interface LegendProps extends Pick<PriceChartProps, 'currency' | 'priceReturn'> {
+  series: Series;
   scrubState: ScrubState;
 }
 
-function Readout({ currency, change, points, scrubState }: ReadoutProps): ReactElement | null {
+/** Two lines high in both states, so that the plot does not move under the finger. */
+function Legend({ currency, priceReturn, series, scrubState }: LegendProps): ReactElement {
   const { t } = useTranslation();
-  const scrubIndex = useScrubIndex(scrubState);
-  const point = points[scrubIndex ?? 0];
-  if (!point) return null;
-  if (scrubIndex === null) {
-    return <ChangeText percent={change} digits={1} suffix={t('charts.since', { date: formatDate(point.date) })} />;
+  const scrubbedPoint = useScrubbedPoint(scrubState, series);
+  if (scrubbedPoint) {
+    return (
+      <View className="gap-0.5">
+        <Text variant="secondary">{formatDate(scrubbedPoint.date)}</Text>
+        <Text variant="figure" tabular>
+          {formatPrice(scrubbedPoint.value, currency)}
+        </Text>
+      </View>
+    );
   }
   return (
-    <Text variant="label" tabular>
-      {formatPrice(point.value, currency)}
-      <Text variant="span" tone="secondary" className="font-normal">
-        {` ${formatDate(point.date)}`}
-      </Text>
-    </Text>
+    <View accessible className="gap-0.5">
+      <Text variant="secondary">{t('charts.since', { date: formatDate(series.firstPoint.date) })}</Text>
+      <ChangeText variant="figure" percent={priceReturn} digits={1} />
+    </View>
   );
 }
 
-export function PriceChart({ label, currency, points, change }: PriceChartProps): ReactElement {
+export function PriceChart({ label, currency, points, priceReturn }: PriceChartProps): ReactElement {
   const { t } = useTranslation();
   const scrubState = useScrubState();
-  const { plotPoints, summary } = usePlotPoints(points, (firstPoint, lastPoint) =>
-    t('charts.priceSummary', {
-      label,
-      start: formatDate(firstPoint.date),
-      end: formatDate(lastPoint.date),
-      first: formatPrice(firstPoint.value, currency),
-      last: formatPrice(lastPoint.value, currency),
-    }),
-  );
+  const series = useMemo(() => buildSeries(points), [points]);
+  if (!series) return <EmptyChart />;
+
+  const summary = t('charts.priceSummary', {
+    label,
+    start: formatDate(series.firstPoint.date),
+    end: formatDate(series.lastPoint.date),
+    first: formatPrice(series.firstPoint.value, currency),
+    last: formatPrice(series.lastPoint.value, currency),
+  });
   return (
     <View className="gap-2">
-      <Readout currency={currency} change={change} points={plotPoints} scrubState={scrubState} />
-      <LinePlot points={plotPoints} summary={summary} scrubState={scrubState} />
+      <Legend currency={currency} priceReturn={priceReturn} series={series} scrubState={scrubState} />
+      <LinePlot series={series} summary={summary} scrubState={scrubState} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { AnalystRange } from './AnalystRange';
 import { ComparisonChart } from './ComparisonChart';
 import { ContributionBars } from './ContributionBars';
-import { getAxisLabels } from './axisLabels';
+import { calculateArcs } from './Donut';
 
 const POINTS = [
   { date: '2026-03-02', value: 0, benchmark: 0 },
@@ -25,41 +25,48 @@ describe('ComparisonChart', () => {
     expect(screen.getByText('7.1 pts behind')).toBeVisible();
   });
 
-  it('says when the chart starts while there is one point', () => {
+  it('says when the chart starts while there is one point', async () => {
     render(<ComparisonChart label="You" points={POINTS.slice(0, 1)} />);
 
-    expect(screen.getByText('The chart starts after the next trading day.')).toBeVisible();
+    expect(await screen.findByText('The chart starts after the next trading day.')).toBeVisible();
   });
 });
 
-describe('getAxisLabels', () => {
-  it('labels every close of a week', () => {
-    const dates = ['2026-03-02', '2026-03-03', '2026-03-04', '2026-03-05', '2026-03-06', '2026-03-09'];
+describe('ContributionBars', () => {
+  it('keeps the cents of small contributions', () => {
+    render(<ContributionBars currency="USD" items={[{ label: 'KO', amount: '-0.42' }]} />);
 
-    expect(getAxisLabels(dates).map(({ date }) => date)).toEqual(dates);
+    expect(screen.getByText('−$0.42')).toBeVisible();
   });
+});
 
-  it('labels a year with five months', () => {
-    const dates = Array.from({ length: 12 }, (_, index) => `2026-${String(index + 1).padStart(2, '0')}-05`);
+describe('AnalystRange', () => {
+  it('shows a missing target as unknown', () => {
+    render(<AnalystRange low={null} mean="214" high={null} price="187.3" currency="USD" />);
 
-    expect(getAxisLabels([...dates, '2027-01-05']).map(({ label }) => label)).toEqual([
-      'Jan',
-      'Apr',
-      'Jul',
-      'Oct',
-      'Jan',
+    expect(screen.getByText('Low —')).toBeVisible();
+  });
+});
+
+describe('calculateArcs', () => {
+  it('leaves a gap between two slices', () => {
+    const arcs = calculateArcs([
+      { value: 75, color: 'blue' },
+      { value: 25, color: 'teal' },
+    ]);
+
+    expect(arcs).toEqual([
+      { start: -88.5, sweep: 267, color: 'blue' },
+      { start: 181.5, sweep: 87, color: 'teal' },
     ]);
   });
-});
 
-it('keeps the cents of small contributions', () => {
-  render(<ContributionBars currency="USD" items={[{ label: 'KO', amount: '-0.42' }]} />);
+  it.each([0.5, -20])('draws a full ring when the only other slice is %d', (value) => {
+    const arcs = calculateArcs([
+      { value: 100, color: 'blue' },
+      { value, color: 'teal' },
+    ]);
 
-  expect(screen.getByText('−$0.42')).toBeVisible();
-});
-
-it('shows a missing analyst target as unknown', () => {
-  render(<AnalystRange low={null} mean="214" high={null} price="187.3" currency="USD" />);
-
-  expect(screen.getByText('Low —')).toBeVisible();
+    expect(arcs).toEqual([{ start: -90, sweep: 360, color: 'blue' }]);
+  });
 });

@@ -1,10 +1,13 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
 import { CartesianChart } from 'victory-native';
 
 import { ComparisonChart } from './ComparisonChart';
+import { PriceChart } from './PriceChart';
 import type { ScrubState } from './useScrubbing';
 
 jest.mock('victory-native', () => ({ ...jest.requireActual('victory-native'), CartesianChart: jest.fn(() => null) }));
+jest.mock('expo-haptics');
 
 const POINTS = [
   { date: '2026-03-02', value: 0, benchmark: 0 },
@@ -21,7 +24,10 @@ function scrubToIndex(index: number) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
 afterEach(() => jest.useRealTimers());
 
 it('updates the legend without rendering the plot again', async () => {
@@ -31,4 +37,23 @@ it('updates the legend without rendering the plot again', async () => {
 
   expect(screen.getByText('Mar 3, 2026')).toBeVisible();
   expect(CartesianChart).toHaveBeenCalledTimes(1);
+});
+
+it('shows the price and date under the finger', async () => {
+  render(<PriceChart label="PENY" currency="USD" points={POINTS} priceReturn={0.5} />);
+
+  await scrubToIndex(1);
+
+  expect(screen.getByText('$0.02')).toBeVisible();
+  expect(screen.getByText('Mar 3, 2026')).toBeVisible();
+});
+
+it('gives one haptic tick for each new point', async () => {
+  render(<ComparisonChart label="You" points={POINTS} />);
+
+  await scrubToIndex(1);
+  await scrubToIndex(1);
+  await scrubToIndex(2);
+
+  expect(selectionAsync).toHaveBeenCalledTimes(2);
 });

@@ -4,7 +4,6 @@ import {
   type QueryClient,
   type UseQueryResult,
   keepPreviousData,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -16,8 +15,8 @@ import {
   type HoldingDetail,
   type Performance,
   type PerformanceDetail,
-  Portfolio,
-  PortfolioAccount,
+  type Portfolio,
+  type PortfolioAccount,
   type WeekSummary,
   getConcentrationDetailOptions,
   getDailyMoversOptions,
@@ -26,7 +25,6 @@ import {
   getPerformanceOptions,
   getPortfolioOptions,
   getWeekSummaryOptions,
-  syncConnectionsMutation,
 } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
@@ -105,17 +103,4 @@ export function useWeekSummaryQuery(accountId?: string): UseQueryResult<WeekSumm
 
 export function useHoldingQuery(symbol: string, accountId?: string): UseQueryResult<HoldingDetail> {
   return useQuery(getHoldingOptions({ path: { symbol }, query: { account_id: accountId } }));
-}
-
-/** Reads every connection's holdings from its broker, then reloads what depends on them. */
-export function useSyncMutation() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...syncConnectionsMutation(),
-    onSettled: () =>
-      Promise.all([
-        invalidatePortfolio(queryClient),
-        invalidateOperations(queryClient, ['listConnections', 'listAccounts', 'listGoals']),
-      ]),
-  });
 }

@@ -43,7 +43,7 @@ export const common = {
     tooShort: 'The chart starts after the next trading day.',
     comparisonSummary: 'Chart from {{start}} to {{end}}. {{label}}: {{value}}. S&P 500: {{benchmark}}.',
     priceSummary: '{{label}} price chart, from {{first}} on {{start}} to {{last}} on {{end}}.',
-    since: 'since {{date}}',
+    since: 'Since {{date}}',
     now: 'Now {{price}}',
     low: 'Low',
     mean: 'Mean',

@@ -10,10 +10,11 @@ import { ListRow } from '@/components/base/ListRow';
 import { Note } from '@/components/base/Note';
 import { Section } from '@/components/base/Section';
 import { SkeletonCard } from '@/components/base/SkeletonCard';
+import { AccountSplitCard } from '@/components/features/portfolio/AccountSplitCard';
 import { AskButton } from '@/components/features/portfolio/AskButtons';
-import { DetailNotices } from '@/components/features/portfolio/DetailParts';
-import { PortfolioSkeleton } from '@/components/features/portfolio/PortfolioSkeleton';
-import { AccountSplitCard, PositionCard } from '@/components/features/portfolio/PositionCard';
+import { DetailNotices } from '@/components/features/portfolio/DetailNotices';
+import { PositionCard } from '@/components/features/portfolio/PositionCard';
+import { ChartScreenSkeleton } from '@/components/features/portfolio/skeletons';
 import { AnalystCard } from '@/components/features/research/AnalystCard';
 import { InstrumentChartCard } from '@/components/features/research/InstrumentChartCard';
 import { QuoteHeader } from '@/components/features/research/QuoteHeader';
@@ -29,25 +30,29 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorStatus } from '@/services/api/errors';
 import type { HoldingDetail } from '@/services/api/generated';
 
-function HoldingResearch({ symbol }: { symbol: string }): ReactElement {
+function HoldingAnalystCard({ symbol }: { symbol: string }): ReactElement {
   const { t } = useTranslation('portfolio');
-  const navigation = useAppNavigation();
   const query = useInstrumentQuery(symbol);
   return (
-    <>
-      <QueryState query={query} skeleton={<SkeletonCard height={64} />}>
-        {(instrument) => <AnalystCard instrument={instrument} />}
-      </QueryState>
-      <Section>
-        <ListRow
-          leading={<IconTile icon="text-box-search" />}
-          title={t('holding.research', { symbol })}
-          subtitle={t('holding.researchSubtitle')}
-          hasChevron
-          onPress={() => navigation.push('Research', { symbol })}
-        />
-      </Section>
-    </>
+    <QueryState query={query} skeleton={<SkeletonCard height={64} />} errorMessage={t('holding.analystsFailed')}>
+      {(instrument) => <AnalystCard instrument={instrument} />}
+    </QueryState>
+  );
+}
+
+function ResearchLink({ symbol }: { symbol: string }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const navigation = useAppNavigation();
+  return (
+    <Section>
+      <ListRow
+        leading={<IconTile icon="text-box-search" />}
+        title={t('holding.research', { symbol })}
+        subtitle={t('holding.researchSubtitle')}
+        hasChevron
+        onPress={() => navigation.push('Research', { symbol })}
+      />
+    </Section>
   );
 }
 
@@ -66,8 +71,9 @@ function HoldingContent({ holding }: { holding: HoldingDetail }): ReactElement {
       />
       {has_market_data && <InstrumentChartCard symbol={position.symbol} initialView="price" />}
       <PositionCard holding={holding} />
-      {has_market_data ? <HoldingResearch symbol={position.symbol} /> : <Note>{t('holding.noMarketData')}</Note>}
+      {has_market_data && <HoldingAnalystCard symbol={position.symbol} />}
       <AccountSplitCard holding={holding} />
+      {has_market_data ? <ResearchLink symbol={position.symbol} /> : <Note>{t('holding.noMarketData')}</Note>}
     </>
   );
 }
@@ -128,8 +134,8 @@ export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingD
       onRefresh={refreshInstrument}
       footer={query.data && <HoldingActions holding={query.data} accountId={accountId} />}
     >
-      <DetailNotices accountId={accountId} />
-      <QueryState query={query} skeleton={<PortfolioSkeleton />}>
+      <DetailNotices accountId={accountId} updatedAt={query.dataUpdatedAt} />
+      <QueryState query={query} skeleton={<ChartScreenSkeleton />} errorMessage={t('holding.failed', { symbol })}>
         {(holding) => <HoldingContent holding={holding} />}
       </QueryState>
     </Screen>

@@ -10,15 +10,31 @@ import { SectionLabel } from '@/components/base/SectionLabel';
 import { ValueRow } from '@/components/base/ValueRow';
 import { AskButton } from '@/components/features/portfolio/AskButtons';
 import { ChangeHeadline } from '@/components/features/portfolio/ChangeHeadline';
-import { DetailNotices, DetailSkeleton } from '@/components/features/portfolio/DetailParts';
+import { DetailNotices } from '@/components/features/portfolio/DetailNotices';
 import { MoverCard } from '@/components/features/portfolio/MoverCard';
 import { MoversOverview } from '@/components/features/portfolio/MoversCard';
-import { getMoversTitle, getTradingDayLabel } from '@/components/features/portfolio/labels';
+import { getTradingDayLabel } from '@/components/features/portfolio/labels';
+import { DetailSkeleton } from '@/components/features/portfolio/skeletons';
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
 import { useDailyMoversQuery } from '@/hooks/portfolio/portfolio';
+import { i18n } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import type { DailyMovers } from '@/services/api/generated';
+
+interface ChangeLine {
+  label: string;
+  amount: string;
+  currency: string;
+}
+
+/** Returns each holding's contribution, any remainder, and last the total that they add up to. */
+function buildChangeLines({ movers, other_amount, day_change, currency }: DailyMovers): ChangeLine[] {
+  const lines = movers.map(({ name, amount }) => ({ label: name, amount, currency }));
+  if (Number(other_amount) !== 0)
+    lines.push({ label: i18n.t('portfolio:movers.other'), amount: other_amount, currency });
+  return [...lines, { label: i18n.t('portfolio:movers.total'), amount: day_change, currency }];
+}
 
 function MoverExplanations(props: { dailyMovers: DailyMovers; onMoverPress: (symbol: string) => void }): ReactElement {
   const { dailyMovers, onMoverPress } = props;
@@ -59,23 +75,16 @@ export function MoversDetailScreen({ navigation, route }: ScreenProps<'MoversDet
   const { t } = useTranslation('portfolio');
   const accountId = route.params?.accountId;
   const query = useDailyMoversQuery(accountId);
-  const { data } = query;
-  const lines = data
-    ? [
-        ...data.movers.map(({ name, amount }) => ({ label: name, amount })),
-        { label: t('movers.other'), amount: data.other_amount },
-        { label: t('movers.total'), amount: data.day_change },
-      ]
-    : [];
+  const lines = query.data ? buildChangeLines(query.data) : [];
 
   return (
     <ListScreen
-      title={getMoversTitle(data?.trading_day)}
+      title={t('movers.title')}
       onRefresh={query.refetch}
       footer={<AskButton label={t('movers.ask')} question={t('questions.movers')} accountId={accountId} />}
       header={
         <>
-          <DetailNotices accountId={accountId} />
+          <DetailNotices accountId={accountId} updatedAt={query.dataUpdatedAt} />
           <QueryState query={query} skeleton={<DetailSkeleton />}>
             {(dailyMovers) => (
               <MoverExplanations
@@ -94,7 +103,7 @@ export function MoversDetailScreen({ navigation, route }: ScreenProps<'MoversDet
             <ValueRow
               label={item.label}
               isTotal={isTotal}
-              value={<ChangeText amount={item.amount} currency={data?.currency} variant={isTotal ? 'label' : 'body'} />}
+              value={<ChangeText amount={item.amount} currency={item.currency} variant={isTotal ? 'label' : 'body'} />}
             />
           </GroupedItem>
         );

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { PeriodChartCard } from '@/components/charts/PeriodChartCard';
 import { AskButton } from '@/components/features/portfolio/AskButtons';
-import { DetailNotices } from '@/components/features/portfolio/DetailParts';
+import { DetailNotices } from '@/components/features/portfolio/DetailNotices';
 import { PerformanceBreakdown } from '@/components/features/portfolio/PerformanceBreakdown';
 import { PerformanceChart } from '@/components/features/portfolio/PerformanceChart';
 import { Screen } from '@/components/global/Screen';
@@ -26,8 +26,8 @@ export function PerformanceDetailScreen({ route }: ScreenProps<'PerformanceDetai
         <AskButton label={t('performance.ask')} question={t(`questions.performance.${period}`)} accountId={accountId} />
       }
     >
-      <DetailNotices accountId={accountId} />
-      <PeriodChartCard query={query} period={period} onPeriodChange={setPeriod}>
+      <DetailNotices accountId={accountId} updatedAt={query.dataUpdatedAt} />
+      <PeriodChartCard query={query} period={period} onPeriodChange={setPeriod} errorMessage={t('performance.failed')}>
         {({ performance, currency }) => <PerformanceChart performance={performance} currency={currency} />}
       </PeriodChartCard>
       {query.isLoading && <SkeletonRows count={4} />}

@@ -23,6 +23,11 @@ async function renderPortfolio(portfolio = buildPortfolio()) {
   return renderScreen('Portfolio');
 }
 
+async function selectAccount(name: RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name: /Choose an account/ }));
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 function pullToRefresh() {
   return act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 }
@@ -61,10 +66,18 @@ describe('summary', () => {
     );
     await renderScreen('Portfolio');
 
-    await userEvent.press(await screen.findByRole('button', { name: /Choose an account/ }));
-    await userEvent.press(await screen.findByRole('radio', { name: /Roth IRA/ }));
+    await selectAccount(/Roth IRA/);
 
     expect(await screen.findByText('$425.00')).toBeVisible();
+  });
+
+  it('keeps the period when another account is selected', async () => {
+    await renderPortfolio(buildPortfolio({ accounts: TWO_ACCOUNTS }));
+    await userEvent.press(await screen.findByRole('radio', { name: '1M' }));
+
+    await selectAccount(/Roth IRA/);
+
+    expect(await screen.findByRole('radio', { name: '1M' })).toBeChecked();
   });
 
   it('has no account selector for one account', async () => {
@@ -116,7 +129,7 @@ describe('states', () => {
     expect(screen.getByText('$1,000.00')).toBeVisible();
   });
 
-  it('leaves the other cards standing when one fails', async () => {
+  it('still shows the other cards when one fails', async () => {
     stubApi('GET /portfolio/performance', replyWithError(500, 'error'));
     await renderPortfolio();
 
@@ -177,6 +190,14 @@ describe('cards', () => {
     expect(await screen.findByText(/changes will appear here after the next trading day/)).toBeVisible();
   });
 
+  it('opens What moved from the body of its card', async () => {
+    const { getCurrentRoute } = await renderPortfolio();
+
+    await userEvent.press(await screen.findByText('Nvidia drove your gain today.'));
+
+    expect(getCurrentRoute()?.name).toBe('MoversDetail');
+  });
+
   it('says when no limit is passed', async () => {
     await renderPortfolio(buildPortfolio({ concentration: buildConcentration({ warnings: [] }) }));
 
@@ -198,8 +219,7 @@ describe('cards', () => {
 
   it('names the selected account in the question', async () => {
     const { getCurrentRoute } = await renderPortfolio(buildPortfolio({ accounts: TWO_ACCOUNTS }));
-    await userEvent.press(await screen.findByRole('button', { name: /Choose an account/ }));
-    await userEvent.press(await screen.findByRole('radio', { name: /Roth IRA/ }));
+    await selectAccount(/Roth IRA/);
 
     await userEvent.press(await screen.findByRole('button', { name: 'Ask: What changed this week?' }));
 
@@ -241,6 +261,21 @@ describe('holdings', () => {
     await renderPortfolio(buildPortfolio({ holdings: [buildPosition({ quantity: '2', multiplier: '100' })] }));
 
     expect(await screen.findByText(/^2 contracts/)).toBeVisible();
+  });
+
+  it('says that the rows show the total gain when sorted by it', async () => {
+    await renderPortfolio(buildPortfolio({ holdings: [buildPosition(), APPLE] }));
+
+    await userEvent.press(await screen.findByRole('button', { name: /^Sort holdings/ }));
+    await userEvent.press(await screen.findByRole('radio', { name: 'By total gain' }));
+
+    expect(screen.getByText('Total gain')).toBeVisible();
+  });
+
+  it('says when an account holds only cash', async () => {
+    await renderPortfolio(buildPortfolio({ holdings: [] }));
+
+    expect(await screen.findByText('Only cash so far')).toBeVisible();
   });
 
   it('opens a holding', async () => {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconAction } from '@/components/base/IconButton';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
+import type { Period } from '@/components/charts/PeriodSelector';
 import { AccountSelector } from '@/components/features/portfolio/AccountSelector';
 import { CashRow, HoldingsHeader, PositionRow } from '@/components/features/portfolio/HoldingsRows';
 import { NoConnection } from '@/components/features/portfolio/NoConnection';
 import { PortfolioBanners } from '@/components/features/portfolio/PortfolioBanners';
 import { PortfolioCards } from '@/components/features/portfolio/PortfolioCards';
-import { PortfolioSkeleton } from '@/components/features/portfolio/PortfolioSkeleton';
 import { PortfolioSummary } from '@/components/features/portfolio/PortfolioSummary';
 import { SyncProgressCard } from '@/components/features/portfolio/SyncProgressCard';
 import {
@@ -18,17 +18,12 @@ import {
   buildHoldingsItems,
   getHoldingsItemKey,
 } from '@/components/features/portfolio/holdingsList';
+import { ChartScreenSkeleton } from '@/components/features/portfolio/skeletons';
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
-import { useToast } from '@/components/global/Toast';
-import {
-  useInvalidateAfterFirstSync,
-  usePortfolioQuery,
-  useSelectedAccount,
-  useSyncMutation,
-} from '@/hooks/portfolio/portfolio';
+import { useSyncConnections } from '@/hooks/brokers/sync';
+import { useInvalidateAfterFirstSync, usePortfolioQuery, useSelectedAccount } from '@/hooks/portfolio/portfolio';
 import type { TabScreenProps } from '@/navigation/types';
-import { getErrorMessage } from '@/services/api/errors';
 import type { Portfolio } from '@/services/api/generated';
 
 interface PortfolioOverviewProps {
@@ -39,6 +34,8 @@ interface PortfolioOverviewProps {
 
 function PortfolioOverview({ fullPortfolio, accountId, onAccountChange }: PortfolioOverviewProps): ReactElement {
   const query = usePortfolioQuery(accountId);
+  // The cards unmount while another account loads, and the period has to outlast that.
+  const [period, setPeriod] = useState<Period>('1Y');
   if (fullPortfolio.connections.length === 0) return <NoConnection />;
   if (fullPortfolio.as_of === null) {
     return (
@@ -56,7 +53,9 @@ function PortfolioOverview({ fullPortfolio, accountId, onAccountChange }: Portfo
     <>
       <PortfolioSummary portfolio={query.data} accountSelector={accountSelector} />
       <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
-        {(portfolio) => <PortfolioCards portfolio={portfolio} accountId={accountId} />}
+        {(portfolio) => (
+          <PortfolioCards portfolio={portfolio} accountId={accountId} period={period} onPeriodChange={setPeriod} />
+        )}
       </QueryState>
     </>
   );
@@ -64,8 +63,7 @@ function PortfolioOverview({ fullPortfolio, accountId, onAccountChange }: Portfo
 
 export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): ReactElement {
   const { t } = useTranslation('portfolio');
-  const showToast = useToast();
-  const syncMutation = useSyncMutation();
+  const syncConnections = useSyncConnections();
   const [selectedAccountId, setSelectedAccountId] = useState<string>();
   const [order, setOrder] = useState<SortOrder>('value');
 
@@ -82,12 +80,9 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): Re
   const actions: IconAction[] = [{ icon: 'magnify', label: t('search'), onPress: () => navigation.navigate('Search') }];
   if (isConnected) actions.push({ icon: 'flag', label: t('goals'), onPress: () => navigation.navigate('Goals') });
 
-  const syncConnections = () =>
-    syncMutation.mutateAsync({}, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
-
-  const renderItem = ({ item }: { item: HoldingsItem }) => {
+  const renderItem = ({ item }: { item: HoldingsItem }): ReactElement | null => {
     if (!portfolio) return null;
-    if (item.type === 'header') return <HoldingsHeader order={order} onOrderChange={setOrder} />;
+    if (item.type === 'header') return <HoldingsHeader portfolio={portfolio} order={order} onOrderChange={setOrder} />;
     if (item.type === 'cash') return <CashRow portfolio={portfolio} />;
     return (
       <PositionRow
@@ -106,7 +101,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): Re
       actions={actions}
       onRefresh={isConnected ? syncConnections : fullQuery.refetch}
       header={
-        <QueryState query={fullQuery} skeleton={<PortfolioSkeleton />}>
+        <QueryState query={fullQuery} skeleton={<ChartScreenSkeleton />} errorMessage={t('failed')}>
           {(fullPortfolio) => (
             <PortfolioOverview
               fullPortfolio={fullPortfolio}

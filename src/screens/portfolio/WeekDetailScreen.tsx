@@ -8,11 +8,12 @@ import { Note } from '@/components/base/Note';
 import { SectionLabel } from '@/components/base/SectionLabel';
 import { AskButton } from '@/components/features/portfolio/AskButtons';
 import { ChangeHeadline } from '@/components/features/portfolio/ChangeHeadline';
-import { DetailNotices, DetailSkeleton } from '@/components/features/portfolio/DetailParts';
+import { DetailNotices } from '@/components/features/portfolio/DetailNotices';
 import { Reconciliation } from '@/components/features/portfolio/Reconciliation';
 import { WeekChangeRow } from '@/components/features/portfolio/WeekChangeRow';
 import { hasElapsedDays } from '@/components/features/portfolio/labels';
-import { WEEK_GROUPS, getChangeStyle } from '@/components/features/portfolio/weekChanges';
+import { DetailSkeleton } from '@/components/features/portfolio/skeletons';
+import { type WeekRow, buildWeekRows } from '@/components/features/portfolio/weekChanges';
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
 import { formatShortDate } from '@/formatting/dates';
@@ -20,17 +21,23 @@ import { useWeekSummaryQuery } from '@/hooks/portfolio/portfolio';
 import type { ScreenProps } from '@/navigation/types';
 import type { WeekSummary } from '@/services/api/generated';
 
-function buildRows({ changes, detail }: WeekSummary) {
-  return WEEK_GROUPS.flatMap((group) =>
-    changes
-      .filter((change) => getChangeStyle(change).group === group)
-      .map((change, index, groupChanges) => ({
-        group,
-        change,
-        currency: detail.currency,
-        isFirst: index === 0,
-        isLast: index === groupChanges.length - 1,
-      })),
+function WeekHeadline({ summary: { detail, changes } }: { summary: WeekSummary }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { performance } = detail;
+  if (!hasElapsedDays(performance)) {
+    return <EmptyState icon="calendar-clock" title={t('week.tooShortTitle')} message={t('week.tooShort')} />;
+  }
+  return (
+    <>
+      <ChangeHeadline
+        amount={detail.gain}
+        currency={detail.currency}
+        portfolioReturn={performance.portfolio_return}
+        benchmarkReturn={performance.benchmark_return}
+        periodLabel={t('week.since', { date: formatShortDate(performance.start_date) })}
+      />
+      {changes.length === 0 && <Note>{t('week.nothing')}</Note>}
+    </>
   );
 }
 
@@ -38,6 +45,17 @@ export function WeekDetailScreen({ route }: ScreenProps<'WeekDetail'>): ReactEle
   const { t } = useTranslation('portfolio');
   const accountId = route.params?.accountId;
   const query = useWeekSummaryQuery(accountId);
+  const detail = query.data?.detail;
+
+  const renderRow = ({ item: { group, change, isFirst, isLast } }: { item: WeekRow }): ReactElement => (
+    <>
+      {isFirst && <SectionLabel title={t(`week.groups.${group}`)} />}
+      <GroupedItem isFirst={isFirst} isLast={isLast} className={isLast ? 'mb-3' : undefined}>
+        {detail && <WeekChangeRow change={change} currency={detail.currency} accountId={accountId} />}
+      </GroupedItem>
+    </>
+  );
+
   return (
     <ListScreen
       title={t('week.title')}
@@ -45,37 +63,15 @@ export function WeekDetailScreen({ route }: ScreenProps<'WeekDetail'>): ReactEle
       footer={<AskButton label={t('week.ask')} question={t('questions.week')} accountId={accountId} />}
       header={
         <>
-          <DetailNotices accountId={accountId} />
+          <DetailNotices accountId={accountId} updatedAt={query.dataUpdatedAt} />
           <QueryState query={query} skeleton={<DetailSkeleton />}>
-            {({ detail, changes }) =>
-              hasElapsedDays(detail.performance) ? (
-                <>
-                  <ChangeHeadline
-                    amount={detail.gain}
-                    currency={detail.currency}
-                    portfolioReturn={detail.performance.portfolio_return}
-                    benchmarkReturn={detail.performance.benchmark_return}
-                    periodLabel={t('week.since', { date: formatShortDate(detail.performance.start_date) })}
-                  />
-                  <Reconciliation title={t('week.reconciliation')} detail={detail} />
-                  {changes.length === 0 && <Note>{t('week.nothing')}</Note>}
-                </>
-              ) : (
-                <EmptyState icon="calendar-clock" title={t('week.tooShortTitle')} message={t('week.tooShort')} />
-              )
-            }
+            {(summary) => <WeekHeadline summary={summary} />}
           </QueryState>
         </>
       }
-      data={query.data ? buildRows(query.data) : []}
-      renderItem={({ item: { group, change, currency, isFirst, isLast } }) => (
-        <>
-          {isFirst && <SectionLabel title={t(`week.groups.${group}`)} />}
-          <GroupedItem isFirst={isFirst} isLast={isLast} className={isLast ? 'mb-3' : undefined}>
-            <WeekChangeRow change={change} currency={currency} />
-          </GroupedItem>
-        </>
-      )}
+      data={buildWeekRows(query.data?.changes ?? [])}
+      renderItem={renderRow}
+      ListFooterComponent={detail && hasElapsedDays(detail.performance) ? <Reconciliation detail={detail} /> : null}
     />
   );
 }

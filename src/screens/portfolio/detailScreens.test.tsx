@@ -12,7 +12,10 @@ import {
 } from '@test/factories/portfolio';
 import { renderScreen } from '@test/render';
 
-beforeEach(() => stubApi('GET /portfolio', buildPortfolio()));
+beforeEach(() => {
+  stubApi('GET /connections', { results: [] });
+  stubApi('GET /portfolio', buildPortfolio());
+});
 
 describe('Performance', () => {
   beforeEach(() => stubApi('GET /portfolio/performance/detail', buildPerformanceDetail()));
@@ -28,7 +31,7 @@ describe('Performance', () => {
   it('explains a loss on a holding whose price rose', async () => {
     await renderScreen('PerformanceDetail');
 
-    expect(await screen.findByText('Price +5.1%, offset by your trades')).toBeVisible();
+    expect(await screen.findByText('Price +5.1%, offset by trades')).toBeVisible();
   });
 
   it('requests and names the account and period that it was opened for', async () => {
@@ -64,7 +67,14 @@ describe('Concentration', () => {
 
     await userEvent.press(await screen.findByRole('radio', { name: 'Inside funds' }));
 
-    expect(screen.getByText('Rest of your funds')).toBeVisible();
+    expect(screen.getByRole('img', { name: 'Rest of your funds 7%' })).toBeVisible();
+  });
+
+  it('tells a screen reader whose risk figure each one is', async () => {
+    await renderScreen('ConcentrationDetail');
+
+    expect(await screen.findByLabelText('You: 24.3%')).toBeVisible();
+    expect(screen.getByLabelText('S&P 500: 15.0%')).toBeVisible();
   });
 
   it('gives a market fall in money', async () => {
@@ -77,7 +87,7 @@ describe('Concentration', () => {
     stubApi('GET /portfolio/concentration', { ...detail, risk: { ...detail.risk, market_fall_loss: null } });
     await renderScreen('ConcentrationDetail');
 
-    expect(await screen.findByText('These figures need about three months of prices.')).toBeVisible();
+    expect(await screen.findByText('Measuring risk takes about three months of prices.')).toBeVisible();
   });
 });
 
@@ -97,11 +107,26 @@ describe('What moved', () => {
     expect(await screen.findByText('We found no news or events for this day.')).toBeVisible();
   });
 
+  it('lists income and fees when they are part of the change', async () => {
+    stubApi('GET /portfolio/movers', buildDailyMovers({ other_amount: '4.2' }));
+    await renderScreen('MoversDetail');
+
+    expect(await screen.findByText('Income, fees and currency')).toBeVisible();
+  });
+
+  it('omits income and fees of zero', async () => {
+    stubApi('GET /portfolio/movers', buildDailyMovers());
+    await renderScreen('MoversDetail');
+    await screen.findByText('Total change');
+
+    expect(screen.queryByText('Income, fees and currency')).toBeNull();
+  });
+
   it('does not credit the gain to a holding that fell', async () => {
     stubApi('GET /portfolio/movers', buildDailyMovers({ movers: [buildMover({ amount: '-40' })] }));
     await renderScreen('MoversDetail');
 
-    expect(await screen.findByText('Nvidia had the largest effect.')).toBeVisible();
+    expect(await screen.findByText('Nvidia had the largest effect today.')).toBeVisible();
   });
 });
 
@@ -116,6 +141,15 @@ describe('This week', () => {
     expect(await screen.findByText('Your activity')).toBeVisible();
     expect(screen.getByText('Coming up')).toBeVisible();
     expect(screen.queryByText('Biggest moves')).toBeNull();
+  });
+
+  it('opens the holding that a change concerns', async () => {
+    stubApi('GET /portfolio/week', buildWeekSummary());
+    const { getCurrentRoute } = await renderScreen('WeekDetail');
+
+    await userEvent.press(await screen.findByRole('button', { name: /Nvidia rose/ }));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'HoldingDetail', params: { symbol: 'NVDA' } });
   });
 
   it('says when nothing changed', async () => {

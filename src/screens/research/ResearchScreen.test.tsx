@@ -41,7 +41,7 @@ describe('ResearchScreen', () => {
     expect(await screen.findByText('Example Wire · Mar 6, 2020')).toBeVisible();
   });
 
-  it('words the analysts’ rating', async () => {
+  it('formats the analysts’ rating', async () => {
     await renderResearch();
 
     expect(await screen.findByText('Rated strong buy')).toBeVisible();
@@ -79,6 +79,19 @@ describe('ResearchScreen', () => {
     await renderResearch(buildInstrumentDetail({ quote: null }));
 
     expect(await screen.findByText('No price available')).toBeVisible();
+  });
+
+  it('dates the price at the close while the market is closed', async () => {
+    await renderResearch(buildInstrumentDetail({ is_market_open: false }));
+
+    expect(await screen.findByText('Price as of the market’s close today.')).toBeVisible();
+  });
+
+  it('calls the market value of a fund its size', async () => {
+    const { profile } = buildInstrumentDetail();
+    await renderResearch(buildInstrumentDetail({ profile: { ...profile, asset_type: 'etf' } }));
+
+    expect(await screen.findByText('Fund size')).toBeVisible();
   });
 
   it('leads to the position in a held symbol', async () => {

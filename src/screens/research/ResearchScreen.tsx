@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Text } from '@/components/base/Text';
 import { AskButton } from '@/components/features/portfolio/AskButtons';
-import { PortfolioSkeleton } from '@/components/features/portfolio/PortfolioSkeleton';
+import { getTradingDayLabel } from '@/components/features/portfolio/labels';
+import { ChartScreenSkeleton } from '@/components/features/portfolio/skeletons';
 import { AboutCard } from '@/components/features/research/AboutCard';
 import { AnalystCard } from '@/components/features/research/AnalystCard';
 import { ConstituentsCard } from '@/components/features/research/ConstituentsCard';
@@ -21,16 +22,24 @@ import { Screen } from '@/components/global/Screen';
 import { formatAsOf } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/details';
 import { useInstrumentQuery, useRefreshInstrument } from '@/hooks/research/instruments';
+import { i18n } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { getErrorStatus } from '@/services/api/errors';
 import type { InstrumentDetail } from '@/services/api/generated';
 
+function getPriceTimeText({ quote, is_market_open }: InstrumentDetail): string | null {
+  if (!quote) return null;
+  if (is_market_open || quote.is_stale) return i18n.t('research:priceAsOf', { time: formatAsOf(quote.as_of) });
+  return i18n.t('research:closingPrice', { day: getTradingDayLabel(quote.trading_day) });
+}
+
 function ResearchContent({ instrument }: { instrument: InstrumentDetail }): ReactElement {
   const { t } = useTranslation('research');
   const { profile, quote } = instrument;
+  const priceTimeText = getPriceTimeText(instrument);
   return (
     <>
-      <OfflineBanner message={t('offline')} />
+      <OfflineBanner message={priceTimeText ?? t('offline')} />
       <QuoteHeader
         description={joinDetails(profile.short_name, profile.sector ?? t(`assetTypes.${profile.asset_type}`))}
         price={quote?.price}
@@ -46,9 +55,9 @@ function ResearchContent({ instrument }: { instrument: InstrumentDetail }): Reac
       <AboutCard instrument={instrument} />
       <ConstituentsCard instrument={instrument} />
       <NewsCard instrument={instrument} />
-      {quote && (
+      {priceTimeText !== null && (
         <Text variant="caption" className="px-4">
-          {t('priceAsOf', { time: formatAsOf(quote.as_of) })}
+          {priceTimeText}
         </Text>
       )}
     </>
@@ -82,7 +91,7 @@ export function ResearchScreen({ navigation, route }: ScreenProps<'Research'>): 
       onRefresh={refreshInstrument}
       footer={<AskButton label={t('ask', { symbol })} question={t('question', { symbol })} />}
     >
-      <QueryState query={query} skeleton={<PortfolioSkeleton />}>
+      <QueryState query={query} skeleton={<ChartScreenSkeleton />} errorMessage={t('failed', { symbol })}>
         {(instrument) => <ResearchContent instrument={instrument} />}
       </QueryState>
     </Screen>

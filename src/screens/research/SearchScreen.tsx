@@ -34,6 +34,7 @@ function InstrumentList({ title, instruments }: InstrumentListProps): ReactEleme
           key={symbol}
           leading={<SymbolTile symbol={symbol} />}
           title={name}
+          titleLines={2}
           subtitle={joinDetails(t(`assetTypes.${asset_type}`), sector)}
           hasChevron
           onPress={() => navigation.push('Research', { symbol })}

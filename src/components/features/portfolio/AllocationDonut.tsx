@@ -2,26 +2,16 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/base/Text';
 import { Donut } from '@/components/charts/Donut';
-import { type ThemeColors, useColors } from '@/hooks/useColors';
-import type { AllocationSlice } from '@/services/api/generated';
 
-import { formatWholePercent, getSliceName } from './labels';
+import type { ColoredSlice } from './allocation';
+import { formatWholePercent } from './labels';
 
-/** Slices beyond the palette share its last color, the gray for "everything else". */
-export function getSliceColor({ chartSeries, border }: ThemeColors, index: number): string {
-  return chartSeries[Math.min(index, chartSeries.length - 1)] ?? border;
-}
-
-/** `slices` is ordered by value descending; the center names the first. */
-export function AllocationDonut({ slices, size }: { slices: AllocationSlice[]; size?: number }): ReactElement {
-  const colors = useColors();
+/** `slices` starts with the largest, which the center names. */
+export function AllocationDonut({ slices, size }: { slices: ColoredSlice[]; size?: number }): ReactElement {
   const [largestSlice] = slices;
+  const summary = slices.map(({ name, weight }) => `${name} ${formatWholePercent(weight)}`).join(', ');
   return (
-    <Donut
-      size={size}
-      label={slices.map((slice) => `${getSliceName(slice)} ${formatWholePercent(slice.weight)}`).join(', ')}
-      slices={slices.map(({ value }, index) => ({ value: Number(value), color: getSliceColor(colors, index) }))}
-    >
+    <Donut size={size} label={summary} slices={slices}>
       {largestSlice && (
         <>
           <Text variant="cardTitle" allowFontScaling={false}>
@@ -33,7 +23,7 @@ export function AllocationDonut({ slices, size }: { slices: AllocationSlice[]; s
             numberOfLines={2}
             className="text-center text-[11px] leading-[13px]"
           >
-            {getSliceName(largestSlice)}
+            {largestSlice.name}
           </Text>
         </>
       )}

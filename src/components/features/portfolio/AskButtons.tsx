@@ -14,32 +14,37 @@ interface QuestionProps {
   accountId?: string;
 }
 
-function useAskProps({ question, accountId }: QuestionProps) {
+/** Returns a function that opens a new conversation with the question. */
+function useAskQuestion({ question, accountId }: QuestionProps): () => void {
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const account = useSelectedAccount(accountId);
-  const fullQuestion = account
-    ? t('questions.inAccount', { name: account.name.replace(/ account$/i, ''), question })
-    : question;
-  const onPress = () => navigation.push('Thread', { question: fullQuestion });
-  return { icon: 'creation', disabled: !isOnline, onPress } as const;
+  // The translation supplies the word "account" after the name.
+  const name = account?.name.replace(/ account$/i, '');
+  const fullQuestion = name === undefined ? question : t('questions.inAccount', { name, question });
+  return () => navigation.push('Thread', { question: fullQuestion });
 }
 
-/** Opens a new conversation with `question`, from a card's header. */
+/** Asks `question` from a card's header. */
 export function AskChip({ question, accountId, label }: QuestionProps & { label?: string }): ReactElement {
   const { t } = useTranslation('portfolio');
+  const isOnline = useIsOnline();
+  const askQuestion = useAskQuestion({ question, accountId });
   return (
     <Chip
+      icon="creation"
       label={label ?? t('ask.short')}
       accessibilityLabel={t('ask.label', { question })}
-      {...useAskProps({ question, accountId })}
+      disabled={!isOnline}
+      onPress={askQuestion}
     />
   );
 }
 
-/** Opens a new conversation with `question`, as a screen's main action. */
+/** Asks `question` as a screen's main action. */
 export function AskButton(props: QuestionProps & { label: string; className?: string }): ReactElement {
-  const { question, accountId, ...buttonProps } = props;
-  return <Button {...buttonProps} {...useAskProps({ question, accountId })} />;
+  const { question, accountId, label, className } = props;
+  const isOnline = useIsOnline();
+  const askQuestion = useAskQuestion({ question, accountId });
+  return <Button icon="creation" label={label} className={className} disabled={!isOnline} onPress={askQuestion} />;
 }

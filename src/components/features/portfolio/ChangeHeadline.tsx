@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { ChangeText } from '@/components/base/ChangeText';
 import { Text } from '@/components/base/Text';
 import { joinDetails } from '@/formatting/details';
-import { formatPercent } from '@/formatting/numbers';
+
+import { formatShortTermReturn } from './labels';
 
 interface ChangeHeadlineProps {
   amount: string;
@@ -15,8 +16,6 @@ interface ChangeHeadlineProps {
   benchmarkReturn: number | null;
   periodLabel: string;
 }
-
-const formatReturn = (fraction: number) => formatPercent(fraction, { signed: true, digits: 2 });
 
 /** A period's gain in money, above its return and that of the S&P 500. */
 export function ChangeHeadline(props: ChangeHeadlineProps): ReactElement {
@@ -27,8 +26,8 @@ export function ChangeHeadline(props: ChangeHeadlineProps): ReactElement {
       <ChangeText amount={amount} currency={currency} variant="title" tabular={false} />
       <Text tone="secondary">
         {joinDetails(
-          `${formatReturn(portfolioReturn)} ${periodLabel}`,
-          benchmarkReturn !== null && t('movers.benchmark', { change: formatReturn(benchmarkReturn) }),
+          `${formatShortTermReturn(portfolioReturn)} ${periodLabel}`,
+          benchmarkReturn !== null && t('movers.benchmark', { change: formatShortTermReturn(benchmarkReturn) }),
         )}
       </Text>
     </View>

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/base/Card';
 import { Note } from '@/components/base/Note';
 import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
+import { useColors } from '@/hooks/useColors';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { Concentration } from '@/services/api/generated';
@@ -14,6 +14,8 @@ import type { Concentration } from '@/services/api/generated';
 import { AllocationDonut } from './AllocationDonut';
 import { AskChip } from './AskButtons';
 import { LimitBar } from './LimitBar';
+import { SummaryCard } from './SummaryCard';
+import { buildColoredSlices } from './allocation';
 import { formatWeightAgainstLimit, formatWholePercent, getWarningText } from './labels';
 
 interface TopWeightProps {
@@ -26,7 +28,7 @@ interface TopWeightProps {
 function TopWeight({ label, name, weight, limit }: TopWeightProps): ReactElement {
   const { t } = useTranslation('portfolio');
   return (
-    <View className="gap-0.5">
+    <View accessible className="gap-0.5">
       <Text variant="caption">{label}</Text>
       <View className="flex-row justify-between gap-2">
         <Text variant="secondary" tone="primary" numberOfLines={1} className="shrink font-semibold">
@@ -38,7 +40,7 @@ function TopWeight({ label, name, weight, limit }: TopWeightProps): ReactElement
           </Text>
         )}
       </View>
-      <LimitBar name={name ?? label} weight={weight ?? '0'} limit={limit} />
+      <LimitBar weight={weight ?? '0'} limit={limit} />
     </View>
   );
 }
@@ -63,14 +65,15 @@ export function ConcentrationCard(props: { accountId?: string; concentration: Co
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
+  const { chartSeries } = useColors();
   return (
-    <Card
+    <SummaryCard
       title={t('concentration.title')}
       accessory={<AskChip question={t('questions.concentration')} accountId={accountId} />}
       onPress={() => navigation.navigate('ConcentrationDetail', { accountId })}
     >
       <View className={hasLargeText ? 'items-center gap-3' : 'flex-row items-center gap-5'}>
-        <AllocationDonut slices={slices} />
+        <AllocationDonut slices={buildColoredSlices(slices, 'direct', chartSeries)} />
         <View className={hasLargeText ? 'gap-2 self-stretch' : 'flex-1 gap-2'}>
           <TopWeight
             label={t('concentration.topPosition')}
@@ -87,6 +90,6 @@ export function ConcentrationCard(props: { accountId?: string; concentration: Co
         </View>
       </View>
       <ConcentrationVerdict concentration={concentration} />
-    </Card>
+    </SummaryCard>
   );
 }

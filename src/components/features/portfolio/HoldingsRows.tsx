@@ -18,32 +18,46 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Portfolio, Position } from '@/services/api/generated';
 
 import { SORT_ORDERS, type SortOrder } from './holdingsList';
-import { formatPositionQuantity, formatWeight } from './labels';
+import { formatPositionQuantity, formatWeight, getTradingDayLabel } from './labels';
 
-export function HoldingsHeader(props: { order: SortOrder; onOrderChange: (order: SortOrder) => void }): ReactElement {
+interface HoldingsHeaderProps {
+  portfolio: Portfolio;
+  order: SortOrder;
+  onOrderChange: (order: SortOrder) => void;
+}
+
+/** The title, the sort order, and a caption that says which percentage the rows show. */
+export function HoldingsHeader({ portfolio, order, onOrderChange }: HoldingsHeaderProps): ReactElement {
   const { t } = useTranslation('portfolio');
   const sheet = useDisclosure();
-  const orderLabel = t(`holdings.sort.${props.order}`);
+  const holdingCount = portfolio.holdings.length;
+  const orderLabel = t(`holdings.sort.${order}`);
+  const sortLink = (
+    <TextLink
+      label={orderLabel}
+      icon="chevron-down"
+      accessibilityLabel={t('holdings.sortLabel', { order: orderLabel })}
+      onPress={sheet.open}
+    />
+  );
+  const changeCaption =
+    order === 'gainReturn'
+      ? t('holdings.totalGain')
+      : t('holdings.dayChange', { day: getTradingDayLabel(portfolio.trading_day) });
   return (
-    <View className="rounded-t-card bg-card px-4 pb-1 pt-4">
-      <CardHeader
-        title={t('holdings.title')}
-        accessory={
-          <TextLink
-            label={orderLabel}
-            icon="chevron-down"
-            accessibilityLabel={t('holdings.sortLabel', { order: orderLabel })}
-            onPress={sheet.open}
-          />
-        }
-      />
+    <View className="gap-1 rounded-t-card bg-card px-4 pb-1 pt-4">
+      <CardHeader title={t('holdings.title')} accessory={holdingCount > 1 && sortLink} />
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="secondary">{t('holdings.count', { count: holdingCount })}</Text>
+        {holdingCount > 0 && <Text variant="secondary">{changeCaption}</Text>}
+      </View>
       <OptionSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('holdings.sortTitle')}
-        options={SORT_ORDERS.map((order) => ({ value: order, label: t(`holdings.sort.${order}`) }))}
-        value={props.order}
-        onSelect={props.onOrderChange}
+        options={SORT_ORDERS.map((value) => ({ value, label: t(`holdings.sort.${value}`) }))}
+        value={order}
+        onSelect={onOrderChange}
       />
     </View>
   );

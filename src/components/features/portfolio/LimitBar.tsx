@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/base/ProgressBar';
-import { formatPercent } from '@/formatting/numbers';
 
 import { formatWholePercent } from './labels';
 
-/** A weight on a scale of 0 to 100%, with its limit marked. */
-export function LimitBar({ name, weight, limit }: { name: string; weight: string; limit: string }): ReactElement {
+/** A weight on a scale of 0 to 100%, with its limit marked. The enclosing row names it and gives its figure. */
+export function LimitBar({ weight, limit }: { weight: string; limit: string }): ReactElement {
   const { t } = useTranslation('portfolio');
   return (
     <ProgressBar
-      label={t('concentration.barLabel', { name, weight: formatPercent(weight), limit: formatWholePercent(limit) })}
+      label={t('concentration.barLabel', { limit: formatWholePercent(limit) })}
       value={Number(weight)}
       marker={Number(limit)}
       tint={Number(weight) > Number(limit) ? 'amber' : 'indigo'}

@@ -13,8 +13,10 @@ import { Text } from '@/components/base/Text';
 import { SourceRow } from '@/components/features/research/SourceRow';
 import { formatShortDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/details';
-import { formatNumber, formatPercent } from '@/formatting/numbers';
+import { formatNumber } from '@/formatting/numbers';
 import type { MoveExplanation, Mover } from '@/services/api/generated';
+
+import { formatShortTermReturn } from './labels';
 
 interface MoverCardProps {
   mover: Mover;
@@ -23,7 +25,7 @@ interface MoverCardProps {
   onPress: () => void;
 }
 
-function MoveParts({ mover, explanation, currency }: Omit<MoverCardProps, 'onPress'>): ReactElement {
+function MoveParts({ explanation, currency }: Pick<MoverCardProps, 'explanation' | 'currency'>): ReactElement {
   const { t } = useTranslation('portfolio');
   if (explanation.beta === null) return <Text variant="secondary">{t('movers.noSplit')}</Text>;
   const parts = [
@@ -34,16 +36,37 @@ function MoveParts({ mover, explanation, currency }: Omit<MoverCardProps, 'onPre
     <>
       <View className="flex-row flex-wrap gap-2">
         {parts.map(({ label, amount }) => (
-          <View key={label} accessible className="min-w-[48%] grow gap-0.5 rounded-control bg-background px-3 py-2.5">
+          <View key={label} accessible className="min-w-[45%] grow gap-0.5 rounded-control bg-control px-3 py-2.5">
             <Text variant="caption">{label}</Text>
             <ChangeText amount={amount} currency={currency} />
           </View>
         ))}
       </View>
-      <Text variant="secondary">
-        {t('movers.betaNote', { name: mover.name, beta: formatNumber(explanation.beta, 1) })}
-      </Text>
+      <Text variant="secondary">{t('movers.betaNote', { beta: formatNumber(explanation.beta, 1) })}</Text>
     </>
+  );
+}
+
+function MoveEvents({ events }: Pick<MoveExplanation, 'events'>): ReactElement {
+  const { t } = useTranslation('portfolio');
+  if (events.length === 0) {
+    return (
+      <Note icon="newspaper-variant-outline" className="px-0">
+        {t('movers.noNews')}
+      </Note>
+    );
+  }
+  return (
+    <View className="-my-2.5">
+      {events.map(({ kind, date, title, publisher, url }, index) => (
+        <SourceRow
+          key={index}
+          title={kind === 'news' ? (title ?? '') : t(`movers.events.${kind}`)}
+          detail={joinDetails(publisher, formatShortDate(date))}
+          url={url}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -56,29 +79,15 @@ export function MoverCard({ mover, explanation, currency, onPress }: MoverCardPr
         className="min-h-[44px] py-0"
         leading={<SymbolTile symbol={mover.symbol} />}
         title={mover.name}
-        subtitle={t('movers.priceMove', { change: formatPercent(mover.day_return, { signed: true, digits: 2 }) })}
+        subtitle={t('movers.priceMove', { change: formatShortTermReturn(mover.day_return) })}
         trailing={<ChangeText amount={mover.amount} currency={currency} variant="figure" />}
+        hasChevron
         onPress={onPress}
       />
-      <MoveParts mover={mover} explanation={explanation} currency={currency} />
+      <MoveParts explanation={explanation} currency={currency} />
       {mover.is_traded_today && <Text variant="secondary">{t('movers.traded')}</Text>}
       <Divider />
-      {explanation.events.length === 0 ? (
-        <Note icon="newspaper-variant-outline" className="px-0">
-          {t('movers.noNews')}
-        </Note>
-      ) : (
-        <View className="-my-2.5">
-          {explanation.events.map(({ kind, date, title, publisher, url }, index) => (
-            <SourceRow
-              key={index}
-              title={kind === 'news' ? (title ?? '') : t(`movers.events.${kind}`)}
-              detail={joinDetails(publisher, formatShortDate(date))}
-              url={url}
-            />
-          ))}
-        </View>
-      )}
+      <MoveEvents events={explanation.events} />
     </Card>
   );
 }

@@ -30,14 +30,16 @@ function IndexComparison({ detail }: { detail: PerformanceDetail }): ReactElemen
   return (
     <Card title={t('performance.inIndex')} subtitle={t('performance.inIndexMessage')}>
       {rows.map(({ label, value, tint }) => (
-        <View key={label} className="gap-1">
+        <View key={label} accessible className="gap-1">
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text tone="secondary">{label}</Text>
             <Text variant="label" tabular>
               {formatCurrency(value, detail.currency)}
             </Text>
           </View>
-          <ProgressBar label={label} value={value / largestValue} tint={tint} />
+          <View aria-hidden>
+            <ProgressBar label={label} value={value / largestValue} tint={tint} />
+          </View>
         </View>
       ))}
     </Card>
@@ -55,10 +57,11 @@ function Contributors({ title, contributions, currency, accountId }: Contributor
   const navigation = useAppNavigation();
   if (contributions.length === 0) return null;
 
-  const openContribution = ({ symbol, closing_value }: Contribution) =>
-    Number(closing_value) === 0
-      ? navigation.push('Research', { symbol })
-      : navigation.push('HoldingDetail', { symbol, accountId });
+  const openContribution = ({ symbol, closing_value }: Contribution): void => {
+    const isStillHeld = Number(closing_value) !== 0;
+    if (isStillHeld) navigation.push('HoldingDetail', { symbol, accountId });
+    else navigation.push('Research', { symbol });
+  };
   return (
     <Card title={title}>
       <RowGroup>
@@ -87,7 +90,7 @@ export function PerformanceBreakdown(props: { detail: PerformanceDetail; account
     <>
       {hasElapsedDays(detail.performance) && (
         <>
-          <Reconciliation title={t('performance.inMoney')} detail={detail} />
+          <Reconciliation detail={detail} />
           <IndexComparison detail={detail} />
         </>
       )}
@@ -95,7 +98,7 @@ export function PerformanceBreakdown(props: { detail: PerformanceDetail; account
       <Contributors title={t('performance.hurt')} contributions={losses} {...contributorProps} />
       <Card title={t('performance.method')}>
         <Text tone="secondary">{t('performance.methodMessage')}</Text>
-        <Text tone="secondary">{t('performance.estimateMessage')}</Text>
+        <Text variant="caption">{t('performance.estimateMessage')}</Text>
         <View className="flex-row flex-wrap gap-6">
           <Term name="timeWeighted" />
           <Term name="totalReturn" />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,10 +12,16 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { AskChip } from './AskButtons';
 import { PerformanceChart } from './PerformanceChart';
 
-export function PerformanceCard({ accountId, currency }: { accountId?: string; currency: string }): ReactElement {
+interface PerformanceCardProps {
+  accountId: string | undefined;
+  currency: string;
+  period: Period;
+  onPeriodChange: (period: Period) => void;
+}
+
+export function PerformanceCard({ accountId, currency, period, onPeriodChange }: PerformanceCardProps): ReactElement {
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
-  const [period, setPeriod] = useState<Period>('1Y');
   const query = usePerformanceQuery(period, accountId);
   const footer = (
     <View className="-mb-1 flex-row items-center justify-between gap-3">
@@ -29,7 +35,13 @@ export function PerformanceCard({ accountId, currency }: { accountId?: string; c
     </View>
   );
   return (
-    <PeriodChartCard query={query} period={period} onPeriodChange={setPeriod} footer={footer}>
+    <PeriodChartCard
+      query={query}
+      period={period}
+      onPeriodChange={onPeriodChange}
+      errorMessage={t('performance.failed')}
+      footer={footer}
+    >
       {(performance) => <PerformanceChart performance={performance} currency={currency} />}
     </PeriodChartCard>
   );

@@ -7,6 +7,8 @@ import { ComparisonChart } from '@/components/charts/ComparisonChart';
 import { formatDate } from '@/formatting/dates';
 import type { Performance } from '@/services/api/generated';
 
+import { hasElapsedDays } from './labels';
+
 const RETURN_CURRENCY = 'USD';
 
 /** The comparison chart, with a line on whatever limits it. */
@@ -33,7 +35,7 @@ export function PerformanceChart(props: { performance: Performance; currency: st
   return (
     <>
       <ComparisonChart label={t('performance.you')} points={points} />
-      {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
+      {hasElapsedDays(performance) && notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
     </>
   );
 }

@@ -40,7 +40,7 @@ export function PortfolioSummary({ portfolio, accountSelector }: PortfolioSummar
       <View className="flex-row flex-wrap items-center gap-x-2">
         {accountSelector}
         {portfolio?.as_of ? (
-          <Text variant="secondary">{t('summary.asOf', { time: formatAsOf(portfolio.as_of) })}</Text>
+          <Text variant="secondary">{t('summary.synced', { time: formatAsOf(portfolio.as_of) })}</Text>
         ) : null}
       </View>
       {portfolio && <RateNote amounts={portfolio} />}

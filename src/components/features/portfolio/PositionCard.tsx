@@ -3,19 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountRow } from '@/components/base/AmountRow';
 import { Card } from '@/components/base/Card';
-import { ChangeText } from '@/components/base/ChangeText';
-import { RowGroup } from '@/components/base/RowGroup';
 import { type Stat, StatGrid } from '@/components/base/StatGrid';
 import { Text } from '@/components/base/Text';
-import { joinDetails } from '@/formatting/details';
 import { formatCurrency, formatPercent, formatPrice, formatShares, getDirection } from '@/formatting/numbers';
 import type { HoldingDetail } from '@/services/api/generated';
 
 import { RateNote } from './RateNote';
 import { Term } from './Term';
-import { formatPositionQuantity, formatWeight, isContract } from './labels';
+import { formatWeight, isContract } from './labels';
 
 const MIN_ROUNDED_VALUE = 10_000;
 
@@ -46,25 +42,6 @@ export function PositionCard({ holding }: { holding: HoldingDetail }): ReactElem
         <Term name="costBasis" />
       </View>
       <RateNote amounts={holding} />
-    </Card>
-  );
-}
-
-export function AccountSplitCard({ holding }: { holding: HoldingDetail }): ReactElement {
-  const { t } = useTranslation('portfolio');
-  return (
-    <Card title={t('holding.accounts')}>
-      <RowGroup>
-        {holding.accounts.map(({ account_id, account_name, broker_name, quantity, value, gain }) => (
-          <AmountRow
-            key={account_id}
-            title={account_name}
-            amount={formatCurrency(value, holding.currency)}
-            subtitle={joinDetails(formatPositionQuantity(quantity, holding.position), broker_name)}
-            change={gain !== null && <ChangeText variant="secondary" amount={gain} currency={holding.currency} />}
-          />
-        ))}
-      </RowGroup>
     </Card>
   );
 }

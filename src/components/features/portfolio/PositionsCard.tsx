@@ -13,15 +13,10 @@ import type { ConcentrationDetail } from '@/services/api/generated';
 import { LimitBar } from './LimitBar';
 import { formatWeight, formatWholePercent } from './labels';
 
-const POSITION_COUNT = 10;
+const POSITION_COUNT = 5;
 
-export function PositionsCard({
-  detail,
-  accountId,
-}: {
-  detail: ConcentrationDetail;
-  accountId?: string;
-}): ReactElement {
+export function PositionsCard(props: { detail: ConcentrationDetail; accountId?: string }): ReactElement {
+  const { detail, accountId } = props;
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
   const limit = detail.concentration.position_limit;
@@ -37,13 +32,18 @@ export function PositionsCard({
             leading={<SymbolTile symbol={symbol} />}
             title={name}
             trailing={
-              <Text variant="label" tabular className="min-w-[54px] text-right">
+              <Text
+                variant="label"
+                tone={Number(weight) > Number(limit) ? 'warning' : 'primary'}
+                tabular
+                className="min-w-[54px] text-right"
+              >
                 {formatWeight(weight)}
               </Text>
             }
             onPress={() => navigation.push('HoldingDetail', { symbol, accountId })}
           >
-            <LimitBar name={name} weight={weight} limit={limit} />
+            <LimitBar weight={weight} limit={limit} />
           </ListRow>
         ))}
       </RowGroup>

@@ -13,11 +13,11 @@ import type { PerformanceDetail } from '@/services/api/generated';
 import { RateNote } from './RateNote';
 
 /** Opening value, net deposits and gain, which add up to the closing value. */
-export function Reconciliation({ title, detail }: { title: string; detail: PerformanceDetail }): ReactElement {
+export function Reconciliation({ detail }: { detail: PerformanceDetail }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { currency, opening_value, net_flow, gain, closing_value, performance } = detail;
   return (
-    <Card title={title}>
+    <Card title={t('performance.reconciliation')}>
       <RowGroup>
         <ValueRow
           label={t('performance.openingValue', { date: formatShortDate(performance.start_date) })}

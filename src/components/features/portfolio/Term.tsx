@@ -7,9 +7,7 @@ import type { portfolio } from '@/i18n/en-US/portfolio';
 
 export type TermName = keyof typeof portfolio.terms;
 
-export function Term({ name, className }: { name: TermName; className?: string }): ReactElement {
+export function Term({ name }: { name: TermName }): ReactElement {
   const { t } = useTranslation('portfolio');
-  return (
-    <TermLink label={t(`terms.${name}.label`)} explanation={t(`terms.${name}.explanation`)} className={className} />
-  );
+  return <TermLink label={t(`terms.${name}.label`)} explanation={t(`terms.${name}.explanation`)} />;
 }

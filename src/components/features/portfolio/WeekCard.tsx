@@ -17,7 +17,8 @@ import { AskChip } from './AskButtons';
 import { WeekChangeRow } from './WeekChangeRow';
 import { hasElapsedDays } from './labels';
 
-function WeekHighlights({ summary: { detail, highlights } }: { summary: WeekSummary }): ReactElement {
+function WeekHighlights({ summary, accountId }: { summary: WeekSummary; accountId?: string }): ReactElement {
+  const { detail, highlights } = summary;
   const { t } = useTranslation('portfolio');
   if (!hasElapsedDays(detail.performance)) return <Text variant="secondary">{t('week.tooShort')}</Text>;
   return (
@@ -36,7 +37,7 @@ function WeekHighlights({ summary: { detail, highlights } }: { summary: WeekSumm
       ) : (
         <RowGroup>
           {highlights.map((change, index) => (
-            <WeekChangeRow key={index} change={change} currency={detail.currency} />
+            <WeekChangeRow key={index} change={change} currency={detail.currency} accountId={accountId} />
           ))}
         </RowGroup>
       )}
@@ -55,7 +56,7 @@ export function WeekCard({ accountId }: { accountId?: string }): ReactElement {
       onPress={() => navigation.navigate('WeekDetail', { accountId })}
     >
       <QueryState query={query} skeleton={<SkeletonRows count={2} className="p-0" />}>
-        {(summary) => <WeekHighlights summary={summary} />}
+        {(summary) => <WeekHighlights summary={summary} accountId={accountId} />}
       </QueryState>
     </Card>
   );

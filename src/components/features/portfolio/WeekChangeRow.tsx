@@ -6,6 +6,7 @@ import { ListRow } from '@/components/base/ListRow';
 import { Text } from '@/components/base/Text';
 import { MIN_WHOLE_AMOUNT } from '@/components/charts/ContributionBars';
 import { formatCurrency, toNumber } from '@/formatting/numbers';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { WeekChange } from '@/services/api/generated';
 
 import { getChangeStyle, getChangeSubtitle, getChangeTitle } from './weekChanges';
@@ -13,10 +14,11 @@ import { getChangeStyle, getChangeSubtitle, getChangeTitle } from './weekChanges
 interface WeekChangeRowProps {
   change: WeekChange;
   currency: string;
+  accountId: string | undefined;
 }
 
 /** Only a price move is a gain or a loss. Cash that changes hands is shown without sign or color. */
-function ChangeAmount({ change, currency }: WeekChangeRowProps): ReactElement | null {
+function ChangeAmount({ change, currency }: Omit<WeekChangeRowProps, 'accountId'>): ReactElement | null {
   const amount = toNumber(change.amount);
   if (!amount) return null;
   if (change.kind === 'price_move') {
@@ -29,7 +31,10 @@ function ChangeAmount({ change, currency }: WeekChangeRowProps): ReactElement | 
   );
 }
 
-export function WeekChangeRow({ change, currency }: WeekChangeRowProps): ReactElement {
+/** A change that concerns a holding opens it. */
+export function WeekChangeRow({ change, currency, accountId }: WeekChangeRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { symbol } = change;
   const { icon, tint } = getChangeStyle(change);
   return (
     <ListRow
@@ -39,6 +44,7 @@ export function WeekChangeRow({ change, currency }: WeekChangeRowProps): ReactEl
       titleLines={2}
       subtitle={getChangeSubtitle(change) || undefined}
       trailing={<ChangeAmount change={change} currency={currency} />}
+      onPress={symbol === null ? undefined : () => navigation.push('HoldingDetail', { symbol, accountId })}
     />
   );
 }

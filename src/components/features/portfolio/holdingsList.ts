@@ -13,7 +13,7 @@ export function sortPositions(positions: readonly Position[], order: SortOrder):
     const collator = new Intl.Collator();
     return [...positions].sort((first, second) => collator.compare(first.name, second.name));
   }
-  const getFigure = (position: Position) => toNumber(position[SORT_FIELDS[order]]) ?? -Number.MAX_VALUE;
+  const getFigure = (position: Position): number => toNumber(position[SORT_FIELDS[order]]) ?? -Number.MAX_VALUE;
   return [...positions].sort((first, second) => getFigure(second) - getFigure(first));
 }
 

@@ -2,7 +2,6 @@ import { countDaysUntil, formatRecentDay } from '@/formatting/dates';
 import { type Numeric, formatPercent, formatShareCount, formatShares, toNumber } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type {
-  AllocationSlice,
   ConcentrationWarning,
   Contribution,
   Performance,
@@ -14,20 +13,14 @@ const MAX_NOTICE_NAME_COUNT = 3;
 const MIN_WEIGHT = 0.001;
 const MIN_WHOLE_WEIGHT = 0.01;
 
-/** Names a past trading day, and returns null for today. */
-function getPastDayName(tradingDay: string): string | null {
-  return countDaysUntil(tradingDay) < 0 ? formatRecentDay(tradingDay) : null;
+export function isPastTradingDay(tradingDay: string): boolean {
+  return countDaysUntil(tradingDay) < 0;
 }
 
 /** Returns "today", or "on Friday" when the latest trading day is in the past. */
 export function getTradingDayLabel(tradingDay: string): string {
-  const day = getPastDayName(tradingDay);
-  return day === null ? i18n.t('portfolio:summary.today') : i18n.t('portfolio:summary.onDay', { day });
-}
-
-export function getMoversTitle(tradingDay: string | undefined): string {
-  const day = tradingDay === undefined ? null : getPastDayName(tradingDay);
-  return day === null ? i18n.t('portfolio:movers.title') : i18n.t('portfolio:movers.titleOnDay', { day });
+  if (!isPastTradingDay(tradingDay)) return i18n.t('portfolio:summary.today');
+  return i18n.t('portfolio:summary.onDay', { day: formatRecentDay(tradingDay) });
 }
 
 /** False on the day of linking a broker that offers no history, when there is no earlier close to compare with. */
@@ -46,28 +39,28 @@ export function formatPositionQuantity(quantity: string, position: Position): st
   return i18n.t('portfolio:holdings.contractCount', { count, quantity: formatShares(quantity) });
 }
 
-export function getSliceName({ kind, sector }: AllocationSlice): string {
-  return kind === 'sector' ? (sector ?? '') : i18n.t(`portfolio:concentration.slices.${kind}`);
-}
-
 export function formatWholePercent(fraction: Numeric): string {
   return formatPercent(fraction, { digits: 0 });
 }
 
+/** Formats the return of a day or a week, which is small enough to need two decimals. */
+export function formatShortTermReturn(fraction: Numeric): string {
+  return formatPercent(fraction, { signed: true, digits: 2 });
+}
+
 /** Formats a share of the portfolio. One that would round to zero reads "<0.1%". */
 export function formatWeight(weight: Numeric): string {
-  const fraction = toNumber(weight) ?? 0;
-  return fraction > 0 && fraction < MIN_WEIGHT ? `<${formatPercent(MIN_WEIGHT)}` : formatPercent(weight);
+  const magnitude = Math.abs(toNumber(weight) ?? 0);
+  return magnitude > 0 && magnitude < MIN_WEIGHT ? `<${formatPercent(MIN_WEIGHT)}` : formatPercent(weight);
 }
 
 /** Uses as few decimals as tell the weight from its limit, so that no warning reads "20%, above 20%". */
 export function formatWeightAgainstLimit(weight: Numeric, limit: Numeric): string {
   if (Number(weight) < MIN_WHOLE_WEIGHT) return formatWeight(weight);
   if (toNumber(weight) === toNumber(limit)) return formatWholePercent(weight);
-  const digits = [0, 1].find(
-    (count) => formatPercent(weight, { digits: count }) !== formatPercent(limit, { digits: count }),
-  );
-  return formatPercent(weight, { digits: digits ?? 2 });
+  const differsFromLimit = (digits: number): boolean =>
+    formatPercent(weight, { digits }) !== formatPercent(limit, { digits });
+  return formatPercent(weight, { digits: [0, 1].find(differsFromLimit) ?? 2 });
 }
 
 export function getWarningText({ kind, name, weight, limit, is_fund }: ConcentrationWarning): string {
@@ -87,8 +80,8 @@ export function getContributionSubtitle({ price_return, gain, opening_value }: C
 
 export function getNoticeText({ kind, names }: PortfolioNotice): string {
   const shownNames = names.slice(0, MAX_NOTICE_NAME_COUNT).join(', ');
-  const count = names.length - MAX_NOTICE_NAME_COUNT;
-  return i18n.t(`portfolio:notices.${kind}`, {
-    names: count > 0 ? i18n.t('portfolio:notices.more', { names: shownNames, count }) : shownNames,
-  });
+  const omittedCount = names.length - MAX_NOTICE_NAME_COUNT;
+  const nameList =
+    omittedCount > 0 ? i18n.t('portfolio:notices.more', { names: shownNames, count: omittedCount }) : shownNames;
+  return i18n.t(`portfolio:notices.${kind}`, { names: nameList });
 }

@@ -6,12 +6,21 @@ import { formatPercent, formatShares } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { WeekChange } from '@/services/api/generated';
 
-import { formatWholePercent } from './labels';
+import { formatWeight, formatWholePercent } from './labels';
 
-export const WEEK_GROUPS = ['moves', 'activity', 'balance', 'upcoming'] as const;
+const WEEK_GROUPS = ['moves', 'activity', 'weights', 'upcoming'] as const;
+
+type WeekGroup = (typeof WEEK_GROUPS)[number];
+
+export interface WeekRow {
+  group: WeekGroup;
+  change: WeekChange;
+  isFirst: boolean;
+  isLast: boolean;
+}
 
 interface ChangeStyle {
-  group: (typeof WEEK_GROUPS)[number];
+  group: WeekGroup;
   icon: IconName;
   tint: Tint;
 }
@@ -25,16 +34,25 @@ const CHANGE_STYLES: Record<WeekChange['kind'], ChangeStyle> = {
   withdrawal: { group: 'activity', icon: 'bank-minus', tint: 'pink' },
   transfer_in: { group: 'activity', icon: 'bank-transfer-in', tint: 'teal' },
   transfer_out: { group: 'activity', icon: 'bank-transfer-out', tint: 'pink' },
-  limit_crossed: { group: 'balance', icon: 'alert', tint: 'amber' },
-  position_opened: { group: 'balance', icon: 'briefcase-plus', tint: 'indigo' },
-  position_closed: { group: 'balance', icon: 'briefcase-minus', tint: 'gray' },
-  weight_change: { group: 'balance', icon: 'scale-balance', tint: 'indigo' },
+  limit_crossed: { group: 'weights', icon: 'alert', tint: 'amber' },
+  position_opened: { group: 'weights', icon: 'briefcase-plus', tint: 'indigo' },
+  position_closed: { group: 'weights', icon: 'briefcase-minus', tint: 'gray' },
+  weight_change: { group: 'weights', icon: 'scale-balance', tint: 'indigo' },
   earnings_due: { group: 'upcoming', icon: 'calendar', tint: 'amber' },
 };
 
 export function getChangeStyle({ kind, price_return, amount }: WeekChange): ChangeStyle {
   const isFall = kind === 'price_move' && Number(price_return ?? amount) < 0;
   return isFall ? { group: 'moves', icon: 'trending-down', tint: 'pink' } : CHANGE_STYLES[kind];
+}
+
+/** Orders the changes by group, and marks the first and last row of each. */
+export function buildWeekRows(changes: readonly WeekChange[]): WeekRow[] {
+  return WEEK_GROUPS.flatMap((group) => {
+    const groupChanges = changes.filter(({ kind }) => CHANGE_STYLES[kind].group === group);
+    const lastIndex = groupChanges.length - 1;
+    return groupChanges.map((change, index) => ({ group, change, isFirst: index === 0, isLast: index === lastIndex }));
+  });
 }
 
 export function getChangeTitle(change: WeekChange): string {
@@ -59,7 +77,7 @@ export function getChangeTitle(change: WeekChange): string {
 export function getChangeSubtitle({ date, account_name, opening_weight, closing_weight }: WeekChange): string {
   if (date) return joinDetails(formatRelativeDay(date), account_name);
   if (!opening_weight || !closing_weight) return '';
-  const [from, to] = [formatPercent(opening_weight), formatPercent(closing_weight)];
+  const [from, to] = [formatWeight(opening_weight), formatWeight(closing_weight)];
   if (from === to) return i18n.t('portfolio:week.weightUnchanged', { weight: to });
   return i18n.t('portfolio:week.weightChange', { from, to });
 }

@@ -9,7 +9,15 @@ import { AnalystRange } from '@/components/charts/AnalystRange';
 import { TermLink } from '@/components/global/TermLink';
 import { formatDate } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/details';
+import { formatPercent } from '@/formatting/numbers';
+import { i18n } from '@/i18n';
 import type { InstrumentDetail } from '@/services/api/generated';
+
+function getUpsideText(upside: string | null): string | undefined {
+  if (upside === null) return undefined;
+  const key = Number(upside) < 0 ? 'research:analysts.meanBelow' : 'research:analysts.meanAbove';
+  return i18n.t(key, { difference: formatPercent(Math.abs(Number(upside))) });
+}
 
 /** Renders nothing without targets. The server omits those that lack a source or a date. */
 export function AnalystCard({ instrument }: { instrument: InstrumentDetail }): ReactElement | null {
@@ -21,6 +29,7 @@ export function AnalystCard({ instrument }: { instrument: InstrumentDetail }): R
   return (
     <Card
       title={t('analysts.title')}
+      subtitle={getUpsideText(instrument.analyst_upside)}
       accessory={ratingText ? <Chip tone="neutral" label={t('analysts.rating', { rating: ratingText })} /> : null}
     >
       <AnalystRange
@@ -36,7 +45,7 @@ export function AnalystCard({ instrument }: { instrument: InstrumentDetail }): R
           analyst_count ? t('analysts.analystCount', { count: analyst_count }) : null,
         )}
       </Text>
-      <TermLink label={t('analysts.term')} title={t('analysts.title')} explanation={t('analysts.explanation')} />
+      <TermLink label={t('analysts.term')} explanation={t('analysts.explanation')} />
     </Card>
   );
 }

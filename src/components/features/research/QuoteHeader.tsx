@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ChangeText } from '@/components/base/ChangeText';
 import { Text } from '@/components/base/Text';
 import { getTradingDayLabel } from '@/components/features/portfolio/labels';
-import { type Numeric, formatPrice } from '@/formatting/numbers';
+import { type Numeric, formatPrice, toNumber } from '@/formatting/numbers';
 
 interface QuoteHeaderProps {
   description: string;
@@ -17,26 +17,29 @@ interface QuoteHeaderProps {
   isStale: boolean;
 }
 
-export function QuoteHeader(props: QuoteHeaderProps): ReactElement {
-  const { description, price, currency, dayReturn, tradingDay, isStale } = props;
+function DayChange({ dayReturn, tradingDay, isStale }: QuoteHeaderProps): ReactElement | null {
   const { t } = useTranslation('research');
-  const hasPrice = price !== null && price !== undefined;
+  if (isStale) return <Text tone="warning">{t('stalePrice')}</Text>;
+  if (tradingDay === undefined || toNumber(dayReturn) === null) return null;
+  return <ChangeText percent={dayReturn} hasArrow suffix={getTradingDayLabel(tradingDay)} />;
+}
+
+export function QuoteHeader(props: QuoteHeaderProps): ReactElement {
+  const { description, price, currency } = props;
+  const { t } = useTranslation('research');
   return (
     <View className="px-1">
       <Text tone="secondary">{description}</Text>
-      <View className="flex-row flex-wrap items-baseline gap-x-3">
-        {hasPrice ? (
+      {toNumber(price) === null ? (
+        <Text variant="heading">{t('noPrice')}</Text>
+      ) : (
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
           <Text variant="total" className="text-[32px] leading-[40px]">
             {formatPrice(price, currency)}
           </Text>
-        ) : (
-          <Text variant="heading">{t('noPrice')}</Text>
-        )}
-        {hasPrice && isStale && <Text tone="warning">{t('stalePrice')}</Text>}
-        {hasPrice && !isStale && tradingDay !== undefined && dayReturn !== null && (
-          <ChangeText percent={dayReturn} hasArrow suffix={getTradingDayLabel(tradingDay)} />
-        )}
-      </View>
+          <DayChange {...props} />
+        </View>
+      )}
     </View>
   );
 }

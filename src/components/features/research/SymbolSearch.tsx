@@ -26,7 +26,7 @@ export function SymbolSearch({ isSearching, onSearchingChange, onSelect }: Symbo
   const [text, setText] = useState('');
   const searchQuery = useInstrumentSearchQuery(text);
 
-  const changeText = (newText: string) => {
+  const changeText = (newText: string): void => {
     setText(newText);
     // The clear button can be pressed after the keyboard has closed, when no blur event follows.
     if (newText === '' && !Keyboard.isVisible()) onSearchingChange?.(false);

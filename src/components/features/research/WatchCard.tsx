@@ -29,6 +29,28 @@ const TILES: Record<WatchPoint['kind'], { icon: IconName; tint: Tint }> = {
   concentration: { icon: 'chart-pie', tint: 'amber' },
 };
 
+function WatchPoints({ points }: { points: WatchPoint[] }): ReactElement {
+  const { t } = useTranslation('research');
+  if (points.length === 0) return <Text variant="secondary">{t('watch.nothing')}</Text>;
+  return (
+    <>
+      <RowGroup>
+        {points.map(({ kind, title, detail, source }, index) => (
+          <SourceRow
+            key={index}
+            leading={<IconTile {...TILES[kind]} className="self-start" />}
+            title={title}
+            detail={detail}
+            citation={source ? joinDetails(source.publisher, formatShortDate(source.date)) : undefined}
+            url={source?.url}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="caption">{t('watch.disclaimer')}</Text>
+    </>
+  );
+}
+
 export function WatchCard({ symbol }: { symbol: string }): ReactElement {
   const { t } = useTranslation('research');
   const query = useResearchNotesQuery(symbol);
@@ -36,27 +58,7 @@ export function WatchCard({ symbol }: { symbol: string }): ReactElement {
   return (
     <Card title={t('watch.title')} accessory={!hasLargeText && <Icon name="creation" size={20} />}>
       <QueryState query={query} skeleton={<SkeletonRows count={3} className="p-0" />}>
-        {({ watch_points }) =>
-          watch_points.length === 0 ? (
-            <Text variant="secondary">{t('watch.nothing')}</Text>
-          ) : (
-            <>
-              <RowGroup>
-                {watch_points.map(({ kind, title, detail, source }, index) => (
-                  <SourceRow
-                    key={index}
-                    leading={<IconTile {...TILES[kind]} className="self-start" />}
-                    title={title}
-                    detail={detail}
-                    citation={source ? joinDetails(source.publisher, formatShortDate(source.date)) : undefined}
-                    url={source?.url}
-                  />
-                ))}
-              </RowGroup>
-              <Text variant="caption">{t('watch.disclaimer')}</Text>
-            </>
-          )
-        }
+        {({ watch_points }) => <WatchPoints points={watch_points} />}
       </QueryState>
     </Card>
   );
