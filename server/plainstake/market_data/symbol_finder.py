@@ -147,18 +147,18 @@ class SymbolFinder:
             symbols = self.list_transposed_symbols(word.upper()) | self.list_symbols_of_shortened_name(word)
         else:
             max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_TYPOS else 1
-            symbols = self.list_similarly_named_symbols(word, max_distance)
+            symbols = self.list_similarly_named_symbols(word, word[0], max_distance)
         return SymbolMatch(symbols.pop(), token.start, token.end, is_exact=False) if len(symbols) == 1 else None
 
     def match_misspelled_phrase(self, index: int) -> SymbolMatch | None:
-        """Match a name of two words, of which at least one is not a common word: "eli lily" for Eli Lilly."""
+        """Match a name with a typo in its second word, unless both words are common: "eli lily" for Eli Lilly."""
         words = [self.get_word(index), self.get_word(index + 1)]
         if min(map(len, words)) < MIN_MISSPELLED_PHRASE_WORD_LENGTH or COMMON_WORDS.issuperset(words):
             return None
         start, end = self.tokens[index].start, self.tokens[index + 1].end
         if end not in self.list_phrase_ends(index):
             return None
-        symbols = self.list_similarly_named_symbols("".join(words), max_distance=1)
+        symbols = self.list_similarly_named_symbols("".join(words), words[0], max_distance=1)
         return SymbolMatch(symbols.pop(), start, end, is_exact=False) if len(symbols) == 1 else None
 
     def list_symbols_of_shortened_name(self, word: str) -> set[str]:
@@ -180,7 +180,8 @@ class SymbolFinder:
         swaps = (word[:index] + word[index + 1] + word[index] + word[index + 2 :] for index in range(1, len(word) - 1))
         return {swap for swap in swaps if self.is_symbol(swap) and swap.casefold() not in COMMON_WORDS}
 
-    def list_similarly_named_symbols(self, word: str, max_distance: int) -> set[str]:
+    def list_similarly_named_symbols(self, word: str, prefix: str, max_distance: int) -> set[str]:
+        """Return the symbols of the names that start with prefix and are within max_distance edits of word."""
         if len(word) < MIN_MISSPELLED_NAME_LENGTH:
             return set()
         return {
@@ -189,5 +190,7 @@ class SymbolFinder:
             for name_key, _, _ in process.extract(
                 word, catalog.symbols_by_name_key.keys(), scorer=OSA.distance, score_cutoff=max_distance
             )
-            if name_key[0] == word[0] and len(name_key) >= MIN_MISSPELLED_NAME_LENGTH and name_key not in COMMON_WORDS
+            if name_key.startswith(prefix)
+            and len(name_key) >= MIN_MISSPELLED_NAME_LENGTH
+            and name_key not in COMMON_WORDS
         }

@@ -80,6 +80,7 @@ def test_typo_gives_inexact_match(text, expected):
         "me v the market",
         "should I take two steps back",
         "which are near their lows",
+        "how are holdings weighted",
         "",
     ],
 )
