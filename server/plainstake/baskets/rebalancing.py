@@ -29,12 +29,12 @@ from plainstake.baskets.proposals import describe_proposal, describe_trades
 from plainstake.baskets.results import RebalanceProposal, RebalanceState
 from plainstake.brokers.interface import OrderSide
 from plainstake.common.errors import ConflictError
+from plainstake.market_data.currencies import load_converter
 from plainstake.market_data.selectors import get_corporate_actions
 from plainstake.notifications.services import queue_notification
 from plainstake.orders.models import OPEN_STATUSES, BatchKind, Order, OrderBatch
 from plainstake.orders.notices import build_review_link
 from plainstake.orders.trading_state import filter_unsettled, get_trading_restriction, require_trading
-from plainstake.portfolio.snapshot import load_converter
 
 REBALANCE_KINDS = (BatchKind.REBALANCE, BatchKind.SECOND_STEP)
 

@@ -23,10 +23,10 @@ from plainstake.baskets.results import (
 from plainstake.baskets.shares import load_account_shares
 from plainstake.brokers.models import BrokerConnection
 from plainstake.brokers.selectors import describe_account, get_account
+from plainstake.market_data.currencies import find_fx_rate_date
 from plainstake.market_data.selectors import get_instruments, get_latest_fx_rates
 from plainstake.orders.models import OPEN_STATUSES, BatchKind, Order, OrderStatus
 from plainstake.orders.pricing import load_prices
-from plainstake.portfolio.snapshot import find_fx_rate_date
 from plainstake.users.models import User
 
 RECENT_RUN_COUNT = 5

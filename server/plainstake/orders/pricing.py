@@ -8,8 +8,8 @@ from django.utils import timezone
 
 from plainstake.common.errors import ConflictError
 from plainstake.common.models import DECIMAL_PLACES
+from plainstake.market_data.currencies import load_converter
 from plainstake.market_data.selectors import InstrumentPrice, get_market_status, get_prices
-from plainstake.portfolio.snapshot import load_converter
 
 MAX_QUOTE_AGE = timedelta(minutes=30)
 

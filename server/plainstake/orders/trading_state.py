@@ -13,7 +13,8 @@ from plainstake.brokers.interface import ConnectionMode, OrderSide
 from plainstake.brokers.models import Account, BrokerConnection
 from plainstake.common.errors import ForbiddenError
 from plainstake.orders.models import OPEN_STATUSES, Order
-from plainstake.portfolio.selectors.holdings import CurrentHolding, list_current_holdings
+from plainstake.portfolio.holdings import CurrentHolding
+from plainstake.portfolio.selectors.holdings import list_current_holdings
 
 
 class TradingRestriction(StrEnum):

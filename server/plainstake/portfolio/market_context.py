@@ -6,15 +6,9 @@ from decimal import Decimal
 
 import numpy as np
 
-from plainstake.analytics.currencies import CurrencyConverter
 from plainstake.analytics.periods import TRADING_DAY_MARGIN
 from plainstake.analytics.total_returns import ReturnSeries
-from plainstake.market_data.selectors import (
-    ExchangeRate,
-    get_benchmark_closes,
-    get_latest_fx_rates,
-    get_market_status,
-)
+from plainstake.market_data.selectors import ExchangeRate, get_benchmark_closes, get_latest_fx_rates, get_market_status
 
 MINIMUM_CALENDAR_LENGTH = timedelta(days=366)
 
@@ -50,10 +44,6 @@ class MarketContext:
         closes = np.array([self.benchmark_closes.get(day, np.nan) for day in days], dtype=np.float64)
         daily_returns: ReturnSeries = closes[1:] / closes[:-1] - 1
         return np.nan_to_num(daily_returns)
-
-
-def create_converter(currency: str, fx_rates: Mapping[str, ExchangeRate]) -> CurrencyConverter:
-    return CurrencyConverter(currency, {code: rate.rate for code, rate in fx_rates.items()})
 
 
 def load_market_context(first_date: date = date.max) -> MarketContext:

@@ -1,6 +1,6 @@
 """One consistent reading of a user's portfolio, from which every screen and answer derives its figures."""
 
-from collections.abc import Callable, Iterable, Mapping, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -14,16 +14,11 @@ from plainstake.analytics.currencies import BASE_CURRENCY, CurrencyConverter, Ro
 from plainstake.analytics.returns import calculate_daily_returns
 from plainstake.analytics.valuation import calculate_symbol_gains
 from plainstake.brokers.models import Account, BrokerConnection, ConnectionStatus
-from plainstake.market_data.selectors import (
-    ExchangeRate,
-    InstrumentPrice,
-    InstrumentSummary,
-    get_instruments,
-    get_latest_fx_rates,
-)
+from plainstake.market_data.currencies import create_converter, find_fx_rate_date
+from plainstake.market_data.selectors import InstrumentPrice, InstrumentSummary, get_instruments
 from plainstake.portfolio.account_states import AccountState, load_account_states
 from plainstake.portfolio.ledgers import get_history
-from plainstake.portfolio.market_context import MarketContext, create_converter, load_market_context
+from plainstake.portfolio.market_context import MarketContext, load_market_context
 from plainstake.portfolio.positions import (
     ValuedHolding,
     build_position,
@@ -55,10 +50,6 @@ class Snapshot:
     @property
     def currency(self) -> str:
         return self.converter.currency
-
-    @property
-    def trading_days(self) -> list[date]:
-        return self.market.trading_days
 
     @cached_property
     def connections(self) -> list[BrokerConnection]:
@@ -127,20 +118,11 @@ def load_snapshot(user: User, account_id: UUID | None = None) -> Snapshot:
     if account_id and not accounts:
         raise Http404(f"No account with id {account_id}.")
 
-    market = load_market_context(min((get_history(item).start_date or date.max for item in accounts), default=date.max))
+    start_dates = (get_history(account).start_date for account in accounts)
+    market = load_market_context(min(filter(None, start_dates), default=date.max))
     states, latest_prices = load_account_states(accounts, market)
     currency = user.display_currency if user.display_currency in market.fx_rates else BASE_CURRENCY
     return Snapshot(user, market, create_converter(currency, market.fx_rates), states, latest_prices)
-
-
-def find_fx_rate_date(currencies: set[str], fx_rates: Mapping[str, ExchangeRate]) -> date | None:
-    """Return the oldest date among the rates of currencies, or None where one currency needs no conversion."""
-    rates = (fx_rates.get(currency) for currency in currencies if len(currencies) > 1)
-    return min((rate.date for rate in rates if rate and rate.date), default=None)
-
-
-def load_converter(currency: str) -> CurrencyConverter:
-    return create_converter(currency, get_latest_fx_rates())
 
 
 def _build_portfolio(snapshot: Snapshot) -> Portfolio:

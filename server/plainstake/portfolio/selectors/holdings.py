@@ -3,16 +3,14 @@ from uuid import UUID
 
 from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT
 from plainstake.brokers.models import Account
+from plainstake.market_data.currencies import create_converter
 from plainstake.market_data.selectors import get_market_status
 from plainstake.market_data.symbols import normalize_symbol
 from plainstake.portfolio.holdings import CurrentHolding, load_holdings
-from plainstake.portfolio.market_context import create_converter
 from plainstake.portfolio.positions import ValuedHolding, calculate_gain
 from plainstake.portfolio.results.overview import AccountPosition, HoldingDetail
 from plainstake.portfolio.snapshot import Snapshot, load_snapshot
 from plainstake.users.models import User
-
-__all__ = ["CurrentHolding", "get_account_values", "get_holding_detail", "list_current_holdings"]
 
 
 def get_holding_detail(snapshot: Snapshot, symbol: str) -> HoldingDetail | None:
