@@ -83,7 +83,7 @@ def update_basket(*, basket: Basket, basket_input: BasketInput) -> None:
 
 @transaction.atomic
 def delete_basket(basket: Basket) -> None:
-    """Its shares stay in the account, and its confirmed orders run on."""
+    """Its shares stay in the account, and its confirmed orders stay open."""
     basket = lock_basket(basket)
     cancel_basket_drafts(basket)
     basket.delete()

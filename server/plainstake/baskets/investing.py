@@ -30,7 +30,7 @@ def get_investment_proposal(basket: Basket, amount: Decimal) -> InvestmentPropos
 def draft_investment(basket: Basket, amount: Decimal) -> OrderBatch:
     state = load_basket_state(lock_basket(basket))
     require_trading(state.account)
-    if reason := find_amount_problem(state, amount):
+    if reason := find_amount_error(state, amount):
         detail = f"amount {amount} must buy a share and not exceed available_cash {state.limits.available_cash}."
         raise InvalidFieldError("amount", reason.value, detail)
     return create_basket_batch(state, BatchKind.INVESTMENT, allocate_to_basket(state, amount), budget=amount)
@@ -40,7 +40,7 @@ def allocate_to_basket(state: BasketState, amount: Decimal) -> list[Trade]:
     return allocate_amount(state.positions, amount, state.limits.quantity_increment)
 
 
-def find_amount_problem(state: BasketState, amount: Decimal) -> SkipReason | None:
+def find_amount_error(state: BasketState, amount: Decimal) -> SkipReason | None:
     if amount > state.limits.available_cash:
         return SkipReason.INSUFFICIENT_CASH
     if amount < calculate_minimum_amount(state.positions, state.limits.quantity_increment):

@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 
 from plainstake.analytics.recurring_dates import Frequency, calculate_due_date
 from plainstake.baskets.basket_state import cancel_basket_drafts, create_basket_batch, load_basket_state, lock_basket
-from plainstake.baskets.investing import allocate_to_basket, find_amount_problem
+from plainstake.baskets.investing import allocate_to_basket, find_amount_error
 from plainstake.baskets.models import Basket, BasketRun, PlanStatus, RecurringPlan, SkipReason
 from plainstake.market_data.selectors import get_market_status
 from plainstake.notifications.services import queue_notification
@@ -64,8 +64,8 @@ def _draft_orders(basket: Basket, plan: RecurringPlan) -> SkipReason | None:
         state = load_basket_state(basket)
     except PriceUnavailableError:
         return SkipReason.PRICE_UNAVAILABLE
-    if problem := find_amount_problem(state, plan.amount):
-        return problem
+    if amount_error := find_amount_error(state, plan.amount):
+        return amount_error
 
     trades = allocate_to_basket(state, plan.amount)
     batch = create_basket_batch(state, BatchKind.RECURRING, trades, budget=plan.amount, due_date=plan.next_due_date)

@@ -16,7 +16,6 @@ from plainstake.baskets.basket_state import build_positions, cancel_basket_draft
 from plainstake.baskets.editing import move_empty_basket
 from plainstake.baskets.models import Basket, PlanStatus, RecurringPlan
 from plainstake.baskets.results import RecurringPlanPreview
-from plainstake.brokers.models import Account
 from plainstake.brokers.selectors import get_account
 from plainstake.orders.models import BatchKind
 from plainstake.orders.pricing import require_prices
@@ -38,7 +37,7 @@ def preview_plan(*, basket: Basket, account_id: UUID, frequency: Frequency, day:
 @transaction.atomic
 def save_plan(*, basket: Basket, account_id: UUID, amount: Decimal, frequency: Frequency, day: int) -> None:
     """Create the basket's plan, or change it and keep its status. A basket without shares moves to account_id."""
-    account: Account = require_trading(get_account(user=basket.user, account_id=account_id))
+    account = require_trading(get_account(user=basket.user, account_id=account_id))
     basket = lock_basket(basket)
     if basket.account_id != account.id:
         move_empty_basket(basket, account)
@@ -78,9 +77,8 @@ def _calculate_first_due_date(basket: Basket, frequency: Frequency, day: int) ->
 
     An active plan with the same schedule keeps its due date, which can be past while the market is closed.
     """
-    if plan := RecurringPlan.objects.filter(
-        basket=basket, status=PlanStatus.ACTIVE, frequency=frequency, day=day
-    ).first():
+    active_plans = RecurringPlan.objects.filter(basket=basket, status=PlanStatus.ACTIVE)
+    if plan := active_plans.filter(frequency=frequency, day=day).first():
         return plan.next_due_date
     today = timezone.localdate(timezone=ZoneInfo(basket.user.time_zone))
     last_due_date: date | None = basket.runs.aggregate(date=Max("due_date"))["date"]

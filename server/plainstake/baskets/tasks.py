@@ -19,7 +19,7 @@ def run_recurring_plans() -> None:
 
 @shared_task
 def settle_baskets() -> None:
-    """Follow up on syncs: store the assigned shares, and draft the second steps whose sells have filled."""
+    """After a sync, store the assigned shares, and draft the second steps whose sells have filled."""
     for account_id in list_newly_synced_account_ids():
         with isolate_failure(account_id), transaction.atomic():
             if account := lock_account(account_id):

@@ -120,8 +120,12 @@ class Order(BaseModel):
         return self.quantity - self.filled_quantity if self.status in OPEN_STATUSES else Decimal(0)
 
     @property
+    def fill_price(self) -> Decimal:
+        return self.average_fill_price or self.estimated_price
+
+    @property
     def filled_value(self) -> Decimal:
-        return self.filled_quantity * (self.average_fill_price or self.estimated_price)
+        return self.filled_quantity * self.fill_price
 
 
 class OrderEvent(BaseModel):

@@ -26,11 +26,10 @@ def build_review_link(batch: OrderBatch) -> str:
 
 def notify_status(order: Order) -> None:
     """Notify the user of an outcome that they did not cause and may not have seen."""
+    if order.status not in TITLE_AND_BODY_BY_STATUS or order.status_reason == StatusReason.USER_REQUEST:
+        return
     is_recent = order.confirmed_at is not None and timezone.now() - order.confirmed_at < FILL_NOTIFICATION_DELAY
-    is_known_to_user = order.status_reason == StatusReason.USER_REQUEST or (
-        order.status == OrderStatus.FILLED and is_recent
-    )
-    if is_known_to_user or order.status not in TITLE_AND_BODY_BY_STATUS:
+    if order.status == OrderStatus.FILLED and is_recent:
         return
     title, body = (
         template.format(broker=order.batch.broker_name, side=order.side, symbol=order.symbol)

@@ -28,7 +28,7 @@ from plainstake.orders.transitions import cancel_unsent_orders
 
 logger = logging.getLogger(__name__)
 
-# After this long, the price that the user confirmed no longer says what the order would cost.
+# After this long, the price that the user confirmed is no longer a reliable estimate.
 SUBMISSION_TIMEOUT = timedelta(minutes=5)
 
 
@@ -39,9 +39,9 @@ def submit_order(order_id: UUID) -> None:
         return
     account = order.batch.account
     if account is None or get_trading_restriction(account):
-        _abandon_order(order, StatusReason.TRADING_UNAVAILABLE if account else StatusReason.CONNECTION_REMOVED)
+        _cancel_unsent_order(order, StatusReason.TRADING_UNAVAILABLE if account else StatusReason.CONNECTION_REMOVED)
     elif timezone.now() - order.confirmed_at > SUBMISSION_TIMEOUT:
-        _abandon_order(order, StatusReason.SUBMISSION_EXPIRED)
+        _cancel_unsent_order(order, StatusReason.SUBMISSION_EXPIRED)
     elif _claim_order(order, account):
         _place_order(order, account)
 
@@ -56,7 +56,7 @@ def _claim_order(order: Order, account: Account) -> bool:
 
 
 def _place_order(order: Order, account: Account) -> None:
-    """The claim is released only for errors that certainly placed nothing. Any other failure keeps it for good."""
+    """The claim is released only for errors that certainly placed nothing. Any other failure keeps the claim."""
     request = OrderRequest(
         str(order.id), account.provider_account_id, order.symbol, OrderSide(order.side), order.quantity
     )
@@ -71,7 +71,7 @@ def _place_order(order: Order, account: Account) -> None:
     except BrokerAuthenticationError:
         mark_needs_reauth(account.connection)
         _release_claim(order)
-        _abandon_order(order, StatusReason.TRADING_UNAVAILABLE)
+        _cancel_unsent_order(order, StatusReason.TRADING_UNAVAILABLE)
     else:
         record_broker_order(order.id, broker_order)
 
@@ -82,6 +82,6 @@ def _release_claim(order: Order, retry_delay: timedelta = timedelta()) -> None:
 
 
 @transaction.atomic
-def _abandon_order(order: Order, reason: StatusReason) -> None:
+def _cancel_unsent_order(order: Order, reason: StatusReason) -> None:
     for cancelled_order in cancel_unsent_orders(Order.objects.filter(id=order.id), reason):
         notify_status(cancelled_order)

@@ -1,4 +1,4 @@
-"""Follows orders that were sent: reads their state from the broker, and cancels them there."""
+"""Tracks orders that were sent: reads their state from the broker, and cancels them there."""
 
 import logging
 from datetime import timedelta

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -74,7 +75,7 @@ def filter_unsettled(orders: QuerySet[Order]) -> QuerySet[Order]:
 def load_trading_state(account: Account) -> TradingState:
     """A sync that overlaps an order may or may not show its fill, so the result errs towards less cash and shares.
 
-    What a fill takes counts until a later sync. What it brings counts only while no sync can have shown it.
+    A fill's debit counts until a later sync. Its credit counts only while no sync can have shown it.
     """
     holdings = {holding.symbol: holding for holding in list_current_holdings(account) if holding.multiplier == 1}
     unsettled_orders = list(filter_unsettled(Order.objects.filter(batch__account=account)))
@@ -84,15 +85,14 @@ def load_trading_state(account: Account) -> TradingState:
     held_quantities = defaultdict(Decimal, {symbol: holding.quantity for symbol, holding in holdings.items()})
     open_sell_quantities = defaultdict[str, Decimal](Decimal)
     for order in unsettled_orders:
-        is_fill_synced = bool(order.last_fill_at and last_sync_at and order.last_fill_at < last_sync_at)
-        is_fill_certainly_unsynced = order.last_sync_at_claim == last_sync_at
+        possibly_unsynced_quantity, certainly_unsynced_quantity = _get_unsynced_quantities(order, last_sync_at)
         if order.side == OrderSide.BUY:
-            cash -= order.open_quantity * order.estimated_price + (0 if is_fill_synced else order.filled_value)
-            held_quantities[order.symbol] += order.filled_quantity if is_fill_certainly_unsynced else 0
+            cash -= order.open_quantity * order.estimated_price + possibly_unsynced_quantity * order.fill_price
+            held_quantities[order.symbol] += certainly_unsynced_quantity
         else:
             open_sell_quantities[order.symbol] += order.open_quantity
-            held_quantities[order.symbol] -= 0 if is_fill_synced else order.filled_quantity
-            cash += order.filled_value if is_fill_certainly_unsynced else 0
+            held_quantities[order.symbol] -= possibly_unsynced_quantity
+            cash += certainly_unsynced_quantity * order.fill_price
 
     limits = TradingLimits(
         available_cash=max(cash, Decimal(0)),
@@ -104,3 +104,13 @@ def load_trading_state(account: Account) -> TradingState:
     )
     long_quantities = {symbol: quantity for symbol, quantity in held_quantities.items() if quantity > 0}
     return TradingState(account, holdings, long_quantities, limits, unsettled_orders)
+
+
+def _get_unsynced_quantities(order: Order, last_sync_at: datetime | None) -> tuple[Decimal, Decimal]:
+    """Return the filled quantity that the last sync possibly lacks, and the quantity that it certainly lacks."""
+    is_fill_before_sync = order.last_fill_at and last_sync_at and order.last_fill_at < last_sync_at
+    is_sync_before_claim = order.last_sync_at_claim == last_sync_at
+    return (
+        Decimal(0) if is_fill_before_sync else order.filled_quantity,
+        order.filled_quantity if is_sync_before_claim else Decimal(0),
+    )

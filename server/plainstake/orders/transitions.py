@@ -1,4 +1,4 @@
-"""The only place that changes an order's status. Callers hold the order's row lock."""
+"""The only module that changes an order's status. Callers hold the order's row lock."""
 
 from django.db import transaction
 from django.db.models import QuerySet

@@ -31,14 +31,14 @@ def test_each_rule_has_its_own_error_code(trader, items, expected_code):
     assert get_error(response) == (400, expected_code)
 
 
-def test_weights_may_miss_one_by_the_tolerance(trader):
+def test_weight_sum_may_differ_from_one_by_the_tolerance(trader):
     path = trader.create_basket({"AAA": "0.3333", "BBB": "0.3333", "CCC": "0.3333"})
 
-    assert len(trader.get(path)["items"]) == 3
+    assert len(trader.get_json(path)["items"]) == 3
 
 
 def test_detail_compares_actual_with_target_weights(trader):
-    basket = trader.get(trader.create_basket())
+    basket = trader.get_json(trader.create_basket())
 
     assert (basket["value"], basket["is_off_target"]) == ("3000", True)
     assert (basket["items"][2]["target_weight"], basket["items"][2]["actual_weight"]) == ("0.3", "0.2")
@@ -48,7 +48,7 @@ def test_value_is_in_the_display_currency(trader):
     trader.create_basket()
     trader.api.patch("/me", {"display_currency": "EUR"})
 
-    (basket,) = trader.get("/baskets")["results"]
+    (basket,) = trader.get_json("/baskets")["results"]
 
     assert (basket["currency"], basket["value"]) == ("EUR", "2400")
 
@@ -56,26 +56,26 @@ def test_value_is_in_the_display_currency(trader):
 def test_basket_needs_no_account(trader):
     path = trader.create_basket(account_id=None)
 
-    assert trader.get(path)["has_holdings"] is False
+    assert trader.get_json(path)["has_holdings"] is False
     assert get_error(trader.api.get(f"{path}/rebalance")) == (409, "basket_has_no_account")
 
 
 def test_new_weights_cancel_the_drafts(trader):
     path = trader.create_basket()
-    batch = trader.create(f"{path}/rebalance")
+    batch = trader.create_resource(f"{path}/rebalance")
 
     trader.api.put(path, trader.build_basket_body({"AAA": "0.5", "BBB": "0.5"}))
 
-    assert get_error(trader.confirm(batch)) == (409, "review_outdated")
+    assert get_error(trader.confirm_batch(batch)) == (409, "review_outdated")
 
 
 def test_new_name_keeps_the_drafts(trader):
     path = trader.create_basket()
-    batch = trader.create(f"{path}/rebalance")
+    batch = trader.create_resource(f"{path}/rebalance")
 
     trader.api.put(path, trader.build_basket_body(name="Core"))
 
-    assert (trader.get(path)["name"], trader.confirm(batch).status_code) == ("Core", 200)
+    assert (trader.get_json(path)["name"], trader.confirm_batch(batch).status_code) == ("Core", 200)
 
 
 def test_refused_edit_changes_nothing(trader):
@@ -84,24 +84,24 @@ def test_refused_edit_changes_nothing(trader):
     body["items"][0]["assigned_quantity"] = "21"
 
     assert get_error(trader.api.put(path, body)) == (400, "too_many_assigned_shares")
-    assert trader.get(path)["name"] == "Mix"
+    assert trader.get_json(path)["name"] == "Mix"
 
 
 def test_account_cannot_change_while_orders_are_open(trader):
     update_market(is_open=False)
     path = trader.create_basket()
-    trader.execute(trader.create(f"{path}/rebalance"))
+    trader.execute_batch(trader.create_resource(f"{path}/rebalance"))
 
     assert get_error(trader.api.put(path, trader.build_basket_body(account_id=None))) == (409, "basket_has_open_orders")
 
 
 def test_deletion_cancels_the_drafts_and_sells_nothing(trader):
     path = trader.create_basket()
-    batch = trader.create(f"{path}/rebalance")
+    batch = trader.create_resource(f"{path}/rebalance")
 
     trader.api.delete(path)
 
-    assert (trader.confirm(batch).status_code, list_broker_orders()) == (409, [])
+    assert (trader.confirm_batch(batch).status_code, list_broker_orders()) == (409, [])
 
 
 def test_removing_the_connection_keeps_the_basket_and_ends_its_plan(trader):
@@ -111,7 +111,7 @@ def test_removing_the_connection_keeps_the_basket_and_ends_its_plan(trader):
 
     remove_connection(trader.connection)
 
-    basket = trader.get(path)
+    basket = trader.get_json(path)
     assert (basket["account"], basket["plan"], basket["value"], len(basket["items"])) == (None, None, "0", 3)
 
 

@@ -5,13 +5,13 @@ from tests.responses import get_error
 
 
 def test_amount_goes_to_the_most_underweight_items(trader):
-    batch = trader.create(f"{trader.create_basket()}/investment", {"amount": "400"})
+    batch = trader.create_resource(f"{trader.create_basket()}/investment", {"amount": "400"})
 
     assert describe_trades(batch["orders"]) == ["buy 3 BBB", "buy 1 CCC"]
 
 
 def test_preview_names_the_minimum_and_what_stays_in_cash(trader):
-    proposal = trader.get(f"{trader.create_basket()}/investment", amount="250")
+    proposal = trader.get_json(f"{trader.create_basket()}/investment", amount="250")
 
     assert (proposal["minimum_amount"], proposal["uninvested_amount"]) == ("100", "50")
 
@@ -28,6 +28,6 @@ def test_invalid_amount_is_refused(trader, amount, expected_code):
 def test_basket_lists_its_unconfirmed_investment(trader):
     path = trader.create_basket()
 
-    batch = trader.create(f"{path}/investment", {"amount": "400"})
+    batch = trader.create_resource(f"{path}/investment", {"amount": "400"})
 
-    assert trader.get(path)["pending_batches"] == [{"id": batch["id"], "kind": "investment", "is_draft": True}]
+    assert trader.get_json(path)["pending_batches"] == [{"id": batch["id"], "kind": "investment", "is_draft": True}]

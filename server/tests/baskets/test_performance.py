@@ -77,15 +77,15 @@ def test_list_shows_the_return_of_edited_weights_at_once(api_client, load_scenar
 def test_value_names_the_date_of_its_exchange_rate(trader, currency, expected):
     trader.api.patch("/me", {"display_currency": currency})
 
-    basket = trader.get(trader.create_basket())
+    basket = trader.get_json(trader.create_basket())
 
-    (summary,) = trader.get("/baskets")["results"]
+    (summary,) = trader.get_json("/baskets")["results"]
     assert (basket["value"], basket["fx_rate_date"]) == (summary["value"], summary["fx_rate_date"]) == expected
 
 
 def test_list_has_no_return_for_a_basket_with_less_than_a_year_of_history(trader):
     trader.create_basket()
 
-    (summary,) = trader.get("/baskets")["results"]
+    (summary,) = trader.get_json("/baskets")["results"]
 
     assert (summary["basket_return"], summary["benchmark_return"]) == (None, None)

@@ -58,7 +58,7 @@ def test_preset_becomes_a_basket(api_client, load_scenario):
 
 
 def test_preset_outside_the_catalog_is_not_offered(trader):
-    assert (trader.get("/themes")["results"], trader.api.get("/themes/chip-makers").status_code) == ([], 404)
+    assert (trader.get_json("/themes")["results"], trader.api.get("/themes/chip-makers").status_code) == ([], 404)
 
 
 @pytest.mark.parametrize(

@@ -16,10 +16,10 @@ ONE_BROKER_ORDER = [("buy", "AAA", 5)]
 
 @pytest.fixture
 def batch(trader):
-    return trader.draft_and_confirm(quantity="5")
+    return trader.confirm_new_order(quantity="5")
 
 
-def reconcile_after(**delay):
+def reconcile_orders_after(**delay):
     with time_machine.travel(timezone.now() + timedelta(**delay)):
         reconcile_orders()
 
@@ -41,7 +41,7 @@ def get_status(trader, batch):
 
 def test_concurrent_workers_send_one_order(run_in_parallel, trader, monkeypatch):
     monkeypatch.setattr(submit_batch, "delay", lambda batch_id: None)
-    batch = trader.draft_and_confirm(quantity="5")
+    batch = trader.confirm_new_order(quantity="5")
 
     run_in_parallel(*[lambda: submit_batch(batch["id"])] * 4, reconcile_orders, reconcile_orders)
 
@@ -49,7 +49,7 @@ def test_concurrent_workers_send_one_order(run_in_parallel, trader, monkeypatch)
 
 
 def test_sells_are_sent_before_buys(trader):
-    trader.execute(trader.create(f"{trader.create_basket()}/rebalance"))
+    trader.execute_batch(trader.create_resource(f"{trader.create_basket()}/rebalance"))
 
     assert list_broker_orders() == [("sell", "AAA", 8), ("buy", "BBB", 5), ("buy", "CCC", 3)]
 
@@ -69,7 +69,7 @@ def test_lost_request_is_never_sent_again(trader, batch):
     set_failure(Failure.ORDER_LOST, is_enabled=False)
 
     reconcile_orders()
-    reconcile_after(minutes=3)
+    reconcile_orders_after(minutes=3)
 
     assert (get_status(trader, batch), list_broker_orders()) == (("unknown", "no_response"), [])
 
@@ -78,8 +78,8 @@ def test_unknown_outcome_tells_the_user_once_to_check_with_the_broker(batch, lis
     set_failure(Failure.ORDER_LOST)
     reconcile_orders()
 
-    reconcile_after(minutes=3)
-    reconcile_after(minutes=4)
+    reconcile_orders_after(minutes=3)
+    reconcile_orders_after(minutes=4)
 
     (notification,) = list_queued_notifications()
     assert notification.title.startswith("Check your order with")
@@ -89,10 +89,10 @@ def test_unknown_outcome_tells_the_user_once_to_check_with_the_broker(batch, lis
 def test_unknown_order_recovers_when_the_broker_answers_again(trader, batch):
     submit_with_worker_killed_in(submission, "record_broker_order", batch)
     set_failure(Failure.BROKER_OUTAGE)
-    reconcile_after(minutes=3)
+    reconcile_orders_after(minutes=3)
     set_failure(Failure.BROKER_OUTAGE, is_enabled=False)
 
-    reconcile_after(minutes=4)
+    reconcile_orders_after(minutes=4)
 
     statuses = [event["status"] for event in trader.get_order(batch)["events"]]
     assert statuses == ["draft", "confirmed", "unknown", "filled"]
@@ -111,7 +111,7 @@ def test_worker_killed_before_sending_leaves_the_order_unknown(trader, batch):
     submit_with_worker_killed_in(FakeBrokerGateway, "place_order", batch)
 
     submit_batch(batch["id"])
-    reconcile_after(minutes=3)
+    reconcile_orders_after(minutes=3)
 
     assert (get_status(trader, batch), list_broker_orders()) == (("unknown", "no_response"), [])
 
@@ -134,12 +134,12 @@ def test_rate_limited_order_waits_for_the_retry_delay(batch):
     reconcile_orders()
     assert list_broker_orders() == []
 
-    reconcile_after(minutes=2)
+    reconcile_orders_after(minutes=2)
     assert list_broker_orders() == ONE_BROKER_ORDER
 
 
 def test_order_that_waited_too_long_is_not_sent(trader, batch):
-    reconcile_after(minutes=6)
+    reconcile_orders_after(minutes=6)
 
     assert (get_status(trader, batch), list_broker_orders()) == (("cancelled", "submission_expired"), [])
 
@@ -150,7 +150,7 @@ def test_refused_token_cancels_the_order_and_asks_for_reauthentication(trader, b
     reconcile_orders()
 
     assert get_status(trader, batch) == ("cancelled", "trading_unavailable")
-    assert trader.reload(batch)["restriction"] == "connection_needs_reauth"
+    assert trader.reload_batch(batch)["restriction"] == "connection_needs_reauth"
 
 
 def test_order_is_not_sent_after_its_connection_is_removed(trader, batch):
@@ -177,5 +177,4 @@ def test_rejection_shows_the_broker_reason(trader, batch):
     reconcile_orders()
 
     order = trader.get_order(batch)
-    assert order["status"] == "rejected"
-    assert order["rejection_reason"]
+    assert (order["status"], order["rejection_reason"]) == ("rejected", "Trading in AAA is halted at the moment.")

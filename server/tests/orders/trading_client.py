@@ -56,12 +56,12 @@ class TradingClient:
         self.scenario = scenario
         self.account = connection.accounts.get()
 
-    def get(self, path, **query):
+    def get_json(self, path, **query):
         response = self.api.get(path, query)
         assert response.status_code == 200, response.json()
         return response.json()
 
-    def create(self, path, body=None):
+    def create_resource(self, path, body=None):
         response = self.api.post(path, body)
         assert response.status_code == 201, response.json()
         return response.json()
@@ -69,41 +69,41 @@ class TradingClient:
     def post_order(self, side="buy", symbol="AAA", **size):
         return self.api.post("/orders", {"account_id": self.account.id, "symbol": symbol, "side": side, **size})
 
-    def draft(self, side="buy", symbol="AAA", **size):
+    def draft_order(self, side="buy", symbol="AAA", **size):
         """Return the batch of a new manual order."""
         response = self.post_order(side, symbol, **size)
         assert response.status_code == 201, response.json()
-        return self.get(f"/order-batches/{response.json()['batch_id']}")
+        return self.get_json(f"/order-batches/{response.json()['batch_id']}")
 
-    def confirm(self, batch):
+    def confirm_batch(self, batch):
         return self.api.post("/orders/confirm", {"order_ids": [order["id"] for order in batch["orders"]]})
 
-    def draft_and_confirm(self, side="buy", symbol="AAA", **size):
-        batch = self.draft(side, symbol, **size)
-        assert self.confirm(batch).status_code == 200
+    def confirm_new_order(self, side="buy", symbol="AAA", **size):
+        batch = self.draft_order(side, symbol, **size)
+        assert self.confirm_batch(batch).status_code == 200
         return batch
 
-    def execute(self, batch):
+    def execute_batch(self, batch):
         """Confirm, submit, fill and sync batch."""
-        assert self.confirm(batch).status_code == 200
+        assert self.confirm_batch(batch).status_code == 200
         reconcile_orders()
-        self.sync()
+        self.sync_account()
 
-    def sync(self):
+    def sync_account(self):
         sync_connection(self.connection.id)
 
-    def reload(self, batch):
-        return self.get(f"/order-batches/{batch['id']}")
+    def reload_batch(self, batch):
+        return self.get_json(f"/order-batches/{batch['id']}")
 
     def get_order(self, batch):
-        (order,) = self.reload(batch)["orders"]
+        (order,) = self.reload_batch(batch)["orders"]
         return order
 
-    def cancel(self, batch):
+    def cancel_order(self, batch):
         return self.api.post(f"/orders/{batch['orders'][0]['id']}/cancel")
 
     def get_limits(self, symbol="AAA"):
-        (account,) = self.get("/orders/context", symbol=symbol)["accounts"]
+        (account,) = self.get_json("/orders/context", symbol=symbol)["accounts"]
         return account["available_cash"], account["sellable_quantity"]
 
     def build_basket_body(self, weights=None, **fields):
@@ -113,7 +113,7 @@ class TradingClient:
 
     def create_basket(self, weights=None, **fields):
         """Return the new basket's path."""
-        return f"/baskets/{self.create('/baskets', self.build_basket_body(weights, **fields))['id']}"
+        return f"/baskets/{self.create_resource('/baskets', self.build_basket_body(weights, **fields))['id']}"
 
     def get_assigned_quantities(self, basket_path):
-        return {item["symbol"]: item["assigned_quantity"] for item in self.get(basket_path)["items"]}
+        return {item["symbol"]: item["assigned_quantity"] for item in self.get_json(basket_path)["items"]}
