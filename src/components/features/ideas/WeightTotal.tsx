@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/base/Chip';
 import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { BasketFormValues } from './basketFormValues';
 import { formatBasketWeight } from './basketText';
@@ -16,14 +17,17 @@ export function WeightTotal(): ReactElement | null {
   const { t } = useTranslation('ideas');
   const { values, setFieldValue } = useFormikContext<BasketFormValues>();
   const { total, isComplete } = sumWeights(values.items);
-  if (values.items.length === 0) return null;
+  const totalText = t('editor.total', { total: formatBasketWeight(total, PERCENT_DECIMALS) });
+  const isEmpty = values.items.length === 0;
+  useAnnouncement(isEmpty ? undefined : totalText);
+  if (isEmpty) return null;
 
   const amount = formatBasketWeight(Math.abs(1 - total), PERCENT_DECIMALS);
   return (
-    <View className="flex-row items-center gap-2 px-1 py-1">
+    <View className="flex-row flex-wrap items-center gap-2 px-1 py-1">
       <Icon name={isComplete ? 'check-circle' : 'alert-circle'} size={20} color={isComplete ? 'gain' : 'warning'} />
-      <Text variant="label" aria-live="polite" className="flex-1">
-        {t('editor.total', { total: formatBasketWeight(total, PERCENT_DECIMALS) })}
+      <Text variant="label" className="min-w-[40%] flex-1">
+        {totalText}
         {!isComplete && (
           <Text variant="span" tone="warning" className="font-normal">
             {` · ${t(total < 1 ? 'editor.remaining' : 'editor.excess', { amount })}`}

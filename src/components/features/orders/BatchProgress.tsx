@@ -10,6 +10,7 @@ import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { Sheet } from '@/components/global/Sheet';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { OrderBatchDetail, OrderDetail } from '@/services/api/generated';
@@ -19,7 +20,14 @@ import { MarketClosedBanner } from './MarketClosedBanner';
 import { OrderHistory } from './OrderHistory';
 import { OrderStatusRow } from './OrderStatusRow';
 import { RestrictionBanner } from './RestrictionBanner';
-import { formatAccountLine, formatBatchTitle, getBatchStatus, hasFill, isOpenOrder } from './orderText';
+import {
+  type DisplayStatus,
+  formatAccountLine,
+  formatBatchTitle,
+  getBatchStatus,
+  hasFill,
+  isOpenOrder,
+} from './orderText';
 import { STATUS_STYLES } from './statusStyles';
 
 function OrderDetails({ order, batch }: { order: OrderDetail; batch: OrderBatchDetail }): ReactElement {
@@ -67,6 +75,30 @@ function SecondStepNotice({ isWaiting }: { isWaiting: boolean }): ReactElement {
   return <Banner icon="debug-step-over" message={t('progress.secondStep')} action={action} />;
 }
 
+function StatusHeadline({
+  batch,
+  status,
+}: {
+  batch: OrderBatchDetail;
+  status: Exclude<DisplayStatus, 'draft'>;
+}): ReactElement {
+  const { t } = useTranslation('orders');
+  const { icon, tint } = STATUS_STYLES[status];
+  const headline = t(`progress.headlines.${status}`, { count: batch.orders.length });
+  useAnnouncement(headline);
+  return (
+    <View className="items-center gap-1 px-1 pb-2 pt-4">
+      <IconTile size="large" icon={icon} tint={tint} className="mb-2" />
+      <Text variant="heading" role="heading" className="text-center">
+        {headline}
+      </Text>
+      <Text tone="secondary" className="text-center">
+        {formatAccountLine(batch)}
+      </Text>
+    </View>
+  );
+}
+
 /** The live status of a batch that has no drafts left. `isStale` means that the latest poll failed. */
 export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isStale: boolean }): ReactElement | null {
   const { t } = useTranslation('orders');
@@ -79,15 +111,7 @@ export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isS
 
   return (
     <>
-      <View aria-live="polite" className="items-center gap-1 px-1 pb-2 pt-4">
-        <IconTile size="large" icon={STATUS_STYLES[status].icon} tint={STATUS_STYLES[status].tint} className="mb-2" />
-        <Text variant="heading" role="heading" className="text-center">
-          {t(`progress.headlines.${status}`, { count: orders.length })}
-        </Text>
-        <Text tone="secondary" className="text-center">
-          {formatAccountLine(batch)}
-        </Text>
-      </View>
+      <StatusHeadline batch={batch} status={status} />
       {hasOpenOrder && batch.account_id !== null && (
         <>
           <OfflineBanner message={t('progress.offline')} />

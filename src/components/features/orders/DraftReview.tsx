@@ -11,6 +11,7 @@ import { Banner } from '@/components/global/Banner';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { formatAsOf } from '@/formatting/dates';
 import { formatCurrency } from '@/formatting/numbers';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DraftTotals, OrderBatchDetail } from '@/services/api/generated';
 
 import { DraftRow } from './DraftRow';
@@ -27,6 +28,7 @@ export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals
   const hasBuys = drafts.some(({ side }) => side === 'buy');
   const hasSells = drafts.some(({ side }) => side === 'sell');
   const replacementReason = REPLACEMENT_REASONS.find((reason) => reason === replacedOrders[0]?.status_reason);
+  useAnnouncement(replacementReason && t('review.replaced.title'));
 
   return (
     <>
