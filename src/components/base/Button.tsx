@@ -24,7 +24,8 @@ export interface Action {
 
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
-  icon?: IconName;
+  /** An element is for a logo, which keeps its own colors. */
+  icon?: IconName | ReactElement;
   isLoading?: boolean;
   disabled?: boolean;
   className?: string;
@@ -34,6 +35,7 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, isLoading = false, disabled = false, className } = props;
   const { containerClass, tone } = VARIANTS[variant];
   const colors = useColors();
+  const iconElement = typeof icon === 'string' ? <Icon name={icon} size={20} color={tone} /> : icon;
   return (
     <Touchable
       aria-label={label}
@@ -47,7 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
         className,
       )}
     >
-      {isLoading ? <ActivityIndicator color={colors[tone]} /> : icon && <Icon name={icon} size={20} color={tone} />}
+      {isLoading ? <ActivityIndicator color={colors[tone]} /> : iconElement}
       <Text variant="label" tone={tone} className="shrink text-center text-[16px] leading-[21px]">
         {label}
       </Text>
