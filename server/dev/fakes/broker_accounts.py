@@ -26,9 +26,9 @@ BROKERS = {
 
 def list_current_accounts(connection: FakeConnection) -> list[ScenarioAccount]:
     scenario = get_scenario()
-    accounts = (
-        [account for account in scenario.accounts if account.broker_id == connection.broker_id] if scenario else []
-    )
+    if scenario is None:
+        return []
+    accounts = [account for account in scenario.accounts if account.broker_id == connection.broker_id]
     filled_orders = FakeOrder.objects.filter(
         user_reference=connection.user_reference,
         broker_id=connection.broker_id,

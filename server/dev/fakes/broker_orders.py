@@ -49,8 +49,8 @@ def fill_order(order: FakeOrder, account: ScenarioAccount) -> None:
     failures = get_enabled_failures()
     scenario = get_scenario()
     price = get_market_price(order.symbol, account)
-    is_held = Failure.ORDER_NO_FILL in failures or not is_market_open()
-    if order.status != BrokerOrderStatus.OPEN or is_held or scenario is None or price is None:
+    is_fill_blocked = Failure.ORDER_NO_FILL in failures or not is_market_open()
+    if order.status != BrokerOrderStatus.OPEN or is_fill_blocked or scenario is None or price is None:
         return
     filled_quantity = order.quantity
     if Failure.ORDER_PARTIAL_FILL in failures:

@@ -14,6 +14,7 @@ from plainstake.brokers.interface import ActivityType, BrokerAccount, BrokerActi
 
 DEPOSIT_STEP = 250
 LAST_DEPOSIT_DAYS_AGO = 4
+LAST_FEE_DAYS_AGO = 20
 
 
 def apply_trade(holding: BrokerHolding, quantity: Decimal, amount: Decimal) -> BrokerHolding:
@@ -66,7 +67,7 @@ class AccountLedger:
         empty_holding = BrokerHolding(symbol, listing.name, Decimal(0), listing.asset_type, cost_basis=Decimal(0))
         self.holdings[symbol] = apply_trade(self.holdings.get(symbol, empty_holding), quantity, amount)
 
-    def settle_cash(self, deposit_day: date, target_balance: Decimal) -> None:
+    def raise_cash_balance(self, deposit_day: date, target_balance: Decimal) -> None:
         """Raise the cash to target_balance with a round deposit. The remainder counts as held from the start."""
         amount = Decimal(floor((target_balance - self.cash_balance) / DEPOSIT_STEP) * DEPOSIT_STEP)
         if amount > 0:
@@ -89,7 +90,7 @@ def generate_account(
     trades_by_day = defaultdict(list)
     for days_ago, symbol, quantity in list_trades(sample):
         trades_by_day[timeline.get_day_before_anchor(days_ago)].append((symbol, quantity))
-    fee_days = timeline.list_quarterly_days(-20) if "quarterly_fee" in sample else []
+    fee_days = timeline.list_quarterly_days(-LAST_FEE_DAYS_AGO) if "quarterly_fee" in sample else []
 
     ledger = AccountLedger(instruments)
     for index, day in enumerate(timeline.days):
@@ -99,7 +100,7 @@ def generate_account(
         if day in fee_days and ledger.cash_balance >= sample["quarterly_fee"]:
             ledger.record_activity(day, ActivityType.FEE, -sample["quarterly_fee"])
         if index == ANCHOR_INDEX:
-            ledger.settle_cash(timeline.get_day_before_anchor(LAST_DEPOSIT_DAYS_AGO), sample["cash_balance"])
+            ledger.raise_cash_balance(timeline.get_day_before_anchor(LAST_DEPOSIT_DAYS_AGO), sample["cash_balance"])
 
     start_date = timeline.get_day_before_anchor(sample["history_days"]) if "history_days" in sample else None
     return ScenarioAccount(

@@ -35,7 +35,7 @@ class Timeline:
 
 def get_latest_trading_day() -> date:
     now = timezone.localtime(timezone=EXCHANGE_TIME_ZONE)
-    last_opened_day = now.date() - timedelta(days=now.time() < OPENING_TIME)
+    last_opened_day = now.date() if now.time() >= OPENING_TIME else now.date() - timedelta(days=1)
     return next(iterate_trading_days(last_opened_day, step=-1))
 
 

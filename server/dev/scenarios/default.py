@@ -14,11 +14,14 @@ from plainstake.market_data.interface import AssetType, EarningsDate, EarningsTi
 from plainstake.market_data.storage import get_short_name
 
 CONSTITUENTS_DAYS_AGO = 6
+# Trading days from the anchor date to the next earnings, for a symbol without an entry in market.toml.
+EARNINGS_OFFSETS = range(6, 36)
+EARNINGS_DATE_COUNT = 5
 SECTORS_REPORTING_AFTER_CLOSE = {"Technology", "Communication Services", "Consumer Discretionary"}
 
 
 def generate_default_scenario(anchor_date: date, current_day: date) -> Scenario:
-    """Prices, weights and news are as the data files state on anchor_date, and drift on until current_day."""
+    """Prices, weights and news are as the data files state on anchor_date, and continue to current_day."""
     timeline = build_timeline(anchor_date, current_day)
     market = read_toml("market.toml")
     market_returns = prices.generate_market_returns(timeline)
@@ -79,5 +82,5 @@ def generate_earnings_dates(
     symbol = sample.listing.symbol
     is_after_close = sample.profile.sector in SECTORS_REPORTING_AFTER_CLOSE
     timing = EarningsTiming.AFTER_CLOSE if is_after_close else EarningsTiming.BEFORE_OPEN
-    offset = offsets.get(symbol, 6 + prices.get_stable_hash(sample.listing.name) % 30)
-    return [EarningsDate(symbol, day, timing) for day in timeline.list_quarterly_days(offset)[-5:]]
+    offset = offsets.get(symbol, EARNINGS_OFFSETS[prices.get_stable_hash(sample.listing.name) % len(EARNINGS_OFFSETS)])
+    return [EarningsDate(symbol, day, timing) for day in timeline.list_quarterly_days(offset)[-EARNINGS_DATE_COUNT:]]

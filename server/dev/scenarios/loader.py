@@ -31,7 +31,7 @@ def load_scenario(document: str | None) -> None:
 
 
 def reset_database(document: str | None) -> None:
-    """Delete every user and all they made, then load the scenario. An invalid document changes nothing."""
+    """Delete every user and all their rows, then load the scenario. An invalid document changes nothing."""
     if document is not None:
         parse_scenario(document)
     delete_all_rows(
@@ -53,13 +53,13 @@ def delete_all_rows(models: Iterable[type[Model]]) -> None:
     for alias in set(aliases_by_table.values()):
         tables = [f'"{table}"' for table, table_alias in aliases_by_table.items() if table_alias == alias]
         try:
-            empty_tables(alias, tables)
+            delete_table_rows(alias, tables)
         except OperationalError:
             # A deadlock with a running task, which has the locks that it needs once this transaction is aborted.
-            empty_tables(alias, tables)
+            delete_table_rows(alias, tables)
 
 
-def empty_tables(alias: str, tables: list[str]) -> None:
+def delete_table_rows(alias: str, tables: list[str]) -> None:
     """Use DELETE, which on small tables is far faster than TRUNCATE. Foreign keys are checked at the commit."""
     with transaction.atomic(using=alias), connections[alias].cursor() as cursor:
         cursor.execute(f"LOCK TABLE {', '.join(tables)} IN EXCLUSIVE MODE")
