@@ -90,23 +90,17 @@ def apply_unreported_trades(reported: Balances, opening: Balances, transactions:
 
     A trade is not included in reported where its symbol still has the opening quantity.
     """
-    unreported_trades = [
-        transaction
-        for transaction in transactions
-        if transaction.symbol
-        and transaction.type in TRADE_TYPES
-        and reported.quantities.get(transaction.symbol) == opening.quantities.get(transaction.symbol)
-    ]
-    # Trades that cancel out leave the opening quantity whether or not they are included.
-    closing = apply_transactions(opening, unreported_trades)
-    return apply_transactions(
-        reported,
-        [
-            trade
-            for trade in unreported_trades
-            if trade.symbol and closing.quantities.get(trade.symbol) != opening.quantities.get(trade.symbol)
-        ],
-    )
+    trades = [transaction for transaction in transactions if transaction.type in TRADE_TYPES]
+    # Trades that cancel out leave the opening quantity whether or not they are included, so they are not applied.
+    traded_symbols = find_differing_symbols(opening, apply_transactions(opening, trades))
+    unreported_symbols = traded_symbols - find_differing_symbols(opening, reported)
+    return apply_transactions(reported, [trade for trade in trades if trade.symbol in unreported_symbols])
+
+
+def find_differing_symbols(first: Balances, second: Balances) -> set[str]:
+    """Return the symbols whose quantity differs, or that only one of the two holds."""
+    symbols = first.quantities.keys() | second.quantities.keys()
+    return {symbol for symbol in symbols if first.quantities.get(symbol) != second.quantities.get(symbol)}
 
 
 def remove_unexplained_changes(first: Balances, latest: Balances, transactions: Sequence[Transaction]) -> Balances:

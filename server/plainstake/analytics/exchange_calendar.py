@@ -8,7 +8,7 @@ import holidays
 
 
 def iterate_trading_days(first_day: date, step: int) -> Iterator[date]:
-    # One per call: a calendar adds a year on first use, and threads that share one would see it half filled.
+    # One per call: a calendar adds a year on first use, and threads that share one would read a partial year.
     exchange_holidays = holidays.financial_holidays("NYSE")
     days = (first_day + timedelta(days=offset) for offset in count(0, step))
     return (day for day in days if exchange_holidays.is_working_day(day))

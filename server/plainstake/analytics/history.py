@@ -13,6 +13,7 @@ from plainstake.analytics.balances import (
     apply_splits,
     apply_transactions,
     apply_unreported_trades,
+    find_differing_symbols,
     find_overdrawn_symbols,
     remove_unexplained_changes,
     revert_day,
@@ -51,14 +52,8 @@ def get_first_day_balances(ledger: AccountLedger, first_sync_balances: Balances,
     for day in reversed(days[1 : days.index(next_report_day) + 1]):
         closing = _revert_ledger_day(ledger, closing, day)
     with_trades = apply_transactions(balances, transactions)
-    unreported_trades = [
-        trade
-        for trade in transactions
-        if trade.symbol
-        and with_trades.quantities.get(trade.symbol) == closing.quantities.get(trade.symbol)
-        and with_trades.quantities.get(trade.symbol) != balances.quantities.get(trade.symbol)
-    ]
-    return apply_transactions(balances, unreported_trades)
+    unreported_symbols = find_differing_symbols(balances, with_trades) - find_differing_symbols(with_trades, closing)
+    return apply_transactions(balances, [trade for trade in transactions if trade.symbol in unreported_symbols])
 
 
 def find_history_start(ledger: AccountLedger, balances: Balances, days: Sequence[date]) -> tuple[date, Balances]:

@@ -43,5 +43,6 @@ def find_trading_day_on_or_before(day: date, trading_days: Sequence[date]) -> da
 
 
 def find_trading_day_on_or_after(day: date, trading_days: Sequence[date]) -> date | None:
+    """Return None where day follows trading_days[-1]."""
     index = bisect_left(trading_days, day)
     return trading_days[index] if index < len(trading_days) else None

@@ -46,9 +46,10 @@ def validate_target_weights(weights: Sequence[tuple[str, Decimal]]) -> None:
 
 
 def calculate_equal_weights(item_count: int) -> list[Decimal]:
-    """Return multiples of WEIGHT_INCREMENT that sum to exactly 1. The first items take the remainder."""
+    """Return multiples of WEIGHT_INCREMENT that sum to exactly 1. The first items include the remainder."""
     increment_count, remainder = divmod(int(1 / WEIGHT_INCREMENT), item_count)
-    return [(increment_count + (index < remainder)) * WEIGHT_INCREMENT for index in range(item_count)]
+    weight = increment_count * WEIGHT_INCREMENT
+    return [weight + WEIGHT_INCREMENT] * remainder + [weight] * (item_count - remainder)
 
 
 def convert_returns_to_usd(

@@ -62,7 +62,7 @@ class InstrumentDetail:
 def get_profile_or_404(symbol: str) -> InstrumentProfile:
     profile = selectors.get_profiles([symbol]).get(symbol)
     if profile is None:
-        raise Http404
+        raise Http404(f"No instrument with symbol {symbol!r}.")
     return profile
 
 

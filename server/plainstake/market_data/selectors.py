@@ -147,7 +147,10 @@ def get_quotes(symbols: Iterable[str], current_day: datetime.date | None = None)
     rows = LatestQuote.objects.filter(symbol__any=symbols).values_list(
         "symbol", "price", "previous_close", "currency", "quoted_at", "trading_day"
     )
-    return {row[0]: InstrumentPrice(*row, is_stale=row[-1] < current_day) for row in rows}
+    return {
+        symbol: InstrumentPrice(symbol, price, previous_close, currency, quoted_at, day, is_stale=day < current_day)
+        for symbol, price, previous_close, currency, quoted_at, day in rows
+    }
 
 
 def get_prices(symbols: Iterable[str], current_day: datetime.date | None = None) -> dict[str, InstrumentPrice]:
@@ -182,7 +185,9 @@ def get_current_closes(symbol: str, start_date: datetime.date | None = None) -> 
     """Return unadjusted closes, with the current quote as the close of the current trading day."""
     closes = get_daily_closes([symbol], start_date).get(symbol, {})
     quote = get_quotes([symbol]).get(symbol)
-    return closes | {quote.trading_day: quote.price} if quote and not quote.is_stale else closes
+    if quote and not quote.is_stale:
+        closes[quote.trading_day] = quote.price
+    return closes
 
 
 def get_corporate_actions(
@@ -201,7 +206,7 @@ def adjust_for_splits(amounts: DailyValues, splits: DailyValues, end_date: datet
 
 
 def get_latest_fx_rates() -> dict[str, ExchangeRate]:
-    rates = {row[0]: ExchangeRate(*row) for row in FxRate.objects.values_list("currency", "rate", "date")}
+    rates = {row.currency: ExchangeRate(row.currency, row.rate, row.date) for row in FxRate.objects.all()}
     return rates | {BASE_CURRENCY: ExchangeRate(BASE_CURRENCY, Decimal(1), None)}
 
 

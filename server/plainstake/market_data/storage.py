@@ -1,8 +1,8 @@
-"""Cleans what the provider returns and stores it. What an answer leaves out keeps its stored value."""
+"""Cleans what the provider returns and stores it. What a response leaves out keeps its stored value."""
 
 import re
 from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import asdict
+from dataclasses import asdict, replace
 from datetime import date
 from decimal import Decimal
 from typing import TypeVar
@@ -210,12 +210,12 @@ def store_analyst_reports(instruments: Mapping[str, Instrument], reports: Mappin
 
 @transaction.atomic
 def store_earnings_dates(earnings_dates: Sequence[EarningsDate]) -> None:
-    # Companies move their dates, so an answer replaces all dates of the symbols that it covers.
+    # Companies move their dates, so a response replaces all dates of the symbols that it covers.
     EarningsEvent.objects.filter(symbol__in={earnings.symbol for earnings in earnings_dates}).delete()
     events = [EarningsEvent(**asdict(earnings)) for earnings in earnings_dates]
     EarningsEvent.objects.bulk_create(events, ignore_conflicts=True)
 
 
 def store_news(news_items: Sequence[NewsItem]) -> None:
-    articles = [NewsArticle(**asdict(item) | {"url": item.url or ""}) for item in news_items]
+    articles = [NewsArticle(**asdict(replace(item, url=item.url or ""))) for item in news_items]
     NewsArticle.objects.bulk_create(articles, ignore_conflicts=True)

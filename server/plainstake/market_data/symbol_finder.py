@@ -184,13 +184,11 @@ class SymbolFinder:
         """Return the symbols of the names that start with prefix and are within max_distance edits of word."""
         if len(word) < MIN_MISSPELLED_NAME_LENGTH:
             return set()
-        return {
-            catalog.symbols_by_name_key[name_key]
-            for catalog in self.catalogs
-            for name_key, _, _ in process.extract(
-                word, catalog.symbols_by_name_key.keys(), scorer=OSA.distance, score_cutoff=max_distance
-            )
-            if name_key.startswith(prefix)
-            and len(name_key) >= MIN_MISSPELLED_NAME_LENGTH
-            and name_key not in COMMON_WORDS
-        }
+        symbols = set()
+        for catalog in self.catalogs:
+            name_keys = catalog.symbols_by_name_key.keys()
+            for name_key, _, _ in process.extract(word, name_keys, scorer=OSA.distance, score_cutoff=max_distance):
+                is_distinctive = len(name_key) >= MIN_MISSPELLED_NAME_LENGTH and name_key not in COMMON_WORDS
+                if is_distinctive and name_key.startswith(prefix):
+                    symbols.add(catalog.symbols_by_name_key[name_key])
+        return symbols

@@ -43,10 +43,7 @@ def load_account_states(
     holdings = load_holdings([account.id for account in accounts], market.current_day)
     checkpoints = load_checkpoints({account.id: market.previous_day for account in accounts})
     requests = [
-        LedgerRequest(account, checkpoint.date, checkpoint.balances.quantities, holdings[account.id])
-        if (checkpoint := checkpoints.get(account.id))
-        else LedgerRequest(account, market.previous_day, (), holdings[account.id])
-        for account in accounts
+        _build_request(account, holdings[account.id], checkpoints.get(account.id), market) for account in accounts
     ]
     ledger_set = load_ledgers(requests, market, market.current_day)
     states = [
@@ -67,6 +64,7 @@ def load_closes(
         if valuation.close.date == days[state.account.id]
     }
     closes |= load_checkpoints({account_id: day for account_id, day in days.items() if account_id not in closes})
+    # A checkpoint from before its day is carried forward to it.
     requests = [
         LedgerRequest(state.account, close.date, close.balances.quantities)
         for state in states
@@ -82,6 +80,14 @@ def load_closes(
         )
         closes[account_id] = valuation.close
     return closes
+
+
+def _build_request(
+    account: Account, holdings: list[CurrentHolding], checkpoint: AccountClose | None, market: MarketContext
+) -> LedgerRequest:
+    if checkpoint is None:
+        return LedgerRequest(account, market.previous_day, (), holdings)
+    return LedgerRequest(account, checkpoint.date, checkpoint.balances.quantities, holdings)
 
 
 def _build_state(

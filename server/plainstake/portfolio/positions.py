@@ -49,11 +49,13 @@ def build_position(
     price, price_currency = (latest_price.price, latest_price.currency) if latest_price else _find_broker_price(parts)
     is_quoted = latest_price is not None and not latest_price.is_stale
     day_return = latest_price.day_return if latest_price and is_quoted else None
+    # Without a quote, a change of zero only means that the last price was carried forward.
+    is_day_change_known = is_quoted or day_change != 0
     return Position(
         symbol=holding.symbol,
         name=instrument.short_name if instrument else holding.name,
         asset_type=instrument.asset_type if instrument else holding.asset_type,
-        sector=(instrument and instrument.sector) or holding.sector,
+        sector=instrument.sector if instrument and instrument.sector else holding.sector,
         quantity=sum((part.holding.quantity for part in parts), Decimal(0)),
         multiplier=holding.multiplier,
         price=price,
@@ -64,7 +66,7 @@ def build_position(
         cost_basis=cost_basis,
         gain=gain,
         gain_return=float(gain / abs(cost_basis)) if gain is not None and cost_basis else None,
-        day_change=day_change if is_quoted else day_change or None,
+        day_change=day_change if is_day_change_known else None,
         day_return=None if day_return is None else float(day_return),
     )
 
@@ -92,8 +94,11 @@ def sum_by_symbol(
 
 
 def _find_broker_price(parts: Sequence[ValuedHolding]) -> tuple[Decimal | None, str]:
-    prices = [(part.state.today.close.prices.get(part.holding.symbol), part.state.account.currency) for part in parts]
-    return next((price for price in prices if price[0]), prices[0])
+    """Return the first price that an account has, with that account's currency."""
+    for part in parts:
+        if price := part.state.today.close.prices.get(part.holding.symbol):
+            return price, part.state.account.currency
+    return None, parts[0].state.account.currency
 
 
 def _sum_if_all_known(amounts: Iterable[Decimal | None]) -> Decimal | None:

@@ -106,14 +106,14 @@ def _find_valid_checkpoint(
 ) -> AccountClose | None:
     """Return None where the days before the first sync must be rebuilt."""
     changed_date = history.recalculate_from or date.max
-    has_new_closes = get_daily_closes(history.symbols_without_closes, history.start_date)
-    if changed_date <= first_report_date or has_new_closes:
+    if history.start_date is None or changed_date <= first_report_date:
         return None
-    last_valid_day = min(
-        changed_date, (history.calculated_on or market.current_day) - RECALCULATION_WINDOW
-    ) - timedelta(days=1)
-    checkpoint = load_checkpoints({history.account_id: last_valid_day}).get(history.account_id)
-    return checkpoint if history.start_date else None
+    has_new_closes = bool(get_daily_closes(history.symbols_without_closes, history.start_date))
+    if has_new_closes:
+        return None
+    window_start = (history.calculated_on or market.current_day) - RECALCULATION_WINDOW
+    last_valid_day = min(changed_date, window_start) - timedelta(days=1)
+    return load_checkpoints({history.account_id: last_valid_day}).get(history.account_id)
 
 
 def _resume_history(account: Account, checkpoint: AccountClose, market: MarketContext) -> _Recalculation:

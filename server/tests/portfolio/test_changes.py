@@ -132,6 +132,16 @@ def test_week_lists_a_limit_that_was_newly_crossed(week):
     assert select_changes(week, "limit_crossed", "symbol", "limit") == [("AAA", "0.2")]
 
 
+def test_week_lists_a_sector_limit_that_was_newly_crossed(link_portfolio, get_portfolio):
+    closes = {symbol: [10, 11] for symbol in ("AAA", "BBB", "CCC")}
+    instruments = {symbol: {"sector": "Energy"} for symbol in closes}
+    link_portfolio(closes, build_account(dict.fromkeys(closes, 10), cash=450), instruments=instruments)
+
+    changes = select_changes(get_portfolio("/week"), "limit_crossed", "symbol", "name", "opening_weight")
+
+    assert changes == [(None, "Energy", "0.4")]
+
+
 def test_week_leaves_out_a_limit_that_was_already_crossed(link_portfolio, get_portfolio):
     link_portfolio({"AAA": [10, 11]}, build_account({"AAA": 10}), instruments={"AAA": {"sector": "Energy"}})
 

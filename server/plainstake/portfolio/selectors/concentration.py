@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import replace
 
 from plainstake.analytics.look_through import (
@@ -7,7 +8,8 @@ from plainstake.analytics.look_through import (
     LookThrough,
     calculate_look_through,
 )
-from plainstake.market_data.selectors import get_fund_constituents, get_instruments
+from plainstake.market_data.interface import FundConstituents
+from plainstake.market_data.selectors import InstrumentSummary, get_fund_constituents, get_instruments
 from plainstake.market_data.symbols import normalize_symbol
 from plainstake.portfolio.positions import list_position_weights
 from plainstake.portfolio.results.concentration import ConcentrationDetail
@@ -35,18 +37,7 @@ def get_look_through(snapshot: Snapshot) -> LookThrough:
     positions = list_position_weights(snapshot.portfolio.holdings)
     funds = get_fund_constituents([position.symbol for position in positions if position.is_fund])
     instruments = get_instruments({symbol for fund in funds.values() for symbol in fund.weights})
-    compositions = {
-        fund_symbol: FundComposition(
-            as_of=fund.as_of_date,
-            constituents=[
-                ConstituentWeight(symbol, instrument.short_name, instrument.sector, weight)
-                if (instrument := instruments.get(symbol))
-                else ConstituentWeight(symbol, symbol, None, weight)
-                for symbol, weight in fund.weights.items()
-            ],
-        )
-        for fund_symbol, fund in funds.items()
-    }
+    compositions = {symbol: _build_composition(fund, instruments) for symbol, fund in funds.items()}
     return calculate_look_through(positions, snapshot.portfolio.cash, compositions)
 
 
@@ -54,3 +45,13 @@ def get_company_exposure(snapshot: Snapshot, symbol: str) -> CompanyExposure | N
     """Return None where symbol is held neither directly nor through a fund."""
     symbol = normalize_symbol(symbol)
     return next((company for company in get_look_through(snapshot).companies if company.symbol == symbol), None)
+
+
+def _build_composition(fund: FundConstituents, instruments: Mapping[str, InstrumentSummary]) -> FundComposition:
+    constituents = []
+    for symbol, weight in fund.weights.items():
+        if instrument := instruments.get(symbol):
+            constituents.append(ConstituentWeight(symbol, instrument.short_name, instrument.sector, weight))
+        else:
+            constituents.append(ConstituentWeight(symbol, symbol, None, weight))
+    return FundComposition(fund.as_of_date, constituents)

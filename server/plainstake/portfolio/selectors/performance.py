@@ -28,7 +28,7 @@ from plainstake.portfolio.results.performance import (
 from plainstake.portfolio.selectors.period_series import PeriodSeries, load_period_series
 from plainstake.portfolio.snapshot import Snapshot
 
-# More than a phone can draw apart, and more than the trading days of a year.
+# Above the trading days of a year, so that only longer charts are downsampled.
 MAX_POINT_COUNT = 300
 
 

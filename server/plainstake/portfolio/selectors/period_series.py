@@ -18,8 +18,10 @@ from plainstake.portfolio.snapshot import Snapshot
 
 # The columns of Valuation, in the order of the fields of ValuationSeries.
 SERIES_COLUMNS = ("value", "flow", "gross_income", "usd_rate")
+ONE_DAY = timedelta(days=1)
 
 ValuationRow = tuple[float, ...]
+EMPTY_ROW: ValuationRow = (0, 0, 0, 1)
 
 
 @dataclass(frozen=True)
@@ -36,7 +38,7 @@ class PeriodSeries:
 def load_period_series(snapshot: Snapshot, period: Period | DateRange) -> PeriodSeries:
     market = snapshot.market
     if isinstance(period, DateRange):
-        calendar_start = period.first_date - timedelta(days=1) if period.first_date > date.min else date.min
+        calendar_start = max(period.first_date, date.min + ONE_DAY) - ONE_DAY
         calendar_end = period.last_date or market.current_day
     else:
         calendar_start, calendar_end = get_calendar_start(period, market.current_day), market.current_day
@@ -91,4 +93,5 @@ def _build_series(state: AccountState, stored_rows: dict[date, ValuationRow], da
             # The provider added this trading day after the valuations were stored.
             value, _, _, usd_rate = rows[-1]
             rows.append((value, 0, 0, usd_rate))
-    return ValuationSeries(*zip(*rows or [(0, 0, 0, 1)], strict=True))
+    values, flows, gross_income, usd_rates = zip(*(rows or [EMPTY_ROW]), strict=True)
+    return ValuationSeries(values, flows, gross_income, usd_rates)

@@ -1,15 +1,16 @@
+from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
 
-from plainstake.analytics.concentration import PositionWeight, calculate_concentration, calculate_weight
+from plainstake.analytics.concentration import calculate_weight
 from plainstake.analytics.periods import Period
 from plainstake.analytics.valuation import ZERO
 from plainstake.brokers.interface import ActivityType
-from plainstake.market_data.selectors import InstrumentSummary, get_earnings_dates, get_instruments
+from plainstake.market_data.selectors import get_earnings_dates, get_instruments
 from plainstake.portfolio.results.changes import WeekChange, WeekChangeKind, WeekSummary
-from plainstake.portfolio.results.overview import FUND_TYPES, Position
+from plainstake.portfolio.results.overview import FUND_TYPES
 from plainstake.portfolio.results.performance import PerformanceDetail
 from plainstake.portfolio.selectors.activities import list_activities
 from plainstake.portfolio.selectors.performance import (
@@ -38,9 +39,10 @@ CHANGE_KIND_BY_ACTIVITY_TYPE: dict[ActivityType, WeekChangeKind] = {
 
 @dataclass(frozen=True)
 class _Weights:
-    """By symbol, for the positions held at that end of the week."""
+    """opening and closing are by symbol, for the positions held at that end of the week."""
 
     opening: Mapping[str, Decimal]
+    opening_by_sector: Mapping[str, Decimal]
     closing: Mapping[str, Decimal]
 
     def get_change_size(self, symbol: str) -> Decimal:
@@ -55,12 +57,13 @@ def get_week_summary(snapshot: Snapshot) -> WeekSummary:
     opening_values = sum_symbol_amounts(snapshot, accounts, lambda account: account.opening.values)
     opening_total = sum_amounts(snapshot, accounts, lambda account: account.opening.value)
     weights = _Weights(
-        opening={symbol: calculate_weight(value, opening_total) or ZERO for symbol, value in opening_values.items()},
+        opening=_calculate_weights(opening_values, opening_total),
+        opening_by_sector=_calculate_opening_sector_weights(snapshot, opening_values, opening_total),
         closing={item.symbol: item.weight or ZERO for item in snapshot.portfolio.holdings if item.value is not None},
     )
     groups = [
         _list_price_moves(detail, weights),
-        _list_crossed_limits(snapshot, opening_values, opening_total - sum(opening_values.values()), weights),
+        _list_crossed_limits(snapshot, weights),
         _list_opened_and_closed(snapshot, weights),
         _list_activity_changes(snapshot, detail),
         _list_earnings(snapshot),
@@ -91,33 +94,39 @@ def _list_price_moves(detail: PerformanceDetail, weights: _Weights) -> list[Week
     ]
 
 
-def _list_crossed_limits(
-    snapshot: Snapshot, opening_values: Mapping[str, Decimal], opening_cash: Decimal, weights: _Weights
-) -> list[WeekChange]:
+def _calculate_opening_sector_weights(
+    snapshot: Snapshot, opening_values: Mapping[str, Decimal], opening_total: Decimal
+) -> dict[str, Decimal]:
     # Today's classification takes precedence, so that both ends of the week group a position alike.
-    classifications: dict[str, InstrumentSummary | Position] = {
-        **get_instruments(opening_values.keys() - weights.closing.keys()),
-        **{position.symbol: position for position in snapshot.portfolio.holdings},
-    }
-    opening_positions = [
-        PositionWeight(symbol, symbol, item.asset_type in FUND_TYPES, item.sector, value, weights.opening[symbol])
-        if (item := classifications.get(symbol))
-        else PositionWeight(symbol, symbol, False, None, value, weights.opening[symbol])
-        for symbol, value in opening_values.items()
-    ]
-    opening_slices = calculate_concentration(opening_positions, opening_cash).slices
-    opening_sector_weights = {item.sector: item.weight for item in opening_slices}
+    positions = {position.symbol: position for position in snapshot.portfolio.holdings}
+    classifications = get_instruments(opening_values.keys() - positions.keys()) | positions
+    sector_values: dict[str, Decimal] = defaultdict(Decimal)
+    for symbol, value in opening_values.items():
+        item = classifications.get(symbol)
+        if item and item.sector and item.asset_type not in FUND_TYPES:
+            sector_values[item.sector] += value
+    return _calculate_weights(sector_values, opening_total)
 
+
+def _calculate_weights(values: Mapping[str, Decimal], total_value: Decimal) -> dict[str, Decimal]:
+    return {key: calculate_weight(value, total_value) or ZERO for key, value in values.items()}
+
+
+def _list_crossed_limits(snapshot: Snapshot, weights: _Weights) -> list[WeekChange]:
     changes = []
     for warning in snapshot.portfolio.concentration.warnings:
-        symbol = warning.name if warning.kind == "position" else None
-        opening_weight = weights.opening.get(symbol, ZERO) if symbol else opening_sector_weights.get(warning.name, ZERO)
+        if warning.kind == "position":
+            symbol, name = warning.name, snapshot.get_names([warning.name])[warning.name]
+            opening_weight = weights.opening.get(warning.name, ZERO)
+        else:
+            symbol, name = None, warning.name
+            opening_weight = weights.opening_by_sector.get(warning.name, ZERO)
         if opening_weight <= warning.limit:
             changes.append(
                 WeekChange(
                     "limit_crossed",
                     symbol,
-                    snapshot.get_names([symbol])[symbol] if symbol else warning.name,
+                    name,
                     opening_weight=opening_weight,
                     closing_weight=warning.weight,
                     limit=warning.limit,
@@ -156,7 +165,7 @@ def _describe_weights(
 
 
 def _list_activity_changes(snapshot: Snapshot, detail: PerformanceDetail) -> list[WeekChange]:
-    first_date = detail.performance.start_date + timedelta(days=1)
+    first_date, last_date = detail.performance.start_date + timedelta(days=1), detail.performance.end_date
     return [
         WeekChange(
             kind=CHANGE_KIND_BY_ACTIVITY_TYPE[activity.type],
@@ -167,8 +176,7 @@ def _list_activity_changes(snapshot: Snapshot, detail: PerformanceDetail) -> lis
             amount=activity.amount,
             quantity=activity.quantity,
         )
-        for activity in list_activities(snapshot, first_date, detail.performance.end_date)
-        if activity.type in CHANGE_KIND_BY_ACTIVITY_TYPE
+        for activity in list_activities(snapshot, first_date, last_date, types=list(CHANGE_KIND_BY_ACTIVITY_TYPE))
     ]
 
 
