@@ -41,9 +41,8 @@ def get_goal(*, user: User, goal_id: UUID) -> Goal:
 
 def list_goal_progress(user: User) -> list[GoalProgress]:
     goals = list(user.goals.prefetch_related("accounts").order_by("created_at"))
-    values_by_currency = {
-        currency: get_account_values(user, currency) for currency in {goal.currency for goal in goals}
-    }
+    currencies = {goal.currency for goal in goals}
+    values_by_currency = {currency: get_account_values(user, currency) for currency in currencies}
     today = user.get_local_date()
     return [_build_goal_progress(goal, goals, values_by_currency[goal.currency], today) for goal in goals]
 

@@ -7,7 +7,7 @@ from datetime import date, datetime, timedelta
 from decimal import Decimal
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from plainstake.brokers.interface import BrokerAccount, BrokerHolding
 from plainstake.brokers.models import Account, BrokerConnection, ConnectionStatus, Holding
@@ -17,7 +17,7 @@ from plainstake.market_data.symbols import MAX_SYMBOL_LENGTH, normalize_symbol
 from plainstake.portfolio.services import record_balances, set_history_progress
 from plainstake.sync.models import AccountSyncState
 
-# For this long, an account or its whole list of holdings that disappears counts as the provider's fault.
+# For this long, an account or its whole list of holdings that disappears is treated as a provider error.
 ABSENCE_GRACE_PERIOD = timedelta(days=4)
 HOLDINGS_STORED_PROGRESS = 0.1
 
@@ -41,31 +41,33 @@ class ConnectionReading:
 def store_reading(connection: BrokerConnection, reading: ConnectionReading) -> list[tuple[Account, BrokerAccount]]:
     """Return the accounts that were updated. What the reading lacks keeps its data, and sets has_sync_failed."""
     stored_accounts = []
-    listed_ids = set()
-    is_partial = has_unmatched_account = False
+    listed_account_ids = set()
+    is_partial = False
+    has_unidentified_account = False
     for account_reading in reading.accounts:
         account = _find_account(connection, account_reading.account)
-        has_unmatched_account |= account is None and not account_reading.account.institution_account_id
+        if account is None and not account_reading.account.institution_account_id:
+            has_unidentified_account = True
         if account and _belongs_to_newer_connection(account, connection):
             continue
-        if account and _has_lost_holdings(account, account_reading) and _is_within_grace_period(account, reading):
+        if account and _are_holdings_missing(account, account_reading) and _is_within_grace_period(account, reading):
             _link_account(account, connection, account_reading.account.id)
             is_partial = True
         else:
             account = _store_account(account, connection, account_reading, reading)
             stored_accounts.append((account, account_reading.account))
-        listed_ids.add(account.id)
+        listed_account_ids.add(account.id)
 
-    is_open = ~Q(cash_balance=0) | Q(holdings__isnull=False)
-    for account in connection.accounts.filter(is_open).exclude(id__in=listed_ids).distinct():
+    for account in _filter_open_accounts(connection).exclude(id__in=listed_account_ids):
         # Where ids changed and nothing identifies the account, it is back under a new id and must not count twice.
-        if _is_within_grace_period(account, reading) and not has_unmatched_account:
+        if _is_within_grace_period(account, reading) and not has_unidentified_account:
             is_partial = True
         else:
             _close_account(account, reading.trading_day)
 
     connection.has_sync_failed = is_partial
-    connection.last_sync_at = reading.read_at if stored_accounts or not is_partial else connection.last_sync_at
+    if stored_accounts or not is_partial:
+        connection.last_sync_at = reading.read_at
     connection.save(update_fields=["has_sync_failed", "last_sync_at"])
     return stored_accounts
 
@@ -83,13 +85,17 @@ def _find_account(connection: BrokerConnection, broker_account: BrokerAccount) -
     return accounts.filter(is_same_account).select_related("connection").order_by("created_at").first()
 
 
+def _filter_open_accounts(connection: BrokerConnection) -> QuerySet[Account]:
+    return connection.accounts.filter(~Q(cash_balance=0) | Q(holdings__isnull=False)).distinct()
+
+
 def _belongs_to_newer_connection(account: Account, connection: BrokerConnection) -> bool:
     return (
         account.connection.created_at > connection.created_at and account.connection.status == ConnectionStatus.ACTIVE
     )
 
 
-def _has_lost_holdings(account: Account, account_reading: AccountReading) -> bool:
+def _are_holdings_missing(account: Account, account_reading: AccountReading) -> bool:
     """Selling everything would have changed the cash."""
     is_cash_unchanged = account_reading.account.cash_balance == account.cash_balance
     return not account_reading.holdings and is_cash_unchanged and account.holdings.exists()

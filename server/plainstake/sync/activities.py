@@ -66,7 +66,7 @@ def _store_activities(
         elif row.date >= start_date:
             new_rows.append(row)
 
-    # Only a non-empty answer shows that the broker withdrew an activity, and only within the range it still offers.
+    # Only a non-empty response shows that the broker withdrew an activity, and only within the range it still offers.
     first_offered_date = min((activity.date for activity in broker_activities), default=date.max)
     if complete_after and broker_activities:
         first_offered_date = complete_after + timedelta(days=1)

@@ -12,7 +12,7 @@ def lock_user_sync(user_id: UUID) -> Iterator[None]:
     """Serialize a user's syncs, so that an older read never overwrites a newer one.
 
     The lock is per user because relinking moves accounts between connections. It belongs to the database session:
-    no transaction stays open while the broker answers, and a worker that dies releases it.
+    no transaction stays open during a broker call, and a worker that dies releases it.
     """
     lock_key = int.from_bytes(user_id.bytes[:8], signed=True)
     with acquire_provider_slot(), connection.cursor() as cursor:

@@ -36,7 +36,7 @@ MARKET_DATA_STORED_PROGRESS = 0.7
 
 
 def sync_holdings(connection_id: UUID) -> None:
-    """Store accounts and holdings only, which takes a moment where the history can take much longer."""
+    """Store accounts and holdings only, without the slower activities and history."""
     with _lock_active_connection(connection_id) as connection:
         if connection:
             with _record_broker_failure(connection):
@@ -48,25 +48,19 @@ def sync_connection(connection_id: UUID) -> None:
     with _lock_active_connection(connection_id) as connection:
         if connection is None:
             return
-        updated_ids = []
+        updated_account_ids = []
         is_read_complete = False
         with _record_broker_failure(connection):
             reading = _read_connection(connection)
             stored_accounts = store_reading(connection, reading)
-            updated_ids = [account.id for account, _ in stored_accounts]
+            updated_account_ids = [account.id for account, _ in stored_accounts]
             token = get_connection_token(connection)
             for account, broker_account in stored_accounts:
                 sync_activities(token, account, broker_account, reading.trading_day)
                 set_history_progress(account, ACTIVITIES_STORED_PROGRESS)
             is_read_complete = True
 
-        # A first sync ends even after a failure, with a history that starts today until activities arrive.
-        needs_update = Q(id__in=updated_ids) | Q(history__progress__isnull=False)
-        for account in connection.accounts.filter(needs_update).select_related("sync_state"):
-            ensure_market_data(_list_symbols(account))
-            set_history_progress(account, MARKET_DATA_STORED_PROGRESS)
-            record_balances(account, account.sync_state.balances_date)
-            update_history(account)
+        _update_histories(connection, updated_account_ids)
 
         # Last, so that the scheduler repeats a sync whose worker died.
         if is_read_complete:
@@ -126,6 +120,16 @@ def _read_connection(connection: BrokerConnection) -> ConnectionReading:
     return ConnectionReading(read_at, get_market_status().trading_day, accounts)
 
 
+def _update_histories(connection: BrokerConnection, updated_account_ids: list[UUID]) -> None:
+    # A first sync ends even after a failure, with a history that starts today until activities arrive.
+    needs_update = Q(id__in=updated_account_ids) | Q(history__progress__isnull=False)
+    for account in connection.accounts.filter(needs_update).select_related("sync_state"):
+        ensure_market_data(_list_symbols(account))
+        set_history_progress(account, MARKET_DATA_STORED_PROGRESS)
+        record_balances(account, account.sync_state.balances_date)
+        update_history(account)
+
+
 def _ensure_quotes(symbols: set[str]) -> None:
     # Without symbols, this loads only the market status, rates and catalog, and only on a new installation.
     ensure_market_data([])
@@ -142,4 +146,5 @@ def _schedule_next_sync(connection: BrokerConnection) -> None:
 
 def _list_symbols(account: Account) -> set[str]:
     held_symbols = account.holdings.values_list("symbol", flat=True)
-    return set(held_symbols.union(account.activities.exclude(quantity=0).values_list("symbol", flat=True)))
+    traded_symbols = account.activities.exclude(quantity=0).values_list("symbol", flat=True)
+    return set(held_symbols.union(traded_symbols))

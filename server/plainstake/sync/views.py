@@ -21,7 +21,7 @@ class BrokerLoginCompletionView(APIView):
     def post(self, request: Request) -> Response:
         user = get_request_user(request)
         connection = link_connection(user=user, **validate_input(CompleteBrokerLoginSerializer, request.data))
-        linked_connection = next(item for item in list_connections(user) if item.id == connection.id)
+        linked_connection = next(listed for listed in list_connections(user) if listed.id == connection.id)
         return Response(LinkedConnectionSerializer(linked_connection).data)
 
 

@@ -11,6 +11,7 @@ from plainstake.brokers.models import Account
 from plainstake.portfolio.models import Valuation
 from plainstake.sync.services import sync_connection
 from tests.portfolio.scenarios import DAYS, build_account, build_activity, select_fields
+from tests.responses import get_error
 
 CLOSES = {"AAA": [100, 105, 110]}
 ACCOUNT = build_account({"AAA": 10}, institution_account_id="A-1")
@@ -59,7 +60,7 @@ def test_queued_task_completes_the_history(
 def test_callback_url_without_a_known_state_is_refused(api_client):
     response = api_client.post("/broker-logins/complete", {"callback_url": "plainstake://broker-login?state=x"})
 
-    assert response.json()["errors"][0]["code"] == "login_expired"
+    assert get_error(response) == (400, "login_expired")
 
 
 def test_account_linked_twice_counts_once(link_portfolio, link_broker, user, get_portfolio):

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from itertools import count
 from unittest.mock import Mock
 
 import pytest
@@ -28,17 +29,18 @@ def connection(link_portfolio):
 
 @pytest.fixture
 def fail_gateway(monkeypatch):
-    """Make a method of the gateway raise error, after it has answered success_count times."""
+    """Make a method of the gateway raise error after success_count successful calls."""
 
-    def _fail_gateway(method_name, error=None, success_count=0):
-        answers = iter([getattr(FakeBrokerGateway, method_name)] * success_count)
+    def _fail_gateway(method_name, error=BrokerUnavailableError, success_count=0):
+        original_method = getattr(FakeBrokerGateway, method_name)
+        call_indexes = count()
 
-        def answer(*arguments):
-            if method := next(answers, None):
-                return method(*arguments)
-            raise error or BrokerUnavailableError
+        def call_method(*arguments):
+            if next(call_indexes) < success_count:
+                return original_method(*arguments)
+            raise error
 
-        monkeypatch.setattr(FakeBrokerGateway, method_name, answer)
+        monkeypatch.setattr(FakeBrokerGateway, method_name, call_method)
 
     return _fail_gateway
 
@@ -122,7 +124,7 @@ def test_market_data_outage_does_not_fail_the_sync(connection, update_providers,
 
 
 @pytest.mark.parametrize("accounts", [[INDIVIDUAL], [INDIVIDUAL, IRA | {"holdings": []}]], ids=["account", "holdings"])
-class TestPartialAnswer:
+class TestPartialResponse:
     def test_missing_data_is_kept_at_first(self, connection, sync_portfolio, get_portfolio, accounts):
         sync_portfolio(CLOSES, *accounts)
 
