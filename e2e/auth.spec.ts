@@ -1,5 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { API_URL } from './environment';
 import { expect, test } from './fixtures';
+
+async function expireAccessToken(page: Page) {
+  await page.evaluate(() => {
+    const session = JSON.parse(localStorage.getItem('session') ?? '');
+    localStorage.setItem('session', JSON.stringify({ ...session, access: 'expired' }));
+  });
+}
 
 test('a new user signs in by code and must accept the disclaimer before the app continues @acceptance', async ({
   app,
@@ -32,8 +41,8 @@ test('a wrong code is refused and the right one still works', async ({ app, page
 for (const provider of ['Apple', 'Google']) {
   test(`${provider} sign-in leads through the disclaimer to Connect Broker`, async ({ app, page }) => {
     await app.open();
-    await app.tap(provider);
-    await app.tap('Continue');
+    await app.tap(`Continue with ${provider}`);
+    await app.tap(/^Continue$/);
     await app.tap('I understand and accept');
 
     await expect(page.getByRole('heading', { name: 'Supported brokers' })).toBeVisible();
@@ -57,14 +66,20 @@ test('one tap signs in to the sample portfolio', async ({ app, page }) => {
 
 test('an invalid access token is refreshed without a new sign-in', async ({ app, page }) => {
   await app.signIn();
-  await page.evaluate(() => {
-    const session = JSON.parse(localStorage.getItem('session') ?? '');
-    localStorage.setItem('session', JSON.stringify({ ...session, access: 'expired' }));
-  });
+  await expireAccessToken(page);
   await app.open('/settings');
   await app.tap('Display currency');
 
   await expect(page.getByRole('radio', { name: /Euro/ })).toBeVisible();
+});
+
+test('a refresh whose response is lost does not sign the user out', async ({ app, page }) => {
+  await app.signIn();
+  await page.route(`${API_URL}/auth/refresh`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await expireAccessToken(page);
+  await app.reloadWithoutCache('/settings');
+
+  await expect(page.getByRole('button', { name: /Alder Securities/ })).toBeVisible();
 });
 
 test('an unreachable server leads to Welcome, where a retry needs no code', async ({ app, page }) => {

@@ -3,7 +3,7 @@ import { expect, test } from '../fixtures';
 
 test('sign-in', async ({ app, page, capture }) => {
   await app.open();
-  await expect(page.getByRole('button', { name: 'Apple' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue with Apple' })).toBeVisible();
   await capture('welcome');
 
   await page.getByLabel('Your e-mail').fill('ada@example');
@@ -30,6 +30,7 @@ test('sign-in', async ({ app, page, capture }) => {
 test('small phone', async ({ app, page, capture }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await app.open();
+  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
   await capture('welcome-small');
   await app.requestCode('a.very.long.address.for.a.small.phone@subdomain.example.com');
   await capture('code-small');

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import { useDeviceServices } from '@/hooks/useDeviceServices';
@@ -10,14 +10,17 @@ import { useSession } from './session';
 
 const SIGN_IN_OPERATIONS = { apple: signInWithApple, google: signInWithGoogle };
 
-export function useRequestSignInCodeMutation() {
+export function useRequestSignInCodeMutation(): UseMutationResult<unknown, Error, string> {
   return useMutation({ mutationFn: (email: string) => requestSignInCode({ body: { email } }) });
 }
 
-export function useCodeSignInMutation(email: string) {
+export function useCodeSignInMutation(email: string): UseMutationResult<void, Error, string> {
   const session = useSession();
   return useMutation({
-    mutationFn: async (code: string) => session.start((await verifySignInCode({ body: { email, code } })).data),
+    async mutationFn(code: string) {
+      const { data: tokens } = await verifySignInCode({ body: { email, code } });
+      await session.start(tokens);
+    },
   });
 }
 
@@ -28,7 +31,7 @@ export function useEnabledIdentityProviders(): IdentityProviderName[] {
   return (['apple', 'google'] as const).filter((name) => identityProviders[name] && config?.[`is_${name}_enabled`]);
 }
 
-export function useProviderSignInMutation() {
+export function useProviderSignInMutation(): UseMutationResult<void, Error, IdentityProviderName> {
   const { identityProviders } = useDeviceServices();
   const session = useSession();
   return useMutation({
@@ -45,7 +48,7 @@ export function useProviderSignInMutation() {
   });
 }
 
-export function useReconnectMutation() {
+export function useReconnectMutation(): UseMutationResult<void, Error, void> {
   const session = useSession();
   return useMutation({ mutationFn: () => session.reconnect() });
 }

@@ -9,14 +9,14 @@ export const auth = {
     },
     emailLabel: 'Your e-mail',
     sendCode: 'Send me a code',
-    otherMethods: 'or continue with',
-    providers: { apple: 'Apple', google: 'Google' },
+    otherMethods: 'or',
+    providers: { apple: 'Continue with Apple', google: 'Continue with Google' },
     legal: 'Plainstake is not an adviser, broker-dealer or bank. Its answers are information, not personal advice.',
     offline: 'Connect to the internet to sign in.',
     expired: 'Your session has ended. Sign in again to continue.',
     deleted: 'Your account and all its data have been deleted.',
     unreachableTitle: 'We can’t reach Plainstake',
-    unreachable: 'You’re still signed in, so you won’t need a new code.',
+    unreachable: 'You’re still signed in. No new code is needed.',
     stillUnreachable: 'Still no answer. Please try again in a moment.',
   },
   email: {
@@ -45,7 +45,7 @@ export const auth = {
       },
       information: {
         title: 'Answers are information',
-        text: 'They are made by software, including AI, and can be wrong. They are not personal advice.',
+        text: 'Software, including AI, writes them. They can be wrong and aren’t personal advice.',
       },
       custody: {
         title: 'Your money stays at your broker',
@@ -63,7 +63,7 @@ export const auth = {
   accountLoadFailed: 'We couldn’t load your account.',
   update: {
     title: 'Time to update',
-    message: 'This version of Plainstake is no longer supported. Update the app to carry on. Your data is safe.',
+    message: 'This version of Plainstake is no longer supported. Update it to carry on.',
     action: 'Update Plainstake',
   },
   crash: {

@@ -43,7 +43,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     >
       {isFocused && <StatusBar style="light" />}
       <WelcomeHero />
-      <View className="gap-3 px-5 pb-4 pt-6">
+      <View className="gap-2.5 px-5 pb-3 pt-5">
         <SessionNotice />
         {isUnreachable ? (
           <Button variant="plain" label={t('signOut')} onPress={() => session.signOut()} />
@@ -60,7 +60,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             <ProviderButtons />
           </>
         )}
-        <Text variant="caption" className="px-4 pt-1 text-center">
+        <Text variant="caption" className="px-2 pt-1 text-center">
           {t('welcome.legal')}
         </Text>
       </View>

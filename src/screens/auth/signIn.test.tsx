@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
 
 import { pressButton } from '@test/actions';
-import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
+import { replyNever, replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import { buildAppConfig, buildCurrentUser } from '@test/factories/auth';
 import { renderApp, setOnline } from '@test/render';
 import { createFakeServices } from '@test/services';
@@ -64,6 +64,17 @@ describe('Welcome', () => {
     expect(screen.getByDisplayValue('ada@example.com')).toBeOnTheScreen();
   });
 
+  it('requests one code when the return key is pressed twice', async () => {
+    const requestCode = stubApi('POST /auth/code', replyNever);
+    await renderSignedOut();
+    submitEmail('ada@example.com');
+    await waitFor(() => expect(requestCode).toHaveBeenCalled());
+
+    await act(async () => fireEvent(screen.getByLabelText('Your e-mail'), 'submitEditing'));
+
+    expect(requestCode).toHaveBeenCalledTimes(1);
+  });
+
   it('disables sign-in while offline', async () => {
     await renderSignedOut();
     setOnline(false);
@@ -84,6 +95,16 @@ describe('code entry', () => {
       expect(verifyCode.mock.lastCall?.[0].body).toEqual({ email: 'ada@example.com', code: '123456' });
     },
   );
+
+  it('replaces partly typed digits with a pasted code', async () => {
+    const verifyCode = stubApi('POST /auth/verify', replyWithError(400, 'code_expired'));
+    const { codeInput } = await openCodeEntry();
+    fireEvent.changeText(codeInput, '48');
+    fireEvent.changeText(codeInput, '48123456');
+    await screen.findByText(/That code has expired/);
+
+    expect(verifyCode.mock.lastCall?.[0].body.code).toBe('123456');
+  });
 
   it('clears an incorrect code', async () => {
     stubApi('POST /auth/verify', replyWithError(400, 'code_incorrect'));
@@ -126,7 +147,7 @@ describe('Apple and Google', () => {
   it('gives the provider the hash of the nonce that it sends to the server', async () => {
     const signIn = stubApi('POST /auth/apple', TOKENS);
     const { services, getCurrentRoute } = await renderSignedOut();
-    await pressButton('Apple');
+    await pressButton('Continue with Apple');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
 
     const body = signIn.mock.lastCall?.[0].body;
@@ -137,7 +158,7 @@ describe('Apple and Google', () => {
   it("sends Apple's ID token and authorization code to the server", async () => {
     const signIn = stubApi('POST /auth/apple', TOKENS);
     const { getCurrentRoute } = await renderSignedOut();
-    await pressButton('Apple');
+    await pressButton('Continue with Apple');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Portfolio'));
 
     expect(signIn.mock.lastCall?.[0].body).toMatchObject({
@@ -149,7 +170,7 @@ describe('Apple and Google', () => {
   it('explains a rejected token', async () => {
     stubApi('POST /auth/google', replyWithError(400, 'identity_token_invalid'));
     await renderSignedOut();
-    await pressButton('Google');
+    await pressButton('Continue with Google');
 
     expect(await screen.findByText(/We couldn’t confirm that sign-in/)).toBeOnTheScreen();
   });
@@ -158,8 +179,8 @@ describe('Apple and Google', () => {
     stubApi('GET /config', buildAppConfig({ is_apple_enabled: false }));
     await renderSignedOut();
 
-    expect(await screen.findByRole('button', { name: 'Google' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Apple' })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Continue with Google' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
   });
 
   it('hides a provider that the build has no client id for', async () => {
@@ -167,7 +188,7 @@ describe('Apple and Google', () => {
     services.identityProviders.google = undefined;
     await renderSignedOut(services);
 
-    expect(await screen.findByRole('button', { name: 'Apple' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Google' })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Continue with Google' })).toBeNull();
   });
 });

@@ -74,7 +74,7 @@ export class Session {
     if (this.storedSession) this.setState({ status: 'signedIn', isNewSignIn: true });
   }
 
-  /** Concurrent callers share one request, because a refresh token is valid once. A refusal ends the session. */
+  /** Concurrent callers share one request, because a second would invalidate its result. A refusal ends the session. */
   refreshAccessToken(): Promise<void> {
     this.pendingRefresh ??= this.rotateTokens().finally(() => (this.pendingRefresh = null));
     return this.pendingRefresh;
@@ -98,7 +98,7 @@ export class Session {
     this.storedSession = null;
     this.setState({ status: 'signedOut', reason });
     notifications.unregister().catch((error: Error) => this.reportUnexpectedError(error));
-    // Also stored after a refused refresh: the server's session outlives a refresh response that was lost.
+    // Also stored after a refused refresh, which ends the session for whoever rotated a stolen copy of the token.
     await Promise.all([
       tokenStorage.savePendingSignOut(refresh),
       tokenStorage.clearSession(),

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
+import { FieldError } from '@/components/base/FieldError';
 import { Text } from '@/components/base/Text';
 import { ScreenIntro } from '@/components/global/ScreenIntro';
 import { useToast } from '@/components/global/Toast';
 import { useCountdown } from '@/hooks/auth/countdown';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { getErrorCode, getErrorMessage, getErrorStatus } from '@/services/api/errors';
 
@@ -47,6 +49,7 @@ export function CodeForm({ email, onSubmit, onResend }: CodeFormProps): ReactEle
       showToast({ message: t('code.resent') });
     },
   });
+  useAnnouncement(submission.isPending ? t('code.checking') : undefined);
 
   function changeCode(newCode: string): void {
     if (submission.isPending || newCode === code) return;
@@ -67,16 +70,16 @@ export function CodeForm({ email, onSubmit, onResend }: CodeFormProps): ReactEle
         </Text>
       </ScreenIntro>
       <CodeInput label={t('code.label')} value={code} hasError={submission.isError} onChange={changeCode} />
-      <View aria-live="polite" className="min-h-5 flex-row items-center gap-2 px-1">
-        {submission.isPending && <ActivityIndicator color={colors.accent} />}
-        {submission.isError ? (
-          <Text variant="secondary" tone="loss" role="alert" className="flex-1">
-            {getErrorMessage(submission.error)}
+      {submission.isError ? (
+        <FieldError message={getErrorMessage(submission.error)} />
+      ) : (
+        <View className="min-h-5 flex-row items-center gap-2 px-1">
+          {submission.isPending && <ActivityIndicator color={colors.accent} />}
+          <Text variant="secondary" className="shrink">
+            {t(submission.isPending ? 'code.checking' : 'code.lifetime')}
           </Text>
-        ) : (
-          <Text variant="secondary">{t(submission.isPending ? 'code.checking' : 'code.lifetime')}</Text>
-        )}
-      </View>
+        </View>
+      )}
       {isRetryable && <Button label={t('common:actions.tryAgain')} onPress={() => submission.mutate(code)} />}
       {canResend ? (
         <Button variant="plain" label={t('code.resend')} isLoading={resending.isPending} onPress={resending.mutate} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { TextInput, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
@@ -7,9 +7,13 @@ import { Text } from '@/components/base/Text';
 
 export const CODE_LENGTH = 6;
 
-/** Extracts the code from typed or pasted text, such as "123 456" or a whole sentence of the e-mail. */
-export function extractCode(text: string): string {
-  return /\d{6}/.exec(text)?.[0] ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+const WHOLE_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
+
+/** Returns the code after an edit. A pasted code, also as "123 456" or within a sentence, replaces `previousCode`. */
+function extractCode(text: string, previousCode: string): string {
+  const insertedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+  const codeText = WHOLE_CODE_PATTERN.exec(insertedText)?.[0] ?? text;
+  return codeText.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
 interface CodeInputProps {
@@ -20,7 +24,7 @@ interface CodeInputProps {
 }
 
 /** Draws a box for each digit, under one transparent input that takes typing, pasting and autofill. */
-export function CodeInput({ label, value, hasError, onChange }: CodeInputProps) {
+export function CodeInput({ label, value, hasError, onChange }: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
@@ -50,7 +54,7 @@ export function CodeInput({ label, value, hasError, onChange }: CodeInputProps) 
         caretHidden
         selectionColor="transparent"
         value={value}
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={(text) => onChange(extractCode(text, value))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         className="absolute inset-0 text-transparent"

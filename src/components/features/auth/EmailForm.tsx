@@ -56,7 +56,7 @@ export function EmailForm({ submitLabel, onSubmit, defaultValue = '', ...fieldPr
             value={values.email}
             error={submitCount > 0 ? errors.email : undefined}
             onChangeText={handleChange('email')}
-            onSubmitEditing={submitForm}
+            onSubmitEditing={isOnline && !isSubmitting ? submitForm : undefined}
             {...fieldProps}
           />
           <Button label={submitLabel} isLoading={isSubmitting} disabled={!isOnline} onPress={submitForm} />

@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
+import { Divider } from '@/components/base/Divider';
 import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
 import { useEnabledIdentityProviders, useProviderSignInMutation } from '@/hooks/auth/signIn';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
+
+import { GoogleLogo } from './GoogleLogo';
+
+const PROVIDER_LOGOS = { apple: 'apple', google: <GoogleLogo /> } as const;
 
 export function ProviderButtons(): ReactElement | null {
   const { t } = useTranslation('auth');
@@ -19,23 +24,22 @@ export function ProviderButtons(): ReactElement | null {
 
   return (
     <>
-      <Text variant="secondary" className="text-center">
-        {t('welcome.otherMethods')}
-      </Text>
-      <View className="flex-row gap-3">
-        {providers.map((name) => (
-          <Button
-            key={name}
-            variant="outline"
-            className="flex-1"
-            icon={name}
-            label={t(`welcome.providers.${name}`)}
-            isLoading={signIn.isPending && signIn.variables === name}
-            disabled={!isOnline || (signIn.isPending && signIn.variables !== name)}
-            onPress={() => signIn.mutate(name)}
-          />
-        ))}
+      <View className="flex-row items-center gap-3">
+        <Divider className="flex-1" />
+        <Text variant="secondary">{t('welcome.otherMethods')}</Text>
+        <Divider className="flex-1" />
       </View>
+      {providers.map((name) => (
+        <Button
+          key={name}
+          variant="outline"
+          icon={PROVIDER_LOGOS[name]}
+          label={t(`welcome.providers.${name}`)}
+          isLoading={signIn.isPending && signIn.variables === name}
+          disabled={!isOnline || (signIn.isPending && signIn.variables !== name)}
+          onPress={() => signIn.mutate(name)}
+        />
+      ))}
       {signIn.isError && <Banner tone="error" message={getErrorMessage(signIn.error)} />}
     </>
   );
