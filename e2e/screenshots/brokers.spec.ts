@@ -31,6 +31,23 @@ test('linking', async ({ app, page, capture }) => {
   await capture('linked');
 });
 
+test('first sync at a slow broker', async ({ app, page, server, capture }) => {
+  await app.signIn({ brokerIds: [] });
+  await app.openScreen('BrokerLogin', { brokerId: 'alder', mode: 'read_only' });
+  await expect(app.getBrokerPageButton('Allow access')).toBeVisible();
+  await server.setFailures({ broker_delay: true });
+  await app.getBrokerPageButton('Allow access').click();
+  await expect(page.getByText('Reading your accounts')).toBeVisible();
+  await capture('login-completing');
+
+  await app.tap('See my portfolio');
+  await expect(page.getByText('Building your history')).toBeVisible();
+  await capture('first-sync');
+
+  await server.setFailures({ broker_delay: false });
+  await expect(page.getByText('Building your history')).toBeHidden();
+});
+
 test('loading and errors', async ({ app, page, capture }) => {
   await app.stubError('/brokers');
   await app.signIn({ brokerIds: [] });

@@ -1,12 +1,21 @@
-import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import {
   type Broker,
+  type HostedLogin,
+  type LinkedConnection,
+  type StartBrokerLoginRequest,
   completeBrokerLogin,
   listBrokersOptions,
-  startBrokerLoginMutation,
+  startBrokerLogin,
 } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
@@ -19,11 +28,11 @@ export function useBrokerName(brokerId: string | undefined): string {
   return useBrokersQuery().data?.find(({ id }) => id === brokerId)?.name ?? t('login.fallbackName');
 }
 
-export function useStartBrokerLoginMutation() {
-  return useMutation(startBrokerLoginMutation());
+export function useStartBrokerLoginMutation(): UseMutationResult<HostedLogin, Error, StartBrokerLoginRequest> {
+  return useMutation({ mutationFn: async (body) => (await startBrokerLogin({ body })).data });
 }
 
-export function useCompleteBrokerLoginMutation() {
+export function useCompleteBrokerLoginMutation(): UseMutationResult<LinkedConnection, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(callbackUrl: string) {

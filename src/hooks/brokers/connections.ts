@@ -1,4 +1,10 @@
-import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import {
@@ -30,7 +36,7 @@ export function useConnectionDependentsQuery(connectionId: string): UseQueryResu
   });
 }
 
-export function useRemoveConnectionMutation(connectionId: string) {
+export function useRemoveConnectionMutation(connectionId: string): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => removeConnection({ path: { connection_id: connectionId }, timeout: BROKER_REQUEST_TIMEOUT_MS }),

@@ -59,7 +59,7 @@ export function ConnectBrokerScreen({ navigation, route }: ScreenProps<'ConnectB
         <PointRow icon="shield-check" title={t('connect.assuranceTitle')} text={t('connect.assurance')} />
       </Section>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('connect.search')} />
-      <QueryState query={brokersQuery} skeleton={<SkeletonRows count={7} />}>
+      <QueryState query={brokersQuery} skeleton={<SkeletonRows count={7} />} errorMessage={t('connect.loadFailed')}>
         {(brokers) => (
           <BrokerList brokers={brokers} query={query} onClearQuery={() => setQuery('')} onSelect={selectBroker} />
         )}

@@ -9,19 +9,29 @@ import { Screen } from '@/components/global/Screen';
 import { ScreenIntro } from '@/components/global/ScreenIntro';
 import type { ScreenProps } from '@/navigation/types';
 
+// ConnectBroker and this screen.
+const LINKING_SCREEN_COUNT = 2;
+
 export function LinkedAccountsScreen({ navigation, route }: ScreenProps<'LinkedAccounts'>): ReactElement {
   const { t } = useTranslation('brokers');
-  const openPortfolio = () => navigation.popTo('Tabs', { screen: 'Portfolio' });
+  const entryRoute = navigation.getState().routes.at(-LINKING_SCREEN_COUNT - 1);
+  // A stack screen, such as a goal with unsaved input, is resumed rather than closed.
+  const hasScreenToResume = entryRoute !== undefined && entryRoute.name !== 'Tabs';
+
+  function finishLinking(): void {
+    if (hasScreenToResume) navigation.pop(LINKING_SCREEN_COUNT);
+    else navigation.popTo('Tabs', { screen: 'Portfolio' });
+  }
 
   const footer = (
     <>
-      <Button label={t('linked.viewPortfolio')} onPress={openPortfolio} />
+      <Button label={t(hasScreenToResume ? 'linked.resume' : 'linked.viewPortfolio')} onPress={finishLinking} />
       <Button variant="plain" label={t('linked.connectAnother')} onPress={() => navigation.popTo('ConnectBroker')} />
     </>
   );
 
   return (
-    <Screen variant="modal" title={t('linked.title')} footer={footer} onBack={openPortfolio}>
+    <Screen variant="modal" title={t('linked.title')} footer={footer} onBack={finishLinking}>
       <ConnectionState connectionId={route.params.connectionId}>
         {({ broker_name, mode, accounts }) => (
           <>

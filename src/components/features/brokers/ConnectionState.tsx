@@ -20,7 +20,7 @@ export function ConnectionState({ connectionId, children }: ConnectionStateProps
   const removedState = <EmptyState icon="link-variant-off" title={t('missing.title')} message={t('missing.message')} />;
 
   return (
-    <QueryState query={query} skeleton={<SkeletonRows />}>
+    <QueryState query={query} skeleton={<SkeletonRows />} errorMessage={t('loadFailed')}>
       {(connection) => (connection ? children(connection) : removedState)}
     </QueryState>
   );

@@ -3,10 +3,11 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon } from '@/components/base/Icon';
+import { InlineIcon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/QueryState';
 import { useCompleteBrokerLoginMutation, useStartBrokerLoginMutation } from '@/hooks/brokers/brokers';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import { getErrorMessage } from '@/services/api/errors';
@@ -20,10 +21,13 @@ interface HostedLoginProps {
 
 function ProgressCover({ message }: { message: string }): ReactElement {
   const colors = useColors();
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" className="absolute inset-0 items-center justify-center gap-4 bg-background px-4">
+    <View className="absolute inset-0 items-center justify-center gap-4 bg-background px-4">
       <ActivityIndicator size="large" color={colors.accent} />
-      <Text tone="secondary">{message}</Text>
+      <Text tone="secondary" className="text-center">
+        {message}
+      </Text>
     </View>
   );
 }
@@ -35,10 +39,10 @@ export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps)
   const start = useStartBrokerLoginMutation();
   const completion = useCompleteBrokerLoginMutation();
   const [isPageLoaded, setIsPageLoaded] = useState(false);
-  const onError = (error: Error) => onFailure(getErrorMessage(error));
-  const reportPageFailure = () => onFailure(t('login.pageFailed'));
+  const onError = (error: Error): void => onFailure(getErrorMessage(error));
+  const reportPageFailure = (): void => onFailure(t('login.pageFailed'));
 
-  const startLogin = useEffectEvent(() => start.mutate({ body: request }, { onError }));
+  const startLogin = useEffectEvent(() => start.mutate(request, { onError }));
   useEffect(() => startLogin(), []);
 
   const isPageLoading = start.isSuccess && !isPageLoaded && completion.isIdle;
@@ -52,8 +56,8 @@ export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps)
   if (!completion.isIdle) return <ProgressCover message={t('login.completing')} />;
   return (
     <>
-      <View className="flex-row items-center justify-center gap-1.5 border-b border-border bg-bar px-4 pb-2">
-        <Icon name="lock" size={14} color="gain" />
+      <View className="flex-row items-center justify-center gap-1.5 border-b border-border bg-bar px-4 py-2">
+        <InlineIcon name="lock" size={14} color="gain" />
         <Text variant="caption" className="shrink">
           {t('login.privacy')}
         </Text>

@@ -16,7 +16,7 @@ export function ReauthBanner({ connection }: { connection: LinkedConnection }): 
     <Banner
       tone="warning"
       title={t('reauth.title', { broker: broker_name })}
-      message={t('reauth.message')}
+      message={t(`reauth.messages.${mode}`)}
       action={{
         label: t('reauth.action'),
         onPress: () => navigation.navigate('BrokerLogin', { brokerId: broker_id, mode, connectionId: id }),
