@@ -49,6 +49,7 @@ test('hard content', async ({ app, page, capture }) => {
       id: '3',
       name: 'A sabbatical year travelling through Japan, Korea and Vietnam by train',
       currency: 'JPY',
+      progress: '0.617',
       current_amount: '1234567890',
       target_amount: '2000000000',
       monthly_amount: '26394210',

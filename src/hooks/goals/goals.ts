@@ -1,4 +1,10 @@
-import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   type GoalProgress,
@@ -15,7 +21,7 @@ export function useGoalsQuery(): UseQueryResult<GoalProgress[]> {
 }
 
 /** Updates the goal with `goalId`, or creates one without it. Resolves once the list shows the change. */
-export function useSaveGoalMutation(goalId?: string) {
+export function useSaveGoalMutation(goalId?: string): UseMutationResult<unknown, Error, GoalRequest> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: GoalRequest) =>
@@ -24,7 +30,7 @@ export function useSaveGoalMutation(goalId?: string) {
   });
 }
 
-export function useDeleteGoalMutation(goalId: string) {
+export function useDeleteGoalMutation(goalId: string): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteGoal({ path: { goal_id: goalId } }),

@@ -1,4 +1,10 @@
-import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useSession, useSessionState } from '@/hooks/auth/session';
 import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
@@ -13,6 +19,8 @@ import {
   updateCurrentUser,
 } from '@/services/api/generated';
 
+type UserMutation<Variables> = UseMutationResult<{ data: CurrentUser }, Error, Variables>;
+
 const DEFAULT_CURRENCY = 'USD';
 
 export function useMeQuery(): UseQueryResult<CurrentUser> {
@@ -24,11 +32,11 @@ export function useDisplayCurrency(): string {
   return useMeQuery().data?.display_currency ?? DEFAULT_CURRENCY;
 }
 
-/** A mutation whose response is the updated user. */
-function useUserMutation<Variables = void>(
+/** Stores the user that `sendRequest` returns. */
+function useUserMutation<Variables>(
   sendRequest: (variables: Variables) => Promise<{ data: CurrentUser }>,
   onSuccess?: () => void,
-) {
+): UserMutation<Variables> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: sendRequest,
@@ -39,11 +47,11 @@ function useUserMutation<Variables = void>(
   });
 }
 
-export function useAcceptDisclaimerMutation() {
+export function useAcceptDisclaimerMutation(): UserMutation<void> {
   return useUserMutation(() => acceptDisclaimer());
 }
 
-export function useDisplayCurrencyMutation() {
+export function useDisplayCurrencyMutation(): UserMutation<string> {
   const queryClient = useQueryClient();
   return useUserMutation(
     (currency: string) => updateCurrentUser({ body: { display_currency: currency } }),
@@ -52,19 +60,19 @@ export function useDisplayCurrencyMutation() {
   );
 }
 
-export function useTimeZoneMutation() {
+export function useTimeZoneMutation(): UserMutation<string> {
   return useUserMutation((timeZone: string) => updateCurrentUser({ body: { time_zone: timeZone } }));
 }
 
-export function useRequestEmailChangeMutation() {
+export function useRequestEmailChangeMutation(): UseMutationResult<unknown, Error, string> {
   return useMutation({ mutationFn: (email: string) => requestEmailChange({ body: { email } }) });
 }
 
-export function useConfirmEmailChangeMutation(email: string) {
+export function useConfirmEmailChangeMutation(email: string): UserMutation<string> {
   return useUserMutation((code: string) => confirmEmailChange({ body: { email, code } }));
 }
 
-export function useDeleteAccountMutation() {
+export function useDeleteAccountMutation(): UseMutationResult<unknown, Error, void> {
   const session = useSession();
   return useMutation({
     mutationFn: () => deleteCurrentUser({ timeout: BROKER_REQUEST_TIMEOUT_MS }),

@@ -5,8 +5,13 @@ import type { NotificationPermission } from '@/services/device/types';
 
 const QUERY_KEY = ['notificationPermission'];
 
+interface NotificationPermissionState {
+  permission: NotificationPermission | undefined;
+  requestPermission: () => Promise<NotificationPermission>;
+}
+
 /** The permission is read again on each return to the foreground, because it can change in system settings. */
-export function useNotificationPermission() {
+export function useNotificationPermission(): NotificationPermissionState {
   const { notifications } = useDeviceServices();
   const queryClient = useQueryClient();
   const { data: permission } = useQuery({

@@ -20,6 +20,7 @@ export const settings = {
       'Your data will be removed from this phone. You’re offline, so alerts can still reach it until you next open Plainstake with a connection.',
   },
   connection: {
+    loadFailed: 'We couldn’t load your connections.',
     fallbackTitle: 'Connection',
     synced: 'Synced {{time}}',
     neverSynced: 'Waiting for the first sync',
@@ -37,6 +38,7 @@ export const settings = {
     title: 'Remove {{broker}}?',
     message:
       'We’ll end our access and delete its holdings and history from Plainstake. Nothing changes at your broker.',
+    loadFailed: 'We couldn’t check what this affects.',
     affects: 'This affects',
     goal: 'This goal will stop counting these accounts',
     basket: 'This basket will lose its account',
@@ -52,6 +54,8 @@ export const settings = {
     note: 'Totals are converted at the latest daily rate. Orders always use the account’s own currency.',
     noMatchTitle: 'No currency found',
     noMatch: 'Try a name such as “euro” or a code such as “EUR”.',
+    showAll: 'Show all currencies',
+    loadFailed: 'We couldn’t load the currencies.',
   },
   email: {
     title: 'Change e-mail',
@@ -63,11 +67,14 @@ export const settings = {
   },
   deletion: {
     heading: 'This can’t be undone',
-    summary: 'Deleting your account is immediate and permanent.',
+    summary: 'Deletion is immediate and permanent.',
     points: {
       connections: { title: 'Your brokers are disconnected', text: 'We end our access to every linked account.' },
       data: { title: 'Your data is erased', text: 'Holdings, questions, alerts, baskets, plans and goals.' },
-      money: { title: 'Your money isn’t touched', text: 'Cash, shares and open orders stay at your broker.' },
+      money: {
+        title: 'Your money isn’t touched',
+        text: 'Your cash, shares and open orders stay where they are, at your broker.',
+      },
     },
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',

@@ -19,7 +19,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactElement 
   const { t } = useTranslation('goals');
   const isOnline = useIsOnline();
   const goalsQuery = useGoalsQuery();
-  const addAction = { label: t('add'), disabled: !isOnline, onPress: () => navigation.navigate('GoalEditor') };
+  const addAction = { label: t('add'), disabled: !isOnline, onPress: (): void => navigation.navigate('GoalEditor') };
   const skeleton = [0, 1, 2].map((index) => <GoalCardSkeleton key={index} />);
 
   function renderGoals(goals: GoalProgress[]): ReactElement {
@@ -52,7 +52,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactElement 
   return (
     <Screen title={t('title')} actions={[{ icon: 'plus', ...addAction }]} onRefresh={goalsQuery.refetch}>
       <OfflineBanner message={t('offline')} />
-      <QueryState query={goalsQuery} skeleton={skeleton}>
+      <QueryState query={goalsQuery} skeleton={skeleton} errorMessage={t('loadFailed')}>
         {renderGoals}
       </QueryState>
     </Screen>

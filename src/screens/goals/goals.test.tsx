@@ -22,7 +22,7 @@ describe('Goals', () => {
     [{ status: 'reached', progress: '1.28' }, 'Reached'],
     [{ status: 'overdue' }, '$53,790 to go. Tap to pick a new date.'],
     [{ currency: 'JPY' }, '¥96,210 of ¥150,000'],
-    [{ overlapping_goal_names: ['Retirement'] }, 'Retirement counts the same account'],
+    [{ overlapping_goal_names: ['Retirement'] }, 'This money also counts for Retirement'],
     [{ accounts: [], current_amount: null, progress: null }, 'Choose an account to track progress.'],
   ])('shows a goal with %j as "%s"', async (overrides, expectedText) => {
     stubApi('GET /goals', { results: [buildGoal(overrides)] });
@@ -95,6 +95,6 @@ describe('Goal editor', () => {
     stubApi('GET /goals', { results: [buildGoal()] });
     await renderScreen('GoalEditor');
 
-    expect(await screen.findByText('Alder Securities · also counts for House deposit')).toBeOnTheScreen();
+    expect(await screen.findByText('Also counts for House deposit')).toBeOnTheScreen();
   });
 });

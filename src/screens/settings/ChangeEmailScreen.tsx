@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/base/Section';
-import { ValueRow } from '@/components/base/ValueRow';
+import { Text } from '@/components/base/Text';
 import { CodeForm } from '@/components/features/auth/CodeForm';
 import { EmailForm } from '@/components/features/auth/EmailForm';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
@@ -40,8 +40,8 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         <CodeForm email={newEmail} onSubmit={confirmCode} onResend={() => requestCode(newEmail)} />
       ) : (
         <>
-          <Section className="pb-2">
-            <ValueRow label={t('email.current')} value={user?.email} />
+          <Section title={t('email.current')} className="pb-2">
+            <Text className="py-3.5">{user?.email}</Text>
           </Section>
           <EmailForm
             autoFocus

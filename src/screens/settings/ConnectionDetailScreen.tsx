@@ -8,6 +8,7 @@ import { Text } from '@/components/base/Text';
 import { ValueRow } from '@/components/base/ValueRow';
 import { AccountList } from '@/components/features/brokers/AccountList';
 import { ConnectionState } from '@/components/features/brokers/ConnectionState';
+import { ModeChip } from '@/components/features/brokers/ModeChip';
 import { ReauthBanner } from '@/components/features/brokers/ReauthBanners';
 import { RemoveConnectionSheet } from '@/components/features/settings/RemoveConnectionSheet';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
@@ -22,7 +23,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { LinkedConnection } from '@/services/api/generated';
 
 function ConnectionDetail({ connection }: { connection: LinkedConnection }): ReactElement {
-  const { t } = useTranslation(['settings', 'brokers']);
+  const { t } = useTranslation('settings');
   const navigation = useAppNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
@@ -47,7 +48,7 @@ function ConnectionDetail({ connection }: { connection: LinkedConnection }): Rea
             </Text>
           }
         />
-        <ValueRow label={t('connection.access')} value={t(`brokers:modes.${mode}`)} />
+        <ValueRow label={t('connection.access')} value={<ModeChip mode={mode} />} />
         <ValueRow
           label={t('connection.lastSync')}
           value={last_sync_at ? formatAsOf(last_sync_at) : t('connection.never')}

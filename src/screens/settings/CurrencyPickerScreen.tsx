@@ -23,6 +23,11 @@ import type { ScreenProps } from '@/navigation/types';
 import { getErrorMessage } from '@/services/api/errors';
 import type { DisplayCurrency } from '@/services/api/generated';
 
+/** The name is in the plural, so that both "euro" and "euros" match. */
+function getSearchText({ code, symbol, name }: DisplayCurrency): string {
+  return `${code} ${symbol} ${name}s`;
+}
+
 export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker'>): ReactElement {
   const { t } = useTranslation('settings');
   const colors = useColors();
@@ -43,10 +48,17 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
 
   function renderCurrencies(currencies: DisplayCurrency[]): ReactElement {
     const matchingCurrencies = currencies
-      .filter(({ code, name }) => matchesQuery(`${code} ${name}`, query))
+      .filter((currency) => matchesQuery(getSearchText(currency), query))
       .sort((first, second) => Number(second.code === displayCurrency) - Number(first.code === displayCurrency));
     if (matchingCurrencies.length === 0) {
-      return <EmptyState icon="magnify" title={t('currency.noMatchTitle')} message={t('currency.noMatch')} />;
+      return (
+        <EmptyState
+          icon="magnify"
+          title={t('currency.noMatchTitle')}
+          message={t('currency.noMatch')}
+          action={{ label: t('currency.showAll'), onPress: () => setQuery('') }}
+        />
+      );
     }
     return (
       <Section>
@@ -71,7 +83,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
       <OfflineBanner message={t('offline')} />
       <SearchField value={query} onChangeText={setQuery} placeholder={t('currency.search')} />
       <Note>{t('currency.note')}</Note>
-      <QueryState query={currenciesQuery} skeleton={<SkeletonRows count={8} />}>
+      <QueryState query={currenciesQuery} skeleton={<SkeletonRows count={8} />} errorMessage={t('currency.loadFailed')}>
         {renderCurrencies}
       </QueryState>
     </Screen>

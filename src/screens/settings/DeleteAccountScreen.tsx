@@ -28,9 +28,18 @@ export function DeleteAccountScreen(): ReactElement {
   const word = t('deletion.confirmationWord');
   const isConfirmed = typedText.trim().toUpperCase() === word;
 
+  // The field is beside the button that it enables, so that a small screen shows both.
   const footer = (
     <>
       {deletion.isError && <Banner tone="error" message={getErrorMessage(deletion.error)} />}
+      <TextField
+        label={t('deletion.confirmationLabel', { word })}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
       <Button
         variant="danger"
         label={t('deletion.confirm')}
@@ -58,15 +67,6 @@ export function DeleteAccountScreen(): ReactElement {
           />
         ))}
       </Section>
-      <TextField
-        className="pt-2"
-        label={t('deletion.confirmationLabel', { word })}
-        value={typedText}
-        onChangeText={setTypedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
     </Screen>
   );
 }

@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       <ConnectionsSection />
       <Section title={t('sections.preferences')}>
         <ListRow
-          icon="cash-sync"
+          icon="cash-multiple"
           title={t('rows.currency')}
           value={user?.display_currency}
           hasChevron

@@ -42,6 +42,18 @@ describe('Settings', () => {
   });
 });
 
+describe('connection', () => {
+  it.each([
+    ['read_only', 'Until then, its holdings won’t update.'],
+    ['trading', 'Until then, updates and trading are paused.'],
+  ] as const)('says what a %s connection loses until the next login', async (mode, expectedText) => {
+    stubApi('GET /connections', { results: [buildConnection({ status: 'needs_reauth', mode })] });
+    await renderScreen('ConnectionDetail', { params: { connectionId: 'connection-1' } });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('connection removal', () => {
   async function openRemovalSheet(dependentsReply: object) {
     stubApi('GET /connections', { results: [buildConnection()] });
@@ -72,6 +84,18 @@ describe('connection removal', () => {
 });
 
 describe('display currency', () => {
+  it.each(['eur', 'Euros', '€'])('finds the euro by the search text "%s"', async (text) => {
+    const currencies = [
+      { code: 'EUR', name: 'Euro', symbol: '€' },
+      { code: 'GBP', name: 'British Pound', symbol: '£' },
+    ];
+    stubApi('GET /currencies', { results: currencies });
+    await renderScreen('CurrencyPicker');
+    fireEvent.changeText(screen.getByLabelText('Search currencies'), text);
+
+    expect(await screen.findByRole('radio')).toHaveTextContent(/Euro/);
+  });
+
   it('stays on the picker when the server refuses the currency', async () => {
     stubApi('GET /currencies', { results: [{ code: 'EUR', name: 'Euro' }] });
     stubApi('PATCH /me', replyWithError(400, 'currency_unavailable', 'display_currency'));

@@ -6,9 +6,47 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/base/Icon';
 import { ListRow } from '@/components/base/ListRow';
 import { Section } from '@/components/base/Section';
+import { Text } from '@/components/base/Text';
 import { AccountTile } from '@/components/features/brokers/AccountList';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { GoalProgress, LinkedAccount } from '@/services/api/generated';
+
+interface AccountCheckboxProps {
+  account: LinkedAccount;
+  otherGoals: GoalProgress[];
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function AccountCheckbox({ account, otherGoals, isSelected, onPress }: AccountCheckboxProps): ReactElement {
+  const { t } = useTranslation('goals');
+  const overlappingGoals = otherGoals.filter((goal) => goal.accounts.some(({ id }) => id === account.id));
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={<AccountTile account={account} />}
+      title={account.name}
+      titleLines={2}
+      subtitle={account.broker_name}
+      trailing={
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          size={24}
+          color={isSelected ? 'accent' : 'secondary'}
+        />
+      }
+      onPress={onPress}
+    >
+      {overlappingGoals[0] && (
+        <Text variant="secondary">
+          {t('editor.countedBy', { count: overlappingGoals.length, name: overlappingGoals[0].name })}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
 
 interface GoalAccountsFieldProps {
   accounts: LinkedAccount[];
@@ -20,11 +58,9 @@ export function GoalAccountsField({ accounts, otherGoals }: GoalAccountsFieldPro
   const navigation = useAppNavigation();
   const [{ value: selectedIds }, , { setValue }] = useField<string[]>('accountIds');
 
-  function describeAccount({ id, broker_name: broker }: LinkedAccount): string {
-    const sharingGoals = otherGoals.filter((goal) => goal.accounts.some((account) => account.id === id));
-    const [firstGoal] = sharingGoals;
-    if (!firstGoal) return broker;
-    return t('editor.countedBy', { broker, count: sharingGoals.length, name: firstGoal.name });
+  function toggleAccount(accountId: string): void {
+    const otherIds = selectedIds.filter((id) => id !== accountId);
+    void setValue(selectedIds.includes(accountId) ? otherIds : [...otherIds, accountId]);
   }
 
   if (accounts.length === 0) {
@@ -42,29 +78,15 @@ export function GoalAccountsField({ accounts, otherGoals }: GoalAccountsFieldPro
 
   return (
     <Section title={t('editor.accounts')} footer={t('editor.accountsNote')}>
-      {accounts.map((account) => {
-        const isSelected = selectedIds.includes(account.id);
-        return (
-          <ListRow
-            key={account.id}
-            role="checkbox"
-            aria-checked={isSelected}
-            leading={<AccountTile account={account} />}
-            title={account.name}
-            subtitle={describeAccount(account)}
-            trailing={
-              <Icon
-                name={isSelected ? 'check-circle' : 'circle-outline'}
-                size={24}
-                color={isSelected ? 'accent' : 'secondary'}
-              />
-            }
-            onPress={() =>
-              setValue(isSelected ? selectedIds.filter((id) => id !== account.id) : [...selectedIds, account.id])
-            }
-          />
-        );
-      })}
+      {accounts.map((account) => (
+        <AccountCheckbox
+          key={account.id}
+          account={account}
+          otherGoals={otherGoals}
+          isSelected={selectedIds.includes(account.id)}
+          onPress={() => toggleAccount(account.id)}
+        />
+      ))}
     </Section>
   );
 }

@@ -36,6 +36,29 @@ function GoalAmounts({ goal }: { goal: GoalProgress }): ReactElement {
   );
 }
 
+function GoalNotes({ goal }: { goal: GoalProgress }): ReactElement | null {
+  const { t } = useTranslation('goals');
+  const nextStep = formatNextStep(goal);
+  const overlappingNames = goal.overlapping_goal_names;
+  if (nextStep === undefined && overlappingNames.length === 0) return null;
+
+  return (
+    <View className="gap-1.5 pt-1">
+      <Divider className="mb-1.5" />
+      {nextStep !== undefined && (
+        <Note icon={goal.remaining_amount === null ? 'information' : 'calendar-month'} className="px-0">
+          {nextStep}
+        </Note>
+      )}
+      {overlappingNames[0] !== undefined && (
+        <Note icon="set-center" className="px-0">
+          {t('card.overlap', { count: overlappingNames.length, name: overlappingNames[0] })}
+        </Note>
+      )}
+    </View>
+  );
+}
+
 interface GoalCardProps {
   goal: GoalProgress;
   tint: Tint;
@@ -43,9 +66,7 @@ interface GoalCardProps {
 }
 
 export function GoalCard({ goal, tint, onPress }: GoalCardProps): ReactElement {
-  const { t } = useTranslation('goals');
-  const { name, status, overlapping_goal_names: overlappingNames } = goal;
-  const nextStep = formatNextStep(goal);
+  const { name, status } = goal;
 
   return (
     <Card className="gap-2" onPress={onPress}>
@@ -61,30 +82,17 @@ export function GoalCard({ goal, tint, onPress }: GoalCardProps): ReactElement {
           </Text>
         }
       />
-      <ProgressBar label={t('card.progress', { name })} value={toNumber(goal.progress) ?? 0} tint={tint} />
+      {/* Hidden from screen readers, which have already read the percentage. */}
+      <View aria-hidden>
+        <ProgressBar label={name} value={toNumber(goal.progress) ?? 0} tint={tint} />
+      </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <GoalAmounts goal={goal} />
         <Text variant="secondary" tone={STATUS_TONES[status]} className={STATUS_TONES[status] && 'font-semibold'}>
           {formatTimeLeft(goal)}
         </Text>
       </View>
-      {(nextStep !== undefined || overlappingNames.length > 0) && (
-        <View className="gap-1.5 pt-1">
-          <View className="pb-1.5">
-            <Divider />
-          </View>
-          {nextStep !== undefined && (
-            <Note icon="calendar-month" className="px-0">
-              {nextStep}
-            </Note>
-          )}
-          {overlappingNames[0] !== undefined && (
-            <Note icon="set-center" className="px-0">
-              {t('card.overlap', { count: overlappingNames.length, name: overlappingNames[0] })}
-            </Note>
-          )}
-        </View>
-      )}
+      <GoalNotes goal={goal} />
     </Card>
   );
 }

@@ -19,6 +19,7 @@ export function GoalDateField(): ReactElement {
       <ListRow
         icon="calendar-month"
         title={t('editor.date')}
+        titleLines={2}
         trailing={
           <DateTimePicker
             mode="date"

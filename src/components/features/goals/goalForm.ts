@@ -22,7 +22,7 @@ const DEFAULT_YEAR_COUNT = 5;
 
 const t = i18n.getFixedT(null, 'goals');
 
-function checkAmount(amount: number): string | undefined {
+function getAmountError(amount: number): string | undefined {
   if (amount >= MIN_AMOUNT && amount <= MAX_AMOUNT) return undefined;
   return t('editor.amountOutOfRange', { minimum: formatNumber(MIN_AMOUNT), maximum: formatNumber(MAX_AMOUNT) });
 }
@@ -32,7 +32,7 @@ export const goalSchema = object({
     .trim()
     .required(t('editor.nameRequired'))
     .max(MAX_NAME_LENGTH, t('editor.nameTooLong', { limit: MAX_NAME_LENGTH })),
-  amount: createNumberSchema(checkAmount),
+  amount: createNumberSchema(getAmountError),
 });
 
 export function getNewGoalValues(accountIds: string[]): GoalFormValues {

@@ -1,10 +1,11 @@
 import { countDaysUntil, formatMonthYear } from '@/formatting/dates';
 import { joinDetails } from '@/formatting/details';
-import { formatCurrency, formatPercent, toNumber } from '@/formatting/numbers';
+import { formatCurrency, formatPercent } from '@/formatting/numbers';
 import { i18n } from '@/i18n';
 import type { GoalProgress } from '@/services/api/generated';
 
 const MAX_MONTH_COUNT = 36;
+const MAX_UNREACHED_PROGRESS = 0.99;
 const t = i18n.getFixedT(null, 'goals');
 
 export function formatGoalSubtitle({ target_date, accounts }: GoalProgress): string {
@@ -14,8 +15,8 @@ export function formatGoalSubtitle({ target_date, accounts }: GoalProgress): str
 
 /** A goal that is not reached never shows as 100%. */
 export function formatGoalProgress({ progress, status }: GoalProgress): string {
-  const fraction = toNumber(progress);
-  return formatPercent(fraction !== null && status !== 'reached' ? Math.min(fraction, 0.99) : fraction, { digits: 0 });
+  const isCapped = status !== 'reached' && Number(progress) > MAX_UNREACHED_PROGRESS;
+  return formatPercent(isCapped ? MAX_UNREACHED_PROGRESS : progress, { digits: 0 });
 }
 
 export function formatTimeLeft({ status, months_left, target_date }: GoalProgress): string {
@@ -27,7 +28,7 @@ export function formatTimeLeft({ status, months_left, target_date }: GoalProgres
 
 /** Says what it takes to reach the goal. Amounts are rounded up, so that paying them is enough. */
 export function formatNextStep(goal: GoalProgress): string | undefined {
-  const formatAmount = (amount: string | null) =>
+  const formatAmount = (amount: string | null): string =>
     formatCurrency(Math.ceil(Number(amount)), goal.currency, { whole: true });
 
   if (goal.status === 'reached') return undefined;

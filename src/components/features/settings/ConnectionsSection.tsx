@@ -29,13 +29,14 @@ function ConnectionRow({ connection }: { connection: LinkedConnection }): ReactE
     <ListRow
       leading={<BrokerTile name={broker_name} />}
       title={broker_name}
+      titleLines={2}
       subtitle={
         <Text variant="secondary" tone={isActive ? undefined : 'warning'}>
           {isActive ? syncText : t('connection.needsReauth')}
         </Text>
       }
       trailing={isActive && <ModeChip mode={mode} />}
-      hasChevron
+      hasChevron={!isActive}
       onPress={() => navigation.navigate('ConnectionDetail', { connectionId: id })}
     />
   );
@@ -49,7 +50,11 @@ export function ConnectionsSection(): ReactElement {
   return (
     <View>
       <SectionLabel title={t('sections.connections')} />
-      <QueryState query={connectionsQuery} skeleton={<SkeletonRows count={2} />}>
+      <QueryState
+        query={connectionsQuery}
+        skeleton={<SkeletonRows count={2} />}
+        errorMessage={t('connection.loadFailed')}
+      >
         {(connections) => (
           <Section>
             {connections.map((connection) => (

@@ -56,7 +56,7 @@ function RemovalForm({ connection, onRemoved, onClose }: RemovalProps): ReactEle
       <Text tone="secondary" className="px-2 text-center">
         {t('removal.message')}
       </Text>
-      <QueryState query={dependentsQuery} skeleton={<SkeletonRows count={1} />}>
+      <QueryState query={dependentsQuery} skeleton={<SkeletonRows count={1} />} errorMessage={t('removal.loadFailed')}>
         {(dependents) => <DependentList dependents={dependents} />}
       </QueryState>
       {removal.isError && <Banner tone="error" message={getErrorMessage(removal.error)} />}
