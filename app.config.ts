@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.plainstake.app';
 const BRAND_COLOR = '#3434DB';
+const DARK_ACCENT_COLOR = '#979AFF';
 
 // docs/deployment.md describes the environment variables.
 const config: ExpoConfig = {
@@ -13,6 +14,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: process.env.BUILD_NUMBER ?? '1',
@@ -42,9 +44,11 @@ const config: ExpoConfig = {
     // Its backup rules also keep the offline cache out of Android's device-to-device transfer, which ignores allowBackup.
     'expo-secure-store',
     'expo-font',
-    'expo-localization',
+    // The app is in English only. Android would otherwise mirror it on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    ['./plugins/withAndroidAccentColor', { light: BRAND_COLOR, dark: DARK_ACCENT_COLOR }],
   ],
   extra: {
     apiUrl: process.env.API_URL?.replace(/\/$/, ''),

@@ -3,12 +3,8 @@ import type { ReactElement, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { applyOpacity } from '@/constants/colors';
 import { FONT_SCALE_LIMIT } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
-
-// iOS draws the caret in the selection color and fades the highlight itself. Android takes the color as it is.
-const SELECTION_OPACITY = Platform.OS === 'android' ? 0.3 : 1;
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -20,9 +16,8 @@ export function Input({ className, ...inputProps }: InputProps): ReactElement {
   return (
     <TextInput
       placeholderTextColor={colors.secondary}
-      cursorColor={colors.accent}
-      selectionColor={applyOpacity(colors.accent, SELECTION_OPACITY)}
-      selectionHandleColor={colors.accent}
+      // Android takes the caret and selection colors from the theme, and would draw this one opaque behind the text.
+      selectionColor={Platform.select({ ios: colors.accent })}
       maxFontSizeMultiplier={FONT_SCALE_LIMIT}
       className={twMerge('min-h-[44px] flex-1 px-0 py-3 font-normal text-[16px] text-primary', className)}
       {...inputProps}
