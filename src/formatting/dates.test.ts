@@ -4,6 +4,7 @@ import {
   formatDate,
   formatRelativeDay,
   formatShortDate,
+  formatTime,
   parseDate,
   toIsoDate,
 } from './dates';
@@ -50,4 +51,11 @@ describe('dates', () => {
   ])('names %s as %s', (date, expected) => {
     expect(formatRelativeDay(date)).toBe(expected);
   });
+});
+
+it('follows a change of the device’s time zone', () => {
+  const tokyoOffsetMinutes = -540;
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(tokyoOffsetMinutes);
+
+  expect(formatTime('2027-01-08T01:30:00Z')).toMatch(/^10:30\sAM$/);
 });

@@ -1,5 +1,6 @@
 import { i18n } from '@/i18n';
 
+const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
@@ -9,8 +10,12 @@ const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
 const dateLocale = deviceLocale.startsWith('en') ? deviceLocale : 'en-US';
 
 function createDateFormatter(options: Intl.DateTimeFormatOptions): (isoDate: string) => string {
-  const dateFormat = new Intl.DateTimeFormat(dateLocale, options);
-  return (isoDate) => dateFormat.format(parseDate(isoDate));
+  // A formatter keeps the time zone of its creation, and the device's can change while the app runs.
+  const utcFormat = new Intl.DateTimeFormat(dateLocale, { ...options, timeZone: 'UTC' });
+  return (isoDate) => {
+    const date = parseDate(isoDate);
+    return utcFormat.format(date.getTime() - date.getTimezoneOffset() * MILLISECONDS_PER_MINUTE);
+  };
 }
 
 /** A date without a time is a calendar day in the device's time zone; `new Date` would read it as UTC. */
