@@ -26,7 +26,10 @@ export function openAnswerSocket(session: Session, onEvent: (event: AnswerSocket
       onEvent(JSON.parse(data));
     };
     socket.onclose = ({ code }) => {
-      if (code === CLOSE_CODE_SESSION_ENDED) return void session.end('expired');
+      if (code === CLOSE_CODE_SESSION_ENDED) {
+        void session.end('expired');
+        return;
+      }
       // A failed refresh is repeated when the next connection is refused.
       if (code === CLOSE_CODE_UNAUTHENTICATED) session.refreshAccessToken().catch(() => {});
       reconnectTimer = setTimeout(connect, reconnectDelayMs);

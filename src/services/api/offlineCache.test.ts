@@ -27,3 +27,13 @@ it('drops the least recently updated queries above the size limit', () => {
 
   expect(queries).toEqual([expect.objectContaining({ queryKey: ['newer'] })]);
 });
+
+it('keeps older queries when the latest one alone exceeds the size limit', () => {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(['older'], 'cached portfolio', { updatedAt: 1 });
+  queryClient.setQueryData(['newer'], 'x'.repeat(2_000_000), { updatedAt: 2 });
+
+  const { queries } = JSON.parse(serializeQueries(queryClient)).clientState;
+
+  expect(queries).toEqual([expect.objectContaining({ queryKey: ['older'] })]);
+});

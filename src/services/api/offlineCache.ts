@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { DehydratedState, Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -11,18 +11,31 @@ const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage value above 2 MB.
 const MAX_SERIALIZED_LENGTH = 1_500_000;
 
+type StoredQuery = DehydratedState['queries'][number];
+
 function shouldDehydrateQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && meta?.isPersisted !== false;
 }
 
+/** The error of a failed refetch holds the request, and so the access token. */
+function removeError(query: StoredQuery): StoredQuery {
+  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
+}
+
 /** Serializes the most recently updated queries that fit in MAX_SERIALIZED_LENGTH. */
 export function serializeCache(cache: PersistedClient): string {
-  let length = 0;
-  const queries = cache.clientState.queries
-    // The error of a failed refetch holds the request, and so the access token.
-    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }))
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => (length += JSON.stringify(query).length) <= MAX_SERIALIZED_LENGTH);
+  const candidates = cache.clientState.queries
+    .map(removeError)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
+  const queries: StoredQuery[] = [];
+  let remainingLength = MAX_SERIALIZED_LENGTH;
+  for (const query of candidates) {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) continue;
+    queries.push(query);
+    remainingLength -= length;
+  }
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
