@@ -26,25 +26,25 @@ let stubs: { pattern: RegExp; respond: Responder }[] = [];
  * Answers a route such as `PATCH /goals/{id}` with a body, an error reply, or a function that returns either.
  * A later stub replaces an earlier one. The returned mock records the requests.
  */
-export function stubApi(route: string, reply: Responder | object | null = null) {
+export function stubApi(route: string, reply: Responder | object | null = null): jest.Mock<unknown, [StubbedRequest]> {
   const respond = jest.fn<unknown, [StubbedRequest]>(typeof reply === 'function' ? (reply as Responder) : () => reply);
   stubs.unshift({ pattern: new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`), respond });
   return respond;
 }
 
-export function replyWithError(status: number, code: string, attr: string | null = null) {
+export function replyWithError(status: number, code: string, attr: string | null = null): ErrorReply {
   return new ErrorReply(status, { type: 'client_error', errors: [{ code, detail: code, attr }] });
 }
 
-export function replyWithNetworkError() {
+export function replyWithNetworkError(): ErrorReply {
   return new ErrorReply(undefined, undefined, AxiosError.ERR_NETWORK);
 }
 
-export function replyWithTimeout() {
+export function replyWithTimeout(): ErrorReply {
   return new ErrorReply(undefined, undefined, AxiosError.ECONNABORTED);
 }
 
-export function replyNever() {
+export function replyNever(): Promise<never> {
   return new Promise(() => {});
 }
 

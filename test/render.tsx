@@ -13,6 +13,7 @@ import { Stack, useStackScreens } from '@/navigation/stack';
 import type { RootStackParamList, ScreenName, TabParamList } from '@/navigation/types';
 import { createSession } from '@/services/api/createSession';
 import { getCurrentUserOptions } from '@/services/api/generated';
+import type { Session } from '@/services/api/session';
 
 import { TEST_API_URL } from './api';
 import { type FakeServices, createFakeServices } from './services';
@@ -52,10 +53,7 @@ function TestNavigator({ children }: { children?: ReactNode }) {
   );
 }
 
-async function renderInProviders(element: ReactElement, services: FakeServices, shouldPreloadUser: boolean) {
-  const session = await createTestSession(services);
-  if (shouldPreloadUser && onlineManager.isOnline()) await session.queryClient.prefetchQuery(getCurrentUserOptions());
-
+async function renderInProviders(element: ReactElement, services: FakeServices, session: Session) {
   let navigation: NavigationRef;
   render(
     <AppProviders services={services} session={session}>
@@ -76,8 +74,10 @@ async function renderInProviders(element: ReactElement, services: FakeServices, 
 }
 
 /** Renders a component for a signed-in user. It can navigate to any real screen. */
-export function renderWithProviders(element: ReactNode, { services = createFakeServices() }: RenderOptions = {}) {
-  return renderInProviders(<TestNavigator>{element}</TestNavigator>, services, true);
+export async function renderWithProviders(element: ReactNode, { services = createFakeServices() }: RenderOptions = {}) {
+  const session = await createTestSession(services);
+  if (onlineManager.isOnline()) await session.queryClient.prefetchQuery(getCurrentUserOptions());
+  return renderInProviders(<TestNavigator>{element}</TestNavigator>, services, session);
 }
 
 /** Opens a stack screen or a tab for a signed-in user. Going back leads to the route `Origin`. */
@@ -91,8 +91,8 @@ export async function renderScreen<Name extends keyof ParamList>(
 }
 
 /** Renders the root navigator, which chooses the first screen. `createFakeServices(null)` starts signed out. */
-export function renderApp({ services = createFakeServices() }: RenderOptions = {}) {
-  return renderInProviders(<RootNavigator />, services, false);
+export async function renderApp({ services = createFakeServices() }: RenderOptions = {}) {
+  return renderInProviders(<RootNavigator />, services, await createTestSession(services));
 }
 
 export function setOnline(isOnline: boolean): void {
