@@ -6,6 +6,7 @@ const SURFACE_COLORS: ColorName[] = ['background', 'card', 'bar'];
 const TEXT_PAIRS: [ColorName, ColorName][] = [
   ...TEXT_COLORS.flatMap((text) => SURFACE_COLORS.map((surface): [ColorName, ColorName] => [text, surface])),
   ['secondary', 'control'],
+  ['primary', 'controlSelected'],
   ['accent', 'accentSoft'],
   ['gain', 'gainSoft'],
   ['loss', 'lossSoft'],
@@ -33,6 +34,12 @@ function calculateContrastRatio(firstColor: string, secondColor: string) {
 describe.each(['light', 'dark'] as const)('%s colors', (scheme) => {
   it.each(TEXT_PAIRS)('has legible %s text on %s', (text, surface) => {
     expect(calculateContrastRatio(COLORS[scheme][text], COLORS[scheme][surface])).toBeGreaterThan(MIN_CONTRAST_RATIO);
+  });
+
+  it('draws a selected segment lighter than its track', () => {
+    const { controlSelected, control } = COLORS[scheme];
+
+    expect(calculateLuminance(controlSelected)).toBeGreaterThan(calculateLuminance(control));
   });
 
   it.each(Object.entries(TINTS[scheme]))('has legible text on the %s tile', (_name, { foreground, background }) => {

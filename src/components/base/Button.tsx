@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { useColors } from '@/hooks/useColors';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -35,7 +36,9 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, isLoading = false, disabled = false, className } = props;
   const { containerClass, tone } = VARIANTS[variant];
   const colors = useColors();
-  const iconElement = typeof icon === 'string' ? <Icon name={icon} size={20} color={tone} /> : icon;
+  // At large text sizes the label needs the icon's width.
+  const hasLargeText = useHasLargeText();
+  const iconElement = typeof icon === 'string' ? !hasLargeText && <Icon name={icon} size={20} color={tone} /> : icon;
   return (
     <Touchable
       aria-label={label}

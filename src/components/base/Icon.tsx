@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { FONT_SCALE_LIMIT } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
+import { useFontScale } from '@/hooks/useFontScale';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -22,6 +21,5 @@ export function Icon({ name, size = 22, color = 'accent' }: IconProps): ReactEle
 
 /** An icon in a line of text, which follows the system text size. */
 export function InlineIcon({ size, ...iconProps }: IconProps & { size: number }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return <Icon size={size * Math.min(fontScale, FONT_SCALE_LIMIT)} {...iconProps} />;
+  return <Icon size={size * useFontScale()} {...iconProps} />;
 }

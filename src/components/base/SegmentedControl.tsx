@@ -32,7 +32,12 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             onPress={() => onChange(option.value)}
             className="min-h-[44px] flex-1 py-[7px]"
           >
-            <View className={twMerge('grow justify-center rounded-lg px-1', isSelected ? 'bg-card' : 'bg-control')}>
+            <View
+              className={twMerge(
+                'grow justify-center rounded-lg px-1',
+                isSelected ? 'bg-control-selected' : 'bg-control',
+              )}
+            >
               <Text
                 variant="secondary"
                 tone={isSelected ? 'primary' : 'secondary'}

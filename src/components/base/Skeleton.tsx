@@ -19,7 +19,7 @@ export function Skeleton({ className, style }: Pick<ViewProps, 'className' | 'st
   }, [opacity]);
 
   return (
-    <View aria-hidden className={twMerge('h-4 overflow-hidden rounded-lg', className)} style={style}>
+    <View aria-hidden className={twMerge('h-4 overflow-hidden rounded-card', className)} style={style}>
       <Animated.View style={[{ flex: 1, backgroundColor: colors.border }, pulseStyle]} />
     </View>
   );

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { View, useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
+
 import { Text, type TextTone } from './Text';
 
 // The widths of a figure's character and of the page and card margins, in points.
@@ -18,10 +20,13 @@ export interface Stat {
 
 /** Labelled figures in as many columns as the longest figure allows. */
 export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const characterCount = Math.max(MIN_COLUMN_CHARACTERS, ...stats.map((stat) => stat.value.length));
   const fittingCount = Math.floor((width - HORIZONTAL_MARGINS) / (characterCount * CHARACTER_WIDTH * fontScale));
-  const columnCount = Math.max(1, Math.min(fittingCount, stats.length === 4 ? 2 : MAX_COLUMN_COUNT));
+  // Four figures form a square, which leaves none alone in its row.
+  const preferredCount = stats.length === 4 ? 2 : MAX_COLUMN_COUNT;
+  const columnCount = Math.max(1, Math.min(fittingCount, preferredCount));
   return (
     <View className="flex-row flex-wrap gap-y-3">
       {stats.map(({ label, value, tone }) => (
