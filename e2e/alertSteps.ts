@@ -24,15 +24,21 @@ export async function checkAlertsAtPrices(server: ServerDriver, prices: Record<s
 }
 
 /** Makes a recap due at any hour: it is set for later today, and the user's time zone then moves 25 hours ahead. */
-export async function sendRecapNow(api: APIRequestContext, server: ServerDriver, frequency: 'daily' | 'weekly') {
+export async function sendRecapNow(
+  api: APIRequestContext,
+  server: ServerDriver,
+  frequency: 'daily' | 'weekly',
+): Promise<void> {
   const { time_zone } = await (await api.get('/me')).json();
   const inTwoHours = new Date(Date.now() + 2 * MILLISECONDS_PER_HOUR);
-  const format = (options: Intl.DateTimeFormatOptions) =>
+  const formatRecapTime = (options: Intl.DateTimeFormatOptions): string =>
     inTwoHours.toLocaleString('en-GB', { timeZone: LAST_TIME_ZONE, ...options });
-  const days = frequency === 'daily' ? 'DAILY' : format({ weekday: 'short' }).toUpperCase();
+  const days = frequency === 'daily' ? 'DAILY' : formatRecapTime({ weekday: 'short' }).toUpperCase();
 
   await api.patch('/me', { data: { time_zone: LAST_TIME_ZONE } });
-  await api.post('/alerts', { data: { kind: 'recap', schedule: `${days} ${format({ hour: '2-digit' })}:00` } });
+  await api.post('/alerts', {
+    data: { kind: 'recap', schedule: `${days} ${formatRecapTime({ hour: '2-digit' })}:00` },
+  });
   await api.patch('/me', { data: { time_zone: FIRST_TIME_ZONE } });
   await server.runJob('send_recaps');
   await api.patch('/me', { data: { time_zone } });

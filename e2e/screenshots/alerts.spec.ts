@@ -60,7 +60,7 @@ test('creation', async ({ app, page, capture }) => {
   await capture('form-search');
   await page.getByText('Microsoft', { exact: true }).click();
   await page.getByRole('radio', { name: 'Big move' }).click();
-  await page.getByRole('button', { name: '5%' }).click();
+  await page.getByRole('button', { name: '5% in a day' }).click();
   await capture('form-move');
   await page.getByRole('radio', { name: 'Recap' }).click();
   await capture('form-recap');
@@ -70,9 +70,16 @@ test('creation', async ({ app, page, capture }) => {
   await submitAlertText(page, 'ABC under 160');
   await expect(page.getByText(/is already below/)).toBeVisible();
   await capture('denied-and-already-met');
+});
+
+test('draft', async ({ app, page, capture }) => {
+  await app.signIn({ brokerIds: [] });
+  await app.openScreen('Alerts');
   await submitAlertText(page, 'tell me when Nvidia hits 200');
   await expect(page.getByLabel('Price')).toHaveValue('200');
   await capture('form-draft');
+  await page.getByRole('radio', { name: 'Drops below' }).click();
+  await capture('form-already-met');
   await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('radio', { name: 'Recap' }).click();
   await capture('form-narrow');

@@ -27,15 +27,17 @@ export function formatAlertTitle(alert: AlertDefinition): string {
   return i18n.t(`alerts:titles.${alert.kind}`, { symbol: alert.symbol ?? '', threshold: formatThreshold(alert) });
 }
 
+function formatSchedule(schedule: string): string {
+  const { days, time } = parseSchedule(schedule);
+  return i18n.t('alerts:status.schedule', {
+    days: i18n.t(`alerts:days.${days}`),
+    time: formatTime(toLocalTimestamp(time)),
+  });
+}
+
 /** Formats a recap's schedule, or the current price and, for an active alert, its distance from the threshold. */
 export function formatAlertStatus(alert: AlertSummary): string {
-  if (alert.schedule) {
-    const { days, time } = parseSchedule(alert.schedule);
-    return i18n.t('alerts:status.schedule', {
-      days: i18n.t(`alerts:days.${days}`),
-      time: formatTime(toLocalTimestamp(time)),
-    });
-  }
+  if (alert.schedule) return formatSchedule(alert.schedule);
   if (alert.price === null) return i18n.t('alerts:status.noPrice');
 
   const status =
@@ -67,7 +69,8 @@ export function formatTriggerDetail({ fired_at, price, currency }: AlertTriggerS
 export function formatAlertConfirmation(alert: AlertSummary): string {
   const title = formatAlertTitle(alert);
   if (alert.status === 'paused') return i18n.t('alerts:toasts.paused', { title });
-  if (alert.kind === 'recap' || !alert.is_condition_met) return i18n.t('alerts:toasts.saved', { title });
+  if (alert.kind === 'recap') return i18n.t('alerts:toasts.recapSaved', { schedule: formatAlertStatus(alert) });
+  if (!alert.is_condition_met) return i18n.t('alerts:toasts.saved', { title });
   return i18n.t(`alerts:toasts.alreadyMet.${alert.kind}`, {
     symbol: alert.symbol ?? '',
     threshold: formatThreshold(alert),

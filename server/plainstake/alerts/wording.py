@@ -34,7 +34,7 @@ def describe_result(result: AlertTextResult) -> str:
     if result.outcome == "limit_reached":
         return f"You can have {MAX_ACTIVE_ALERT_COUNT} active alerts. Pause or delete one to make room for this one."
     if result.alert is None:
-        return "I need one more detail before I set that alert. Check it in the form."
+        return "I haven’t set that alert yet. Check the details first."
     if result.alert.schedule:
         return _describe_recap(result.alert.schedule)
     return _describe_price_alert(result.alert)

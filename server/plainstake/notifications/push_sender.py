@@ -26,7 +26,7 @@ class PushMessage:
     platform: DevicePlatform
     title: str
     body: str
-    # A plainstake:// URL. The app reads it from the "link" key of the notification's data.
+    # A plainstake:// URL. Send it as body.link in the APNs payload, and as data.link in the FCM message.
     link: str
 
 

@@ -1,9 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type UseQueryResult, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
+  type ActivateAlertData,
   type AlertOverview,
   type AlertSummary,
+  type AlertTextResult,
+  type CreateAlertData,
+  type CreateAlertFromTextData,
+  type DeleteAlertData,
+  type Options,
+  type PauseAlertData,
+  type UpdateAlertData,
   activateAlertMutation,
   createAlertFromTextMutation,
   createAlertMutation,
@@ -18,6 +32,11 @@ import { invalidateOperations } from '@/services/api/invalidation';
 // The server checks prices at this interval, so faster polling shows nothing new.
 const POLL_INTERVAL_MS = 60_000;
 
+interface OverviewCache {
+  storeAlert: (savedAlert: AlertSummary) => void;
+  removeAlert: (alertId: string) => void;
+}
+
 export function useAlertOverviewQuery(): UseQueryResult<AlertOverview> {
   return useQuery({
     ...getAlertOverviewOptions(),
@@ -29,9 +48,9 @@ export function useAlertOverviewQuery(): UseQueryResult<AlertOverview> {
 }
 
 /** Applies a saved change to the cached overview at once, then refetches the rest. */
-function useOverviewCache() {
+function useOverviewCache(): OverviewCache {
   const queryClient = useQueryClient();
-  const updateOverview = (update: (overview: AlertOverview) => Partial<AlertOverview>) => {
+  const updateOverview = (update: (overview: AlertOverview) => Partial<AlertOverview>): void => {
     queryClient.setQueryData<AlertOverview>(
       getAlertOverviewQueryKey(),
       (overview) => overview && { ...overview, ...update(overview) },
@@ -40,13 +59,13 @@ function useOverviewCache() {
   };
 
   return {
-    storeAlert: (savedAlert: AlertSummary) =>
+    storeAlert: (savedAlert) =>
       updateOverview(({ alerts }) => ({
         alerts: alerts.some(({ id }) => id === savedAlert.id)
           ? alerts.map((alert) => (alert.id === savedAlert.id ? savedAlert : alert))
           : [savedAlert, ...alerts],
       })),
-    removeAlert: (alertId: string) =>
+    removeAlert: (alertId) =>
       updateOverview(({ alerts, triggers }) => ({
         alerts: alerts.filter(({ id }) => id !== alertId),
         triggers: triggers.filter(({ alert_id }) => alert_id !== alertId),
@@ -54,28 +73,32 @@ function useOverviewCache() {
   };
 }
 
-export function useCreateAlertMutation() {
+export function useCreateAlertMutation(): UseMutationResult<AlertSummary, Error, Options<CreateAlertData>> {
   return useMutation({ ...createAlertMutation(), onSuccess: useOverviewCache().storeAlert });
 }
 
-export function useCreateAlertFromTextMutation() {
+export function useCreateAlertFromTextMutation(): UseMutationResult<
+  AlertTextResult,
+  Error,
+  Options<CreateAlertFromTextData>
+> {
   const { storeAlert } = useOverviewCache();
   return useMutation({ ...createAlertFromTextMutation(), onSuccess: ({ alert }) => alert && storeAlert(alert) });
 }
 
-export function useUpdateAlertMutation() {
+export function useUpdateAlertMutation(): UseMutationResult<AlertSummary, Error, Options<UpdateAlertData>> {
   return useMutation({ ...updateAlertMutation(), onSuccess: useOverviewCache().storeAlert });
 }
 
-export function usePauseAlertMutation() {
+export function usePauseAlertMutation(): UseMutationResult<AlertSummary, Error, Options<PauseAlertData>> {
   return useMutation({ ...pauseAlertMutation(), onSuccess: useOverviewCache().storeAlert });
 }
 
-export function useActivateAlertMutation() {
+export function useActivateAlertMutation(): UseMutationResult<AlertSummary, Error, Options<ActivateAlertData>> {
   return useMutation({ ...activateAlertMutation(), onSuccess: useOverviewCache().storeAlert });
 }
 
-export function useDeleteAlertMutation() {
+export function useDeleteAlertMutation(): UseMutationResult<void, Error, Options<DeleteAlertData>> {
   const { removeAlert } = useOverviewCache();
   return useMutation({ ...deleteAlertMutation(), onSuccess: (_, { path }) => removeAlert(path.alert_id) });
 }

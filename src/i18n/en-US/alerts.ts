@@ -7,6 +7,8 @@ export const alerts = {
     label: 'Describe an alert',
     placeholder: 'Tell me if Apple drops below 250',
     send: 'Set alert',
+    offline: 'Not available offline',
+    atLimit: 'No room for another alert',
   },
   permission: {
     title: 'Notifications are off',
@@ -40,8 +42,8 @@ export const alerts = {
   status: {
     price: 'Now {{price}}',
     dayChange: 'Today {{change}}',
-    distance: '{{status}} · {{distance}} away',
-    met: '{{status}} · already there',
+    distance: '{{status}} · {{distance}}\u00a0away',
+    met: '{{status}} · already\u00a0there',
     noPrice: 'No price right now',
     schedule: '{{days}} at {{time}}',
   },
@@ -63,7 +65,7 @@ export const alerts = {
     pct_move: '{{symbol}} moved {{change}}',
     weekly: 'Your week: {{change}}',
     daily: 'Your day: {{change}}',
-    time: '{{day}}, {{time}}',
+    time: '{{day}},\u00a0{{time}}',
     priceAndTime: 'At {{price}} · {{time}}',
   },
   actions: {
@@ -74,6 +76,7 @@ export const alerts = {
   },
   toasts: {
     saved: 'Alert set: {{title}}',
+    recapSaved: 'Recap set: {{schedule}}',
     alreadyMet: {
       price_below: '{{symbol}} is already below {{threshold}}, so this goes off at the next check.',
       price_above: '{{symbol}} is already above {{threshold}}, so this goes off at the next check.',
@@ -97,7 +100,7 @@ export const alerts = {
     manage: 'Manage alerts',
   },
   reasons: {
-    not_understood: 'We couldn’t read that as an alert. You can set it up here.',
+    not_understood: 'We didn’t understand all of that. Check the details before you set it.',
     existing_alert: 'This adds a new alert. To change one you already have, tap it in Alerts.',
     missing_symbol: 'Which stock or fund should we watch?',
     uncertain_symbol: 'Alerts watch a stock or a fund, not an index. Check that this is the one you mean.',
@@ -121,10 +124,23 @@ export const alerts = {
     kindRequired: 'Choose the kind of alert.',
     symbolLabel: 'Stock or fund',
     symbolRequired: 'Choose a stock or fund.',
-    quoteLine: 'Now {{price}} · {{change}} today',
+    quoteLine: 'Now {{price}} · {{change}}\u00a0today',
     changeSymbol: 'Change',
     price: 'Price',
     move: 'Move in a day, up or down',
+    presets: {
+      price_below: '{{percent}} below the current price',
+      price_above: '{{percent}} above the current price',
+      pct_move: '{{percent}} in a day',
+    },
+    distance: {
+      price_below: 'That’s {{percent}} below the current price.',
+      price_above: 'That’s {{percent}} above the current price.',
+    },
+    alreadyMet: {
+      price_below: 'It’s already below that, so this goes off at the next check.',
+      price_above: 'It’s already above that, so this goes off at the next check.',
+    },
     thresholdTooSmall: 'Enter a number above zero.',
     thresholdTooLarge: 'That number is too large.',
     thresholdTooPrecise: 'Use at most {{count}} decimal places.',
@@ -138,6 +154,6 @@ export const alerts = {
     saveAndRearm: 'Save and re-arm',
     pause: 'Pause alert',
     resume: 'Resume alert',
-    missing: { title: 'This alert is gone', message: 'It was deleted. You can set a new one from Alerts.' },
+    missing: { title: 'This alert is gone', message: 'It was deleted, so there’s nothing to edit.' },
   },
 } as const;

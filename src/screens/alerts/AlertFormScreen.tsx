@@ -9,10 +9,12 @@ import { QueryState } from '@/components/global/QueryState';
 import { Screen } from '@/components/global/Screen';
 import { useAlertOverviewQuery } from '@/hooks/alerts/alerts';
 import type { ScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { AlertSummary } from '@/services/api/generated';
 
 function AlertEditor({ alertId }: { alertId: string }): ReactElement {
   const { t } = useTranslation('alerts');
+  const navigation = useAppNavigation();
   const overviewQuery = useAlertOverviewQuery();
   const currentAlert = overviewQuery.data?.alerts.find(({ id }) => id === alertId);
   // Keeps the form on screen while it closes after a deletion.
@@ -27,7 +29,12 @@ function AlertEditor({ alertId }: { alertId: string }): ReactElement {
           overviewQuery.isFetching ? (
             <SkeletonRows count={3} />
           ) : (
-            <EmptyState icon="bell-off" title={t('form.missing.title')} message={t('form.missing.message')} />
+            <EmptyState
+              icon="bell-off"
+              title={t('form.missing.title')}
+              message={t('form.missing.message')}
+              action={{ label: t('add'), onPress: () => navigation.replace('AlertForm') }}
+            />
           )
         }
       </QueryState>

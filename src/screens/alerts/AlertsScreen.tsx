@@ -17,6 +17,7 @@ import { Screen } from '@/components/global/Screen';
 import { formatAsOf } from '@/formatting/dates';
 import { useAlertOverviewQuery } from '@/hooks/alerts/alerts';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { TabScreenProps } from '@/navigation/types';
 import type { AlertSummary } from '@/services/api/generated';
@@ -26,6 +27,7 @@ const MAX_TEXT_LENGTH = 2000;
 export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation('alerts');
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const overviewQuery = useAlertOverviewQuery();
   const alerts = overviewQuery.data?.alerts ?? [];
   const limit = overviewQuery.data?.active_limit ?? Infinity;
@@ -35,9 +37,16 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>): ReactEle
   const deleteSheet = useDisclosure();
   const [alertToDelete, setAlertToDelete] = useState<AlertSummary>();
 
-  const openDeleteSheet = (alertId: string) => {
+  const openDeleteSheet = (alertId: string): void => {
     setAlertToDelete(alerts.find(({ id }) => id === alertId));
     deleteSheet.open();
+  };
+
+  const getPlaceholder = (): string => {
+    if (!isOnline) return t('composer.offline');
+    if (isAtLimit) return t('composer.atLimit');
+    // The example sentence does not fit on one line in large text.
+    return hasLargeText ? t('composer.label') : t('composer.placeholder');
   };
 
   return (
@@ -56,7 +65,7 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>): ReactEle
         isSending={composer.isSending}
         disabled={!canCreate}
         label={t('composer.label')}
-        placeholder={t('composer.placeholder')}
+        placeholder={getPlaceholder()}
         sendLabel={t('composer.send')}
         maxLength={MAX_TEXT_LENGTH}
       />

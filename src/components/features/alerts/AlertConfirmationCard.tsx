@@ -57,7 +57,7 @@ function SavedAlertCard({ alert, isRemoved }: { alert: AlertSummary; isRemoved: 
             label={t('common:actions.undo')}
             disabled={!isOnline}
             isLoading={isPending}
-            onPress={() => void deleteAlert(alert.id)}
+            onPress={() => deleteAlert(alert.id)}
             className="flex-1"
           />
         </View>

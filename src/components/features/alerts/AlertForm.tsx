@@ -52,7 +52,7 @@ export function AlertForm(props: AlertFormProps): ReactElement {
   const createMutation = useCreateAlertMutation();
   const updateMutation = useUpdateAlertMutation();
   const mutation = alert ? updateMutation : createMutation;
-  // The other fields make way during a symbol search, so that its results fit above the keyboard.
+  // The other fields and the footer are hidden during a symbol search, so that its results fit above the keyboard.
   const [isSearching, setIsSearching] = useState(false);
 
   const formik = useFormik({
@@ -87,7 +87,7 @@ export function AlertForm(props: AlertFormProps): ReactElement {
 
   return (
     <FormikProvider value={formik}>
-      <Screen variant="modal" title={alert ? t('form.editTitle') : t('add')} footer={footer}>
+      <Screen variant="modal" title={alert ? t('form.editTitle') : t('add')} footer={isSearching ? undefined : footer}>
         <OfflineBanner message={t('offline')} />
         {draft?.reason && !isSearching && (
           <Banner

@@ -25,8 +25,8 @@ export function AlertRow({ alert, onDelete }: AlertRowProps): ReactElement {
   const isPaused = alert.status === 'paused';
 
   const toggleAction: SwipeAction = isPaused
-    ? { label: t('actions.resume'), icon: 'play', onPress: () => void activateAlert(alert.id) }
-    : { label: t('actions.pause'), icon: 'pause', onPress: () => void pauseAlert(alert.id) };
+    ? { label: t('actions.resume'), icon: 'play', onPress: () => activateAlert(alert.id) }
+    : { label: t('actions.pause'), icon: 'pause', onPress: () => pauseAlert(alert.id) };
   const deleteAction: SwipeAction = {
     label: t('common:actions.delete'),
     icon: 'delete',

@@ -18,7 +18,9 @@ export function AlertSections({ overview, onDelete }: AlertSectionsProps): React
   const { alerts, triggers, active_limit: limit } = overview;
   const activeAlerts = alerts.filter(({ status }) => status === 'active');
   const pausedAlerts = alerts.filter(({ status }) => status === 'paused');
-  const renderAlert = (alert: AlertSummary) => <AlertRow key={alert.id} alert={alert} onDelete={onDelete} />;
+  const renderAlert = (alert: AlertSummary): ReactElement => (
+    <AlertRow key={alert.id} alert={alert} onDelete={onDelete} />
+  );
 
   return (
     <>

@@ -20,7 +20,7 @@ export function KindField(): ReactElement {
   const hasLargeText = useHasLargeText();
   const { values, errors, submitCount, setValues } = useFormikContext<AlertFormValues>();
 
-  const selectKind = (kind: AlertKind) => {
+  const selectKind = (kind: AlertKind): void => {
     // A price must not become a percentage, or the reverse. Without a kind, the threshold is a price.
     const changesUnit = (kind === 'pct_move') !== (values.kind === 'pct_move');
     void setValues({ ...values, kind, threshold: changesUnit ? '' : values.threshold });

@@ -51,7 +51,8 @@ export function PriceFields(props: PriceFieldsProps): ReactElement {
   const { isSearching, onSearchingChange } = props;
   const { t } = useTranslation('alerts');
   const { values, errors, submitCount, setFieldValue } = useFormikContext<AlertFormValues>();
-  const setSymbol = (symbol: string) => {
+  const symbolError = submitCount > 0 && !isSearching ? errors.symbol : undefined;
+  const setSymbol = (symbol: string): void => {
     onSearchingChange(symbol === '');
     void setFieldValue('symbol', symbol);
   };
@@ -62,7 +63,7 @@ export function PriceFields(props: PriceFieldsProps): ReactElement {
         <SelectedSymbolFields symbol={values.symbol} onChange={() => setSymbol('')} />
       ) : (
         <>
-          <FieldGroup label={t('form.symbolLabel')} error={submitCount > 0 ? errors.symbol : undefined}>
+          <FieldGroup label={t('form.symbolLabel')} error={symbolError}>
             <SymbolSearch {...props} onSelect={setSymbol} />
           </FieldGroup>
           {!isSearching && <ThresholdField />}

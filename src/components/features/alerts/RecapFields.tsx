@@ -19,7 +19,7 @@ export function RecapFields(): ReactElement {
   const { DateTimePicker } = useDeviceServices();
   const { values, setFieldValue } = useFormikContext<AlertFormValues>();
   const { days, time } = values;
-  const setDays = (selectedDays: ScheduleDays) => void setFieldValue('days', selectedDays);
+  const setDays = (selectedDays: ScheduleDays): void => void setFieldValue('days', selectedDays);
 
   return (
     <>

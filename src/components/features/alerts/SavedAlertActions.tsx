@@ -27,15 +27,10 @@ export function SavedAlertActions({ alert, onDeleted }: SavedAlertActionsProps):
     <>
       <Section>
         {alert.status === 'active' && (
-          <ListRow icon="pause" title={t('form.pause')} disabled={disabled} onPress={() => void pauseAlert(alert.id)} />
+          <ListRow icon="pause" title={t('form.pause')} disabled={disabled} onPress={() => pauseAlert(alert.id)} />
         )}
         {alert.status === 'paused' && (
-          <ListRow
-            icon="play"
-            title={t('form.resume')}
-            disabled={disabled}
-            onPress={() => void activateAlert(alert.id)}
-          />
+          <ListRow icon="play" title={t('form.resume')} disabled={disabled} onPress={() => activateAlert(alert.id)} />
         )}
         <ListRow
           icon="delete"

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/base/Chip';
 import { FormField } from '@/components/base/FormField';
-import { formatNumberInput } from '@/formatting/numberInput';
+import { formatNumberInput, parseNumberInput } from '@/formatting/numberInput';
 import { formatPercent } from '@/formatting/numbers';
+import { i18n } from '@/i18n';
 
 import type { AlertKind } from './AlertIcon';
 import type { AlertFormValues } from './alertFormValues';
@@ -20,21 +21,38 @@ interface ThresholdFieldProps {
   currentPrice?: string;
 }
 
-function listPresets(kind: AlertKind | null, currentPrice?: string): { label: string; threshold: number }[] {
-  if (kind === 'pct_move') {
-    return PRESET_PERCENTAGES.map((percentage) => ({
-      label: formatPercent(percentage / 100, { digits: 0 }),
-      threshold: percentage,
-    }));
-  }
-  if (kind === null || currentPrice === undefined) return [];
-  return PRESET_PERCENTAGES.map((percentage) => {
-    const change = (kind === 'price_below' ? -percentage : percentage) / 100;
-    return {
-      label: formatPercent(change, { digits: 0, signed: true }),
-      threshold: Number((Number(currentPrice) * (1 + change)).toPrecision(PRESET_SIGNIFICANT_DIGITS)),
-    };
-  });
+interface Preset {
+  label: string;
+  accessibilityLabel: string;
+  threshold: number;
+}
+
+function buildPreset(kind: Exclude<AlertKind, 'recap'>, percentage: number, currentPrice?: string): Preset {
+  const percent = formatPercent(percentage / 100, { digits: 0 });
+  const accessibilityLabel = i18n.t(`alerts:form.presets.${kind}`, { percent });
+  if (kind === 'pct_move') return { label: percent, accessibilityLabel, threshold: percentage };
+
+  const change = (kind === 'price_below' ? -percentage : percentage) / 100;
+  const threshold = Number((Number(currentPrice) * (1 + change)).toPrecision(PRESET_SIGNIFICANT_DIGITS));
+  return { label: formatPercent(change, { digits: 0, signed: true }), accessibilityLabel, threshold };
+}
+
+function listPresets(kind: AlertKind | null, currentPrice?: string): Preset[] {
+  if (kind === null || kind === 'recap') return [];
+  if (kind !== 'pct_move' && currentPrice === undefined) return [];
+  return PRESET_PERCENTAGES.map((percentage) => buildPreset(kind, percentage, currentPrice));
+}
+
+/** Compares a typed price with the current one, which reveals a wrong direction or a missing digit before saving. */
+function formatPriceHint({ kind, threshold }: AlertFormValues, currentPrice?: string): string | undefined {
+  if (kind !== 'price_below' && kind !== 'price_above') return undefined;
+  const price = Number(parseNumberInput(threshold).value);
+  if (!(price > 0) || currentPrice === undefined) return undefined;
+
+  const change = price / Number(currentPrice) - 1;
+  const isAlreadyMet = kind === 'price_below' ? change > 0 : change < 0;
+  if (isAlreadyMet) return i18n.t(`alerts:form.alreadyMet.${kind}`);
+  return i18n.t(`alerts:form.distance.${kind}`, { percent: formatPercent(Math.abs(change)) });
 }
 
 export function ThresholdField({ currency, currentPrice }: ThresholdFieldProps): ReactElement {
@@ -49,14 +67,15 @@ export function ThresholdField({ currency, currentPrice }: ThresholdFieldProps):
         name="threshold"
         label={t(isPercentage ? 'form.move' : 'form.price')}
         suffix={isPercentage ? '%' : currency}
+        hint={formatPriceHint(values, currentPrice)}
         inputMode="decimal"
       />
       {presets.length > 0 && (
         <View className="flex-row flex-wrap gap-2 px-1">
-          {presets.map(({ label, threshold }) => (
+          {presets.map(({ threshold, ...labels }) => (
             <Chip
-              key={label}
-              label={label}
+              key={labels.label}
+              {...labels}
               className="min-w-[44px] items-center"
               onPress={() => void setFieldValue('threshold', formatNumberInput(threshold))}
             />

@@ -31,14 +31,14 @@ export function TriggerRow({ trigger, onDelete }: TriggerRowProps): ReactElement
   };
 
   if (!trigger.can_rearm) {
-    const openSubject = () => {
+    const openSubject = (): void => {
       if (conversationId) navigation.navigate('Thread', { conversationId });
       else if (symbol) navigation.navigate('Research', { symbol });
     };
     return <ActionRow {...rowProps} hasChevron onPress={openSubject} />;
   }
 
-  const openForm = () => navigation.navigate('AlertForm', { alertId });
+  const openForm = (): void => navigation.navigate('AlertForm', { alertId });
   const swipeActions: SwipeAction[] = [
     { label: t('common:actions.edit'), icon: 'pencil', onPress: openForm },
     { label: t('common:actions.delete'), icon: 'delete', isDestructive: true, onPress: () => onDelete(alertId) },
@@ -50,7 +50,7 @@ export function TriggerRow({ trigger, onDelete }: TriggerRowProps): ReactElement
         onPress={openForm}
         action={{
           label: t('actions.rearm'),
-          onPress: () => void activateAlert(alertId),
+          onPress: () => activateAlert(alertId),
           disabled: !isOnline || isPending,
         }}
       />

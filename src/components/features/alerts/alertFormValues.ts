@@ -48,14 +48,14 @@ function checkThreshold(value: number): string | undefined {
   return i18n.t('alerts:form.thresholdTooPrecise', { count: THRESHOLD_DECIMAL_PLACES });
 }
 
-function exceptForRecap(schema: Schema): Schema {
+function applyUnlessRecap(schema: Schema): Schema {
   return mixed().when('kind', ([kind], optionalSchema) => (kind === 'recap' ? optionalSchema : schema));
 }
 
 export const alertFormSchema = object({
   kind: string().required(i18n.t('alerts:form.kindRequired')),
-  symbol: exceptForRecap(string().required(i18n.t('alerts:form.symbolRequired'))),
-  threshold: exceptForRecap(createNumberSchema(checkThreshold)),
+  symbol: applyUnlessRecap(string().required(i18n.t('alerts:form.symbolRequired'))),
+  threshold: applyUnlessRecap(createNumberSchema(checkThreshold)),
 });
 
 /** `values` must have passed `alertFormSchema`. */

@@ -13,8 +13,15 @@ import type { AlertSummary, AlertTextResult } from '@/services/api/generated';
 
 import { useAlertActions } from './useAlertActions';
 
+interface AlertComposer {
+  text: string;
+  setText: (text: string) => void;
+  submitText: (text: string) => void;
+  isSending: boolean;
+}
+
 /** The state of the text field on the Alerts screen. Its text stays until an alert is saved from it. */
-export function useAlertComposer(alerts: AlertSummary[]) {
+export function useAlertComposer(alerts: AlertSummary[]): AlertComposer {
   const { t } = useTranslation(['alerts', 'common', 'errors']);
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -29,11 +36,11 @@ export function useAlertComposer(alerts: AlertSummary[]) {
     setText('');
   }
 
-  const handleResult = ({ outcome, alert, draft }: AlertTextResult) => {
+  const handleResult = ({ outcome, alert, draft }: AlertTextResult): void => {
     Keyboard.dismiss();
     if (alert) {
       setText('');
-      const undoAction = { label: t('common:actions.undo'), onPress: () => void deleteAlert(alert.id) };
+      const undoAction = { label: t('common:actions.undo'), onPress: () => deleteAlert(alert.id) };
       showToast({ message: formatAlertConfirmation(alert), action: undoAction });
       promptForPermission();
     } else if (outcome === 'limit_reached') {
@@ -44,7 +51,7 @@ export function useAlertComposer(alerts: AlertSummary[]) {
     }
   };
 
-  const submitText = (submittedText: string) =>
+  const submitText = (submittedText: string): void =>
     mutation.mutate(
       { body: { text: submittedText } },
       { onSuccess: handleResult, onError: (error) => showToast({ message: getErrorMessage(error) }) },
