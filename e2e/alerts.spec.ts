@@ -45,7 +45,7 @@ test('ambiguous text is completed in the form', async ({ app, page }) => {
   await app.signIn({ brokerIds: [] });
   await app.openScreen('Alerts');
   await submitAlertText(page, 'tell me when ABC hits 200');
-  await expect(page.getByLabel('Price')).toHaveValue('200');
+  await expect(page.getByRole('textbox', { name: 'Price' })).toHaveValue('200');
 
   await page.getByRole('radio', { name: 'Rises above' }).click();
   await page.getByRole('button', { name: 'Set alert' }).last().click();

@@ -76,7 +76,7 @@ test('draft', async ({ app, page, capture }) => {
   await app.signIn({ brokerIds: [] });
   await app.openScreen('Alerts');
   await submitAlertText(page, 'tell me when Nvidia hits 200');
-  await expect(page.getByLabel('Price')).toHaveValue('200');
+  await expect(page.getByRole('textbox', { name: 'Price' })).toHaveValue('200');
   await capture('form-draft');
   await page.getByRole('radio', { name: 'Drops below' }).click();
   await capture('form-already-met');
