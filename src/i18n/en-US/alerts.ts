@@ -138,8 +138,8 @@ export const alerts = {
       price_above: 'That’s {{percent}} above the current price.',
     },
     alreadyMet: {
-      price_below: 'It’s already below that, so this goes off at the next check.',
-      price_above: 'It’s already above that, so this goes off at the next check.',
+      price_below: 'The price is already below that.',
+      price_above: 'The price is already above that.',
     },
     thresholdTooSmall: 'Enter a number above zero.',
     thresholdTooLarge: 'That number is too large.',

@@ -70,7 +70,7 @@ it('says so when the condition already holds', async () => {
 
 it.each([
   ['170', 'That’s 9.2% below the current price.'],
-  ['200', 'It’s already below that, so this goes off at the next check.'],
+  ['200', 'The price is already below that.'],
 ])('compares the price %s with the current one before saving', async (threshold, expectedHint) => {
   await renderForNvidia(threshold);
 
@@ -86,6 +86,15 @@ it('hides the missing symbol error during a search', async () => {
 
   await screen.findByText('Nvidia');
   expect(screen.queryByText('Choose a stock or fund.')).not.toBeOnTheScreen();
+});
+
+it('keeps the symbol when a search for another is abandoned', async () => {
+  await renderForNvidia('170');
+  await pressButton('Change Nvidia');
+
+  fireEvent(screen.getByLabelText('Search by name or symbol'), 'blur');
+
+  expect(await screen.findByText('Nvidia')).toBeOnTheScreen();
 });
 
 it('fills the price from a preset', async () => {

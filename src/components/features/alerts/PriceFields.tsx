@@ -52,19 +52,19 @@ export function PriceFields(props: PriceFieldsProps): ReactElement {
   const { t } = useTranslation('alerts');
   const { values, errors, submitCount, setFieldValue } = useFormikContext<AlertFormValues>();
   const symbolError = submitCount > 0 && !isSearching ? errors.symbol : undefined;
-  const setSymbol = (symbol: string): void => {
-    onSearchingChange(symbol === '');
+  const selectSymbol = (symbol: string): void => {
+    onSearchingChange(false);
     void setFieldValue('symbol', symbol);
   };
 
   return (
     <>
-      {values.symbol ? (
-        <SelectedSymbolFields symbol={values.symbol} onChange={() => setSymbol('')} />
+      {values.symbol && !isSearching ? (
+        <SelectedSymbolFields symbol={values.symbol} onChange={() => onSearchingChange(true)} />
       ) : (
         <>
           <FieldGroup label={t('form.symbolLabel')} error={symbolError}>
-            <SymbolSearch {...props} onSelect={setSymbol} />
+            <SymbolSearch {...props} onSelect={selectSymbol} />
           </FieldGroup>
           {!isSearching && <ThresholdField />}
         </>
