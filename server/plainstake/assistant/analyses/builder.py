@@ -1,6 +1,5 @@
 """Collects the parts of one answer."""
 
-import re
 from collections.abc import Iterable, Mapping
 from decimal import Decimal
 from functools import cached_property
@@ -16,7 +15,8 @@ from plainstake.assistant.analyses.cards import (
     ListCardRow,
 )
 from plainstake.assistant.analyses.context import AnalysisContext
-from plainstake.assistant.analyses.formatting import LOCALE, FigureFormatter
+from plainstake.assistant.analyses.formatting import LOCALE, FigureFormatter, capitalize_first, describe_account
+from plainstake.assistant.analyses.question import QuestionMatcher
 from plainstake.assistant.analyses.requests import AnalysisRequest
 from plainstake.assistant.analyses.results import (
     MAX_FOLLOW_UP_COUNT,
@@ -24,24 +24,26 @@ from plainstake.assistant.analyses.results import (
     AnswerAction,
     AnswerOption,
     AnswerSource,
+    Figure,
     ReasoningStep,
 )
 from plainstake.market_data.interface import AssetType
 from plainstake.market_data.selectors import InstrumentSummary, get_instruments
-from plainstake.market_data.symbol_finder import find_symbols
 from plainstake.portfolio.results.overview import Position
 
 MAX_SENTENCE_COUNT = 5
 MAX_LIST_ROW_COUNT = 10
 MAX_BAR_COUNT = 5
-SYMBOL_MASK = "SYMBOL"
 DEFAULT_FOLLOW_UPS = ("Am I beating the S&P 500?", "What moved today?", "Am I diversified?")
 GENERAL_FOLLOW_UPS = ("What is an ETF?", "Tell me about VOO", "What is diversification?")
 
 
 class AnswerBuilder(FigureFormatter):
+    """Every analysis receives one. It holds the request and the portfolio, and collects what the analysis writes."""
+
     def __init__(self, request: AnalysisRequest, context: AnalysisContext) -> None:
         self.request = request
+        self.question = QuestionMatcher(request)
         self.context = context
         self.snapshot = context.get_snapshot(request.account_id)
         self.portfolio = self.snapshot.portfolio
@@ -61,8 +63,7 @@ class AnswerBuilder(FigureFormatter):
         """What the answer covers: "your portfolio", or "your Roth IRA account"."""
         if self.request.account_id is None or not self.portfolio.accounts:
             return "your portfolio"
-        name = self.portfolio.accounts[0].name
-        return f"your {name}" if name.lower().endswith("account") else f"your {name} account"
+        return describe_account(self.portfolio.accounts[0].name)
 
     @property
     def account_phrase(self) -> str:
@@ -78,6 +79,16 @@ class AnswerBuilder(FigureFormatter):
         if self.is_trading_day_today:
             return "today"
         return f"on {dates.format_date(self.portfolio.trading_day, 'EEEE', locale=LOCALE)}"
+
+    @property
+    def trading_day_label(self) -> str:
+        """Either "Today" or the weekday of the last trading day."""
+        return capitalize_first(self.trading_day_phrase.removeprefix("on "))
+
+    @property
+    def relevant_symbols(self) -> list[str]:
+        """The symbols that the question names, or else all that are held."""
+        return self.symbols or [position.symbol for position in self.portfolio.holdings]
 
     @cached_property
     def _instruments(self) -> dict[str, InstrumentSummary | None]:
@@ -98,43 +109,32 @@ class AnswerBuilder(FigureFormatter):
         instrument = self.find_instrument(symbol)
         return instrument.short_name if instrument and instrument.asset_type == AssetType.STOCK else symbol
 
+    def join_names(self, symbols: Iterable[str]) -> str:
+        return self.join_truncated([self.get_name(symbol) for symbol in symbols])
+
     def find_position(self, symbol: str) -> Position | None:
         return next((position for position in self.portfolio.holdings if position.symbol == symbol), None)
-
-    @cached_property
-    def _masked_texts(self) -> list[str]:
-        """The question and the one it follows up. Names are masked, so that "Costco" is no question about cost."""
-        texts = []
-        for text in filter(None, (self.request.text, self.request.previous_text)):
-            for match in reversed(find_symbols(text) if self.request.symbols else []):
-                text = f"{text[: match.start]}{SYMBOL_MASK}{text[match.end :]}"
-            texts.append(text.replace("’", "'"))
-        return texts
-
-    def find_detail(self, patterns: Mapping[str, str]) -> str | None:
-        """Return the first key whose pattern matches the question, or else the question that it follows up."""
-        for text in self._masked_texts:
-            for detail, pattern in patterns.items():
-                if re.search(pattern, text, re.IGNORECASE):
-                    return detail
-        return None
-
-    def has_mention(self, pattern: str) -> bool:
-        return self.find_detail({"mention": pattern}) is not None
 
     def add_sentence(self, text: str, source: AnswerSource | None = None) -> None:
         """Add sentences in order of importance: those past MAX_SENTENCE_COUNT are dropped."""
         if len(self._sentences) < MAX_SENTENCE_COUNT:
             self._sentences.append(text + self.cite_source(source) if source else text)
 
-    def add_step(self, title: str, detail: str) -> None:
-        self._steps.append(ReasoningStep(title, detail))
+    def add_sentences(self, *texts: str | None) -> None:
+        """Skip each None, which stands for a sentence that does not apply."""
+        for text in filter(None, texts):
+            self.add_sentence(text)
+
+    def add_step(self, title: str, *lines: str | None) -> None:
+        """Skip each None, and add no step where no line remains."""
+        if detail := "\n".join(filter(None, lines)):
+            self._steps.append(ReasoningStep(title, detail))
 
     def cite_source(self, source: AnswerSource) -> str:
         """List source and return its citation marker."""
         if source not in self._sources:
             self._sources.append(source)
-            self.format_date(source.date)
+            self.figures.append(Figure("date", source.date))
         return f"[{self._sources.index(source) + 1}]"
 
     def set_list_card(self, title: str, rows: Iterable[ListCardRow]) -> None:
@@ -147,9 +147,9 @@ class AnswerBuilder(FigureFormatter):
 
     def set_contributions_card(self, amounts: Mapping[str, Decimal], other_amount: Decimal = Decimal(0)) -> None:
         """Show the largest amounts by symbol, and one row for the rest, so that the rows add up to the total."""
-        ranked_amounts = sorted((item for item in amounts.items() if item[1]), key=lambda item: -abs(item[1]))
-        rows = [ContributionsCardRow(symbol, symbol, amount) for symbol, amount in ranked_amounts[:MAX_BAR_COUNT]]
-        if remainder := other_amount + sum(amount for _, amount in ranked_amounts[MAX_BAR_COUNT:]):
+        symbols = sorted((symbol for symbol in amounts if amounts[symbol]), key=lambda symbol: -abs(amounts[symbol]))
+        rows = [ContributionsCardRow(symbol, symbol, amounts[symbol]) for symbol in symbols[:MAX_BAR_COUNT]]
+        if remainder := other_amount + sum(amounts[symbol] for symbol in symbols[MAX_BAR_COUNT:]):
             rows.append(ContributionsCardRow("Other", None, remainder))
         if len(rows) > 1:
             self.card = AnswerCard(contributions=ContributionsCard(self.currency, rows))
@@ -173,3 +173,9 @@ class AnswerBuilder(FigureFormatter):
             follow_ups=follow_ups[:MAX_FOLLOW_UP_COUNT],
             figures=list(dict.fromkeys(self.figures)),
         )
+
+
+def order_sentences(sentences: Mapping[str, str | None], first_key: str | None) -> list[str]:
+    """Return the sentences that are not None, with the one that the question asks for in front."""
+    keys = sorted(sentences, key=lambda key: key != first_key)
+    return [sentence for key in keys if (sentence := sentences[key])]

@@ -91,7 +91,7 @@ class AnswerOption:
 @dataclass(frozen=True, kw_only=True)
 class AnalysisResult:
     intent: Intent
-    # A conversation title: "Trimming Nvidia".
+    # A conversation title: "Trimming Nvidia". Empty where nothing was answered, which keeps the question as the title.
     title: str
     # The first sentence answers the question. The marker "[n]" after a sentence cites sources[n - 1].
     sentences: list[str]

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from decimal import Decimal
+from decimal import ROUND_DOWN, Context, Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.context import AnalysisContext
@@ -56,7 +56,7 @@ def list_suggestions(user: User) -> SuggestionList:
 def _build_move_question(answer: AnswerBuilder) -> str:
     day_change = answer.portfolio.day_change
     if not answer.is_trading_day_today or day_change == 0:
-        return "What moved my portfolio, and why?"
+        return "What moved my portfolio?"
     return f"Why is my portfolio {'up' if day_change > 0 else 'down'} today?"
 
 
@@ -71,11 +71,9 @@ def _build_concentration_question(answer: AnswerBuilder) -> str:
 
 def _build_alert_suggestion(answer: AnswerBuilder) -> Suggestion:
     """Prefer the second largest holding, because the largest is often the subject of another prompt."""
-    positions = [item for item in answer.portfolio.holdings if item.price and not item.is_price_stale]
-    position = next(reversed(positions[:2]), None)
-    if position is None or position.price is None:
+    prices = [(item.symbol, item.price) for item in answer.portfolio.holdings if item.price and not item.is_price_stale]
+    if not prices:
         return RECAP_SUGGESTION
-    price = position.price * ALERT_PRICE_FRACTION
-    step = Decimal(10) ** (price.adjusted() - ALERT_SIGNIFICANT_DIGITS + 1)
-    threshold = price // step * step
-    return Suggestion(Intent.CREATE_ALERT, f"Tell me if {position.symbol} drops below {threshold:f}")
+    symbol, price = prices[1] if len(prices) > 1 else prices[0]
+    threshold = Context(prec=ALERT_SIGNIFICANT_DIGITS, rounding=ROUND_DOWN).multiply(price, ALERT_PRICE_FRACTION)
+    return Suggestion(Intent.CREATE_ALERT, f"Tell me if {symbol} drops below {threshold:f}")

@@ -36,8 +36,8 @@ def portfolio(link_accounts):
 
 @pytest.fixture
 def analyze(user):
-    def run(intent, text="", *symbols, **fields):
+    def _analyze(intent, text="", *symbols, **fields):
         request = AnalysisRequest(intent=Intent(intent), text=text, symbols=symbols, **fields)
         return run_analysis(request, AnalysisContext(user))
 
-    return run
+    return _analyze

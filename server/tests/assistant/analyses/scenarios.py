@@ -2,6 +2,8 @@
 
 from datetime import date, timedelta
 
+from plainstake.assistant.analyses.requests import RequestedPeriod
+
 TODAY = date(2026, 3, 3)
 TRADING_DAYS = [day for offset in range(98, -1, -1) if (day := TODAY - timedelta(days=offset)).weekday() < 5]
 ANALYST_VIEW = {
@@ -73,3 +75,12 @@ def build_scenario(accounts):
         "instruments": INSTRUMENTS,
         "accounts": accounts,
     }
+
+
+def build_day(label, day):
+    return RequestedPeriod(f"{day}/{day}", label, day, day)
+
+
+def get_step(result, title):
+    (detail,) = [step.detail for step in result.steps if step.title == title]
+    return detail

@@ -57,3 +57,7 @@ def test_figure_keeps_the_sign_that_the_words_give():
 
     assert formatter.describe_amount_change(Decimal("-164.2")) == "down $164"
     assert formatter.figures == [Figure("amount", Decimal("-164.2"))]
+
+
+def test_return_with_the_opposite_sign_to_the_gain_keeps_its_sign():
+    assert create_formatter().describe_amount_change(Decimal(50), -0.02) == "up $50 (−2%)"

@@ -30,7 +30,3 @@ def sum_sector(slices: Sequence[AllocationSlice], sector: str) -> tuple[Decimal,
 
 def is_in_sector(provider_sector: str | None, sector: str) -> bool:
     return bool(provider_sector and re.search(SECTOR_PATTERNS[sector], provider_sector, re.IGNORECASE))
-
-
-def get_slice_label(item: AllocationSlice) -> str:
-    return item.sector or {"funds": "Funds", "cash": "Cash"}.get(item.kind, "Other")

@@ -1,4 +1,4 @@
-"""activity_history: fees, trades, deposits and other account activity."""
+"""Fees, trades, deposits and other account activity."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -8,6 +8,7 @@ from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.inputs.holdings import sum_known
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.wording.activity_records import (
     add_coverage_limit,
@@ -15,7 +16,12 @@ from plainstake.assistant.analyses.wording.activity_records import (
     describe_activity_period,
     load_activities,
 )
-from plainstake.assistant.analyses.wording.fund_fees import FUND_FEE_PATTERN, add_fund_fee_sentence, answer_fund_fees
+from plainstake.assistant.analyses.wording.fund_fees import (
+    FUND_FEE_PATTERN,
+    add_fund_fee_sentences,
+    answer_fund_fees,
+    load_fund_fees,
+)
 from plainstake.portfolio.results.changes import PortfolioActivity
 
 
@@ -58,10 +64,13 @@ TOPICS = {
     "transfers": ActivityTopic(r"transfer", ("transfer_in", "transfer_out", "deposit", "withdrawal"), "transfer"),
     "trades": ActivityTopic(r"\btrad(e|ing)|\borders?\b|(bought|buy).*(sold|sell)", ("buy", "sell"), "trade"),
     "sales": ActivityTopic(
-        r"\bsell|\bsold|\bsales?\b|reali[sz]ed", ("sell",), "sale", "Your sales{scope} came to {amount}, in {count}"
+        r"\bsell|\bsold|\bsales?\b|reali[sz]ed",
+        ("sell",),
+        "sale",
+        "You received {amount} from sales{scope}, in {count}",
     ),
     "purchases": ActivityTopic(
-        r"\bbuy|bought|purchase", ("buy",), "purchase", "Your purchases{scope} came to {amount}, in {count}"
+        r"\bbuy|bought|purchase", ("buy",), "purchase", "You spent {amount} on purchases{scope}, in {count}"
     ),
 }
 ALL_ACTIVITY = ActivityTopic("", (), "transaction")
@@ -78,51 +87,54 @@ TYPE_LABELS = {
     "transfer_out": "transfer out",
     "corporate_action": "company event",
 }
+IRREGULAR_PLURALS = {"transfer in": "transfers in", "transfer out": "transfers out"}
+EARLIEST_PATTERN = r"\bfirst\b|earliest|how long"
+LATEST_PATTERN = r"\bwhen\b|latest|most recent|\blast (?!\d|year|month|week|quarter)"
 MAX_NAMED_TYPE_COUNT = 4
 
 
 def answer_activity_history(answer: AnswerBuilder) -> None:
-    if not answer.symbols and answer.has_mention(FUND_FEE_PATTERN):
+    if not answer.symbols and answer.question.has_mention(FUND_FEE_PATTERN):
         answer_fund_fees(answer)
         return
-    topic_key = answer.find_detail({key: topic.pattern for key, topic in TOPICS.items()})
+    topic_key = answer.question.find_detail({key: topic.pattern for key, topic in TOPICS.items()})
     topic = TOPICS[topic_key] if topic_key else ALL_ACTIVITY
     answer.title = f"Your {topic.noun}s"
     answer.follow_ups = ["How much have I deposited?", "What have I paid in fees?", "What were my last trades?"]
     period = answer.request.period or RequestedPeriod(Period.ALL)
     activities = load_activities(answer, period, topic.types)
-    preposition = "of" if topic_key in ("purchases", "sales") else "for"
-    names = join_words([answer.get_name(symbol) for symbol in answer.symbols])
-    subject_phrase = f"{f' {preposition} {names}' if names else ''}{answer.account_phrase}"
-    scope_phrase = f"{subject_phrase} {describe_activity_period(answer, period)}"
-    if answer.has_mention(r"reali[sz]ed"):
+    subject_phrase = answer.account_phrase
+    if answer.symbols:
+        preposition = "of" if topic_key in ("purchases", "sales") else "for"
+        subject_phrase = f" {preposition} {answer.join_names(answer.symbols)}{subject_phrase}"
+    if answer.question.has_mention(r"reali[sz]ed"):
         answer.add_sentence("I don’t have the realized gain on past sales; your broker’s statement shows that.")
-    if not activities:
-        add_empty_records_sentences(answer, period, f"{topic.noun}s{subject_phrase}")
-    elif answer.has_mention(r"\bfirst\b|earliest|how long"):
-        answer.add_sentence(
-            f"The first {topic.noun} I can see was {_describe_activity(answer, activities[-1], topic)}."
-        )
-        answer.add_sentence(_describe_total(answer, topic, activities, scope_phrase))
-    else:
-        sentences = [
-            _describe_total(answer, topic, activities, scope_phrase),
-            f"Your latest {topic.noun} was {_describe_activity(answer, activities[0], topic)}.",
-        ]
-        is_latest_first = answer.has_mention(r"\bwhen\b|latest|most recent|\blast (?!\d|year|month|week|quarter)")
-        for sentence in reversed(sentences) if is_latest_first else sentences:
-            answer.add_sentence(sentence)
     if activities:
+        scope_phrase = f"{subject_phrase} {describe_activity_period(answer, period)}"
+        answer.add_sentences(*_list_sentences(answer, topic, activities, scope_phrase))
         add_coverage_limit(answer, period)
+    else:
+        add_empty_records_sentences(answer, period, f"{topic.noun}s{subject_phrase}")
     if topic_key == "fees":
-        add_fund_fee_sentence(answer)
+        add_fund_fee_sentences(answer, load_fund_fees(answer))
     answer.set_list_card(f"Latest {topic.noun}s", (_build_row(answer, item) for item in activities))
+
+
+def _list_sentences(
+    answer: AnswerBuilder, topic: ActivityTopic, activities: Sequence[PortfolioActivity], scope_phrase: str
+) -> list[str]:
+    total = _describe_total(answer, topic, activities, scope_phrase)
+    if answer.question.has_mention(EARLIEST_PATTERN):
+        return [f"The first {topic.noun} I can see was {_describe_activity(answer, activities[-1], topic)}.", total]
+    latest = f"Your latest {topic.noun} was {_describe_activity(answer, activities[0], topic)}."
+    return [latest, total] if answer.question.has_mention(LATEST_PATTERN) else [total, latest]
 
 
 def _describe_total(
     answer: AnswerBuilder, topic: ActivityTopic, activities: Sequence[PortfolioActivity], scope_phrase: str
 ) -> str:
     if topic.total_template:
+        # Interest can be earned or charged. Every other template gives the direction in words.
         amount = answer.format_amount(_sum_amounts(activities), "negative" if topic is TOPICS["interest"] else "never")
         count = answer.format_count(len(activities), "trade" if activities[0].quantity else "payment")
         return f"{topic.total_template.format(amount=amount, scope=scope_phrase, count=count)}."
@@ -135,8 +147,7 @@ def _describe_total(
 
 def _describe_group(answer: AnswerBuilder, group: Sequence[PortfolioActivity]) -> str:
     label, amount = TYPE_LABELS[group[0].type], _sum_amounts(group)
-    plural_label = label.replace("transfer", "transfers") if label.startswith("transfer") else None
-    count = answer.format_count(len(group), label, plural_label)
+    count = answer.format_count(len(group), label, IRREGULAR_PLURALS.get(label))
     return f"{count} ({answer.format_amount(amount, 'never')})" if amount else count
 
 
@@ -146,16 +157,18 @@ def _describe_activity(answer: AnswerBuilder, activity: PortfolioActivity, topic
     amount = answer.format_price(activity.amount, answer.currency, "never") if activity.amount else None
     name = answer.get_name(activity.symbol) if activity.symbol else None
     if activity.quantity and name:
-        subject = f"{answer.format_shares(activity.quantity)} of {name}{f' for {amount}' if amount else ''}"
+        shares = f"{answer.format_shares(activity.quantity)} of {name}"
+        subject = f"{shares} for {amount}" if amount else shares
     else:
-        subject = f"{amount or 'an unknown amount'}{f' on {name}' if name else ''}"
+        amount = amount or "an unknown amount"
+        subject = f"{amount} on {name}" if name else amount
     if label != topic.noun:
         subject = f"{'an' if label[0] in 'aeiou' else 'a'} {label} of {subject}"
     return f"on {answer.format_date(activity.date)}: {subject}"
 
 
 def _sum_amounts(activities: Sequence[PortfolioActivity]) -> Decimal:
-    return sum((activity.amount or Decimal(0) for activity in activities), Decimal(0))
+    return sum_known(activity.amount for activity in activities)
 
 
 def _build_row(answer: AnswerBuilder, activity: PortfolioActivity) -> ListCardRow:

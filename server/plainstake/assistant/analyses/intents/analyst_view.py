@@ -1,13 +1,11 @@
-"""analyst_view: price targets and ratings, each with its source and date."""
+"""Price targets and ratings, each with its source and date."""
 
 from datetime import timedelta
-from decimal import Decimal
 
 from plainstake.assistant.analyses.analyst_firms import find_analyst_firm
-from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.builder import AnswerBuilder, order_sentences
 from plainstake.assistant.analyses.cards import AnalystRangeCard, AnswerCard, ListCardRow
 from plainstake.assistant.analyses.formatting import get_tone
-from plainstake.assistant.analyses.wording.holdings import describe_quantity, join_limited
 from plainstake.assistant.analyses.wording.market_facts import (
     build_analyst_source,
     calculate_target_gap,
@@ -22,15 +20,16 @@ DETAIL_PATTERNS = {
     "range": r"highest|lowest|\brange\b|bull and bear|high and low",
     "rating": r"\brat(ed|ing|e)|\bbuy\b|bullish|bearish|\blike\b|positive",
 }
+LOWEST_FIRST_PATTERN = r"least|worst|lowest|downside|overvalued|bearish|\bsell\b|dislike"
 OUTDATED_VIEW_AGE = timedelta(days=90)
 CAVEAT = "A price target is an analyst’s opinion of the price in about a year, and it’s often wrong."
 
 
 def answer_analyst_view(answer: AnswerBuilder) -> None:
-    symbols = answer.symbols or [position.symbol for position in answer.portfolio.holdings]
+    symbols = answer.relevant_symbols
     views, prices = get_analyst_views(symbols), get_prices(symbols)
     if len(answer.symbols) != 1:
-        _answer_comparison(answer, symbols, views, prices)
+        _answer_comparison(answer, views, prices)
         return
     symbol = symbols[0]
     name = answer.get_name(symbol)
@@ -52,22 +51,41 @@ def answer_analyst_view(answer: AnswerBuilder) -> None:
 
 
 def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice) -> None:
-    name, detail = answer.get_name(view.symbol), answer.find_detail(DETAIL_PATTERNS)
+    name, detail = answer.get_name(view.symbol), answer.question.find_detail(DETAIL_PATTERNS)
     if detail == "single_ratings" or find_analyst_firm(answer.request.text):
         answer.add_sentence(
             f"I only have the analysts’ combined view of {name}, not each firm’s rating or its changes."
         )
-    sentences = {}
+    sentences = _list_view_sentences(answer, view, price, detail)
+    if not sentences:
+        answer.add_sentence(f"I have no complete analyst target or rating for {name}.")
+        return
+    answer.add_sentence(sentences[0], build_analyst_source(view))
+    answer.add_sentences(*sentences[1:])
+    if answer.current_date - view.as_of_date > OUTDATED_VIEW_AGE:
+        answer.add_sentence(f"These date from {answer.format_date(view.as_of_date)}, so they may be out of date.")
+    answer.add_sentence(CAVEAT)
+    _add_position_sentence(answer, view, price)
+    answer.add_step("Checked the source", f"{view.source}, as of {answer.format_date(view.as_of_date)}.")
+    answer.card = AnswerCard(analyst_range=_build_range_card(view, price))
+
+
+def _list_view_sentences(
+    answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice, detail: str | None
+) -> list[str]:
+    name, sentences = answer.get_name(view.symbol), {}
     if view.target_mean is not None:
         subject = (
             "The average target" if detail in ("range", "rating") else f"Analysts’ average price target for {name}"
         )
         sentences["mean"] = f"{subject} is {describe_target(answer, view.target_mean, price)}."
+        target, gap = (
+            answer.format_price(view.target_mean, price.currency),
+            calculate_target_gap(view.target_mean, price),
+        )
         answer.add_step(
             "Compared the target with the price",
-            f"{answer.format_price(view.target_mean, price.currency)} ÷ "
-            f"{answer.format_price(price.price, price.currency)} "
-            f"− 1 = {answer.format_percent(calculate_target_gap(view.target_mean, price))}.",
+            f"{target} ÷ {answer.format_price(price.price, price.currency)} − 1 = {answer.format_percent(gap)}.",
         )
     if target_range := describe_target_range(answer, view, price.currency):
         subject = f"Analysts’ targets for {name}" if detail == "range" or not sentences else "Their targets"
@@ -75,28 +93,20 @@ def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentP
     if view.rating:
         analysts = f" from {answer.format_count(view.analyst_count, 'analyst')}" if view.analyst_count else ""
         sentences["rating"] = f"The overall rating on {name}{analysts} is “{describe_rating(view.rating)}.”"
-    for index, key in enumerate(sorted(sentences, key=lambda key: key != detail)):
-        answer.add_sentence(sentences[key], None if index else build_analyst_source(view))
-    if not sentences:
-        answer.add_sentence(f"I have no complete analyst target or rating for {name}.")
-        return
-    if answer.current_date - view.as_of_date > OUTDATED_VIEW_AGE:
-        answer.add_sentence(f"These date from {answer.format_date(view.as_of_date)}, so they may be out of date.")
-    _add_position_sentence(answer, view, price)
-    answer.add_sentence(CAVEAT)
-    answer.add_step("Checked the source", f"{view.source}, as of {answer.format_date(view.as_of_date)}.")
-    answer.card = AnswerCard(
-        analyst_range=AnalystRangeCard(
-            symbol=view.symbol,
-            currency=price.currency,
-            price=price.price,
-            target_low=view.target_low,
-            target_mean=view.target_mean,
-            target_high=view.target_high,
-            rating=view.rating,
-            source=view.source,
-            as_of_date=view.as_of_date,
-        )
+    return order_sentences(sentences, detail)
+
+
+def _build_range_card(view: AnalystTargets, price: InstrumentPrice) -> AnalystRangeCard:
+    return AnalystRangeCard(
+        symbol=view.symbol,
+        currency=price.currency,
+        price=price.price,
+        target_low=view.target_low,
+        target_mean=view.target_mean,
+        target_high=view.target_high,
+        rating=view.rating,
+        source=view.source,
+        as_of_date=view.as_of_date,
     )
 
 
@@ -106,43 +116,41 @@ def _add_position_sentence(answer: AnswerBuilder, view: AnalystTargets, price: I
         return
     target_value = position.value * view.target_mean / price.price
     answer.add_sentence(
-        f"At the average target, your {describe_quantity(answer, position.quantity, position.multiplier)} would "
-        "be worth "
+        f"At the average target, your {answer.format_shares(position.quantity, position.multiplier)} would be worth "
         f"{answer.format_amount(target_value)}, against {answer.format_amount(position.value)} now."
     )
     answer.follow_ups.insert(0, f"What are my options for {view.symbol}?")
 
 
 def _answer_comparison(
-    answer: AnswerBuilder, symbols: list[str], views: dict[str, AnalystTargets], prices: dict[str, InstrumentPrice]
+    answer: AnswerBuilder, views: dict[str, AnalystTargets], prices: dict[str, InstrumentPrice]
 ) -> None:
     answer.title = "What analysts expect"
-    gaps: dict[str, Decimal] = {
-        symbol: calculate_target_gap(view.target_mean, prices[symbol])
-        for symbol, view in views.items()
-        if view.target_mean is not None and symbol in prices
-    }
-    if not gaps:
-        answer.add_sentence(
-            f"I have no analyst targets with a source and a date for {'those' if answer.symbols else 'your holdings'}."
-        )
+    targets = {symbol: view.target_mean for symbol, view in views.items() if view.target_mean and symbol in prices}
+    if not targets:
+        subject = "those" if answer.symbols else "your holdings"
+        answer.add_sentence(f"I have no analyst targets with a source and a date for {subject}.")
         return
-    is_lowest_first = answer.has_mention(r"least|worst|lowest|downside|overvalued|bearish|\bsell\b|dislike")
-    ranked_symbols = sorted(gaps, key=lambda symbol: gaps[symbol], reverse=not is_lowest_first)
-    for symbol in dict.fromkeys([ranked_symbols[0], ranked_symbols[-1]]):
-        name, view = answer.get_name(symbol), views[symbol]
-        degree = "most" if (symbol == ranked_symbols[0]) != is_lowest_first else "least"
-        opening = (
-            f"Analysts see the {degree} room to rise in {name}"
-            if symbol == ranked_symbols[0]
-            else f"They see the {degree} in {name}"
-        )
-        if len(gaps) == 1:
-            opening = f"I only have analysts’ views on {name}"
-        target = describe_target(answer, view.target_mean or Decimal(0), prices[symbol])
-        answer.add_sentence(f"{opening}: their average target is {target}.", build_analyst_source(view))
-    if missing_names := [answer.get_name(symbol) for symbol in symbols if symbol not in gaps]:
-        answer.add_sentence(f"I have no target for {join_limited(answer, missing_names)}.")
+    gaps = {symbol: calculate_target_gap(target, prices[symbol]) for symbol, target in targets.items()}
+    ranked_symbols = sorted(gaps, key=lambda symbol: -gaps[symbol])
+    degrees = ["most", "least"]
+    if answer.question.has_mention(LOWEST_FIRST_PATTERN):
+        ranked_symbols.reverse()
+        degrees.reverse()
+    first_symbol, last_symbol = ranked_symbols[0], ranked_symbols[-1]
+    if first_symbol == last_symbol:
+        openings = {first_symbol: "I only have analysts’ views on"}
+    else:
+        openings = {
+            first_symbol: f"Analysts see the {degrees[0]} room to rise in",
+            last_symbol: f"They see the {degrees[1]} in",
+        }
+    for symbol, opening in openings.items():
+        target = describe_target(answer, targets[symbol], prices[symbol])
+        sentence = f"{opening} {answer.get_name(symbol)}: their average target is {target}."
+        answer.add_sentence(sentence, build_analyst_source(views[symbol]))
+    if missing_symbols := [symbol for symbol in answer.relevant_symbols if symbol not in targets]:
+        answer.add_sentence(f"I have no target for {answer.join_names(missing_symbols)}.")
     answer.add_sentence(CAVEAT)
     answer.add_step(
         "Compared each target with its price",

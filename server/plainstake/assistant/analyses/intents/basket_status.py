@@ -1,16 +1,16 @@
-"""basket_status: a basket's value, its return beside the S&P 500, its drift and its recurring plan."""
+"""A basket's value, its return beside the S&P 500, its drift and its recurring plan."""
 
 from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.analytics.periods import Period
-from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.builder import AnswerBuilder, order_sentences
 from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint, ListCardRow
-from plainstake.assistant.analyses.formatting import get_tone
+from plainstake.assistant.analyses.formatting import GAINED_OR_LOST, MAX_NAMED_COUNT, get_tone
 from plainstake.assistant.analyses.inputs.named_items import select_named_items
+from plainstake.assistant.analyses.inputs.periods import DEFAULT_PERIOD
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.holdings import join_limited
-from plainstake.assistant.analyses.wording.periods import DEFAULT_PERIOD, describe_period
+from plainstake.assistant.analyses.wording.periods import describe_period
 from plainstake.baskets.models import PlanStatus
 from plainstake.baskets.performance import get_basket_performance
 from plainstake.baskets.results import BasketDetail, BasketItemDetail, BasketSummary
@@ -22,7 +22,6 @@ DETAIL_PATTERNS = {
     "items": r"what'?s in|what is in|contain|holdings|which stocks|made (up )?of",
     "value": r"worth|value|how much (is|do i have)",
 }
-MAX_DESCRIBED_BASKET_COUNT = 3
 
 
 def answer_basket_status(answer: AnswerBuilder) -> None:
@@ -40,14 +39,14 @@ def answer_basket_status(answer: AnswerBuilder) -> None:
         answer.follow_ups = ["What is rebalancing?"]
         return
     baskets = select_named_items(answer.request.text, all_baskets) or all_baskets
-    detail = answer.find_detail(DETAIL_PATTERNS)
+    detail = answer.question.find_detail(DETAIL_PATTERNS)
     if len(baskets) == 1:
         _answer_basket(answer, baskets[0], detail)
     else:
         _answer_baskets(answer, baskets, detail)
     answer.actions += [
         AnswerAction(kind="open_basket", label=f"Open {basket.name}", basket_id=basket.id)
-        for basket in baskets[:MAX_DESCRIBED_BASKET_COUNT]
+        for basket in baskets[:MAX_NAMED_COUNT]
     ]
 
 
@@ -61,9 +60,7 @@ def _answer_basket(answer: AnswerBuilder, summary: BasketSummary, detail: str | 
         "plan": _describe_plan(answer, basket) if basket.plan or detail == "plan" else None,
         "items": _describe_items(answer, basket) if detail == "items" else None,
     }
-    for key in sorted(sentences, key=lambda key: key != detail):
-        if sentence := sentences[key]:
-            answer.add_sentence(sentence)
+    answer.add_sentences(*order_sentences(sentences, detail))
     if detail in ("drift", "items"):
         answer.set_list_card("Weights now", (_build_item_row(answer, item) for item in basket.items))
 
@@ -74,18 +71,15 @@ def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], det
     elif detail == "drift":
         baskets = sorted(baskets, key=lambda basket: not basket.is_off_target)
     describers = {"plan": _describe_plan, "drift": _describe_drift, "items": _describe_items, "value": _describe_value}
-    for summary in baskets[:MAX_DESCRIBED_BASKET_COUNT]:
-        answer.add_sentence(
-            describers[detail](answer, _load_detail(answer, summary))
-            if detail
-            else _describe_performance(answer, summary)
-        )
+    for summary in baskets[:MAX_NAMED_COUNT]:
+        if detail:
+            answer.add_sentence(describers[detail](answer, _load_detail(answer, summary)))
+        else:
+            answer.add_sentence(_describe_performance(answer, summary))
     off_target_names = [f"“{basket.name}”" for basket in baskets if basket.is_off_target]
     if off_target_names and detail != "drift":
-        answer.add_sentence(
-            f"{join_limited(answer, off_target_names)} {'has' if len(off_target_names) == 1 else 'have'} drifted from "
-            "the target weights."
-        )
+        verb = "has" if len(off_target_names) == 1 else "have"
+        answer.add_sentence(f"{answer.join_truncated(off_target_names)} {verb} drifted from the target weights.")
     rows = (
         ListCardRow(
             label=basket.name,
@@ -111,9 +105,8 @@ def _describe_performance(answer: AnswerBuilder, summary: BasketSummary) -> str:
     if performance.basket_return is None or performance.benchmark_return is None:
         return f"I don’t have enough price history to measure “{summary.name}”."
     start_date = answer.format_date(performance.start_date)
-    period_phrase = (
-        f"since {start_date}" if performance.is_partial_period or period.code == Period.ALL else describe_period(period)
-    )
+    covers_period = period.code != Period.ALL and not performance.is_partial_period
+    period_phrase = describe_period(period) if covers_period else f"since {start_date}"
     answer.add_step(
         f"Measured “{summary.name}”",
         f"I assumed its target weights were bought on {start_date} and held, with dividends. Your own result depends "
@@ -123,12 +116,9 @@ def _describe_performance(answer: AnswerBuilder, summary: BasketSummary) -> str:
     answer.card = AnswerCard(
         chart=ChartCard(summary.name, performance.basket_return, performance.benchmark_return, points)
     )
-    return (
-        f"At its target weights, “{summary.name}” "
-        f"{answer.describe_return(performance.basket_return, ('gained', 'lost'))} "
-        f"{period_phrase}, while the S&P 500 "
-        f"{answer.describe_return(performance.benchmark_return, ('gained', 'lost'))}."
-    )
+    own_move = answer.describe_return(performance.basket_return, GAINED_OR_LOST)
+    index_move = answer.describe_return(performance.benchmark_return, GAINED_OR_LOST)
+    return f"At its target weights, “{summary.name}” {own_move} {period_phrase}, while the S&P 500 {index_move}."
 
 
 def _describe_value(answer: AnswerBuilder, basket: BasketDetail) -> str:
@@ -172,7 +162,7 @@ def _describe_plan(answer: AnswerBuilder, basket: BasketDetail) -> str:
 def _describe_items(answer: AnswerBuilder, basket: BasketDetail) -> str:
     items = sorted(basket.items, key=lambda item: -item.target_weight)
     parts = [f"{item.symbol} ({answer.format_percent(item.target_weight)})" for item in items]
-    return f"“{basket.name}” targets {join_limited(answer, parts)}."
+    return f"“{basket.name}” targets {answer.join_truncated(parts)}."
 
 
 def _build_item_row(answer: AnswerBuilder, item: BasketItemDetail) -> ListCardRow:

@@ -1,4 +1,4 @@
-"""create_alert: saves the alert that the user's own text describes, or hands an ambiguous one to the form."""
+"""Saves the alert that the user's own text describes, or hands an ambiguous one to the form."""
 
 import re
 
@@ -19,16 +19,15 @@ def answer_create_alert(answer: AnswerBuilder) -> None:
     context = answer.context
     result = create_alert_from_text(user=context.user, text=answer.request.text, request_id=context.question_id)
     symbol, alert = result.draft.symbol, result.alert
-    answer.title = f"{symbol} alert" if symbol else "Recap" if result.draft.kind == "recap" else "New alert"
+    answer.title = "Recap" if result.draft.kind == "recap" else f"{symbol or 'New'} alert"
     answer.card = AnswerCard(alert=result)
-    for sentence in SENTENCE_BOUNDARY_PATTERN.split(describe_result(result)):
-        answer.add_sentence(sentence)
+    answer.add_sentences(*SENTENCE_BOUNDARY_PATTERN.split(describe_result(result)))
     answer.add_step("Read your request", OUTCOME_DETAILS[result.outcome])
     if alert and alert.price and alert.currency:
-        distance = (
-            f", {answer.format_percent(alert.distance)} away" if alert.distance and alert.kind != "pct_move" else ""
-        )
-        answer.add_sentence(f"It’s at {answer.format_price(alert.price, alert.currency)} now{distance}.")
+        sentence = f"It’s at {answer.format_price(alert.price, alert.currency)} now"
+        if alert.distance and alert.kind != "pct_move":
+            sentence += f", {answer.format_percent(alert.distance)} away"
+        answer.add_sentence(f"{sentence}.")
         answer.add_step(
             "Set the check", "The price is checked each minute while the market is open. The alert fires once."
         )

@@ -1,18 +1,17 @@
-"""earnings: when companies report, and what is at stake for the user."""
+"""When companies report, and how much the user has in them."""
 
 from collections.abc import Sequence
 from datetime import timedelta
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
+from plainstake.assistant.analyses.inputs.periods import find_upcoming_window
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.holdings import describe_stake, join_limited
+from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
 from plainstake.assistant.analyses.wording.market_facts import (
-    build_news_source,
+    add_news_sentence,
     describe_earnings_date,
-    describe_news,
 )
-from plainstake.assistant.analyses.wording.periods import find_upcoming_window
 from plainstake.market_data.interface import EarningsDate
 from plainstake.market_data.selectors import get_earnings_dates, get_news, get_next_earnings
 
@@ -26,17 +25,14 @@ REPORT_NEWS_WINDOW = timedelta(days=2)
 
 
 def answer_earnings(answer: AnswerBuilder) -> None:
-    symbols = answer.symbols or [position.symbol for position in answer.portfolio.holdings]
+    symbols = answer.relevant_symbols
     next_dates = get_next_earnings(symbols, answer.current_date)
     past_dates = get_earnings_dates(
         symbols, answer.current_date - RECENT_REPORT_WINDOW, answer.current_date - timedelta(days=1)
     )
     last_dates = {earnings.symbol: earnings for earnings in past_dates}
-    answer.add_step(
-        "Checked the earnings calendar",
-        f"It has a coming date for {answer.format_number(len(next_dates))} of {answer.format_number(len(symbols))}. "
-        "Companies can move their dates.",
-    )
+    coverage = f"a coming date for {answer.join_names(next_dates)}" if next_dates else "no coming date"
+    answer.add_step("Checked the earnings calendar", f"It has {coverage}. Companies can move their dates.")
     if answer.symbols:
         answer.title = f"{answer.get_name(symbols[0])} earnings"
         answer.follow_ups = [
@@ -49,7 +45,7 @@ def answer_earnings(answer: AnswerBuilder) -> None:
         return
     answer.title = "Earnings calendar"
     answer.follow_ups = ["What do analysts think of my holdings?", "When is my next dividend?"]
-    if answer.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
+    if answer.question.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
         _add_past_sentences(answer, sorted(last_dates.values(), key=lambda earnings: earnings.date, reverse=True))
     _add_calendar_sentences(answer, sorted(next_dates.values(), key=lambda earnings: earnings.date))
 
@@ -61,49 +57,44 @@ def _add_symbol_sentences(
     if answer.is_fund(symbol):
         answer.add_sentence(f"{name} is a fund, so it doesn’t report earnings, though the companies inside it do.")
         return
-    if answer.has_mention(RESULTS_PATTERN):
+    if answer.question.has_mention(RESULTS_PATTERN):
         answer.add_sentence(
             f"I have {name}’s report dates and news, but not its results or analysts’ estimates for them."
         )
-    if last_earnings and answer.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
+    if last_earnings and answer.question.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
         answer.add_sentence(f"{name} last reported on {answer.format_date(last_earnings.date)}.")
-        news = [
-            item
-            for item in get_news([symbol], last_earnings.date)
-            if item.date <= last_earnings.date + REPORT_NEWS_WINDOW
-        ]
-        if news:
-            answer.add_sentence(describe_news(answer, news[-1]), build_news_source(news[-1]))
+        last_news_date = last_earnings.date + REPORT_NEWS_WINDOW
+        if news := [item for item in get_news([symbol], last_earnings.date) if item.date <= last_news_date]:
+            add_news_sentence(answer, news[-1])
     if next_earnings is None:
         answer.add_sentence(f"I have no date yet for {name}’s next earnings report.")
         return
     answer.add_sentence(f"{name} next reports earnings {describe_earnings_date(answer, next_earnings)}.")
     if len(answer.symbols) == 1:
-        _add_stake_sentence(answer, symbol)
+        _add_position_sentence(answer, symbol)
         answer.actions.append(AnswerAction(kind="open_alert_form", label="Set a price alert", symbol=symbol))
 
 
 def _add_past_sentences(answer: AnswerBuilder, past_dates: Sequence[EarningsDate]) -> None:
-    if answer.has_mention(RESULTS_PATTERN):
+    if answer.question.has_mention(RESULTS_PATTERN):
         answer.add_sentence("I have your companies’ report dates, but not their results or analysts’ estimates.")
     if past_dates:
-        answer.add_sentence(f"The latest to report: {join_limited(answer, _list_dates(answer, past_dates))}.")
+        answer.add_sentence(f"The latest to report: {_join_dates(answer, past_dates)}.")
     else:
         answer.add_sentence("I have no recent reports from your holdings.")
 
 
 def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[EarningsDate]) -> None:
     if not upcoming_dates:
-        reason = (
-            ", because funds don’t report earnings" if all(item.is_fund for item in answer.portfolio.holdings) else ""
-        )
+        holds_only_funds = all(item.is_fund for item in answer.portfolio.holdings)
+        reason = ", because funds don’t report earnings" if holds_only_funds else ""
         answer.add_sentence(f"I have no coming earnings dates for your holdings{reason}.")
         return
     first, *later_dates = upcoming_dates
     window = find_upcoming_window(answer)
     due_dates = [item for item in upcoming_dates if window and window.includes(item.date)]
     if window and due_dates:
-        answer.add_sentence(f"Reporting {window.phrase}: {join_limited(answer, _list_dates(answer, due_dates))}.")
+        answer.add_sentence(f"Reporting {window.phrase}: {_join_dates(answer, due_dates)}.")
         first = due_dates[0]
     else:
         if window:
@@ -112,8 +103,8 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
             f"Your next report is {answer.get_name(first.symbol)}’s, {describe_earnings_date(answer, first)}."
         )
         if later_dates:
-            answer.add_sentence(f"After that: {join_limited(answer, _list_dates(answer, later_dates[:2]))}.")
-    _add_stake_sentence(answer, first.symbol)
+            answer.add_sentence(f"After that: {_join_dates(answer, later_dates[:2])}.")
+    _add_position_sentence(answer, first.symbol)
     rows = (
         ListCardRow(
             answer.get_name(item.symbol),
@@ -126,12 +117,12 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
     answer.set_list_card("Coming earnings", rows)
 
 
-def _add_stake_sentence(answer: AnswerBuilder, symbol: str) -> None:
+def _add_position_sentence(answer: AnswerBuilder, symbol: str) -> None:
     position = answer.find_position(symbol)
     if position and position.value:
         answer.add_sentence(
             f"Prices often jump or drop on a report, and your {answer.get_name(symbol)} shares are worth "
-            f"{describe_stake(answer, position.value, position.weight)}."
+            f"{describe_value_and_weight(answer, position.value, position.weight)}."
         )
     else:
         answer.add_sentence(
@@ -140,5 +131,6 @@ def _add_stake_sentence(answer: AnswerBuilder, symbol: str) -> None:
         )
 
 
-def _list_dates(answer: AnswerBuilder, earnings_dates: Sequence[EarningsDate]) -> list[str]:
-    return [f"{answer.get_name(item.symbol)} on {answer.format_date(item.date)}" for item in earnings_dates]
+def _join_dates(answer: AnswerBuilder, earnings_dates: Sequence[EarningsDate]) -> str:
+    parts = [f"{answer.get_name(item.symbol)} on {answer.format_date(item.date)}" for item in earnings_dates]
+    return answer.join_truncated(parts)

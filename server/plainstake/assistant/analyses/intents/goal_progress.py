@@ -1,4 +1,4 @@
-"""goal_progress: how far along each goal is, and what reaching it would take."""
+"""How far along each goal is, and what reaching it would take."""
 
 from collections.abc import Sequence
 from decimal import ROUND_DOWN, Decimal
@@ -6,7 +6,7 @@ from decimal import ROUND_DOWN, Decimal
 from plainstake.analytics.goals import GoalStatus, calculate_required_return
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ProgressCard, ProgressCardRow
-from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT, join_words
 from plainstake.assistant.analyses.inputs.named_items import select_named_items
 from plainstake.assistant.analyses.results import AnswerAction
 from plainstake.goals.selectors import GoalProgress, list_goal_progress
@@ -14,7 +14,6 @@ from plainstake.goals.selectors import GoalProgress, list_goal_progress
 NAMED_TARGET_PATTERN = r"\b(hit|reach|get to|road to|from|until|till)\b"
 # A required annual return above this is not stated, because no plan can rely on it.
 MAX_STATED_RETURN = 0.5
-MAX_DESCRIBED_GOAL_COUNT = 3
 # Progress is rounded down, so that an unreached goal never reads as 100%.
 PROGRESS_STEP = Decimal("0.001")
 
@@ -24,18 +23,11 @@ def answer_goal_progress(answer: AnswerBuilder) -> None:
     answer.follow_ups = ["How have I done this year?", "How much have I deposited?", "What if the market falls 20%?"]
     all_goals = list_goal_progress(answer.context.user)
     answer.actions.append(AnswerAction(kind="open_goals", label="Open goals" if all_goals else "Add a goal"))
-    if answer.request.amount and answer.portfolio.accounts and answer.has_mention(NAMED_TARGET_PATTERN):
+    if answer.request.amount and answer.portfolio.accounts and answer.question.has_mention(NAMED_TARGET_PATTERN):
         _add_named_target_sentences(answer, answer.request.amount)
         return
     if not all_goals:
-        answer.add_sentence("You haven’t set a goal yet, so I have no target to measure you against.")
-        balance = (
-            f"your {answer.format_amount(answer.portfolio.total_value)}"
-            if answer.portfolio.accounts
-            else "your accounts"
-        )
-        answer.add_sentence(f"Add one with an amount and a date, and I’ll track {balance} against it.")
-        answer.add_step("Looked for your goals", "There are none yet.")
+        _answer_without_goals(answer)
         return
 
     goals = select_named_items(answer.request.text, all_goals) or all_goals
@@ -43,15 +35,22 @@ def answer_goal_progress(answer: AnswerBuilder) -> None:
         answer.title = goals[0].name
         _add_goal_sentences(answer, goals[0])
     else:
-        for goal in goals[:MAX_DESCRIBED_GOAL_COUNT]:
-            answer.add_sentence(_describe_progress(answer, goal, includes_pace=True))
+        for goal in goals[:MAX_NAMED_COUNT]:
+            answer.add_sentence(f"{_describe_progress(answer, goal)}{_describe_pace(answer, goal)}.")
         if any(goal.overlapping_goal_names for goal in goals):
             answer.add_sentence("Some of these goals share an account, so the same money counts toward each.")
     if any(goal.monthly_amount for goal in goals):
         answer.add_sentence("Monthly amounts assume no investment gains or losses, which I can’t predict.")
-    for goal in goals[:MAX_DESCRIBED_GOAL_COUNT]:
+    for goal in goals[:MAX_NAMED_COUNT]:
         _add_goal_step(answer, goal)
     _set_progress_card(answer, goals)
+
+
+def _answer_without_goals(answer: AnswerBuilder) -> None:
+    balance = answer.format_amount(answer.portfolio.total_value) if answer.portfolio.accounts else "accounts"
+    answer.add_sentence("You haven’t set a goal yet, so I have no target to measure you against.")
+    answer.add_sentence(f"Add one with an amount and a date, and I’ll track your {balance} against it.")
+    answer.add_step("Looked for your goals", "There are none yet.")
 
 
 def _add_named_target_sentences(answer: AnswerBuilder, target_amount: Decimal) -> None:
@@ -69,13 +68,11 @@ def _add_named_target_sentences(answer: AnswerBuilder, target_amount: Decimal) -
 
 
 def _add_goal_sentences(answer: AnswerBuilder, goal: GoalProgress) -> None:
-    answer.add_sentence(_describe_progress(answer, goal, includes_pace=False))
+    answer.add_sentence(f"{_describe_progress(answer, goal)}.")
     if not goal.remaining_amount:
         return
-    remaining_amount, target_date = (
-        _format_goal_amount(answer, goal, goal.remaining_amount),
-        answer.format_date(goal.target_date),
-    )
+    remaining_amount = _format_goal_amount(answer, goal, goal.remaining_amount)
+    target_date = answer.format_date(goal.target_date)
     if goal.status == GoalStatus.OVERDUE:
         answer.add_sentence(f"Its date, {target_date}, has passed with {remaining_amount} still to go.")
     elif goal.monthly_amount:
@@ -91,44 +88,41 @@ def _add_goal_sentences(answer: AnswerBuilder, goal: GoalProgress) -> None:
             f"Without adding anything, it would take a return of about {answer.format_percent(required_return)} a year."
         )
     if goal.overlapping_goal_names:
-        answer.add_sentence(
-            f"The same money also counts toward {join_words([f'“{name}”' for name in goal.overlapping_goal_names])}."
-        )
+        names = join_words([f"“{name}”" for name in goal.overlapping_goal_names])
+        answer.add_sentence(f"The same money also counts toward {names}.")
 
 
-def _describe_progress(answer: AnswerBuilder, goal: GoalProgress, *, includes_pace: bool) -> str:
+def _describe_progress(answer: AnswerBuilder, goal: GoalProgress) -> str:
+    """Return a sentence without its full stop."""
     target_amount = _format_goal_amount(answer, goal, goal.target_amount)
     if goal.current_amount is None or goal.progress is None:
-        return f"“{goal.name}” has a target of {target_amount}, but no linked account that I can measure it with."
+        return f"“{goal.name}” has a target of {target_amount}, but no linked account that I can measure it with"
     amounts = f"{_format_goal_amount(answer, goal, goal.current_amount)} of {target_amount}"
     if goal.status == GoalStatus.REACHED:
-        return f"You’ve reached “{goal.name}”, with {amounts}."
-    sentence = (
-        f"You’re {answer.format_percent(goal.progress.quantize(PROGRESS_STEP, ROUND_DOWN))} of the way to "
-        f"“{goal.name}”, with {amounts}"
-    )
-    if includes_pace and goal.monthly_amount:
-        monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
-        sentence += f"; the rest would take {monthly_amount} a month until {answer.format_date(goal.target_date)}"
-    return f"{sentence}."
+        return f"You’ve reached “{goal.name}”, with {amounts}"
+    return f"You’re {_format_progress(answer, goal.progress)} of the way to “{goal.name}”, with {amounts}"
+
+
+def _describe_pace(answer: AnswerBuilder, goal: GoalProgress) -> str:
+    if not goal.monthly_amount:
+        return ""
+    monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
+    return f"; the rest would take {monthly_amount} a month until {answer.format_date(goal.target_date)}"
 
 
 def _add_goal_step(answer: AnswerBuilder, goal: GoalProgress) -> None:
     if goal.current_amount is None or goal.progress is None:
         answer.add_step(f"Checked “{goal.name}”", "It has no linked account with a known value.")
         return
-    detail = (
-        f"{_format_goal_amount(answer, goal, goal.current_amount)} in "
-        f"{join_words([item.name for item in goal.accounts])} ÷ "
-        f"{_format_goal_amount(answer, goal, goal.target_amount)} = {answer.format_percent(goal.progress)}."
-    )
+    current_amount = _format_goal_amount(answer, goal, goal.current_amount)
+    target_amount = _format_goal_amount(answer, goal, goal.target_amount)
+    account_names = join_words([account.name for account in goal.accounts])
+    lines = [f"{current_amount} in {account_names} ÷ {target_amount} is {_format_progress(answer, goal.progress)}."]
     if goal.monthly_amount and goal.remaining_amount:
-        detail += (
-            f"\n{_format_goal_amount(answer, goal, goal.remaining_amount)} to go ÷ "
-            f"{answer.format_count(max(goal.months_left, 1), 'month')} = "
-            f"{_format_goal_amount(answer, goal, goal.monthly_amount)}."
-        )
-    answer.add_step(f"Measured “{goal.name}”", detail)
+        remaining_amount = _format_goal_amount(answer, goal, goal.remaining_amount)
+        months = answer.format_count(max(goal.months_left, 1), "month")
+        lines.append(f"{remaining_amount} to go ÷ {months} = {_format_goal_amount(answer, goal, goal.monthly_amount)}.")
+    answer.add_step(f"Measured “{goal.name}”", *lines)
 
 
 def _set_progress_card(answer: AnswerBuilder, goals: Sequence[GoalProgress]) -> None:
@@ -147,3 +141,7 @@ def _set_progress_card(answer: AnswerBuilder, goals: Sequence[GoalProgress]) -> 
 
 def _format_goal_amount(answer: AnswerBuilder, goal: GoalProgress, amount: Decimal) -> str:
     return answer.format_amount(amount, currency=goal.currency)
+
+
+def _format_progress(answer: AnswerBuilder, progress: Decimal) -> str:
+    return answer.format_percent(progress.quantize(PROGRESS_STEP, ROUND_DOWN))

@@ -1,24 +1,23 @@
-"""portfolio_summary: the total, the cash, the holdings, the accounts or the overall gain."""
+"""The total, the cash, the holdings, the accounts or the overall gain."""
 
 from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
-from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT, PRECISE_DIGITS, capitalize_first, join_words
+from plainstake.assistant.analyses.inputs.holdings import rank_by_gain_return, resolve_reference, sum_unrealized_gain
 from plainstake.assistant.analyses.requests import HoldingReference
+from plainstake.assistant.analyses.wording.arithmetic import describe_sum
 from plainstake.assistant.analyses.wording.fund_fees import FUND_FEE_PATTERN, answer_fund_fees
 from plainstake.assistant.analyses.wording.holdings import (
     add_value_step,
-    build_gain_row,
-    describe_quantity,
-    describe_stake,
+    describe_omitted_gains,
     describe_unrealized_gain,
-    join_limited,
-    rank_by_gain_return,
-    resolve_reference,
-    sum_unrealized_gain,
+    describe_value_and_weight,
+    set_gains_card,
 )
 from plainstake.assistant.analyses.wording.rankings import RANKING_PATTERNS, answer_gain_ranking
+from plainstake.portfolio.results.overview import Position
 
 DETAIL_PATTERNS = {
     "fund_fees": FUND_FEE_PATTERN,
@@ -38,24 +37,24 @@ DETAIL_PATTERNS = {
 
 
 def answer_summary(answer: AnswerBuilder) -> None:
-    detail = answer.find_detail(DETAIL_PATTERNS)
+    detail = answer.question.find_detail(DETAIL_PATTERNS)
     answer.follow_ups = ["Am I beating the S&P 500?", "Am I diversified?", "What changed this week?"]
     _add_total_step(answer)
-    if answer.has_mention(r"\bp/?e\b|valuation"):
+    if answer.question.has_mention(r"\bp/?e\b|valuation"):
         answer.add_sentence("I only have the P/E ratio of single companies, not of a whole portfolio.")
     if detail == "cash" or not answer.portfolio.holdings:
         _answer_cash(answer)
     elif detail == "fund_fees":
         answer_fund_fees(answer)
-    elif detail in RANKING_PATTERNS:
-        answer_gain_ranking(answer, is_worst=detail == "worst")
+    elif detail in ("best", "worst"):
+        answer_gain_ranking(answer, detail)
     elif detail == "gain":
         _answer_gain(answer)
     elif detail in ("largest", "smallest"):
         _answer_size_extreme(answer, HoldingReference(detail))
     elif detail == "accounts":
         _answer_accounts(answer)
-    elif detail == "holdings" and not answer.has_mention(r"worth|value"):
+    elif detail == "holdings" and not answer.question.has_mention(r"worth|value"):
         _answer_holdings(answer)
     else:
         _answer_overview(answer)
@@ -64,17 +63,14 @@ def answer_summary(answer: AnswerBuilder) -> None:
 def _answer_overview(answer: AnswerBuilder) -> None:
     portfolio = answer.portfolio
     answer.title = "Portfolio overview"
-    day_change = answer.describe_amount_change(portfolio.day_change, portfolio.day_return, digits=2)
+    day_change = answer.describe_amount_change(portfolio.day_change, portfolio.day_return, digits=PRECISE_DIGITS)
     answer.add_sentence(
         f"{capitalize_first(answer.scope)} is worth {answer.format_amount(portfolio.total_value)}, "
         f"{day_change} {answer.trading_day_phrase}."
     )
     _add_split_sentence(answer)
-    if gain := describe_unrealized_gain(answer):
-        is_complete = all(position.gain is not None for position in portfolio.holdings)
-        answer.add_sentence(
-            f"{'Your holdings' if is_complete else 'The holdings whose cost I know'} are {gain} on what you paid."
-        )
+    if totals := sum_unrealized_gain(portfolio):
+        answer.add_sentence(f"{capitalize_first(describe_unrealized_gain(answer, totals))} on what you paid.")
     _add_largest_sentence(answer)
     _set_holdings_card(answer)
 
@@ -82,7 +78,7 @@ def _answer_overview(answer: AnswerBuilder) -> None:
 def _answer_holdings(answer: AnswerBuilder) -> None:
     portfolio = answer.portfolio
     answer.title = "Your holdings"
-    names = join_limited(answer, [answer.get_name(position.symbol) for position in portfolio.holdings])
+    names = answer.join_names(position.symbol for position in portfolio.holdings)
     answer.add_sentence(
         f"You have {answer.format_count(len(portfolio.holdings), 'holding')}{answer.account_phrase}, worth "
         f"{answer.format_amount(portfolio.total_value - portfolio.cash)}: {names}."
@@ -109,18 +105,14 @@ def _answer_cash(answer: AnswerBuilder) -> None:
     else:
         weight = f", {answer.format_percent(portfolio.cash_weight)} of {answer.scope}" if portfolio.cash_weight else ""
         answer.add_sentence(f"You have {answer.format_amount(portfolio.cash)} in cash{weight}.")
-    cash_by_account = [(account, account.cash) for account in portfolio.accounts if account.cash]
-    if len(cash_by_account) > 1:
-        parts = [f"{answer.format_amount(cash)} in {account.name}" for account, cash in cash_by_account]
-        answer.add_sentence(f"That’s {join_limited(answer, parts)}.")
+    parts = [f"{answer.format_amount(item.cash)} in {item.name}" for item in portfolio.accounts if item.cash]
+    if len(parts) > 1:
+        answer.add_sentence(f"That’s {answer.join_truncated(parts)}.")
     if portfolio.holdings:
-        answer.add_sentence(
-            f"You have {answer.format_amount(portfolio.total_value - portfolio.cash)} invested in "
-            f"{answer.format_count(len(portfolio.holdings), 'holding')}."
-        )
+        answer.add_sentence(f"You also have {_describe_invested_value(answer)}.")
     else:
-        answer.add_sentence("You don’t hold any stocks or funds there yet.")
-    if answer.has_mention(r"buying power"):
+        answer.add_sentence("You don’t hold any stocks or funds yet.")
+    if answer.question.has_mention(r"buying power"):
         answer.add_sentence("Your broker may show more buying power if it lends to you, or less if orders are open.")
 
 
@@ -131,23 +123,20 @@ def _answer_gain(answer: AnswerBuilder) -> None:
         answer.add_sentence("I can’t work out your gain, because your broker didn’t report what you paid.")
         _add_split_sentence(answer)
         return
-    gain, cost_basis = totals
-    answer.add_sentence(
-        f"Your holdings{answer.account_phrase} are {describe_unrealized_gain(answer)} on the "
-        f"{answer.format_amount(cost_basis)} you paid for them."
+    change, cost_basis = describe_unrealized_gain(answer, totals), answer.format_amount(totals.cost_basis)
+    answer.add_sentences(
+        f"{capitalize_first(change)} on the {cost_basis} you paid for them.",
+        f"That {'gain' if totals.gain >= 0 else 'loss'} is unrealized, meaning on paper until you sell, and it leaves "
+        "out dividends and anything you’ve already sold.",
     )
-    answer.add_sentence(
-        f"That {'gain' if gain >= 0 else 'loss'} is unrealized, meaning on paper until you sell, and it leaves out "
-        "dividends and anything you’ve already sold."
-    )
-    ranked_positions = rank_by_gain_return(answer.portfolio)
-    if len(ranked_positions) > 1:
-        main_position = max(ranked_positions, key=lambda position: (position.gain or 0) * Decimal(1).copy_sign(gain))
-        change = answer.describe_amount_change(main_position.gain or Decimal(0))
-        answer.add_sentence(f"The biggest part comes from {answer.get_name(main_position.symbol)}, {change}.")
-    if unknown_names := [answer.get_name(item.symbol) for item in answer.portfolio.holdings if item.gain is None]:
-        answer.add_sentence(f"I left out {join_limited(answer, unknown_names)}, where the gain is unknown.")
-    answer.set_list_card("Gain since you bought", (build_gain_row(answer, item) for item in ranked_positions))
+    positions = rank_by_gain_return(answer.portfolio)
+    if len(positions) > 1:
+        lowest, *_, highest = sorted(positions, key=lambda position: position.gain or 0)
+        main_position = highest if totals.gain >= 0 else lowest
+        main_change = answer.describe_amount_change(main_position.gain or Decimal(0))
+        answer.add_sentence(f"The biggest part comes from {answer.get_name(main_position.symbol)}, {main_change}.")
+    answer.add_sentences(describe_omitted_gains(answer, totals.omitted_symbols))
+    set_gains_card(answer, positions)
 
 
 def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> None:
@@ -158,14 +147,12 @@ def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> 
     name = answer.get_name(position.symbol)
     answer.title = f"Your {reference} holding"
     answer.add_sentence(
-        f"Your {reference} holding is {name}, at {describe_stake(answer, position.value, position.weight)}."
+        f"Your {reference} holding is {name}, at {describe_value_and_weight(answer, position.value, position.weight)}."
     )
     if position.gain is not None:
-        answer.add_sentence(
-            f"Your {describe_quantity(answer, position.quantity, position.multiplier)} are "
-            f"{answer.describe_amount_change(position.gain, position.gain_return)} on what you paid."
-        )
-    next_positions = [item for item in answer.portfolio.holdings[1:3] if item.weight is not None]
+        change = answer.describe_amount_change(position.gain, position.gain_return)
+        answer.add_sentence(f"You’re {change} on your {answer.format_shares(position.quantity, position.multiplier)}.")
+    next_positions = [item for item in answer.portfolio.holdings[1:MAX_NAMED_COUNT] if item.weight is not None]
     if reference is HoldingReference.LARGEST and next_positions:
         parts = [
             f"{answer.get_name(item.symbol)} at {answer.format_percent(item.weight or 0)}" for item in next_positions
@@ -183,7 +170,7 @@ def _answer_accounts(answer: AnswerBuilder) -> None:
     parts = [f"{account.name} ({value})" for account, value in zip(accounts, values, strict=True)]
     answer.add_sentence(
         f"You have {answer.format_amount(answer.portfolio.total_value)} in "
-        f"{answer.format_count(len(accounts), 'account')}: {join_limited(answer, parts)}."
+        f"{answer.format_count(len(accounts), 'account')}: {answer.join_truncated(parts)}."
     )
     _add_split_sentence(answer)
     rows = (ListCardRow(item.name, value, item.broker_name) for item, value in zip(accounts, values, strict=True))
@@ -191,19 +178,20 @@ def _answer_accounts(answer: AnswerBuilder) -> None:
 
 
 def _add_split_sentence(answer: AnswerBuilder) -> None:
-    portfolio = answer.portfolio
-    invested = (
-        f"{answer.format_amount(portfolio.total_value - portfolio.cash)} in "
-        f"{answer.format_count(len(portfolio.holdings), 'holding')}"
-    )
-    if portfolio.cash < 0:
-        answer.add_sentence(
-            f"You have {invested}, and owe your broker {answer.format_amount(portfolio.cash, 'never')}."
-        )
+    cash, invested_value = answer.portfolio.cash, _describe_invested_value(answer)
+    if cash < 0:
+        answer.add_sentence(f"You have {invested_value}, and owe your broker {answer.format_amount(cash, 'never')}.")
+    elif cash == 0:
+        answer.add_sentence(f"You have {invested_value} and nothing in cash.")
     else:
-        answer.add_sentence(
-            f"You have {invested} and {answer.format_amount(portfolio.cash) if portfolio.cash else 'nothing'} in cash."
-        )
+        answer.add_sentence(f"You have {invested_value} and {answer.format_amount(cash)} in cash.")
+
+
+def _describe_invested_value(answer: AnswerBuilder) -> str:
+    """Return "$6,800 in 4 holdings"."""
+    portfolio = answer.portfolio
+    holdings = answer.format_count(len(portfolio.holdings), "holding")
+    return f"{answer.format_amount(portfolio.total_value - portfolio.cash)} in {holdings}"
 
 
 def _add_largest_sentence(answer: AnswerBuilder) -> None:
@@ -218,23 +206,21 @@ def _add_largest_sentence(answer: AnswerBuilder) -> None:
 
 
 def _add_total_step(answer: AnswerBuilder) -> None:
-    portfolio = answer.portfolio
-    answer.add_step(
-        "Added up holdings and cash",
-        f"{answer.format_amount(portfolio.total_value - portfolio.cash)} in holdings at their latest prices + "
-        f"{answer.format_amount(portfolio.cash)} in cash = {answer.format_amount(portfolio.total_value)}.",
-    )
+    cash = answer.portfolio.cash
+    terms = [
+        (answer.portfolio.total_value - cash, "in holdings at their latest prices"),
+        (cash, "in cash" if cash > 0 else "borrowed"),
+    ]
+    answer.add_step("Added up holdings and cash", f"{describe_sum(answer, terms)}.")
 
 
 def _set_holdings_card(answer: AnswerBuilder) -> None:
-    rows = (
-        ListCardRow(
-            label=answer.get_name(position.symbol),
-            value="No price" if position.value is None else answer.format_amount(position.value),
-            detail=describe_quantity(answer, position.quantity, position.multiplier)
-            + ("" if position.weight is None else f" · {answer.format_percent(position.weight)}"),
-            symbol=position.symbol,
-        )
-        for position in answer.portfolio.holdings
-    )
-    answer.set_list_card("Holdings", rows)
+    answer.set_list_card("Holdings", (_build_holding_row(answer, position) for position in answer.portfolio.holdings))
+
+
+def _build_holding_row(answer: AnswerBuilder, position: Position) -> ListCardRow:
+    detail = answer.format_shares(position.quantity, position.multiplier)
+    if position.weight is not None:
+        detail += f" · {answer.format_percent(position.weight)}"
+    value = "No price" if position.value is None else answer.format_amount(position.value)
+    return ListCardRow(answer.get_name(position.symbol), value, detail, symbol=position.symbol)

@@ -1,25 +1,22 @@
-"""trade_request: never trades. It prices the trade and offers "Prepare order" where the connection allows it."""
+"""Never trades. It prices the trade, and offers "Prepare order" where the connection allows it."""
 
 from collections.abc import Sequence
 from decimal import Decimal
 
-from plainstake.assistant.analyses.builder import AnswerBuilder
-from plainstake.assistant.analyses.inputs.trade_subject import (
-    OptionSubject,
+from plainstake.assistant.analyses.builder import MAX_SENTENCE_COUNT, AnswerBuilder
+from plainstake.assistant.analyses.inputs.trade_size import (
     build_requested_option,
     find_requested_quantity,
     find_requested_side,
-    load_option_subject,
 )
+from plainstake.assistant.analyses.inputs.trade_subject import TradeSubject, load_trade_subject
 from plainstake.assistant.analyses.requests import TradeSide
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.holdings import describe_quantity
 from plainstake.assistant.analyses.wording.trades import (
+    add_open_orders_step,
     add_sale_limits_step,
     add_trade_step,
     describe_accounts,
-    describe_remainder,
-    describe_sale_result,
     describe_trade,
     describe_uncovered_trade,
     list_order_actions,
@@ -29,6 +26,7 @@ from plainstake.brokers.selectors import LinkedAccount, list_accounts
 
 WHOLE_POSITION_PATTERN = r"\ball\b|\bclose\b|\bexit\b|\bdump|liquidate|get (me )?(out|rid)|entire|whole|offload"
 OTHER_ORDER_TYPE_PATTERN = r"\blimit\b|\bstop\b|\bgtc\b|\bshort\b|\bcalls?\b|\bputs\b|trailing|\b(at|below|above) \$?\d"
+MAX_NEXT_STEP_SENTENCE_COUNT = 2
 TITLE_VERBS = {"buy": "Buying", "sell": "Selling", None: "Trading"}
 SWAP_PATTERN = r"swap|switch|replace|rotate|\bsell\b.*\bbuy\b|\bmove\b"
 
@@ -38,33 +36,26 @@ def answer_trade_request(answer: AnswerBuilder) -> None:
         _answer_without_symbol(answer)
         return
     symbol = answer.symbols[0]
-    is_swap = len(answer.symbols) > 1 and answer.has_mention(SWAP_PATTERN)
+    is_swap = len(answer.symbols) > 1 and answer.question.has_mention(SWAP_PATTERN)
     side = "sell" if is_swap else find_requested_side(answer)
     name = answer.get_name(symbol)
     answer.title = f"{TITLE_VERBS[side]} {name}"
+    other_verb = "Sell" if side == "sell" and not is_swap else "Buy"
     answer.follow_ups = [
-        *(
-            f"{'Sell' if side == 'sell' and not is_swap else 'Buy'} {other_symbol}"
-            for other_symbol in answer.symbols[1:]
-        ),
+        *(f"{other_verb} {other_symbol}" for other_symbol in answer.symbols[1:]),
         f"What are my options for {symbol}?",
         f"What do analysts think of {symbol}?",
         "How much cash do I have?",
     ]
-    if answer.has_mention(OTHER_ORDER_TYPE_PATTERN):
+    if answer.question.has_mention(OTHER_ORDER_TYPE_PATTERN):
         _decline_order_type(answer, symbol)
         return
-    subject = load_option_subject(answer, symbol)
+    subject = load_trade_subject(answer, symbol)
     if subject is None:
         answer.add_sentence(f"I haven’t placed anything, and I can’t price that trade in {name} right now.")
         return
-    quantity = find_requested_quantity(answer, subject.inputs)
-    if (
-        quantity is None
-        and side == "sell"
-        and (subject.inputs.quantity <= 0 or answer.has_mention(WHOLE_POSITION_PATTERN))
-    ):
-        quantity = max(subject.inputs.quantity, Decimal(0))
+    add_open_orders_step(answer, subject)
+    quantity = _find_quantity(answer, subject, side)
     if quantity is None or side is None:
         _answer_unsized_trade(answer, subject, side)
     else:
@@ -73,32 +64,39 @@ def answer_trade_request(answer: AnswerBuilder) -> None:
         answer.add_sentence(f"Each order is confirmed separately, so ask me about {answer.symbols[1]} next.")
 
 
-def _answer_sized_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide, quantity: Decimal) -> None:
+def _find_quantity(answer: AnswerBuilder, subject: TradeSubject, side: TradeSide | None) -> Decimal | None:
+    """Return None where the user has yet to choose a size. A sale without shares to sell has quantity 0."""
+    quantity = find_requested_quantity(answer, subject.inputs)
+    if quantity is not None or side != "sell":
+        return quantity
+    if subject.inputs.quantity <= 0:
+        return Decimal(0)
+    return subject.inputs.quantity if answer.question.has_mention(WHOLE_POSITION_PATTERN) else None
+
+
+def _answer_sized_trade(answer: AnswerBuilder, subject: TradeSubject, side: TradeSide, quantity: Decimal) -> None:
     option = build_requested_option(subject.inputs, side, quantity)
     if option is None:
         answer.add_sentence(describe_uncovered_trade(answer, subject, side, quantity))
         answer.add_sentence("I haven’t placed anything.")
         return
-    answer.add_sentence(describe_trade(answer, subject, option))
-    if remainder := describe_remainder(answer, option):
-        answer.add_sentence(remainder)
-    if sale_result := describe_sale_result(answer, option):
-        answer.add_sentence(sale_result)
+    sentences = describe_trade(answer, subject, option)
+    if accounts := describe_accounts(answer, subject, option):
+        sentences.append(f"It {accounts}.")
+    answer.add_sentences(*sentences[: MAX_SENTENCE_COUNT - MAX_NEXT_STEP_SENTENCE_COUNT])
     add_trade_step(answer, subject, option)
     add_sale_limits_step(answer, subject, [option])
-    if accounts := describe_accounts(answer, subject, option):
-        answer.add_sentence(f"It {accounts[0].lower()}{accounts[1:]}")
     answer.actions += list_order_actions(subject, option)
     _explain_next_step(answer, [subject.accounts[leg.account.account_id] for leg in option.legs])
 
 
-def _answer_unsized_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide | None) -> None:
-    price = answer.format_price(subject.inputs.unit_value, answer.currency)
+def _answer_unsized_trade(answer: AnswerBuilder, subject: TradeSubject, side: TradeSide | None) -> None:
+    price = answer.format_price(subject.price * subject.multiplier, subject.price_currency)
     if side == "sell":
-        quantity = describe_quantity(answer, subject.inputs.quantity, subject.multiplier)
+        quantity = answer.format_shares(subject.inputs.quantity, subject.multiplier)
         answer.add_sentence(f"You have {quantity} of {subject.name} that you could sell, at about {price} each.")
     else:
-        cash = answer.format_amount(answer.portfolio.cash)
+        cash = answer.format_amount(answer.portfolio.cash - subject.reserved_cash)
         answer.add_sentence(
             f"{subject.name} costs about {price} a share, and you have {cash} in cash{answer.account_phrase}."
         )
@@ -150,10 +148,8 @@ def _explain_next_step(answer: AnswerBuilder, accounts: Sequence[LinkedAccount])
         answer.add_sentence("I haven’t placed anything.")
     if blocked_account := next((account for account in accounts if not account.can_trade), None):
         _explain_unavailable_trading(answer, blocked_account)
-    answer.add_step(
-        "Checked your connection",
-        "\n".join(f"{item.name} {'can' if item.can_trade else 'can’t'} trade through Plainstake." for item in accounts),
-    )
+    lines = [f"{item.name} {'can' if item.can_trade else 'can’t'} trade through Plainstake." for item in accounts]
+    answer.add_step("Checked your connection", *lines)
 
 
 def _explain_unavailable_trading(answer: AnswerBuilder, account: LinkedAccount) -> None:

@@ -1,4 +1,4 @@
-"""unsupported: says why there is no answer, and what the app can answer instead."""
+"""Says why there is no answer, and what the app can answer instead."""
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 
@@ -7,6 +7,11 @@ TOPIC_PATTERNS = {
         r"^\W*(hi|hello|hey|yo|good (morning|afternoon|evening))\W*$|who are you|what (can|do) you do"
         r"|^\W*help\W*$"
     ),
+    "identity": r"are you (a |an )?(bot|robot|human|real|ai\b|person|advis)",
+    "manage_alerts": r"\b(alerts?|recaps?|notifications?)\b",
+    "cancel_order": r"cancel|\bundo\b",
+    "no_trade": r"(don'?t|do not|never) (sell|buy|trade|place)",
+    "connection": r"\b(link|connect|add)\b.*\b(broker|account)",
     "thanks": r"^\W*(ok(ay)?|cool|great|nice|got it)?\W*(thanks?( you)?|thx|cheers)?\W*$",
     "tax": r"deduct|need a will|\btax|\birs\b|\btrust\b|estate plan|legal",
     "crypto": r"crypto|bitcoin|\bbtc\b|ethereum|doge|\bnft",
@@ -20,6 +25,11 @@ TOPIC_PATTERNS = {
 }
 TOPIC_SENTENCES = {
     "greeting": "Hello. I answer questions about your investments, and show how I worked each one out.",
+    "identity": "I’m software, not a person or an adviser, and every figure I give is calculated from your data.",
+    "manage_alerts": "I can set an alert from here, but you see, pause and delete them in the Alerts tab.",
+    "cancel_order": "I can’t cancel from here, but you can cancel an order on its own screen until it fills.",
+    "no_trade": "I never trade on my own: nothing is bought or sold unless you review and confirm it.",
+    "connection": "You can connect a broker in Settings, and you sign in on the broker’s own page.",
     "thanks": "Glad to help.",
     "tax": "I can’t give tax or legal advice, because it depends on things I can’t see, such as your income.",
     "crypto": "I don’t cover crypto, only stocks and funds.",
@@ -32,8 +42,7 @@ OTHER_TOPIC_SENTENCE = "That’s outside what I can answer."
 
 
 def answer_unsupported(answer: AnswerBuilder) -> None:
-    topic = answer.find_detail(TOPIC_PATTERNS)
-    answer.title = "What I can answer"
+    topic = answer.question.find_detail(TOPIC_PATTERNS)
     answer.add_sentence(TOPIC_SENTENCES.get(topic or "", OTHER_TOPIC_SENTENCE))
     if answer.symbols and topic != "tax":
         symbol = answer.symbols[0]
@@ -50,7 +59,7 @@ def answer_unsupported(answer: AnswerBuilder) -> None:
             "I can estimate the gain that selling a holding would realize, which is the figure a tax adviser "
             "will ask for."
         )
-        symbol = next(iter(answer.symbols), answer.portfolio.holdings[0].symbol)
+        symbol = answer.relevant_symbols[0]
         answer.follow_ups = [f"What are my options for {symbol}?", "What’s my total gain?", "What is a capital gain?"]
     elif answer.portfolio.holdings:
         answer.add_sentence(

@@ -1,19 +1,22 @@
-"""weekly_changes: the week's result, its largest contributors, and what else changed."""
+"""The week's result, its largest contributors, and what else changed."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
-from plainstake.assistant.analyses.formatting import capitalize_first, join_words
-from plainstake.assistant.analyses.intents.performance import add_driver_sentence, add_performance_steps
-from plainstake.assistant.analyses.wording.holdings import join_limited
-from plainstake.assistant.analyses.wording.market_facts import build_news_source, describe_news
-from plainstake.assistant.analyses.wording.rankings import (
-    BOTH_ENDS_PATTERN,
-    RANKING_PATTERNS,
+from plainstake.assistant.analyses.formatting import PRECISE_DIGITS, capitalize_first, join_words
+from plainstake.assistant.analyses.inputs.holdings import sum_known
+from plainstake.assistant.analyses.question import WHY_PATTERN
+from plainstake.assistant.analyses.wording.market_facts import add_latest_news, add_news_sentence
+from plainstake.assistant.analyses.wording.performance import (
     add_contribution_ranking,
+    add_performance_steps,
+    describe_drivers,
+    find_driver,
     set_period_contributions_card,
 )
+from plainstake.assistant.analyses.wording.premises import describe_correction
+from plainstake.assistant.analyses.wording.rankings import BOTH_ENDS_PATTERN, RANKING_PATTERNS
 from plainstake.market_data.selectors import get_news
 from plainstake.portfolio.results.changes import WeekChange, WeekSummary
 from plainstake.portfolio.selectors.week import get_week_summary
@@ -24,6 +27,7 @@ DETAIL_PATTERNS = {
     "activity": r"\btrade|\bbuy|bought|\bsell|\bsold|deposit|dividend|activity|transaction",
     "news": r"\bnews|headline",
     **RANKING_PATTERNS,
+    "why": WHY_PATTERN,
 }
 CASH_VERBS = {
     "dividend": "received {amount} in dividends",
@@ -31,6 +35,7 @@ CASH_VERBS = {
     "withdrawal": "withdrew {amount}",
 }
 SHARE_VERBS = {"buy": "bought", "sell": "sold", "transfer_in": "moved in", "transfer_out": "moved out"}
+MAX_STORY_COUNT = 2
 
 
 def answer_weekly_changes(answer: AnswerBuilder) -> None:
@@ -39,54 +44,61 @@ def answer_weekly_changes(answer: AnswerBuilder) -> None:
     week = get_week_summary(answer.snapshot)
     performance = week.detail.performance
     if performance.start_date == performance.end_date:
-        answer.add_sentence(
-            "I have no week to compare yet, because your history starts on "
-            f"{answer.format_date(performance.start_date)}."
-        )
-        _add_sentences(answer, week, [_describe_earnings])
+        _answer_without_history(answer, week)
         return
 
-    detail = answer.find_detail(DETAIL_PATTERNS)
-    period_phrase = (
-        f"since {answer.format_date(performance.start_date)}" if performance.is_partial_period else "this week"
-    )
-    set_period_contributions_card(answer, week.detail)
-    if detail in RANKING_PATTERNS:
-        add_contribution_ranking(answer, week.detail, period_phrase, is_worst=detail == "worst")
-    elif detail == "both":
-        add_driver_sentence(answer, week.detail)
-    elif detail == "weights":
-        answer.add_sentence(
-            _describe_weights(answer, week.changes) or f"No holding’s weight changed much {period_phrase}."
-        )
-    elif detail == "activity":
-        answer.add_sentence(
-            _describe_activity(answer, week.changes) or f"I see no trades, deposits or dividends {period_phrase}."
-        )
-    elif detail == "news":
-        _add_news_sentences(answer, week)
-    change = answer.describe_amount_change(week.detail.gain, performance.portfolio_return)
-    subject = f"{capitalize_first(answer.scope)} is" if answer.request.account_id else "You’re"
-    answer.add_sentence(
-        f"{subject} {change} {period_phrase}, while the S&P 500 {answer.describe_return(performance.benchmark_return)}."
-    )
-    if detail in (None, "weights"):
-        add_driver_sentence(answer, week.detail)
-    if detail is None:
-        _add_sentences(answer, week, [_describe_limits, _describe_activity, _describe_earnings, _describe_weights])
-        if not any(change.kind in CASH_VERBS | SHARE_VERBS for change in week.changes):
-            answer.add_sentence("I see no trades, deposits or dividends.")
+    start_date = answer.format_date(performance.start_date)
+    period_phrase = f"since {start_date}" if performance.is_partial_period else "this week"
+    total, drivers = _describe_total(answer, week, period_phrase), describe_drivers(answer, week.detail)
     add_performance_steps(answer, week.detail)
+    set_period_contributions_card(answer, week.detail)
+    match answer.question.find_detail(DETAIL_PATTERNS):
+        case "best" | "worst" as rank:
+            add_contribution_ranking(answer, week.detail, period_phrase, rank)
+            answer.add_sentence(total)
+        case "both":
+            answer.add_sentences(drivers, total)
+        case "weights":
+            weights = _describe_weights(answer, week.changes) or f"No holding’s weight changed much {period_phrase}."
+            answer.add_sentences(weights, _describe_limits(answer, week.changes), total, drivers)
+        case "activity":
+            answer.add_sentences(_describe_activity(answer, week.changes), total)
+        case "news":
+            _add_news_sentences(answer, week)
+            answer.add_sentence(total)
+        case "why":
+            answer.add_sentences(total, drivers)
+            if driver := find_driver(week.detail):
+                add_latest_news(answer, driver.symbol, performance.start_date, performance.end_date)
+        case _:
+            answer.add_sentences(
+                total,
+                drivers,
+                _describe_limits(answer, week.changes),
+                _describe_activity(answer, week.changes),
+                _describe_earnings(answer, week.changes),
+                _describe_weights(answer, week.changes),
+            )
 
 
-def _add_sentences(
-    answer: AnswerBuilder,
-    week: WeekSummary,
-    describers: Sequence[Callable[[AnswerBuilder, Sequence[WeekChange]], str | None]],
-) -> None:
-    for describe in describers:
-        if sentence := describe(answer, week.changes):
-            answer.add_sentence(sentence)
+def _answer_without_history(answer: AnswerBuilder, week: WeekSummary) -> None:
+    portfolio = answer.portfolio
+    start_date = answer.format_date(week.detail.performance.start_date)
+    day_change = answer.describe_amount_change(portfolio.day_change, portfolio.day_return, PRECISE_DIGITS)
+    answer.add_sentences(
+        f"I have no week to compare yet, because your history starts on {start_date}.",
+        f"So far, {answer.scope} is {day_change}, and worth {answer.format_amount(portfolio.total_value)}.",
+        _describe_earnings(answer, week.changes),
+    )
+    answer.add_step("Checked your history", "It has no full trading day yet, so I used the latest day’s change.")
+
+
+def _describe_total(answer: AnswerBuilder, week: WeekSummary, period_phrase: str) -> str:
+    gain, performance = week.detail.gain, week.detail.performance
+    subject = f"{capitalize_first(answer.scope)} is" if answer.request.account_id else "You’re"
+    change = describe_correction(answer, gain) + answer.describe_amount_change(gain, performance.portfolio_return)
+    index_move = answer.describe_return(performance.benchmark_return)
+    return f"{subject} {change} {period_phrase}, while the S&P 500 {index_move}."
 
 
 def _add_news_sentences(answer: AnswerBuilder, week: WeekSummary) -> None:
@@ -94,47 +106,41 @@ def _add_news_sentences(answer: AnswerBuilder, week: WeekSummary) -> None:
     news = get_news([item.symbol for item in contributions], week.detail.performance.start_date)
     latest_news = {item.symbol: item for item in reversed(news)}
     stories = [latest_news[item.symbol] for item in contributions if item.symbol in latest_news]
-    for story in stories[:2]:
-        answer.add_sentence(describe_news(answer, story), build_news_source(story))
+    for story in stories[:MAX_STORY_COUNT]:
+        add_news_sentence(answer, story)
     if not stories:
         answer.add_sentence("I found no news on your holdings this week.")
 
 
-def _describe_activity(answer: AnswerBuilder, changes: Sequence[WeekChange]) -> str | None:
+def _describe_activity(answer: AnswerBuilder, changes: Sequence[WeekChange]) -> str:
     parts = []
     for kind, verb in SHARE_VERBS.items():
-        symbols = dict.fromkeys(change.symbol for change in changes if change.kind == kind and change.symbol)
-        if symbols:
-            parts.append(f"{verb} {join_limited(answer, [answer.get_name(symbol) for symbol in symbols])}")
+        if symbols := dict.fromkeys(change.symbol for change in changes if change.kind == kind and change.symbol):
+            parts.append(f"{verb} {answer.join_names(symbols)}")
     for kind, template in CASH_VERBS.items():
-        if amount := sum((change.amount or Decimal(0) for change in changes if change.kind == kind), Decimal(0)):
+        if amount := sum_known(change.amount for change in changes if change.kind == kind):
             parts.append(template.format(amount=answer.format_amount(amount, "never")))
-    return f"During the week you {join_words(parts)}." if parts else None
+    return f"During the week you {join_words(parts)}." if parts else "I see no trades, deposits or dividends this week."
 
 
 def _describe_limits(answer: AnswerBuilder, changes: Sequence[WeekChange]) -> str | None:
-    parts = [
-        f"{answer.get_name(change.symbol) if change.symbol else change.name} went above "
-        f"{answer.format_percent(change.limit)} of the total, to "
-        f"{answer.format_weight(change.closing_weight, change.limit)}"
-        for change in changes
-        if change.kind == "limit_crossed" and change.limit and change.closing_weight
-    ]
+    parts = []
+    for change in changes:
+        if change.kind == "limit_crossed" and change.limit and change.closing_weight:
+            name = answer.get_name(change.symbol) if change.symbol else change.name
+            weight = answer.format_weight(change.closing_weight, change.limit)
+            parts.append(f"{name} went above {answer.format_percent(change.limit)} of the total, to {weight}")
     return f"{join_words(parts)}." if parts else None
 
 
 def _describe_weights(answer: AnswerBuilder, changes: Sequence[WeekChange]) -> str | None:
-    weight_changes = [
-        (change.symbol, change.opening_weight or Decimal(0), change.closing_weight or Decimal(0))
-        for change in changes
-        if change.kind in ("weight_change", "position_opened", "position_closed") and change.symbol
-    ]
-    if not weight_changes:
+    shifts = [change for change in changes if change.kind in ("weight_change", "position_opened", "position_closed")]
+    shift = max(shifts, key=_measure_weight_shift, default=None)
+    if shift is None or shift.symbol is None:
         return None
-    symbol, opening_weight, closing_weight = max(weight_changes, key=lambda item: abs(item[2] - item[1]))
     return (
-        f"The biggest shift in your mix was {answer.get_name(symbol)}, from {answer.format_percent(opening_weight)} to "
-        f"{answer.format_percent(closing_weight)}."
+        f"The biggest shift in your mix was {answer.get_name(shift.symbol)}, from "
+        f"{answer.format_percent(shift.opening_weight or 0)} to {answer.format_percent(shift.closing_weight or 0)}."
     )
 
 
@@ -144,4 +150,8 @@ def _describe_earnings(answer: AnswerBuilder, changes: Sequence[WeekChange]) -> 
         for change in changes
         if change.kind == "earnings_due" and change.symbol and change.date
     ]
-    return f"Coming up, earnings are due from {join_limited(answer, parts)}." if parts else None
+    return f"Coming up, earnings are due from {answer.join_truncated(parts)}." if parts else None
+
+
+def _measure_weight_shift(change: WeekChange) -> Decimal:
+    return abs((change.closing_weight or Decimal(0)) - (change.opening_weight or Decimal(0)))

@@ -1,17 +1,13 @@
-"""Reads the account activity of a period, and says how far back the records reach."""
+"""The account activity of a period, with the steps and sentences that say how far back the records reach."""
 
 from collections.abc import Collection
 from datetime import date, timedelta
 
 from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.inputs.periods import is_measurable, resolve_date_range
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.periods import (
-    describe_period,
-    explain_unmeasurable,
-    is_measurable,
-    resolve_date_range,
-)
+from plainstake.assistant.analyses.wording.periods import describe_period, explain_unmeasurable
 from plainstake.portfolio.results.changes import PortfolioActivity
 from plainstake.portfolio.selectors.activities import list_activities
 
@@ -24,10 +20,10 @@ def load_activities(answer: AnswerBuilder, period: RequestedPeriod, types: Colle
     activities = list_activities(
         answer.snapshot, date_range.first_date, date_range.last_date, types=types, symbols=answer.symbols
     )
+    entries = answer.format_count(len(activities), "matching entry", "matching entries")
     answer.add_step(
         "Read your account activity",
-        f"{answer.format_count(len(activities), 'matching entry', 'matching entries')} "
-        f"{describe_activity_period(answer, period)}. Brokers can take a few days to post the latest.",
+        f"I found {entries} {describe_activity_period(answer, period)}. Brokers can take days to post the latest.",
     )
     return activities
 
@@ -35,7 +31,7 @@ def load_activities(answer: AnswerBuilder, period: RequestedPeriod, types: Colle
 def describe_activity_period(answer: AnswerBuilder, period: RequestedPeriod) -> str:
     if period.code != Period.ALL:
         return describe_period(period)
-    return f"since my records start on {answer.format_date(min(_list_first_dates(answer)))}"
+    return f"since {answer.format_date(min(_list_first_dates(answer)))}, when my records start"
 
 
 def add_empty_records_sentences(answer: AnswerBuilder, period: RequestedPeriod, subject: str) -> None:
@@ -60,11 +56,10 @@ def add_coverage_limit(answer: AnswerBuilder, period: RequestedPeriod) -> None:
     if not is_measurable(period, answer.portfolio.trading_day):
         return
     first_dates = _list_first_dates(answer)
-    implied_date = (
-        min(first_dates)
-        if period.code == Period.ALL
-        else resolve_date_range(period, answer.portfolio.trading_day).first_date
-    )
+    if period.code == Period.ALL:
+        implied_date = min(first_dates)
+    else:
+        implied_date = resolve_date_range(period, answer.portfolio.trading_day).first_date
     if implied_date < max(first_dates):
         first_date = answer.format_date(max(first_dates))
         answer.add_sentence(f"My records are only complete from {first_date}, so anything earlier may be missing.")

@@ -3,9 +3,9 @@
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first
 from plainstake.assistant.analyses.requests import Intent
-from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.results import MAX_FOLLOW_UP_COUNT, AnswerAction
 
-NEEDS = {
+UNAVAILABLE_TASKS = {
     Intent.PERFORMANCE: "compare you with the S&P 500",
     Intent.CONCENTRATION: "check how spread out you are",
     Intent.RISK: "measure your risk",
@@ -18,19 +18,21 @@ NEEDS = {
     Intent.ACTIVITY_HISTORY: "see your trades, fees and deposits",
     Intent.TRADE_REQUEST: "prepare an order",
 }
-DEFAULT_NEED = "see what you own"
-MAX_OFFERED_HOLDING_COUNT = 3
+CASH_ONLY_CONSEQUENCES = {
+    Intent.CONCENTRATION: "none of it depends on any company or sector",
+    Intent.RISK: "a fall in the market wouldn’t change its value",
+    Intent.DAILY_MOVERS: "it doesn’t move with the market",
+}
+DEFAULT_TASK = "see what you own"
 
 
 def answer_without_connection(answer: AnswerBuilder) -> None:
-    need = NEEDS.get(answer.request.intent, DEFAULT_NEED)
+    task = UNAVAILABLE_TASKS.get(answer.request.intent, DEFAULT_TASK)
     if answer.portfolio.connections:
-        answer.title = "Your accounts"
-        answer.add_sentence(f"Your broker hasn’t sent any accounts yet, so I can’t {need}.")
+        answer.add_sentence(f"Your broker hasn’t sent any accounts yet, so I can’t {task}.")
         answer.add_sentence("Pull down on Portfolio to refresh, then ask again.")
         return
-    answer.title = "Connect a broker"
-    answer.add_sentence(f"I can {need} once you connect a broker.")
+    answer.add_sentence(f"I can {task} once you connect a broker.")
     answer.add_sentence(
         "You sign in on the broker’s own page, and the connection is read-only unless you choose otherwise."
     )
@@ -42,16 +44,14 @@ def answer_without_connection(answer: AnswerBuilder) -> None:
 
 
 def answer_without_holdings(answer: AnswerBuilder) -> None:
-    answer.title = "No holdings yet"
-    answer.add_sentence(
-        f"{capitalize_first(answer.scope)} holds {answer.format_amount(answer.portfolio.cash)} in cash and no "
-        "stocks or "
-        f"funds, so I can’t {NEEDS.get(answer.request.intent, 'show a position')} yet."
-    )
+    cash = f"only {answer.format_amount(answer.portfolio.cash)} in cash" if answer.portfolio.cash else "nothing"
+    task = UNAVAILABLE_TASKS.get(answer.request.intent, "show a position")
+    consequence = CASH_ONLY_CONSEQUENCES.get(answer.request.intent, f"I can’t {task} yet")
+    answer.add_sentence(f"{capitalize_first(answer.scope)} holds {cash}, so {consequence}.")
+    answer.add_sentence("Once you own a stock or a fund, it will show up here.")
 
 
 def answer_without_symbol(answer: AnswerBuilder) -> None:
-    answer.title = "Which one?"
     if answer.request.holding_reference:
         answer.add_sentence(
             "I can’t rank your holdings that way, because I don’t have both their prices and what you paid."
@@ -60,4 +60,4 @@ def answer_without_symbol(answer: AnswerBuilder) -> None:
         answer.add_sentence("I couldn’t tell which company or fund you mean, or it’s one that I have no data for.")
     answer.add_sentence("Try its name or its ticker, the short code such as AAPL for Apple.")
     template = "Tell me about {}" if answer.request.intent is Intent.TICKER_RESEARCH else "How is my {} position doing?"
-    answer.follow_ups = [template.format(item.symbol) for item in answer.portfolio.holdings[:MAX_OFFERED_HOLDING_COUNT]]
+    answer.follow_ups = [template.format(item.symbol) for item in answer.portfolio.holdings[:MAX_FOLLOW_UP_COUNT]]

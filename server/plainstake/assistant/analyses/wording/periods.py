@@ -1,16 +1,9 @@
-"""Translates a requested period for the selectors, and into words."""
+"""A requested period in words."""
 
-from dataclasses import dataclass
-from datetime import date, timedelta
-
-from dateutil.relativedelta import FR, MO, relativedelta
-
-from plainstake.analytics.periods import Period, get_calendar_start
-from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.analytics.periods import Period
+from plainstake.assistant.analyses.inputs.periods import TODAY_CODE
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.portfolio.results.performance import DateRange
 
-TODAY_CODE = "1D"
 PERIOD_PHRASES = {
     TODAY_CODE: "today",
     Period.ONE_WEEK: "over the past week",
@@ -19,61 +12,11 @@ PERIOD_PHRASES = {
     Period.ONE_YEAR: "over the past year",
     Period.ALL: "in all the history I have",
 }
-DEFAULT_PERIOD = RequestedPeriod(Period.ONE_YEAR)
 
 
 def describe_period(period: RequestedPeriod) -> str:
     return PERIOD_PHRASES.get(period.code, period.label)
 
 
-def resolve_period(period: RequestedPeriod, trading_day: date) -> Period | DateRange:
-    if period.code == TODAY_CODE:
-        return DateRange(trading_day)
-    if period.code in PERIOD_PHRASES or period.start_date is None:
-        return Period(period.code)
-    return DateRange(period.start_date, period.end_date)
-
-
-def resolve_date_range(period: RequestedPeriod, trading_day: date) -> DateRange:
-    resolved_period = resolve_period(period, trading_day)
-    if isinstance(resolved_period, DateRange):
-        return resolved_period
-    return DateRange(get_calendar_start(resolved_period, trading_day) + timedelta(days=1))
-
-
-def is_measurable(period: RequestedPeriod, trading_day: date) -> bool:
-    """False for a period that is in the future, or whose dates are unknown."""
-    return period.code in PERIOD_PHRASES or (period.start_date is not None and period.start_date <= trading_day)
-
-
 def explain_unmeasurable(period: RequestedPeriod) -> str:
     return "I only have prices up to today" if period.start_date else "I don’t know its dates, so name a day or a month"
-
-
-@dataclass(frozen=True)
-class UpcomingWindow:
-    phrase: str
-    first_date: date
-    last_date: date
-
-    def includes(self, day: date) -> bool:
-        return self.first_date <= day <= self.last_date
-
-
-def find_upcoming_window(answer: AnswerBuilder) -> UpcomingWindow | None:
-    """Return the days ahead that a calendar question names. On a weekend, "this week" is the coming one."""
-    today = answer.current_date
-    tomorrow = today + timedelta(days=1)
-    friday = today + relativedelta(weekday=FR)
-    monday = tomorrow + relativedelta(weekday=MO)
-    next_month = today + relativedelta(months=1, day=1)
-    windows = {
-        "today": (today, today),
-        "tomorrow": (tomorrow, tomorrow),
-        "this week": (today, friday),
-        "next week": (monday, monday + relativedelta(weekday=FR)),
-        "this month": (today, today + relativedelta(day=31)),
-        "next month": (next_month, next_month + relativedelta(day=31)),
-    }
-    phrase = answer.find_detail({phrase: phrase for phrase in windows})
-    return UpcomingWindow(phrase, *windows[phrase]) if phrase else None

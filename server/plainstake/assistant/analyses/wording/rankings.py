@@ -1,11 +1,16 @@
-"""The best and the worst holding, since purchase or over a period."""
+"""The best and the worst holding by gain since purchase."""
 
+from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
-from plainstake.assistant.analyses.wording.holdings import build_gain_row, join_limited, rank_by_gain_return
+from plainstake.assistant.analyses.inputs.holdings import rank_by_gain_return
+from plainstake.assistant.analyses.wording.holdings import (
+    describe_gain_arithmetic,
+    describe_omitted_gains,
+    set_gains_card,
+)
 from plainstake.portfolio.results.overview import Position
-from plainstake.portfolio.results.performance import Contribution, PerformanceDetail
 
 BOTH_ENDS_PATTERN = r"(winners|gainers|best) (and|&) (biggest )?(losers|worst)"
 LOSS_LIST_PATTERN = r"(which|what|any) .*(losing(?! .*most)|underwater|in the red|at a loss)"
@@ -21,115 +26,64 @@ MONEY_PATTERN = (
 )
 
 
-def answer_gain_ranking(answer: AnswerBuilder, *, is_worst: bool) -> None:
-    """Rank the current holdings by their gain since purchase."""
-    word = "worst" if is_worst else "best"
-    answer.title = f"Your {word} holding"
+def answer_gain_ranking(answer: AnswerBuilder, rank: str) -> None:
+    """rank is a key of RANKING_PATTERNS."""
+    answer.title = f"Your {rank} holding"
     positions = rank_by_gain_return(answer.portfolio)
     if not positions:
         answer.add_sentence("I can’t rank your holdings by gain, because your broker didn’t report what you paid.")
-        answer.follow_ups = [f"Which holding did {word} over the past year?"]
+        answer.follow_ups = [f"Which holding did {rank} over the past year?"]
         return
-    is_by_amount = answer.has_mention(MONEY_PATTERN)
+    is_loss_question = answer.question.has_mention(LOSS_LIST_PATTERN)
+    is_by_amount = answer.question.has_mention(MONEY_PATTERN) and not is_loss_question
     if is_by_amount:
         positions.sort(key=lambda position: -(position.gain or 0))
-    if is_worst:
+    if rank == "worst":
         positions.reverse()
-    losing_names = [answer.get_name(position.symbol) for position in positions if (position.gain or 0) < 0]
-    lists_losses = is_worst and len(losing_names) > 1 and answer.has_mention(LOSS_LIST_PATTERN)
-    if lists_losses:
-        answer.add_sentence(f"{join_limited(answer, losing_names)} are worth less than you paid.")
-    first_name = answer.get_name(positions[0].symbol)
-    rank = word if len(answer.portfolio.holdings) > 1 else "only"
-    is_contrary = rank == word and ((positions[0].gain or 0) > 0) == is_worst
-    answer.add_sentence(
-        f"{first_name} is your {rank} holding{answer.account_phrase}, "
-        f"{'though it’s still ' if is_contrary else ''}{_describe_gain(answer, positions[0])} since you bought it."
-    )
+    first = positions[0]
+
+    sentences = [_describe_first(answer, first, rank), _describe_second(answer, positions)]
     if len(positions) > 1:
-        opening, other = (
-            ("At the other end is", positions[-1])
-            if answer.has_mention(BOTH_ENDS_PATTERN)
-            else ("Next is", positions[1])
-        )
-        answer.add_sentence(f"{opening} {answer.get_name(other.symbol)}, {_describe_gain(answer, other)}.")
-    if len(positions) > 1 and not lists_losses:
-        answer.add_sentence(_describe_loss_count(answer, len(losing_names), len(positions)))
-    if unknown_names := [
-        answer.get_name(item.symbol) for item in answer.portfolio.holdings if item.gain_return is None
-    ]:
-        answer.add_sentence(f"I left out {join_limited(answer, unknown_names)}, where the gain is unknown.")
+        sentences.insert(0 if is_loss_question else len(sentences), _describe_losses(answer, positions))
+    unranked_symbols = [position.symbol for position in answer.portfolio.holdings if position.gain_return is None]
+    answer.add_sentences(*sentences, describe_omitted_gains(answer, unranked_symbols))
+    arithmetic = describe_gain_arithmetic(answer, first.value or Decimal(0), first.cost_basis or Decimal(0))
     answer.add_step(
         f"Ranked them by gain in {'money' if is_by_amount else 'percent'}",
-        f"{first_name}: {answer.format_amount(positions[0].value or Decimal(0))} now − "
-        f"{answer.format_amount(positions[0].cost_basis or Decimal(0))} paid = "
-        f"{answer.format_amount(positions[0].gain or Decimal(0))}. Dividends aren’t included.",
+        f"{answer.get_name(first.symbol)}: {arithmetic}",
     )
-    answer.set_list_card("Gain since you bought", (build_gain_row(answer, position) for position in positions))
+    set_gains_card(answer, positions)
     answer.follow_ups = [
-        f"What are my options for {positions[0].symbol}?",
-        f"Which is my {'best' if is_worst else 'worst'} holding?",
+        f"What are my options for {first.symbol}?",
+        f"Which is my {'best' if rank == 'worst' else 'worst'} holding?",
     ]
 
 
-def add_contribution_ranking(
-    answer: AnswerBuilder, detail: PerformanceDetail, period_phrase: str, *, is_worst: bool
-) -> None:
-    """Name the holdings that added or cost the most over a period."""
-    contributions = detail.contributions[::-1] if is_worst else detail.contributions
-    if not contributions:
-        answer.add_sentence(f"You held no stocks or funds {period_phrase}, so there’s nothing to rank.")
-        return
-    first = contributions[0]
-    name, effect = answer.get_name(first.symbol), describe_contribution(answer, first)
-    if first.gain == 0 or (first.gain < 0) != is_worst:
-        answer.add_sentence(
-            f"None of your holdings {'lost' if is_worst else 'made'} money {period_phrase}; "
-            f"the {'weakest' if is_worst else 'best'} was {name}, which {effect}."
-        )
+def _describe_first(answer: AnswerBuilder, position: Position, rank: str) -> str:
+    change = _describe_gain(answer, position)
+    if len(answer.portfolio.holdings) == 1:
+        rank = "only"
+    elif ((position.gain or 0) > 0) == (rank == "worst"):
+        change = f"though it’s still {change}"
+    origin = "since you bought it" if position.quantity > 0 else "since you sold it short"
+    return f"{answer.get_name(position.symbol)} is your {rank} holding{answer.account_phrase}, {change} {origin}."
+
+
+def _describe_second(answer: AnswerBuilder, positions: Sequence[Position]) -> str | None:
+    if len(positions) == 1:
+        return None
+    if answer.question.has_mention(BOTH_ENDS_PATTERN):
+        opening, position = "At the other end is", positions[-1]
     else:
-        answer.add_sentence(f"{name} {'hurt' if is_worst else 'helped'} you most {period_phrase}: it {effect}.")
-    if len(contributions) > 1 and answer.has_mention(BOTH_ENDS_PATTERN):
-        last = contributions[-1]
-        answer.add_sentence(f"At the other end, {answer.get_name(last.symbol)} {describe_contribution(answer, last)}.")
-    elif len(contributions) > 1:
-        second = contributions[1]
-        answer.add_sentence(
-            f"Next was {answer.get_name(second.symbol)}, which {describe_contribution(answer, second)}."
-        )
-    known_returns = [(item.price_return, item) for item in contributions if item.price_return is not None]
-    if known_returns:
-        price_return, leader = (min if is_worst else max)(known_returns, key=lambda pair: pair[0])
-        if leader not in contributions[:2]:
-            answer.add_sentence(
-                f"By share price alone, {answer.get_name(leader.symbol)} did {'worst' if is_worst else 'best'}: "
-                f"it {answer.describe_return(price_return)}."
-            )
-    set_period_contributions_card(answer, detail)
+        opening, position = "Next is", positions[1]
+    return f"{opening} {answer.get_name(position.symbol)}, {_describe_gain(answer, position)}."
 
 
-def describe_contribution(answer: AnswerBuilder, contribution: Contribution) -> str:
-    """Return "added $1,054 as its price rose 2.4%"."""
-    effect = f"{'added' if contribution.gain >= 0 else 'cost you'} {answer.format_amount(contribution.gain, 'never')}"
-    if contribution.price_return is None:
-        return effect
-    conjunction = "as" if (contribution.price_return >= 0) == (contribution.gain >= 0) else "although"
-    return f"{effect} {conjunction} its price {answer.describe_return(contribution.price_return)}"
-
-
-def set_period_contributions_card(answer: AnswerBuilder, detail: PerformanceDetail) -> None:
-    answer.set_contributions_card({item.symbol: item.gain for item in detail.contributions}, detail.other_gain)
-
-
-def _describe_loss_count(answer: AnswerBuilder, loss_count: int, position_count: int) -> str:
-    if loss_count == 0:
-        return "None of them is worth less than you paid."
-    if loss_count == position_count:
-        return "Every one of them is worth less than you paid."
-    return (
-        f"Of {answer.format_count(position_count, 'holding')}, {answer.format_number(loss_count)} "
-        f"{'is' if loss_count == 1 else 'are'} worth less than you paid."
-    )
+def _describe_losses(answer: AnswerBuilder, positions: Sequence[Position]) -> str:
+    symbols = [position.symbol for position in positions if (position.gain or 0) < 0]
+    if not symbols:
+        return f"None of your {answer.format_count(len(positions), 'holding')} is worth less than you paid."
+    return f"{answer.join_names(symbols)} {'is' if len(symbols) == 1 else 'are'} worth less than you paid."
 
 
 def _describe_gain(answer: AnswerBuilder, position: Position) -> str:

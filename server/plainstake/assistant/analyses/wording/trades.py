@@ -1,102 +1,68 @@
-"""Words one option: its title, its effect, and the case for and against it."""
+"""What one trade would do, in words, for holding_options and trade_request."""
 
 from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT
-from plainstake.analytics.holding_options import HoldingOption, Situation, classify_situation
+from plainstake.analytics.holding_options import HoldingOption
 from plainstake.assistant.analyses.builder import AnswerBuilder
-from plainstake.assistant.analyses.formatting import join_words
-from plainstake.assistant.analyses.inputs.trade_subject import OptionSubject
+from plainstake.assistant.analyses.formatting import describe_account, join_words
+from plainstake.assistant.analyses.inputs.holdings import sum_known
+from plainstake.assistant.analyses.inputs.trade_subject import TradeSubject
 from plainstake.assistant.analyses.requests import TradeSide
-from plainstake.assistant.analyses.results import AnswerAction, AnswerOption
-from plainstake.assistant.analyses.wording.holdings import describe_quantity
+from plainstake.assistant.analyses.results import AnswerAction
+from plainstake.assistant.analyses.wording.arithmetic import describe_product, describe_sum
 
-# The case for and the case against, by situation.
-KEEP_ARGUMENTS = {
-    Situation.BROAD_FUND: ("It’s already diversified across many companies.", "It still falls when the market does."),
-    Situation.ABOVE_LIMIT: ("You keep all of any further rise.", "One holding still drives your results."),
-    Situation.SMALL: ("At this size, a bad year would barely dent your total.", "A good year won’t add much either."),
-    Situation.MODERATE: (
-        "You keep all of any further rise.",
-        "You also bear all of any fall.",
-    ),
-    Situation.SHORT: ("You gain if the price falls.", "A short position’s possible loss has no limit."),
-    Situation.NOT_HELD: ("Your cash stays free for other uses.", "You miss out if it rises."),
-}
+STEP_TITLES = {"trim": "Sized the sale", "add": "Sized the purchase", "exit": "Priced the exit"}
 
 
-def build_answer_option(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> AnswerOption:
-    case_for, case_against = _list_arguments(subject, option)
-    weight = answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)
-    if option.action == "keep":
-        summary, tax_note = _describe_kept_position(answer, subject), None
-    else:
-        summary, tax_note = _describe_effect(answer, subject, option), _describe_tax(option)
-    return AnswerOption(
-        action=option.action,
-        symbol=subject.symbol,
-        title=_get_title(answer, subject, option),
-        badge=f"{'Stays' if option.action == 'keep' else 'To'} {weight}",
-        summary=summary,
-        argument_for=case_for,
-        argument_against=case_against,
-        tax_note=tax_note,
-        reasoning=" ".join(filter(None, [f"For: {case_for}", f"Against: {case_against}", tax_note])),
-        quantity=option.quantity,
-        currency=answer.currency,
-        cash_change=option.cash_change,
-        weight_after=option.weight_after,
-        realized_gain=option.realized_gain,
-        order_actions=list_order_actions(subject, option),
-    )
+def list_order_actions(subject: TradeSubject, option: HoldingOption) -> list[AnswerAction]:
+    """Return one action per leg whose account can trade. Option contracts cannot be ordered."""
+    actions = []
+    for leg in option.legs:
+        account = subject.accounts[leg.account.account_id]
+        if account.can_trade and subject.multiplier == 1:
+            action = AnswerAction(
+                kind="prepare_order",
+                label=f"Prepare order in {account.name}" if len(option.legs) > 1 else "Prepare order",
+                symbol=subject.symbol,
+                side="buy" if leg.quantity_change > 0 else "sell",
+                quantity=abs(leg.quantity_change),
+                account_id=account.id,
+            )
+            actions.append(action)
+    return actions
 
 
-def list_order_actions(subject: OptionSubject, option: HoldingOption) -> list[AnswerAction]:
-    return [
-        AnswerAction(
-            kind="prepare_order",
-            label="Prepare order" + (f" in {account.name}" if len(option.legs) > 1 else ""),
-            symbol=subject.symbol,
-            side="buy" if leg.quantity_change > 0 else "sell",
-            quantity=abs(leg.quantity_change),
-            account_id=account.id,
-        )
-        for leg in option.legs
-        if (account := subject.accounts[leg.account.account_id]).can_trade and subject.multiplier == 1
-    ]
+def describe_trade(answer: AnswerBuilder, subject: TradeSubject, option: HoldingOption) -> list[str]:
+    """Return the sentences that state what a trade, sized by the user, would do."""
+    sentences = [_describe_trade_effect(answer, subject, option)]
+    amount = answer.request.amount
+    if amount and not answer.request.quantity and amount - abs(option.cash_change) >= 1:
+        sentences.append(f"That’s as close to {answer.format_amount(amount)} as whole shares allow without going over.")
+    if realized_gain := describe_realized_gain(answer, option):
+        sentences.append(f"The sale {realized_gain}.")
+    if subject.reserved_quantity:
+        reserved_shares = answer.format_shares(subject.reserved_quantity)
+        sentences.append(f"These figures leave out the {reserved_shares} you’re already selling.")
+    return sentences
 
 
-def describe_trade(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> str:
-    """Return the sentence that states what a trade, named by the user, would do."""
-    is_purchase = option.cash_change < 0
-    quantity = describe_quantity(answer, option.quantity, subject.multiplier)
-    if option.action == "exit" and option.quantity != 1:
-        quantity = f"all {quantity}"
-    weight_after = answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)
-    weight_change = (
-        f"take it from {answer.format_percent(subject.inputs.weight)} to {weight_after}"
-        if subject.position
-        else f"make it {weight_after}"
-    )
-    return (
-        f"{'Buying' if is_purchase else 'Selling'} {quantity} of {subject.name} would "
-        f"{'cost' if is_purchase else 'free'} about {answer.format_amount(option.cash_change, 'never')} and "
-        f"{weight_change} of {answer.scope}."
-    )
-
-
-def describe_uncovered_trade(answer: AnswerBuilder, subject: OptionSubject, side: TradeSide, quantity: Decimal) -> str:
+def describe_uncovered_trade(answer: AnswerBuilder, subject: TradeSubject, side: TradeSide, quantity: Decimal) -> str:
     """Return the sentence that says why the position or the cash cannot cover a trade."""
     inputs = subject.inputs
     value = quantity * inputs.unit_value
     largest_cash = max(account.available_cash for account in inputs.accounts)
+    if side == "sell" and subject.reserved_quantity and (quantity > inputs.quantity or inputs.quantity == 0):
+        reserved_shares = answer.format_shares(subject.reserved_quantity)
+        remainder = answer.format_shares(inputs.quantity) if inputs.quantity else "none"
+        return f"You’re already selling {reserved_shares} of {subject.name}, which leaves {remainder} to sell."
     if side == "sell" and inputs.quantity <= 0:
         return f"You have no {subject.name} shares to sell{answer.account_phrase}."
     if side == "sell" and quantity > inputs.quantity:
         return (
             f"That’s more {subject.name} than you have{answer.account_phrase}: you own "
-            f"{describe_quantity(answer, inputs.quantity, subject.multiplier)}, worth "
+            f"{answer.format_shares(inputs.quantity, subject.multiplier)}, worth "
             f"{answer.format_amount(inputs.quantity * inputs.unit_value)}."
         )
     if side == "buy" and value > largest_cash:
@@ -107,176 +73,92 @@ def describe_uncovered_trade(answer: AnswerBuilder, subject: OptionSubject, side
         )
     return (
         f"{answer.format_amount(value)} is less than one share of {subject.name}, which costs "
-        f"{answer.format_price(inputs.unit_value, answer.currency)}, and your broker only trades whole shares."
+        f"{answer.format_price(subject.price, subject.price_currency)}, and your broker only trades whole shares."
     )
 
 
-def describe_sale_result(answer: AnswerBuilder, option: HoldingOption) -> str | None:
-    realized_gain = _describe_realized_gain(answer, option)
-    return f"The sale {realized_gain}." if realized_gain else None
-
-
-def _describe_realized_gain(answer: AnswerBuilder, option: HoldingOption) -> str | None:
+def describe_realized_gain(answer: AnswerBuilder, option: HoldingOption) -> str | None:
     """Return "realizes about $9,157 of gain, which may be taxed"."""
     if option.realized_gain is None or option.action == "add":
         return None
     amount = answer.format_amount(option.realized_gain, "never")
     if option.realized_gain < 0:
         return f"locks in a loss of about {amount}"
-    taxable_gain = _sum_taxable_gain(option)
+    taxable_gain = sum_taxable_gain(option)
     if taxable_gain <= 0:
         return f"realizes about {amount} of gain"
     taxed_part = "which" if taxable_gain >= option.realized_gain else f"of which {answer.format_amount(taxable_gain)}"
     return f"realizes about {amount} of gain, {taxed_part} may be taxed"
 
 
-def describe_accounts(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> str | None:
-    """Name the accounts that an option uses, where there is a choice."""
+def describe_accounts(answer: AnswerBuilder, subject: TradeSubject, option: HoldingOption) -> str | None:
+    """Return "uses your Roth IRA account" or "sells 40 in Roth IRA and 63 in Individual".
+
+    Return None where there is no choice of account.
+    """
     candidates = [item for item in subject.inputs.accounts if item.quantity or option.action == "add"]
     if len(candidates) < 2:
         return None
     names = [subject.accounts[leg.account.account_id].name for leg in option.legs]
     if len(names) == 1:
-        return f"Uses your {names[0]} account."
-    parts = [
-        f"{describe_quantity(answer, leg.quantity_change, subject.multiplier)} in {name}"
-        for leg, name in zip(option.legs, names, strict=True)
-    ]
-    return f"Uses {join_words(parts)}."
-
-
-def add_trade_step(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> None:
-    value = abs(option.cash_change)
-    detail = (
-        f"{describe_quantity(answer, option.quantity, subject.multiplier)} × "
-        f"{answer.format_price(subject.inputs.unit_value, answer.currency)} = {answer.format_amount(value)}, "
-        f"leaving {subject.name} at {answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)}."
-    )
-    if option.realized_gain is None:
-        detail += "\nThe gain is unknown, because I don’t have a usable cost for these shares."
-    elif option.action != "add":
-        detail += (
-            f"\nAt your average cost those shares cost {answer.format_amount(value - option.realized_gain)}, a "
-            f"{'gain' if option.realized_gain >= 0 else 'loss'} of "
-            f"{answer.format_amount(option.realized_gain, 'never')}."
-        )
-    answer.add_step(
-        {"trim": "Sized the trim", "add": "Sized the purchase"}.get(option.action, "Priced the exit"), detail
-    )
-
-
-def add_sale_limits_step(answer: AnswerBuilder, subject: OptionSubject, options: Sequence[HoldingOption]) -> None:
-    if not any(option.cash_change > 0 and option.realized_gain is not None for option in options):
-        return
-    detail = "They use your average cost. Your broker’s figure can differ, depending on which shares it sells."
-    if len({account.is_taxable for account in subject.inputs.accounts if account.quantity}) > 1:
-        detail += "\nI took shares from the account where a sale isn’t taxed first, though that cash then stays in it."
-    answer.add_step("Treated the gains as estimates", detail)
-
-
-def describe_remainder(answer: AnswerBuilder, option: HoldingOption) -> str | None:
-    """Explain the gap between the amount that the user named and the value of a whole number of shares."""
-    amount = answer.request.amount
-    if not amount or answer.request.quantity or amount - abs(option.cash_change) < 1:
-        return None
-    return f"That’s as close to {answer.format_amount(amount)} as whole shares allow without going over."
-
-
-def _get_title(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> str:
-    quantity = describe_quantity(answer, option.quantity, subject.multiplier)
-    if subject.position is None:
-        return "Keep your cash" if option.action == "keep" else f"Buy {quantity}"
-    if subject.inputs.quantity < 0 and option.action != "add":
-        return "Keep the short position" if option.action == "keep" else "Close the short position"
-    if option.action == "keep":
-        return f"Keep your {quantity}" if option.quantity <= 2 else f"Keep all {quantity}"
-    return "Exit the position" if option.action == "exit" else f"{option.action.capitalize()} {quantity}"
-
-
-def _describe_effect(answer: AnswerBuilder, subject: OptionSubject, option: HoldingOption) -> str:
-    amount = answer.format_amount(option.cash_change, "never")
-    if option.cash_change < 0:
-        remaining_cash = answer.portfolio.cash - subject.reserved_cash + option.cash_change
-        effect = f"Costs {amount}, which leaves {answer.format_amount(remaining_cash)} in cash."
-    elif realized_gain := _describe_realized_gain(answer, option):
-        effect = f"Frees {amount} and {realized_gain}."
-    else:
-        effect = f"Frees {amount}. Your broker didn’t report what you paid, so the gain is unknown."
-    return " ".join(filter(None, [effect, describe_accounts(answer, subject, option)]))
-
-
-def _list_arguments(subject: OptionSubject, option: HoldingOption) -> tuple[str, str]:
-    situation = classify_situation(subject.inputs)
-    is_at_loss = bool(subject.position and subject.position.gain and subject.position.gain < 0)
-    if option.action == "keep":
-        case_for, case_against = KEEP_ARGUMENTS[situation]
-        if is_at_loss and situation in (Situation.ABOVE_LIMIT, Situation.MODERATE):
-            return "You keep all of any recovery.", case_against
-        return case_for, case_against
-    if option.action == "add":
-        return _list_add_arguments(subject, option, is_at_loss=is_at_loss)
-    if situation is Situation.SHORT:
-        return "It ends a risk that has no limit.", "You gain nothing if the price falls later."
-    missed_move = "recovery" if is_at_loss else "further rise"
+        return f"uses {describe_account(names[0])}"
     if option.action == "exit":
-        return (
-            "A fall can no longer hurt these shares, and the cash is free for something else.",
-            f"You give up any {missed_move}.",
+        return f"uses {join_words(names)}"
+    quantities = [answer.format_quantity(leg.quantity_change) for leg in option.legs]
+    return f"sells {join_words([f'{quantity} in {name}' for quantity, name in zip(quantities, names, strict=True)])}"
+
+
+def add_open_orders_step(answer: AnswerBuilder, subject: TradeSubject) -> None:
+    lines = []
+    for reservation in subject.reservations:
+        name = subject.accounts[reservation.account_id].name
+        if reservation.cash:
+            lines.append(f"{answer.format_amount(reservation.cash)} of the cash in {name} is set aside for purchases.")
+        if reservation.quantity:
+            lines.append(f"You’re already selling {answer.format_shares(reservation.quantity)} in {name}.")
+    if subject.reserved_quantity:
+        lines.append(f"That leaves {answer.format_shares(subject.inputs.quantity)} of {subject.name}.")
+    answer.add_step("Counted your open orders", *lines)
+
+
+def add_trade_step(answer: AnswerBuilder, subject: TradeSubject, option: HoldingOption) -> None:
+    product = describe_product(answer, option.quantity, subject.price, subject.price_currency, subject.multiplier)
+    weight_after = answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)
+    lines = [f"{product}, leaving {subject.name} at {weight_after}."]
+    if option.cash_change > 0 and option.realized_gain is None:
+        lines.append("The gain is unknown, because I don’t have what you paid for these shares.")
+    elif option.cash_change > 0 and option.realized_gain is not None:
+        terms = [(option.cash_change, "received"), (option.realized_gain - option.cash_change, "paid")]
+        lines.append(f"{describe_sum(answer, terms)}, your {'gain' if option.realized_gain >= 0 else 'loss'}.")
+    answer.add_step(STEP_TITLES[option.action], *lines)
+
+
+def add_sale_limits_step(answer: AnswerBuilder, subject: TradeSubject, options: Sequence[HoldingOption]) -> None:
+    sales = [option for option in options if option.cash_change > 0 and option.realized_gain is not None]
+    if not sales:
+        return
+    lines = ["They use your average cost. Your broker’s figure can differ, depending on which shares it sells."]
+    tax_treatments = {account.is_taxable for account in subject.inputs.accounts if account.quantity}
+    if len(tax_treatments) > 1 and any(sale.action == "trim" for sale in sales):
+        lines.append(
+            "I took shares from the account where a sale isn’t taxed first, though that cash then stays in it."
         )
-    if situation is Situation.BROAD_FUND:
-        return (
-            "It raises cash if you need some.",
-            "The fund is already diversified, so selling spreads your money no better.",
-        )
-    if situation is Situation.ABOVE_LIMIT and option.weight_after <= POSITION_WEIGHT_LIMIT:
-        return (
-            "One holding no longer dominates, and you still own the rest.",
-            f"The shares you sell miss any {missed_move}.",
-        )
-    return "You have less at risk and still own the rest.", f"The shares you sell miss any {missed_move}."
+    answer.add_step("Treated the gains as estimates", *lines)
 
 
-def _list_add_arguments(subject: OptionSubject, option: HoldingOption, *, is_at_loss: bool) -> tuple[str, str]:
-    if subject.inputs.is_broad_fund:
-        return (
-            "It puts cash to work in a fund that’s already diversified.",
-            "That cash would then fall with the market.",
-        )
-    case_for = (
-        "It lowers your average cost, and a recovery would earn you more."
-        if is_at_loss
-        else "You gain more from any rise."
-    )
-    if subject.position is None:
-        case_for = "You share in any rise."
-    if option.weight_after > POSITION_WEIGHT_LIMIT:
-        return case_for, "Even more of your money would depend on one holding."
-    return case_for, "You have more to lose if it falls, and less cash on hand."
+def sum_taxable_gain(option: HoldingOption) -> Decimal:
+    return sum_known(leg.realized_gain for leg in option.legs if leg.account.is_taxable)
 
 
-def _describe_kept_position(answer: AnswerBuilder, subject: OptionSubject) -> str:
-    position = subject.position
-    if position is None:
-        return f"Your {answer.format_amount(answer.portfolio.cash)} in cash stays as it is."
-    if not position.gain:
-        return "Nothing is bought or sold, and the position keeps moving with the price."
-    if position.gain < 0:
-        return f"Your {answer.format_amount(position.gain, 'never')} loss stays on paper, and could shrink or grow."
-    is_taxable = any(account.is_taxable and account.quantity for account in subject.inputs.accounts)
-    tax_phrase = ", with no tax to pay now" if is_taxable else ""
-    return f"Your {answer.format_amount(position.gain)} gain stays on paper{tax_phrase}. It could still grow or shrink."
-
-
-def _describe_tax(option: HoldingOption) -> str | None:
-    if option.action == "add" or not any(leg.account.is_taxable for leg in option.legs):
-        return None
-    if option.realized_gain is None:
-        return "Any gain in a taxable account may be taxed."
-    taxable_gain = _sum_taxable_gain(option)
-    if taxable_gain < 0:
-        return "A loss in a taxable account may offset tax on other gains."
-    return "Tax on the gain depends on your income and how long you’ve held the shares." if taxable_gain else None
-
-
-def _sum_taxable_gain(option: HoldingOption) -> Decimal:
-    return sum((leg.realized_gain or Decimal(0) for leg in option.legs if leg.account.is_taxable), Decimal(0))
+def _describe_trade_effect(answer: AnswerBuilder, subject: TradeSubject, option: HoldingOption) -> str:
+    quantity = answer.format_shares(option.quantity, subject.multiplier)
+    if option.action == "exit" and option.quantity != 1:
+        quantity = f"the other {quantity}" if subject.reserved_quantity else f"all {quantity}"
+    action, verb = ("Buying", "cost") if option.cash_change < 0 else ("Selling", "free")
+    weight_after = answer.format_weight(option.weight_after, POSITION_WEIGHT_LIMIT)
+    if subject.position:
+        weight_change = f"take it from {answer.format_percent(subject.inputs.weight)} to {weight_after}"
+    else:
+        weight_change = f"make it {weight_after}"
+    amount = answer.format_amount(option.cash_change, "never")
+    return f"{action} {quantity} of {subject.name} would {verb} about {amount} and {weight_change} of {answer.scope}."

@@ -29,7 +29,8 @@ WatchPointKind = Literal[
 
 RECENT_NEWS_AGE = timedelta(days=14)
 NOTABLE_FALL_FROM_HIGH = Decimal("0.1")
-NOTABLE_BETA_RANGE = (0.7, 1.25)
+LOW_BETA = 0.7
+HIGH_BETA = 1.25
 # The high target exceeds the low one by this factor where analysts are said to disagree.
 WIDE_TARGET_RATIO = Decimal("1.75")
 NOTABLE_TOP_CONSTITUENTS_WEIGHT = Decimal("0.3")
@@ -85,10 +86,10 @@ def _find_ownership(answer: AnswerBuilder, instrument: InstrumentDetail) -> Watc
     elif position:
         fund_value = answer.format_amount(get_fund_value(exposure))
         detail = f"{weight}, with {fund_value} of it through {join_fund_symbols(answer, exposure)}"
+    elif len(exposure.funds) == 1:
+        detail = f"Through {exposure.funds[0].name}"
     else:
-        detail = (
-            f"Through {exposure.funds[0].name if len(exposure.funds) == 1 else join_fund_symbols(answer, exposure)}"
-        )
+        detail = f"Through {join_fund_symbols(answer, exposure)}"
     title = f"You already own {answer.format_amount(holding.value)} of it"
     return WatchPoint("ownership", title, detail, f"{title}.")
 
@@ -117,9 +118,9 @@ def _find_volatility(answer: AnswerBuilder, instrument: InstrumentDetail) -> Wat
     statistics = get_symbol_risks([symbol], answer.snapshot.market)[symbol]
     if statistics.beta is None or statistics.max_drawdown is None:
         return None
-    if statistics.beta > NOTABLE_BETA_RANGE[1]:
+    if statistics.beta > HIGH_BETA:
         comparison = f"about {answer.format_number(statistics.beta)} times as much as the market"
-    elif statistics.beta < NOTABLE_BETA_RANGE[0]:
+    elif statistics.beta < LOW_BETA:
         comparison = "largely apart from the market"
     else:
         comparison = "roughly with the market"
@@ -142,12 +143,9 @@ def _find_fund_concentration(answer: AnswerBuilder, instrument: InstrumentDetail
 
 def _find_analyst_disagreement(answer: AnswerBuilder, instrument: InstrumentDetail) -> WatchPoint | None:
     view = instrument.analyst_view
-    if (
-        view is None
-        or not view.target_low
-        or not view.target_high
-        or view.target_high < view.target_low * WIDE_TARGET_RATIO
-    ):
+    if view is None or not view.target_low or not view.target_high:
+        return None
+    if view.target_high < view.target_low * WIDE_TARGET_RATIO:
         return None
     detail = f"targets run from {describe_target_range(answer, view, instrument.profile.currency)}"
     title = "Analysts disagree widely"

@@ -1,15 +1,20 @@
-"""The money in a category that is no sector, such as bonds. Holdings are matched by their name and industry."""
+"""The money in each asset type, or in a category that is no sector, such as bonds."""
 
 import re
 from dataclasses import dataclass
 from decimal import Decimal
 
-from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.analytics.concentration import calculate_weight
+from plainstake.assistant.analyses.builder import MAX_LIST_ROW_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
-from plainstake.assistant.analyses.wording.holdings import describe_stake, join_limited
+from plainstake.assistant.analyses.formatting import capitalize_first, join_words
+from plainstake.assistant.analyses.inputs.holdings import sum_known
+from plainstake.assistant.analyses.intents.concentration.sectors import describe_top_sector
+from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
+from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
+from plainstake.market_data.interface import AssetType
 from plainstake.market_data.selectors import get_profiles
-
-MAX_ROW_COUNT = 10
+from plainstake.portfolio.results.overview import Position
 
 
 @dataclass(frozen=True)
@@ -43,21 +48,42 @@ def answer_category(answer: AnswerBuilder, label: str) -> None:
         if re.search(category.profile_pattern, f"{profile.name} {profile.industry or ''}", re.IGNORECASE)
     }
     positions = [item for item in candidates if item.symbol in symbols and item.value]
-    value = sum((item.value or Decimal(0) for item in positions), Decimal(0))
-    total_value = answer.portfolio.total_value
+    value = sum_known(item.value for item in positions)
     if positions:
-        names = join_limited(answer, [answer.get_name(item.symbol) for item in positions])
-        answer.add_sentence(f"You have {describe_stake(answer, value, value / total_value)}, in {label}: {names}.")
+        names = answer.join_names(item.symbol for item in positions)
+        size = describe_value_and_weight(answer, value, value / answer.portfolio.total_value)
+        answer.add_sentence(f"You have {size}, in {label}: {names}.")
         rows = [
             WeightsCardRow(item.symbol, item.symbol, item.weight or Decimal(0), is_above_limit=False)
-            for item in positions[:MAX_ROW_COUNT]
+            for item in positions[:MAX_LIST_ROW_COUNT]
         ]
         answer.card = AnswerCard(weights=WeightsCard(label.capitalize(), None, rows))
     else:
         answer.add_sentence(f"I found no {label} among your holdings{answer.account_phrase}.")
     answer.add_sentence("I went by each holding’s name and industry, so anything inside a broader fund isn’t counted.")
-    answer.add_step(
-        f"Added up {label}",
-        f"{answer.format_amount(value)} ÷ {answer.format_amount(total_value)} = "
-        f"{answer.format_percent(value / total_value)}.",
-    )
+    answer.add_step(f"Added up {label}", f"{describe_ratio(answer, value)}.")
+
+
+def answer_asset_mix(answer: AnswerBuilder) -> None:
+    answer.title = "How your money is split"
+    values = dict.fromkeys(("Individual stocks", "Funds", "Other investments"), Decimal(0))
+    for position in answer.portfolio.holdings:
+        values[_get_type_label(position)] += position.value or 0
+    values["Cash"] = answer.portfolio.cash
+    values = {label: value for label, value in values.items() if value}
+    rows = [
+        WeightsCardRow(label, None, weight, is_above_limit=False)
+        for label, value in values.items()
+        if (weight := calculate_weight(value, answer.portfolio.total_value))
+    ]
+    parts = [f"{answer.format_percent(row.weight)} {row.label.lower()}" for row in rows]
+    lines = [f"{label}: {describe_ratio(answer, value)}." for label, value in values.items()]
+    answer.add_step("Grouped your money by type", *lines)
+    answer.add_sentences(f"{capitalize_first(answer.scope)} is {join_words(parts)}.", describe_top_sector(answer))
+    answer.card = AnswerCard(weights=WeightsCard("By type", None, rows))
+
+
+def _get_type_label(position: Position) -> str:
+    if position.is_fund:
+        return "Funds"
+    return "Individual stocks" if position.asset_type == AssetType.STOCK else "Other investments"

@@ -4,31 +4,37 @@ from collections.abc import Sequence
 from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.formatting import PRECISE_DIGITS
 from plainstake.assistant.analyses.results import AnswerSource
-from plainstake.assistant.analyses.wording.holdings import join_limited
+from plainstake.assistant.analyses.wording.arithmetic import describe_product
+from plainstake.assistant.analyses.wording.market_facts import quote_headline
 from plainstake.portfolio.results.changes import DailyMovers, MoveEvent, Mover
 
-DAILY_DIGITS = 2
+
+def describe_effect(answer: AnswerBuilder, mover: Mover) -> str:
+    return f"{'made' if mover.amount > 0 else 'cost'} you {answer.format_amount(mover.amount, 'never')}"
 
 
-def add_attribution_sentence(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> None:
-    explanation = mover.explanation
-    if (
-        not explanation
-        or explanation.market_return is None
-        or explanation.own_return is None
-        or daily.benchmark_return is None
-    ):
-        add_market_sentence(answer, daily)
-        return
-    if abs(explanation.market_return) >= abs(explanation.own_return):
-        conclusion = "so it mostly followed the market"
-    else:
-        conclusion = f"so most of the move was {answer.get_name(mover.symbol)}’s own"
-    answer.add_sentence(
-        f"The S&P 500 {answer.describe_return(daily.benchmark_return, digits=DAILY_DIGITS)}, which would usually move "
-        f"it by {answer.format_percent(explanation.market_return, 'always', DAILY_DIGITS)}, {conclusion}."
-    )
+def describe_market_move(answer: AnswerBuilder, daily: DailyMovers) -> str | None:
+    if daily.benchmark_return is None:
+        return None
+    move = answer.describe_return(daily.benchmark_return, digits=PRECISE_DIGITS)
+    return f"The market as a whole, measured by the S&P 500, {move} {answer.trading_day_phrase}."
+
+
+def describe_attribution(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> str | None:
+    """Say how much of the mover's price move the market explains."""
+    market_return = mover.explanation.market_return if mover.explanation else None
+    if market_return is None or daily.benchmark_return is None or not mover.day_return:
+        return describe_market_move(answer, daily)
+    index_move = f"The S&P 500 {answer.describe_return(daily.benchmark_return, digits=PRECISE_DIGITS)}"
+    name = answer.get_name(mover.symbol)
+    if daily.benchmark_return * mover.day_return < 0:
+        return f"{index_move}, so {name} moved against the market."
+    if abs(market_return) >= abs(mover.day_return - market_return):
+        return f"{index_move}, so {name} mostly followed the market."
+    usual_move = answer.format_percent(market_return, "never", PRECISE_DIGITS)
+    return f"{index_move}, which usually moves {name} about {usual_move}, so most of the move was its own."
 
 
 def add_event_sentences(answer: AnswerBuilder, mover: Mover) -> None:
@@ -38,13 +44,44 @@ def add_event_sentences(answer: AnswerBuilder, mover: Mover) -> None:
         if event.kind != "news":
             answer.add_sentence(_describe_event(answer, mover, event))
     if source := find_news(mover):
-        is_same_day = source.date == answer.portfolio.trading_day
-        opening = (
-            "That came as" if is_same_day else f"I found no news that day, but on {answer.format_date(source.date)}"
-        )
-        answer.add_sentence(f"{opening} {source.publisher} reported “{source.title}.”", source)
+        if source.date == answer.portfolio.trading_day:
+            opening = f"In the news {answer.trading_day_phrase},"
+        else:
+            opening = f"I found no news that day, but on {answer.format_date(source.date)}"
+        answer.add_sentence(f"{opening} {source.publisher} reported {quote_headline(source.title)}", source)
     elif not mover.explanation.events and not answer.is_fund(mover.symbol):
         answer.add_sentence(f"I found no news on {answer.get_name(mover.symbol)} to explain it.")
+
+
+def add_effect_step(answer: AnswerBuilder, movers: Sequence[Mover]) -> None:
+    lines = [f"{answer.get_name(mover.symbol)}: {_describe_effect_arithmetic(answer, mover)}." for mover in movers]
+    answer.add_step("Worked out each one’s effect" if len(movers) > 1 else "Worked out its effect", *lines)
+
+
+def add_market_part_step(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> None:
+    explanation = mover.explanation
+    if explanation is None or explanation.beta is None:
+        return
+    beta = answer.format_number(explanation.beta, PRECISE_DIGITS)
+    index_return, market_return, own_return = (
+        answer.format_percent(fraction or 0, digits=PRECISE_DIGITS)
+        for fraction in (daily.benchmark_return, explanation.market_return, explanation.own_return)
+    )
+    answer.add_step(
+        "Separated the market’s part",
+        f"{answer.get_name(mover.symbol)} usually moves {beta}× the market.",
+        f"{beta} × {index_return} is about {market_return}, which leaves {own_return} as its own move.",
+    )
+
+
+def add_news_step(answer: AnswerBuilder, movers: Sequence[Mover]) -> None:
+    covered_names = answer.join_names(mover.symbol for mover in movers if find_news(mover))
+    other_names = answer.join_names(mover.symbol for mover in movers if not find_news(mover))
+    answer.add_step(
+        "Looked for news",
+        f"Found some on {covered_names}, though a story isn’t proof of the cause." if covered_names else None,
+        f"Nothing on {other_names}." if other_names else None,
+    )
 
 
 def find_news(mover: Mover) -> AnswerSource | None:
@@ -67,55 +104,8 @@ def _describe_event(answer: AnswerBuilder, mover: Mover, event: MoveEvent) -> st
     )
 
 
-def add_market_sentence(answer: AnswerBuilder, daily: DailyMovers) -> None:
-    if daily.benchmark_return is not None:
-        move = answer.describe_return(daily.benchmark_return, digits=DAILY_DIGITS)
-        answer.add_sentence(f"The market as a whole, measured by the S&P 500, {move}.")
-
-
-def describe_effect(answer: AnswerBuilder, mover: Mover) -> str:
-    return f"{'made' if mover.amount > 0 else 'cost'} you {answer.format_amount(mover.amount, 'never')}"
-
-
-def add_effect_step(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover]) -> None:
-    parts = []
-    for mover in movers:
-        name, amount = answer.get_name(mover.symbol), answer.format_amount(mover.amount)
-        if mover.is_traded_today or mover.price_change is None:
-            parts.append(f"{name}: {amount}, counting the day’s trades from their own prices.")
-        else:
-            price_change = answer.format_price(mover.price_change, mover.price_currency)
-            parts.append(f"{name}: {answer.format_shares(mover.quantity)} × {price_change} = {amount}.")
-    if daily.other_amount and not answer.symbols:
-        parts.append(f"Income, fees and exchange rates: {answer.format_amount(daily.other_amount)}.")
-    answer.add_step("Worked out each one’s effect" if len(movers) > 1 else "Worked out its effect", "\n".join(parts))
-
-
-def add_market_part_step(answer: AnswerBuilder, daily: DailyMovers, mover: Mover) -> None:
-    explanation = mover.explanation
-    if (
-        not explanation
-        or explanation.beta is None
-        or explanation.market_return is None
-        or explanation.own_return is None
-    ):
-        return
-    answer.add_step(
-        "Separated the market’s part",
-        f"{answer.get_name(mover.symbol)} usually moves {answer.format_number(explanation.beta, 2)}× the market.\n"
-        f"{answer.format_number(explanation.beta, 2)} × "
-        f"{answer.format_percent(daily.benchmark_return or 0, digits=DAILY_DIGITS)} = "
-        f"{answer.format_percent(explanation.market_return, digits=DAILY_DIGITS)}, which leaves "
-        f"{answer.format_percent(explanation.own_return, digits=DAILY_DIGITS)} as its own move.",
-    )
-
-
-def add_news_step(answer: AnswerBuilder, movers: Sequence[Mover]) -> None:
-    parts = []
-    if covered_names := [answer.get_name(mover.symbol) for mover in movers if find_news(mover)]:
-        parts.append(
-            f"Found stories on {join_limited(answer, covered_names)}, though a story isn’t proof of the cause."
-        )
-    if other_names := [answer.get_name(mover.symbol) for mover in movers if not find_news(mover)]:
-        parts.append(f"Nothing on {join_limited(answer, other_names)}.")
-    answer.add_step("Looked for news", " ".join(parts))
+def _describe_effect_arithmetic(answer: AnswerBuilder, mover: Mover) -> str:
+    position = answer.find_position(mover.symbol)
+    if mover.is_traded_today or mover.price_change is None or position is None:
+        return f"{answer.format_amount(mover.amount)}, counting the day’s trades from their own prices"
+    return describe_product(answer, mover.quantity, mover.price_change, mover.price_currency, position.multiplier)

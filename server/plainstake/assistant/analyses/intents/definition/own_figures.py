@@ -1,16 +1,12 @@
 """One sentence per glossary key that shows a term in the user's own portfolio. Each adds nothing without its data."""
 
 from collections.abc import Callable
-from decimal import Decimal
 
 from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
-from plainstake.assistant.analyses.wording.holdings import (
-    describe_stake,
-    estimate_annual_incomes,
-    join_limited,
-    sum_unrealized_gain,
-)
+from plainstake.assistant.analyses.formatting import PRECISE_DIGITS
+from plainstake.assistant.analyses.inputs.holdings import estimate_annual_incomes, sum_known, sum_unrealized_gain
+from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
 from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target
 from plainstake.market_data.dividends import get_dividend_rates
 from plainstake.market_data.selectors import get_analyst_views, get_prices
@@ -25,9 +21,8 @@ def _add_total_value(answer: AnswerBuilder) -> None:
 
 
 def _add_cash(answer: AnswerBuilder) -> None:
-    answer.add_sentence(
-        f"Your cash balance is {describe_stake(answer, answer.portfolio.cash, answer.portfolio.cash_weight)}."
-    )
+    cash = describe_value_and_weight(answer, answer.portfolio.cash, answer.portfolio.cash_weight)
+    answer.add_sentence(f"Your cash balance is {cash}.")
 
 
 def _add_stocks(answer: AnswerBuilder) -> None:
@@ -40,22 +35,22 @@ def _add_funds(answer: AnswerBuilder) -> None:
 
 def _add_owned_names(answer: AnswerBuilder, positions: list[Position], noun: str) -> None:
     if positions:
-        value = answer.format_amount(sum((position.value or Decimal(0) for position in positions), Decimal(0)))
-        names = join_limited(answer, [answer.get_name(position.symbol) for position in positions])
+        value = answer.format_amount(sum_known(position.value for position in positions))
+        names = answer.join_names(position.symbol for position in positions)
         answer.add_sentence(f"You own {answer.format_count(len(positions), noun)}, worth {value}: {names}.")
 
 
 def _add_largest_position(answer: AnswerBuilder) -> None:
     if position := answer.portfolio.concentration.top_position:
-        stake = describe_stake(answer, position.value, position.weight)
-        answer.add_sentence(f"Your largest holding is {answer.get_name(position.symbol)}, at {stake}.")
+        size = describe_value_and_weight(answer, position.value, position.weight)
+        answer.add_sentence(f"Your largest holding is {answer.get_name(position.symbol)}, at {size}.")
 
 
 def _add_largest_sector(answer: AnswerBuilder) -> None:
     item = answer.portfolio.concentration.top_sector
     if item and item.sector:
         answer.add_sentence(
-            f"Your largest is {item.sector.lower()}, at {describe_stake(answer, item.value, item.weight)}."
+            f"Your largest is {item.sector.lower()}, at {describe_value_and_weight(answer, item.value, item.weight)}."
         )
 
 
@@ -71,21 +66,19 @@ def _add_benchmark(answer: AnswerBuilder) -> None:
 
 def _add_cost_basis(answer: AnswerBuilder) -> None:
     if totals := sum_unrealized_gain(answer.portfolio):
-        gain, cost_basis = totals
-        answer.add_sentence(
-            f"Yours is {answer.format_amount(cost_basis)}, for holdings now worth "
-            f"{answer.format_amount(cost_basis + gain)}."
-        )
+        cost_basis, value = answer.format_amount(totals.cost_basis), answer.format_amount(totals.value)
+        answer.add_sentence(f"Yours is {cost_basis}, for holdings now worth {value}.")
 
 
 def _add_unrealized_gain(answer: AnswerBuilder) -> None:
     if totals := sum_unrealized_gain(answer.portfolio):
-        answer.add_sentence(f"On paper, your holdings are {answer.describe_amount_change(totals[0])} on what you paid.")
+        change = answer.describe_amount_change(totals.gain)
+        answer.add_sentence(f"On paper, your holdings are {change} on what you paid.")
 
 
 def _add_dividends(answer: AnswerBuilder) -> None:
     rates = get_dividend_rates([item.symbol for item in answer.portfolio.holdings], answer.portfolio.trading_day)
-    if income := sum(estimate_annual_incomes(answer, rates.values()).values(), Decimal(0)):
+    if income := sum_known(estimate_annual_incomes(answer.portfolio, rates.values()).values()):
         answer.add_sentence(f"At the past year’s rates, your holdings pay about {answer.format_amount(income)} a year.")
 
 
@@ -101,7 +94,7 @@ def _add_volatility(answer: AnswerBuilder) -> None:
 def _add_beta(answer: AnswerBuilder) -> None:
     beta = get_portfolio_risk(answer.snapshot).statistics.beta
     if beta is not None:
-        answer.add_sentence(f"Your portfolio’s beta is {answer.format_number(beta, 2)}.")
+        answer.add_sentence(f"Your portfolio’s beta is {answer.format_number(beta, PRECISE_DIGITS)}.")
 
 
 def _add_drawdown(answer: AnswerBuilder) -> None:
@@ -122,7 +115,7 @@ def _add_market_fall(answer: AnswerBuilder) -> None:
 
 
 def _add_analyst_target(answer: AnswerBuilder) -> None:
-    symbol = next(iter(answer.symbols), answer.portfolio.holdings[0].symbol)
+    symbol = answer.relevant_symbols[0]
     view, price = get_analyst_views([symbol]).get(symbol), get_prices([symbol]).get(symbol)
     if view and view.target_mean and price:
         target = describe_target(answer, view.target_mean, price)

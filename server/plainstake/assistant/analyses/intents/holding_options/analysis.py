@@ -1,4 +1,4 @@
-"""holding_options: the position, what bears on it, and two or three options. None is recommended."""
+"""The sentences above the options, and the reasoning behind them."""
 
 from datetime import timedelta
 from decimal import Decimal
@@ -13,34 +13,35 @@ from plainstake.analytics.holding_options import (
     classify_situation,
 )
 from plainstake.assistant.analyses.builder import MAX_SENTENCE_COUNT, AnswerBuilder
-from plainstake.assistant.analyses.formatting import capitalize_first, spell_count
-from plainstake.assistant.analyses.inputs.trade_subject import (
-    OptionSubject,
+from plainstake.assistant.analyses.formatting import capitalize_first, lowercase_first, spell_count
+from plainstake.assistant.analyses.inputs.trade_size import (
     build_requested_option,
     find_requested_quantity,
     find_requested_side,
-    load_option_subject,
 )
+from plainstake.assistant.analyses.inputs.trade_subject import TradeSubject, load_trade_subject
+from plainstake.assistant.analyses.intents.holding_options.option_cards import build_answer_option
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.exposure import add_look_through_step, describe_fund_holding
-from plainstake.assistant.analyses.wording.holdings import add_value_step, describe_fall_cost
-from plainstake.assistant.analyses.wording.market_facts import (
-    build_analyst_source,
-    describe_earnings_date,
-    describe_target,
-    describe_target_range,
+from plainstake.assistant.analyses.wording.exposure import (
+    add_look_through_step,
+    describe_fund_holding,
+    find_fund_exposure,
 )
+from plainstake.assistant.analyses.wording.holdings import (
+    STALE_PRICE_SENTENCE,
+    add_value_step,
+    describe_fall_cost,
+    describe_position_limit,
+)
+from plainstake.assistant.analyses.wording.market_facts import describe_analyst_outlook, describe_earnings_date
 from plainstake.assistant.analyses.wording.trades import (
+    add_open_orders_step,
     add_sale_limits_step,
     add_trade_step,
-    build_answer_option,
-    describe_remainder,
-    describe_sale_result,
     describe_trade,
     describe_uncovered_trade,
 )
-from plainstake.market_data.selectors import get_analyst_views, get_next_earnings, get_prices
-from plainstake.portfolio.selectors.concentration import get_company_exposure
+from plainstake.market_data.selectors import get_next_earnings
 
 # Exposure through funds below this weight stays in the reasoning.
 NOTABLE_FUND_EXPOSURE = Decimal("0.02")
@@ -48,74 +49,81 @@ NEAR_EARNINGS_WINDOW = timedelta(days=14)
 
 
 def answer_holding_options(answer: AnswerBuilder) -> None:
-    is_assumed = not answer.symbols
-    symbol = answer.portfolio.holdings[0].symbol if is_assumed else answer.symbols[0]
+    """A question that names no holding is about the largest."""
+    symbol, *other_symbols = answer.symbols or [answer.portfolio.holdings[0].symbol]
     name = answer.get_name(symbol)
-    answer.title = f"Trimming {name}" if answer.has_mention(r"\btrim") else f"Options for {name}"
-    answer.follow_ups = [f"What are my options for {other_symbol}?" for other_symbol in answer.symbols[1:]]
+    answer.title = f"Trimming {name}" if answer.question.has_mention(r"\btrim") else f"Options for {name}"
+    answer.follow_ups = [f"What are my options for {other_symbol}?" for other_symbol in other_symbols]
     answer.follow_ups += [f"What if {symbol} falls 30%?", f"How has {symbol} done this year?", "Am I diversified?"]
-    subject = load_option_subject(answer, symbol)
+    subject = load_trade_subject(answer, symbol)
     if subject is None:
         answer.add_sentence(
             f"I can’t work out options for {name}, because I can’t value it against the rest of {answer.scope}."
         )
         return
-
     if subject.position:
         add_value_step(answer, subject.position)
-    requested_option, opening_sentence = _resolve_request(answer, subject)
-    options = calculate_options(subject.inputs, requested_option)
-    _add_situation_step(answer, subject)
-    for option in options[1:]:
-        add_trade_step(answer, subject, option)
-    add_sale_limits_step(answer, subject, options)
+    else:
+        answer.actions.append(AnswerAction(kind="open_research", label=f"Research {symbol}", symbol=symbol))
+    add_open_orders_step(answer, subject)
+    if subject.reserved_quantity and subject.inputs.quantity == 0:
+        answer.add_sentence(f"You’re already selling all of your {name}, so there are no shares left to keep or trim.")
+        return
 
-    position_sentence = _describe_position(answer, subject, is_assumed=is_assumed)
+    requested_option, sentences = _read_request(answer, subject)
+    options = calculate_options(subject.inputs, requested_option)
+    _add_option_steps(answer, subject, options, requested_option)
+    sentences += _list_background_sentences(answer, subject)
+    answer.add_sentences(*sentences[: MAX_SENTENCE_COUNT - 1], _introduce_options(answer, subject, options))
+    if len(options) > 1:
+        answer.options = [build_answer_option(answer, subject, option) for option in options]
+
+
+def _read_request(answer: AnswerBuilder, subject: TradeSubject) -> tuple[HoldingOption | None, list[str]]:
+    """Return the trade that the question asks about, if any, and the sentences that open the answer."""
+    side, quantity = find_requested_side(answer), find_requested_quantity(answer, subject.inputs)
+    if side and quantity:
+        if option := build_requested_option(subject.inputs, side, quantity):
+            return option, describe_trade(answer, subject, option)
+        return None, [describe_uncovered_trade(answer, subject, side, quantity), _describe_position(answer, subject)]
+    if side == "buy" and classify_situation(subject.inputs) is Situation.MODERATE:
+        return build_default_add(subject.inputs), [_describe_position(answer, subject)]
+    return None, [_describe_position(answer, subject)]
+
+
+def _list_background_sentences(answer: AnswerBuilder, subject: TradeSubject) -> list[str]:
+    """Most important first. Each adds its reasoning step, also where the answer has no room for the sentence."""
+    is_price_stale = subject.position is not None and subject.position.is_price_stale
     sentences = [
-        opening_sentence or position_sentence,
-        position_sentence if opening_sentence and requested_option is None and subject.position else None,
-        describe_remainder(answer, requested_option) if opening_sentence and requested_option else None,
-        describe_sale_result(answer, requested_option) if opening_sentence and requested_option else None,
-        _describe_stakes(answer, subject),
+        STALE_PRICE_SENTENCE if is_price_stale else None,
+        _describe_gain_and_risk(answer, subject),
         _describe_analyst_view(answer, subject),
         _describe_near_earnings(answer, subject),
         _describe_fund_exposure(answer, subject),
     ]
-    for sentence in list(filter(None, sentences))[: MAX_SENTENCE_COUNT - 1]:
-        answer.add_sentence(sentence)
+    return list(filter(None, sentences))
+
+
+def _introduce_options(answer: AnswerBuilder, subject: TradeSubject, options: list[HoldingOption]) -> str:
     if len(options) == 1:
-        answer.add_sentence("Your cash doesn’t cover a share, so there’s no trade to compare.")
-    else:
-        answer.add_sentence(f"Here are {spell_count(len(options))} options, and the choice is yours.")
-        answer.options = [build_answer_option(answer, subject, option) for option in options]
-    if subject.position is None:
-        answer.actions.append(AnswerAction(kind="open_research", label=f"Research {symbol}", symbol=symbol))
+        return "Your cash doesn’t cover a share, so there’s no trade to compare."
+    count = spell_count(len(options))
+    if len(answer.symbols) > 1:
+        return f"Here are {count} options for {subject.name}; ask me about {answer.get_name(answer.symbols[1])} next."
+    return f"Here are {count} options, and the choice is yours."
 
 
-def _resolve_request(answer: AnswerBuilder, subject: OptionSubject) -> tuple[HoldingOption | None, str | None]:
-    """Return the trade that the question asks about, and the sentence that answers it if the question sizes it."""
-    side, quantity = find_requested_side(answer), find_requested_quantity(answer, subject.inputs)
-    if side and quantity:
-        option = build_requested_option(subject.inputs, side, quantity)
-        if option is None:
-            return None, describe_uncovered_trade(answer, subject, side, quantity)
-        return option, describe_trade(answer, subject, option)
-    if side == "buy" and classify_situation(subject.inputs) is Situation.MODERATE:
-        return build_default_add(subject.inputs), None
-    return None, None
-
-
-def _describe_position(answer: AnswerBuilder, subject: OptionSubject, *, is_assumed: bool) -> str:
-    situation = classify_situation(subject.inputs)
-    if situation is Situation.NOT_HELD:
-        return (
-            f"You don’t own {subject.name}{answer.account_phrase or ' directly'}, and you have "
-            f"{answer.format_amount(answer.portfolio.cash)} in cash."
-        )
-    name = (
-        f"Your largest holding, {subject.name}," if is_assumed and len(answer.portfolio.holdings) > 1 else subject.name
-    )
+def _describe_position(answer: AnswerBuilder, subject: TradeSubject) -> str:
+    situation, position = classify_situation(subject.inputs), subject.position
+    if position is None:
+        cash = answer.format_amount(answer.portfolio.cash - subject.reserved_cash)
+        return f"You hold no {subject.name} shares{answer.account_phrase}, and you have {cash} in cash."
+    is_unnamed = not answer.symbols and len(answer.portfolio.holdings) > 1
+    name = f"Your largest holding, {subject.name}," if is_unnamed else subject.name
     weight = f"{answer.format_weight(abs(subject.inputs.weight), POSITION_WEIGHT_LIMIT)} of {answer.scope}"
+    if subject.reserved_quantity:
+        reserved_shares = answer.format_shares(subject.reserved_quantity)
+        return f"{name} will be {weight} once the sale of {reserved_shares} that you already ordered goes through."
     if situation is Situation.SHORT:
         return f"You’re short {subject.name}, so you gain when it falls, on a position the size of {weight}."
     if situation is Situation.BROAD_FUND:
@@ -126,42 +134,33 @@ def _describe_position(answer: AnswerBuilder, subject: OptionSubject, *, is_assu
         return f"{name} is {weight}: enough to matter, but not enough to dominate."
     if find_requested_side(answer) == "buy":
         return f"{name} is already {weight}, so buying more would tie even more of your money to it."
-    return (
-        f"{name} is {weight}, above the {answer.format_percent(POSITION_WEIGHT_LIMIT)} at which I flag a "
-        "single holding."
-    )
+    return f"{name} is {weight}, {describe_position_limit(answer, subject.inputs.weight)}."
 
 
-def _describe_stakes(answer: AnswerBuilder, subject: OptionSubject) -> str | None:
-    position = subject.position
-    if position is None or position.value is None:
+def _describe_gain_and_risk(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
+    if subject.position is None:
         return None
-    fall_cost = describe_fall_cost(answer, position.value, "it")
-    if not position.gain:
+    gain = subject.unrealized_gain
+    fall_cost = describe_fall_cost(answer, subject.inputs.quantity * subject.inputs.unit_value, "it")
+    if not gain:
         return fall_cost
-    change = answer.describe_amount_change(position.gain, position.gain_return)
-    return f"You’re {change} on what you paid, and {fall_cost[0].lower()}{fall_cost[1:]}"
+    if subject.reserved_quantity:
+        change = f"{answer.describe_amount_change(gain)} on the rest"
+    elif subject.inputs.quantity < 0:
+        change = f"{answer.describe_amount_change(gain, subject.position.gain_return)} so far"
+    else:
+        change = f"{answer.describe_amount_change(gain, subject.position.gain_return)} on what you paid"
+    return f"You’re {change}, and {lowercase_first(fall_cost)}"
 
 
-def _describe_analyst_view(answer: AnswerBuilder, subject: OptionSubject) -> str | None:
-    symbol = subject.symbol
-    view, price = get_analyst_views([symbol]).get(symbol), get_prices([symbol]).get(symbol)
-    if view is None or price is None or view.target_mean is None:
-        if not answer.is_fund(symbol):
-            answer.add_step("Looked for analyst targets", "I have none with a source and a date, so I left them out.")
-        return None
-    target_range = describe_target_range(answer, view, price.currency)
-    answer.add_step(
-        "Read the analyst targets",
-        f"The average is {answer.format_price(view.target_mean, price.currency)}"
-        f"{f', in a range from {target_range}' if target_range else ''} ({view.source}, "
-        f"{answer.format_date(view.as_of_date)}). Targets are opinions, and often wrong.",
-    )
-    citation = answer.cite_source(build_analyst_source(view))
-    return f"Analysts’ average price target is {describe_target(answer, view.target_mean, price)}.{citation}"
+def _describe_analyst_view(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
+    sentence = describe_analyst_outlook(answer, subject.symbol)
+    if sentence is None and not answer.is_fund(subject.symbol):
+        answer.add_step("Looked for analyst targets", "I have none with a source and a date, so I left them out.")
+    return sentence
 
 
-def _describe_near_earnings(answer: AnswerBuilder, subject: OptionSubject) -> str | None:
+def _describe_near_earnings(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
     earnings = get_next_earnings([subject.symbol], answer.current_date).get(subject.symbol)
     if earnings is None or earnings.date - answer.current_date > NEAR_EARNINGS_WINDOW:
         return None
@@ -172,9 +171,9 @@ def _describe_near_earnings(answer: AnswerBuilder, subject: OptionSubject) -> st
     return sentence
 
 
-def _describe_fund_exposure(answer: AnswerBuilder, subject: OptionSubject) -> str | None:
-    exposure = get_company_exposure(answer.snapshot, subject.symbol)
-    if exposure is None or not exposure.funds:
+def _describe_fund_exposure(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
+    exposure = find_fund_exposure(answer, subject.symbol)
+    if exposure is None:
         return None
     add_look_through_step(answer, exposure)
     if subject.position is None:
@@ -184,23 +183,26 @@ def _describe_fund_exposure(answer: AnswerBuilder, subject: OptionSubject) -> st
     return f"On top of your shares, {describe_fund_holding(answer, exposure)}."
 
 
-def _add_situation_step(answer: AnswerBuilder, subject: OptionSubject) -> None:
+def _add_option_steps(
+    answer: AnswerBuilder, subject: TradeSubject, options: list[HoldingOption], requested_option: HoldingOption | None
+) -> None:
+    if requested_option:
+        choice = "I set the trade you asked about beside keeping things as they are."
+    else:
+        choice = _explain_situation(answer, classify_situation(subject.inputs))
+    answer.add_step("Chose options that fit", choice)
+    for option in options[1:]:
+        add_trade_step(answer, subject, option)
+    add_sale_limits_step(answer, subject, options)
+
+
+def _explain_situation(answer: AnswerBuilder, situation: Situation) -> str:
     limit, small_weight = answer.format_percent(POSITION_WEIGHT_LIMIT), answer.format_percent(SMALL_POSITION_WEIGHT)
-    details = {
-        Situation.BROAD_FUND: (
-            f"No company is above {limit} of this fund, so it’s already diversified and its size isn’t the concern."
-        ),
+    return {
+        Situation.BROAD_FUND: f"No company is above {limit} of this fund, so it’s already diversified.",
         Situation.ABOVE_LIMIT: f"It’s above {limit}, so I looked for the fewest shares that bring it back to {limit}.",
-        Situation.SMALL: (
-            f"It’s under {small_weight} and you have cash, so the real choice is to build it up or let it go."
-        ),
-        Situation.MODERATE: (
-            f"It’s within {limit}, so nothing needs fixing. The default trade is a quarter of the position."
-        ),
+        Situation.SMALL: f"It’s under {small_weight} and you have cash, so I compared adding with selling it all.",
+        Situation.MODERATE: f"It’s within {limit}, so I used a quarter of the position as an example of a trim.",
         Situation.SHORT: "It’s a short position, so the choice is to keep it or buy the shares back.",
-        Situation.NOT_HELD: (
-            f"You hold none. Unless you name an amount, I size a purchase at up to {small_weight} of your total and "
-            "half of your cash."
-        ),
-    }
-    answer.add_step("Chose options that fit", details[classify_situation(subject.inputs)])
+        Situation.NOT_HELD: f"You hold none, so I used up to {small_weight} of your total and half of your cash.",
+    }[situation]

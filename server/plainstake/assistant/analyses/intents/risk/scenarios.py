@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.inputs.sectors import sum_sector
+from plainstake.assistant.analyses.wording.arithmetic import describe_portion
 from plainstake.assistant.analyses.wording.holdings import EXAMPLE_FALL
 from plainstake.market_data.selectors import get_prices
 from plainstake.portfolio.selectors.concentration import get_company_exposure, get_look_through
@@ -21,9 +22,9 @@ DIRECTION_PATTERNS = {
         r"|(jump|climb|rall|doubl|soar|surg|recover|rebound)\w*)\b"
     ),
 }
-PRICE = r"[$€£]?(?P<price>\d[\d,]*(?:\.\d+)?)(?![\d,.]*\s?(?:%|percent|shares|k\b))"
+PRICE_PATTERN = r"[$€£]?(?P<price>\d[\d,]*(?:\.\d+)?)(?![\d,.]*\s?(?:%|percent|shares|k\b))"
 SUPPOSED_PRICE_PATTERN = re.compile(
-    rf"(?=.*\b(?:if|would|suppose|worth)\b).*\b(?:to|at|hits?|reach(?:es|ed)?) {PRICE}", re.IGNORECASE
+    rf"(?=.*\b(?:if|would|suppose|worth)\b).*\b(?:to|at|hits?|reach(?:es|ed)?) {PRICE_PATTERN}", re.IGNORECASE
 )
 
 
@@ -31,20 +32,21 @@ def find_supposed_price(answer: AnswerBuilder) -> Decimal | None:
     """Return the price in "what if it goes to 250", or in the follow-up "what about 300?"."""
     match = SUPPOSED_PRICE_PATTERN.match(answer.request.text)
     if match is None and SUPPOSED_PRICE_PATTERN.match(answer.request.previous_text):
-        match = re.search(PRICE, answer.request.text)
+        match = re.search(PRICE_PATTERN, answer.request.text)
     return Decimal(match["price"].replace(",", "")) if match else None
 
 
 def get_requested_change(answer: AnswerBuilder) -> Decimal:
     """Return the supposed change as a fraction of the price. It is negative for a fall, which is the default."""
     fraction = answer.request.fraction
-    if answer.find_detail(DIRECTION_PATTERNS) == "rise":
-        return fraction or (Decimal(1) if answer.has_mention(r"\bdoubl") else EXAMPLE_FALL)
+    if answer.question.find_detail(DIRECTION_PATTERNS) == "rise":
+        default_rise = Decimal(1) if answer.question.has_mention(r"\bdoubl") else EXAMPLE_FALL
+        return fraction or default_rise
     if fraction:
         return -min(fraction, Decimal(1))
-    if answer.symbols and answer.has_mention(r"\bzero\b|bankrupt|\bbust\b|worthless"):
+    if answer.symbols and answer.question.has_mention(r"\bzero\b|bankrupt|\bbust\b|worthless"):
         return Decimal(-1)
-    return -CORRECTION_FALL if answer.has_mention(r"correction") else -EXAMPLE_FALL
+    return -CORRECTION_FALL if answer.question.has_mention(r"correction") else -EXAMPLE_FALL
 
 
 def describe_change(answer: AnswerBuilder, change: Decimal) -> str:
@@ -78,7 +80,7 @@ def answer_symbol_scenario(answer: AnswerBuilder, symbol: str, value: Decimal) -
             f"Your own shares would be worth {answer.format_amount(direct_value * (1 + change))}, against "
             f"{answer.format_amount(direct_value)} now."
         )
-    _add_total_sentences(answer, value, change, is_through_funds=value != direct_value)
+    _add_total_sentences(answer, value, direct_value, change)
     answer.follow_ups.insert(0, f"What are my options for {symbol}?" if position else f"Tell me about {symbol}")
 
 
@@ -90,7 +92,7 @@ def answer_sector_scenario(answer: AnswerBuilder, sector: str) -> None:
         return
     change = get_requested_change(answer)
     _add_effect_sentence(answer, sector, value, change)
-    _add_total_sentences(answer, value, change, is_through_funds=value != direct_value)
+    _add_total_sentences(answer, value, direct_value, change)
 
 
 def _add_effect_sentence(
@@ -103,17 +105,18 @@ def _add_effect_sentence(
         f"If {name} {describe_change(answer, change)}{destination}, you’d {'gain' if gain > 0 else 'lose'} about "
         f"{answer.format_amount(gain, 'never')}{share}."
     )
-    answer.add_step(
-        f"Applied the {'rise' if change > 0 else 'fall'}",
-        f"{answer.format_amount(value)} × {answer.format_percent(change, 'never')} = "
-        f"{answer.format_amount(value * abs(change))}.",
-    )
+    arithmetic = describe_portion(answer, abs(value), abs(change))
+    answer.add_step(f"Applied the {'rise' if change > 0 else 'fall'}", f"{arithmetic}.")
 
 
-def _add_total_sentences(answer: AnswerBuilder, value: Decimal, change: Decimal, *, is_through_funds: bool) -> None:
-    answer.add_sentence(
-        f"You have {answer.format_amount(value)} in it{', counting what your funds hold' if is_through_funds else ''}."
-    )
+def _add_total_sentences(answer: AnswerBuilder, value: Decimal, direct_value: Decimal | None, change: Decimal) -> None:
+    amount = answer.format_amount(value, "never")
+    if value < 0:
+        answer.add_sentence(f"You’re short {amount} of it.")
+    elif value == direct_value:
+        answer.add_sentence(f"You have {amount} in it.")
+    else:
+        answer.add_sentence(f"You have {amount} in it, counting what your funds hold.")
     answer.add_sentence(
         f"Your total would go to {answer.format_amount(answer.portfolio.total_value + value * change)} if nothing else "
         f"moved, though related stocks often {'rise' if change > 0 else 'fall'} together."

@@ -6,19 +6,19 @@ from datetime import timedelta
 
 from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
-from plainstake.assistant.analyses.formatting import join_words
+from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT, PRECISE_DIGITS, join_words, lowercase_first
+from plainstake.assistant.analyses.inputs.periods import is_measurable, resolve_date_range
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.holdings import MAX_NAMED_COUNT
 from plainstake.assistant.analyses.wording.market_facts import (
-    build_news_source,
-    describe_news,
+    add_news_sentence,
 )
-from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
+from plainstake.assistant.analyses.wording.periods import describe_period
 from plainstake.assistant.analyses.wording.watch_points import list_watch_points
 from plainstake.market_data.instrument_details import InstrumentDetail
 from plainstake.market_data.selectors import get_daily_closes
 
 MAX_STORY_COUNT = 3
+MAX_WATCH_POINT_COUNT = 4
 MAX_MARKET_CLOSURE = timedelta(days=7)
 
 
@@ -32,13 +32,11 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
     # Providers write descriptions as full sentences or as a verb phrase such as "Designs chips."
     verb = re.match(r"(?!This|Its)[A-Z][a-z]+s(?=,? )", first_sentence)
     if verb and verb[0] not in f"{profile.name} {profile.short_name}".split():
-        answer.add_sentence(f"{name} {first_sentence[0].lower()}{first_sentence[1:]}")
+        answer.add_sentence(f"{name} {lowercase_first(first_sentence)}")
     else:
         answer.add_sentence(f"{name}: {first_sentence}")
-    answer.add_step(
-        "Read its profile",
-        f"{profile.name} trades as {profile.symbol}{f' on {profile.exchange}' if profile.exchange else ''}.",
-    )
+    exchange_phrase = f" on {profile.exchange}" if profile.exchange else ""
+    answer.add_step("Read its profile", f"{profile.name} trades as {profile.symbol}{exchange_phrase}.")
 
 
 def add_past_price(answer: AnswerBuilder, instrument: InstrumentDetail, period: RequestedPeriod) -> None:
@@ -64,7 +62,7 @@ def _add_news(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     latest_by_title = {story.title: story for story in reversed(instrument.news)}
     stories = [story for story in instrument.news if story is latest_by_title[story.title]]
     for story in stories[:MAX_STORY_COUNT]:
-        answer.add_sentence(describe_news(answer, story), build_news_source(story))
+        add_news_sentence(answer, story)
     if not instrument.news:
         answer.add_sentence(f"I found no news on {name} in the past month.")
     _add_price(answer, instrument)
@@ -73,7 +71,7 @@ def _add_news(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
 
 def _add_watch_points(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     points = [point for point in list_watch_points(answer, instrument) if point.kind != "ownership"]
-    for point in points[: MAX_NAMED_COUNT + 1]:
+    for point in points[:MAX_WATCH_POINT_COUNT]:
         answer.add_sentence(point.sentence, point.source)
     if not points:
         answer.add_sentence(
@@ -111,17 +109,15 @@ def _add_constituents(answer: AnswerBuilder, instrument: InstrumentDetail) -> No
 def add_fee(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     symbol, ratio = instrument.profile.symbol, instrument.profile.expense_ratio
     name, position = answer.get_name(symbol), answer.find_position(symbol)
-    if ratio is None:
-        answer.add_sentence(
-            f"I don’t have {name}’s fee."
-            if answer.is_fund(symbol)
-            else f"{name} isn’t a fund, so it charges no yearly fee."
-        )
-        return
-    own_fee = (
-        f", about {answer.format_amount(position.value * ratio)} on your shares" if position and position.value else ""
-    )
-    answer.add_sentence(f"{name}’s yearly fee, or expense ratio, is {answer.format_percent(ratio, digits=2)}{own_fee}.")
+    if ratio is not None:
+        sentence = f"{name}’s yearly fee, or expense ratio, is {answer.format_percent(ratio, digits=PRECISE_DIGITS)}"
+        if position and position.value:
+            sentence += f", about {answer.format_amount(position.value * ratio)} on your shares"
+        answer.add_sentence(f"{sentence}.")
+    elif answer.is_fund(symbol):
+        answer.add_sentence(f"I don’t have {name}’s fee.")
+    else:
+        answer.add_sentence(f"{name} isn’t a fund, so it charges no yearly fee.")
 
 
 def _add_range(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
@@ -171,7 +167,7 @@ def _add_sector(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     profile = instrument.profile
     name = answer.get_name(profile.symbol)
     if answer.is_fund(profile.symbol):
-        answer.add_sentence(f"{name} is a fund{'' if profile.name == name else f', {profile.name}'}.")
+        answer.add_sentence(f"{name} is a fund." if profile.name == name else f"{name} is a fund, {profile.name}.")
     elif profile.sector:
         industry = f", in {profile.industry.lower()}" if profile.industry else ""
         answer.add_sentence(f"{name} is a company in the {profile.sector.lower()} sector{industry}.")
@@ -188,11 +184,11 @@ def _add_price(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     if quote.is_stale or quote.day_return is None:
         answer.add_sentence(f"{name}’s last price was {price}, on {answer.format_date(quote.trading_day)}.")
     else:
-        move = answer.describe_return(quote.day_return, digits=2)
+        move = answer.describe_return(quote.day_return, digits=PRECISE_DIGITS)
         answer.add_sentence(f"{name} {move} {answer.trading_day_phrase}, to {price} a share.")
 
 
-DETAIL_WRITERS: dict[str | None, Callable[[AnswerBuilder, InstrumentDetail], None]] = {
+DETAIL_WRITERS: dict[str, Callable[[AnswerBuilder, InstrumentDetail], None]] = {
     "news": _add_news,
     "watch": _add_watch_points,
     "constituents": _add_constituents,

@@ -5,8 +5,10 @@ from datetime import timedelta
 from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint
+from plainstake.assistant.analyses.formatting import GAINED_OR_LOST
+from plainstake.assistant.analyses.inputs.periods import is_measurable, resolve_date_range
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.periods import describe_period, is_measurable, resolve_date_range
+from plainstake.assistant.analyses.wording.periods import describe_period
 from plainstake.market_data.charts import PriceChartPoint, list_chart_points
 
 
@@ -19,9 +21,8 @@ def list_period_points(
         return [], False
     date_range = resolve_date_range(period, trading_day)
     calendar_start = date_range.first_date - timedelta(days=1)
-    points = [
-        item for item in list_chart_points(symbol, calendar_start) if item.date <= (date_range.last_date or trading_day)
-    ]
+    last_date = date_range.last_date or trading_day
+    points = [point for point in list_chart_points(symbol, calendar_start) if point.date <= last_date]
     if len(points) < 2:
         return [], False
     return points, period.code != Period.ALL and points[0].date > calendar_start
@@ -35,16 +36,16 @@ def describe_instrument_return(answer: AnswerBuilder, symbol: str, period: Reque
         return f"I have no price history for {name} {period_phrase}."
     first_point, last_point = points[0], points[-1]
     start_date = answer.format_date(first_point.date)
-    own_move = answer.describe_return(last_point.total_return, ("gained", "lost"))
-    index_move = answer.describe_return(last_point.benchmark_return, ("gained", "lost"))
+    end_date = answer.format_date(last_point.date, first_point.date)
+    own_move = answer.describe_return(last_point.total_return, GAINED_OR_LOST)
+    index_move = answer.describe_return(last_point.benchmark_return, GAINED_OR_LOST)
     instrument = answer.find_instrument(symbol)
     currency = instrument.currency if instrument else answer.currency
     answer.add_step(
         f"Measured {name}’s return",
         f"The price went from {answer.format_price(first_point.price, currency)} on {start_date} to "
-        f"{answer.format_price(last_point.price, currency)} on "
-        f"{answer.format_date(last_point.date, first_point.date)}, adjusted for "
-        f"splits. With dividends reinvested, that’s {answer.format_percent(last_point.total_return)}.",
+        f"{answer.format_price(last_point.price, currency)} on {end_date}, "
+        f"adjusted for splits. With dividends reinvested, that’s {answer.format_percent(last_point.total_return)}.",
     )
     chart_points = [ChartCardPoint(point.date, point.total_return, point.benchmark_return) for point in points]
     answer.card = AnswerCard(

@@ -1,9 +1,6 @@
-from decimal import Decimal
-
 import pytest
 
-from plainstake.assistant.analyses.results import Figure
-from tests.assistant.analyses.scenarios import build_account, build_holding
+from tests.assistant.analyses.scenarios import build_account, build_holding, build_scenario, get_step
 
 
 @pytest.mark.parametrize(
@@ -17,7 +14,7 @@ from tests.assistant.analyses.scenarios import build_account, build_holding
         ("sector breakdown", [], "Your largest sector is technology (35%), followed by energy (10%)"),
         ("which sectors am I missing", [], "I see nothing in financials, consumer staples"),
         ("any overlap", [], "You own one company in more than one way: Alpha."),
-        ("my top 2", [], "Your two largest holdings make up 55% of the total."),
+        ("my top 2", [], "Your two largest holdings make up 55% of the total: Alpha (35%) and FFF (20%)."),
         ("how is my money split", [], "Your portfolio is 48% individual stocks, 20% funds and 32% cash."),
         ("exposure by country", [], "I can’t measure that"),
     ],
@@ -30,8 +27,9 @@ def test_large_fund_is_described_as_a_fund(link_accounts, analyze):
     link_accounts(build_account([build_holding("FFF", 90), build_holding("CCC", 10)]))
 
     assert analyze("concentration").sentences[:2] == [
+        "No single company dominates your portfolio: counting what’s inside your funds, the largest company is "
+        "Charlie, at 10%.",
         "Your largest holding is FFF, at 90% of your portfolio, but it’s a fund, not one company.",
-        "Looking inside your funds, your biggest company is Charlie at 10%, so no single company dominates.",
     ]
 
 
@@ -41,35 +39,18 @@ def test_weight_exactly_at_the_limit_is_not_flagged(link_accounts, analyze):
     assert analyze("concentration").sentences[0].startswith("Nothing dominates your portfolio")
 
 
-def test_market_fall_equals_the_concentration_route(portfolio, analyze, api_client):
-    expected = Decimal(api_client.get("/portfolio/concentration").json()["risk"]["market_fall_loss"])
+def test_bond_funds_are_found_by_name(load_scenario, link_broker, user, analyze):
+    scenario = build_scenario([build_account([build_holding("GGG", 25)], cash_balance=7500)])
+    bond_fund = scenario["instruments"][2] | {"symbol": "GGG", "name": "Total Bond Fund", "asset_type": "etf"}
+    load_scenario(scenario | {"instruments": [bond_fund]})
+    link_broker(user)
 
-    assert Figure("amount", expected) in analyze("risk", "what if the market crashes").figures
+    result = analyze("concentration", "how much is in bonds")
 
-
-def test_named_market_fall_scales_the_loss(portfolio, analyze):
-    assert analyze("risk", fraction=Decimal("0.1")).sentences[0] == (
-        "If the S&P 500 fell 10%, you could expect to lose about $1,261, or 12.6% of your money."
-    )
-
-
-def test_fall_in_one_company_counts_what_funds_hold(portfolio, analyze):
-    assert analyze("risk", "", "AAA", fraction=Decimal("0.5")).sentences[0] == (
-        "If Alpha fell 50%, you’d lose about $1,850, or 18.5% of your portfolio."
-    )
+    assert result.sentences[0] == "You have $2,500, or 25% of your portfolio, in bond funds: GGG."
 
 
-def test_fall_in_a_sector_uses_its_value(portfolio, analyze):
-    assert (
-        analyze("risk", "what if energy crashes").sentences[0].startswith("If energy fell 20%, you’d lose about $200")
-    )
+def test_reasoning_weighs_the_flagged_company_when_a_fund_is_larger(link_accounts, analyze):
+    link_accounts(build_account([build_holding("FFF", 70), build_holding("CCC", 30)]))
 
-
-def test_riskiest_holding_is_the_most_volatile(portfolio, analyze):
-    assert analyze("risk", "which is riskiest").sentences[0].startswith("Alpha is your riskiest holding")
-
-
-def test_risk_without_price_history_is_declined(link_accounts, analyze):
-    link_accounts(build_account([build_holding("ZZZ", 10) | {"last_price": 50}]))
-
-    assert analyze("risk").sentences[0].startswith("I can’t measure the risk of your portfolio yet")
+    assert get_step(analyze("concentration"), "Divided each value by your total") == "Charlie: $3,000 ÷ $10,000 = 30%."

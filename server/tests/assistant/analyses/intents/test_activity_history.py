@@ -15,7 +15,7 @@ ACTIVITIES = [
 THIS_YEAR = RequestedPeriod("YTD")
 
 
-@pytest.fixture(autouse=True)
+@pytest.fixture
 def active_portfolio(link_accounts):
     link_accounts(DEFAULT_ACCOUNT | {"activities": ACTIVITIES})
 
@@ -29,33 +29,33 @@ def active_portfolio(link_accounts):
         ("when was my last trade", "Your latest trade was on January 5: a purchase of 5 shares of Alpha for $480."),
     ],
 )
-def test_first_sentence_covers_the_requested_type_and_period(analyze, text, expected):
+def test_first_sentence_covers_the_requested_type_and_period(active_portfolio, analyze, text, expected):
     assert analyze("activity_history", text, period=THIS_YEAR).sentences[0] == expected
 
 
-def test_total_without_a_period_says_where_the_records_start(analyze):
+def test_total_without_a_period_says_where_the_records_start(active_portfolio, analyze):
     assert analyze("activity_history", "deposits").sentences[0] == (
-        "You deposited $1,500 since my records start on November 26, 2025, in 2 payments."
+        "You deposited $1,500 since November 26, 2025, when my records start, in 2 payments."
     )
 
 
-def test_period_longer_than_the_records_is_a_stated_limit(analyze):
+def test_period_longer_than_the_records_is_a_stated_limit(active_portfolio, analyze):
     result = analyze("activity_history", "deposits", period=RequestedPeriod("1Y"))
 
     assert result.sentences[-1].startswith("My records are only complete from November 26, 2025")
 
 
-def test_received_dividends_come_from_the_activities(analyze):
+def test_received_dividends_come_from_the_activities(active_portfolio, analyze):
     result = analyze("dividends", "how much did I receive", period=THIS_YEAR)
 
     assert result.sentences[0] == "You received $6 in dividends so far this year, in one payment."
 
 
-def test_purchase_date_comes_from_the_activities(analyze):
+def test_purchase_date_comes_from_the_activities(active_portfolio, analyze):
     assert analyze("holding_position", "when did I buy", "AAA").sentences[0].endswith("you bought Alpha on January 5.")
 
 
-def test_period_before_the_records_is_declined(analyze):
+def test_period_before_the_records_is_declined(active_portfolio, analyze):
     period = RequestedPeriod("2024", "in 2024", date(2024, 1, 1), date(2024, 12, 31))
 
     assert analyze("activity_history", "deposits", period=period).sentences == [
@@ -63,9 +63,17 @@ def test_period_before_the_records_is_declined(analyze):
     ]
 
 
-def test_fund_fees_are_calculated_from_expense_ratios(analyze):
+def test_fund_fees_are_calculated_from_expense_ratios(active_portfolio, analyze):
     assert analyze("activity_history", "what do I pay in fund fees").sentences[0].startswith("Your funds take about $2")
 
 
-def test_purchase_date_says_when_it_covers_only_some_shares(analyze):
+def test_purchase_date_says_when_it_covers_only_some_shares(active_portfolio, analyze):
     assert analyze("holding_position", "when did I buy", "AAA").sentences[1].startswith("The rest of your shares")
+
+
+def test_broker_without_history_is_not_reported_as_having_no_trades(link_accounts, analyze):
+    link_accounts(DEFAULT_ACCOUNT | {"activity_start_date": None})
+
+    assert analyze("activity_history", "my last purchase").sentences == [
+        "I can’t show purchases, because your broker doesn’t share its transaction history."
+    ]

@@ -67,3 +67,11 @@ def test_broker_without_trading_offers_nothing(link_accounts, analyze):
 
     assert result.sentences[-1].endswith("doesn’t take orders from Plainstake, so you’d place it with them.")
     assert result.actions == []
+
+
+def test_long_answer_still_says_why_no_order_is_offered(link_accounts, analyze):
+    link_accounts(DEFAULT_ACCOUNT, DEFAULT_ACCOUNT | {"name": "Roth IRA"})
+
+    result = analyze("trade_request", "sell $1,050 of", "AAA", amount=Decimal(1050))
+
+    assert "connection is read-only" in result.sentences[-1]

@@ -1,7 +1,9 @@
 from datetime import date
 
+import pytest
+
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding
+from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding, get_step
 
 ONE_MONTH = RequestedPeriod("1M")
 
@@ -80,3 +82,73 @@ def test_period_of_one_day_gives_the_day_change_and_keeps_the_intent(portfolio, 
     result = analyze("performance", period=RequestedPeriod("1D"))
 
     assert (result.intent, result.sentences[0]) == ("performance", "You’re up $120 (1.21%) today, mostly from Alpha.")
+
+
+def test_past_value_is_the_value_at_the_start_of_the_period(portfolio, analyze):
+    result = analyze("performance", "what was it worth a month ago", period=RequestedPeriod("1M"))
+
+    assert result.sentences[0].startswith("Your portfolio was worth $9,880 at the close on February 3")
+
+
+def test_losing_holdings_are_named(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", 1, 200), build_holding("BBB", 1, 150)]))
+
+    result = analyze("performance", "which of my stocks are losing money")
+
+    assert result.sentences[0] == "Alpha and Bravo are worth less than you paid."
+
+
+def test_question_about_losses_without_any_says_so_first(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", 1, 50), build_holding("BBB", 1, 60)]))
+
+    result = analyze("performance", "which of my stocks are losing money")
+
+    assert result.sentences[0] == "None of your 2 holdings is worth less than you paid."
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_start"),
+    [
+        ("why am I behind the market", "You’re actually 0.2 percentage points ahead"),
+        ("why am I not beating the market", "You’re actually 0.2 percentage points ahead"),
+        ("why am I beating the market", "You’re 0.2 percentage points ahead"),
+        ("why am I down", "Actually, your portfolio is up 1.2%"),
+    ],
+)
+def test_only_a_wrong_premise_is_corrected(portfolio, analyze, text, expected_start):
+    assert analyze("performance", text, period=ONE_MONTH).sentences[0].startswith(expected_start)
+
+
+def test_lag_is_explained_by_a_holding_and_by_cash(link_accounts, analyze):
+    link_accounts(build_account([build_holding("BBB", 10)], cash_balance=1000))
+
+    assert analyze("performance", "why am I behind the market", period=ONE_MONTH).sentences[1:3] == [
+        "Bravo held you back most: it was 50.5% of your money at the start, and its price fell 2%.",
+        "Cash, which doesn’t move with the market, is 50% of your portfolio.",
+    ]
+
+
+def test_question_about_the_index_starts_with_the_index(portfolio, analyze):
+    assert analyze("performance", "how did the S&P 500 do", period=ONE_MONTH).sentences[0] == (
+        "The S&P 500 is up 1% over the past month, including dividends, and your portfolio is up 1.2%."
+    )
+
+
+def test_lower_index_value_is_called_worse(portfolio, analyze):
+    result = analyze("performance", "would I have been better off in the index", period=ONE_MONTH)
+
+    assert result.sentences[0].startswith("You’d have been worse off in the index")
+
+
+def test_reasoning_splits_the_gain_by_holding(portfolio, analyze):
+    step = get_step(analyze("performance", period=ONE_MONTH), "Split it by holding")
+
+    assert step == "$140 from Alpha − $20 from Bravo = $120."
+
+
+def test_returns_are_labelled_as_dollars_for_another_currency(portfolio, analyze, user):
+    user.display_currency = "EUR"
+
+    result = analyze("performance", period=ONE_MONTH)
+
+    assert result.sentences[-1] == "The percentages are measured in US dollars, as the index is."

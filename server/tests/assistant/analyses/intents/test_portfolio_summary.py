@@ -76,3 +76,15 @@ def test_expired_connection_offers_to_reconnect(portfolio, analyze, user):
     user.connections.update(status="needs_reauth")
 
     assert [action.kind for action in analyze("portfolio_summary").actions] == ["reconnect_broker"]
+
+
+def test_portfolio_price_earnings_ratio_is_declined_first(portfolio, analyze):
+    result = analyze("portfolio_summary", "what's my portfolio's p/e")
+
+    assert result.sentences[0].startswith("I only have the P/E ratio of single companies")
+
+
+def test_partial_gain_is_qualified_in_the_first_sentence(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", 10, 500), build_holding("CCC", 5)]))
+
+    assert analyze("portfolio_summary", "total gain").sentences[0].startswith("The holdings whose cost I know are up")

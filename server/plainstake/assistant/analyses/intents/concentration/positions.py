@@ -1,0 +1,196 @@
+"""Concentration in single holdings."""
+
+import re
+
+from plainstake.analytics.concentration import POSITION_WEIGHT_LIMIT, SECTOR_WEIGHT_LIMIT, PositionWeight
+from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, MAX_LIST_ROW_COUNT, AnswerBuilder
+from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
+from plainstake.assistant.analyses.formatting import capitalize_first, join_words, spell_count
+from plainstake.assistant.analyses.inputs.holdings import sum_known
+from plainstake.assistant.analyses.intents.concentration.sectors import describe_top_sector
+from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
+from plainstake.assistant.analyses.wording.exposure import (
+    add_look_through_step,
+    describe_extra_exposure,
+    describe_indirect_holding,
+    find_fund_exposure,
+)
+from plainstake.assistant.analyses.wording.holdings import (
+    add_value_step,
+    describe_fall_cost,
+    describe_position_limit,
+    describe_value_and_weight,
+)
+from plainstake.portfolio.positions import list_position_weights
+from plainstake.portfolio.selectors.concentration import get_look_through
+
+LOOK_THROUGH_PATTERN = r"indirect|through|includ|counting|\b(true|real|total) exposure|combined"
+TOP_COUNT_PATTERN = re.compile(r"top.?([1-9]\d?|five|ten)", re.IGNORECASE)
+TOP_COUNT_WORDS = {"five": 5, "ten": 10}
+DEFAULT_TOP_COUNT = 3
+
+
+def answer_overall(answer: AnswerBuilder, top_position: PositionWeight) -> None:
+    if companies := _list_large_companies(answer):
+        _add_large_company_sentences(answer, companies)
+    elif top_position.weight > POSITION_WEIGHT_LIMIT:
+        _add_large_fund_sentences(answer, top_position)
+    else:
+        _add_weights_step(answer, [top_position])
+        answer.add_sentence(_describe_spread(answer, top_position))
+    answer.add_sentences(describe_top_sector(answer))
+    if len(answer.portfolio.holdings) > DEFAULT_TOP_COUNT + 1:
+        answer.add_sentence(f"{_describe_top_total(answer, DEFAULT_TOP_COUNT)}.")
+    _add_limits_step(answer)
+    _set_positions_card(answer)
+
+
+def answer_top_positions(answer: AnswerBuilder) -> None:
+    answer.title = "Your largest holdings"
+    count = _find_top_count(answer.request.text)
+    positions = list_position_weights(answer.portfolio.holdings)[:count]
+    parts = [f"{answer.get_name(item.symbol)} ({answer.format_percent(item.weight)})" for item in positions]
+    names = join_words(parts) if len(parts) <= MAX_BAR_COUNT else answer.join_truncated(parts)
+    answer.add_sentence(f"{_describe_top_total(answer, count)}: {names}.")
+    if companies := _list_large_companies(answer):
+        subject = f"{answer.join_names(item.symbol for item in companies)} {'is' if len(companies) == 1 else 'are'}"
+        answer.add_sentence(f"{subject} {describe_position_limit(answer, companies[0].weight)}.")
+    answer.add_step("Added them up", f"{describe_ratio(answer, sum_known(item.value for item in positions))}.")
+    _add_limits_step(answer)
+    _set_positions_card(answer, count)
+
+
+def answer_symbols(answer: AnswerBuilder) -> None:
+    answer.title = f"How much is in {answer.get_name(answer.symbols[0])}"
+    for symbol in answer.symbols:
+        _add_symbol_sentences(answer, symbol)
+    _add_limits_step(answer)
+    _set_positions_card(answer)
+
+
+def _list_large_companies(answer: AnswerBuilder) -> list[PositionWeight]:
+    positions = list_position_weights(answer.portfolio.holdings)
+    return [item for item in positions if item.weight > POSITION_WEIGHT_LIMIT and not item.is_fund]
+
+
+def _add_large_company_sentences(answer: AnswerBuilder, companies: list[PositionWeight]) -> None:
+    largest = companies[0]
+    parts = [f"{answer.get_name(item.symbol)} is {_format_weight(answer, item)}" for item in companies]
+    limit = describe_position_limit(answer, largest.weight)
+    _add_weights_step(answer, companies)
+    answer.add_sentences(
+        f"{capitalize_first(answer.scope)} is concentrated: {join_words(parts)} of it, {limit}.",
+        describe_fall_cost(answer, largest.value, answer.get_name(largest.symbol)),
+        describe_extra_exposure(answer, largest.symbol),
+    )
+    answer.follow_ups.insert(0, f"What are my options for {largest.symbol}?")
+
+
+def _add_large_fund_sentences(answer: AnswerBuilder, fund: PositionWeight) -> None:
+    _add_weights_step(answer, [fund])
+    fund_sentence = (
+        f"Your largest holding is {fund.symbol}, at {_format_weight(answer, fund)} of {answer.scope}, but it’s a fund, "
+        "not one company."
+    )
+    companies = get_look_through(answer.snapshot).companies
+    if not any(holding.symbol == fund.symbol for company in companies for holding in company.funds):
+        answer.add_sentences(fund_sentence, "I have no list of what it holds, so I can’t check how spread out it is.")
+        return
+    company = companies[0]
+    name, weight = answer.get_name(company.symbol), answer.format_weight(company.weight, POSITION_WEIGHT_LIMIT)
+    if company.weight > POSITION_WEIGHT_LIMIT:
+        verdict = f"{capitalize_first(answer.scope)} is concentrated"
+    else:
+        verdict = f"No single company dominates {answer.scope}"
+    answer.add_sentences(
+        f"{verdict}: counting what’s inside your funds, the largest company is {name}, at {weight}.", fund_sentence
+    )
+    add_look_through_step(answer, company)
+
+
+def _describe_spread(answer: AnswerBuilder, top_position: PositionWeight) -> str:
+    """For a portfolio with no holding above the limit."""
+    name, weight = answer.get_name(top_position.symbol), _format_weight(answer, top_position)
+    if any(warning.kind == "sector" for warning in answer.portfolio.concentration.warnings):
+        return (
+            f"You lean heavily on one sector, though your largest holding, {name}, is only {weight} of {answer.scope}."
+        )
+    limit = describe_position_limit(answer, top_position.weight)
+    return f"Nothing dominates {answer.scope}: your largest holding, {name}, is {weight}, {limit}."
+
+
+def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
+    name, position = answer.get_name(symbol), answer.find_position(symbol)
+    if position is None:
+        indirect_holding = describe_indirect_holding(answer, symbol)
+        answer.add_sentence(indirect_holding or f"You don’t own {name}, directly or in any fund whose contents I know.")
+        return
+    if position.value is None or position.weight is None:
+        answer.add_sentence(f"I have no price for {name}, so I can’t work out its share of {answer.scope}.")
+        return
+    add_value_step(answer, position)
+    weight, value = answer.format_weight(position.weight, POSITION_WEIGHT_LIMIT), answer.format_amount(position.value)
+    limit = describe_position_limit(answer, position.weight)
+    exposure = find_fund_exposure(answer, symbol)
+    if exposure and answer.question.has_mention(LOOK_THROUGH_PATTERN):
+        total = describe_value_and_weight(answer, exposure.value, exposure.weight)
+        answer.add_sentences(
+            f"Counting your funds, you have {total}, in {name}.",
+            f"Your own shares are {value} of that ({weight}), {limit}.",
+        )
+        add_look_through_step(answer, exposure)
+        return
+    answer.add_sentence(f"{name} is {weight} of {answer.scope} ({value}), {limit}.")
+    if len(answer.symbols) == 1:
+        answer.add_sentences(
+            "It’s a fund, so that money is spread over everything it holds." if position.is_fund else None,
+            describe_fall_cost(answer, position.value, "it"),
+            describe_extra_exposure(answer, symbol),
+        )
+        answer.follow_ups.insert(0, f"What are my options for {symbol}?")
+
+
+def _describe_top_total(answer: AnswerBuilder, count: int) -> str:
+    weights = [position.weight for position in list_position_weights(answer.portfolio.holdings)[:count]]
+    subject = "largest holding makes" if len(weights) == 1 else f"{spell_count(len(weights))} largest holdings make"
+    return f"Your {subject} up {answer.format_percent(sum(weights))} of the total"
+
+
+def _find_top_count(text: str) -> int:
+    match = TOP_COUNT_PATTERN.search(text)
+    if match is None:
+        return DEFAULT_TOP_COUNT
+    return TOP_COUNT_WORDS.get(match[1].lower()) or int(match[1])
+
+
+def _format_weight(answer: AnswerBuilder, position: PositionWeight) -> str:
+    return answer.format_weight(position.weight, POSITION_WEIGHT_LIMIT)
+
+
+def _add_weights_step(answer: AnswerBuilder, positions: list[PositionWeight]) -> None:
+    lines = [f"{answer.get_name(item.symbol)}: {describe_ratio(answer, item.value)}." for item in positions]
+    answer.add_step("Divided each value by your total", *lines)
+
+
+def _add_limits_step(answer: AnswerBuilder) -> None:
+    parts = []
+    for warning in answer.portfolio.concentration.warnings:
+        name = answer.get_name(warning.name) if warning.kind == "position" else warning.name
+        weight = answer.format_weight(warning.weight, warning.limit)
+        parts.append(f"{name} ({weight}, but a fund)" if warning.is_fund else f"{name} ({weight})")
+    answer.add_step(
+        "Checked the limits",
+        f"I flag a holding above {answer.format_percent(POSITION_WEIGHT_LIMIT)} and a sector above "
+        f"{answer.format_percent(SECTOR_WEIGHT_LIMIT)}, as rules of thumb.",
+        f"Above them: {join_words(parts)}." if parts else "Nothing is above them.",
+    )
+
+
+def _set_positions_card(answer: AnswerBuilder, count: int = MAX_BAR_COUNT) -> None:
+    row_count = min(max(count, MAX_BAR_COUNT), MAX_LIST_ROW_COUNT)
+    rows = [
+        WeightsCardRow(item.symbol, item.symbol, item.weight, item.weight > POSITION_WEIGHT_LIMIT)
+        for index, item in enumerate(list_position_weights(answer.portfolio.holdings))
+        if index < row_count or item.symbol in answer.symbols
+    ]
+    answer.card = AnswerCard(weights=WeightsCard("Largest holdings", POSITION_WEIGHT_LIMIT, rows))

@@ -1,0 +1,1 @@
+"""The shares, value, cost, gain and weight of a holding."""

@@ -1,0 +1,156 @@
+"""The risk of the portfolio as a whole."""
+
+from decimal import Decimal
+
+from plainstake.assistant.analyses.builder import AnswerBuilder
+from plainstake.assistant.analyses.cards import ListCardRow
+from plainstake.assistant.analyses.formatting import PRECISE_DIGITS, capitalize_first
+from plainstake.assistant.analyses.intents.risk.instruments import answer_risk_ranking, describe_main_risk
+from plainstake.assistant.analyses.intents.risk.scenarios import describe_change, get_requested_change
+from plainstake.assistant.analyses.intents.risk.statistics import (
+    VOLATILITY_PHRASE,
+    add_volatility_step,
+    describe_beta,
+    describe_short_history,
+)
+from plainstake.assistant.analyses.wording.holdings import describe_fall_cost
+from plainstake.portfolio.results.concentration import PortfolioRisk
+from plainstake.portfolio.selectors.risk import get_portfolio_risk
+
+# A ratio to the index's volatility between these is called about the same.
+MIN_SIMILAR_RATIO = 0.9
+MAX_SIMILAR_RATIO = 1.1
+# With more digits than usual, so that the product in the reasoning can be checked.
+BETA_FACTOR_DIGITS = 3
+# Openings for the questions that the statistics answer only in part.
+OPENINGS = {
+    r"sharpe|sortino|risk.adjusted|value at risk|\bvar\b": (
+        "I don’t calculate that measure, but I can show how much you swing and how far you could fall."
+    ),
+    r"lose (everything|it all|all)": (
+        "Losing everything would take all that you own going to zero, so the likelier danger is a deep fall."
+    ),
+    r"money safe|\bam i safe": "Your money stays at your broker, but invested money can lose value.",
+    r"recession|interest rate|inflation|tariff": (
+        "I can’t model the economy, but I can estimate what a fall in the market would do."
+    ),
+    r"too (risky|aggressive)|for my age|retire": (
+        "Whether it’s too risky depends on when you need the money, which only you can judge."
+    ),
+}
+
+
+def answer_portfolio_risk(answer: AnswerBuilder, detail: str | None) -> None:
+    risk = get_portfolio_risk(answer.snapshot)
+    if risk.statistics.volatility is None:
+        answer.add_sentence(describe_short_history(answer, answer.scope, risk.statistics))
+        if top_position := answer.portfolio.concentration.top_position:
+            answer.add_sentence(describe_fall_cost(answer, top_position.value, answer.get_name(top_position.symbol)))
+        return
+    if detail in ("riskiest", "steadiest"):
+        answer_risk_ranking(answer, risk, detail)
+        return
+    _add_history_step(answer, risk)
+    add_volatility_step(answer, "your", risk.statistics)
+    opening = next((text for pattern, text in OPENINGS.items() if answer.question.has_mention(pattern)), None)
+    answer.add_sentences(
+        opening,
+        *_list_sentences(answer, risk, detail),
+        "These come from the past year’s moves, and a real fall could be milder or much worse.",
+    )
+    if detail == "fall":
+        answer.title = f"If the market {'rises' if get_requested_change(answer) > 0 else 'falls'}"
+    _set_statistics_card(answer, risk)
+
+
+def _list_sentences(answer: AnswerBuilder, risk: PortfolioRisk, detail: str | None) -> list[str | None]:
+    volatility, drawdown = _describe_volatility(answer, risk), _describe_drawdown(answer, risk)
+    market_fall = _describe_market_fall(answer, risk)
+    match detail:
+        case "fall":
+            return [market_fall, drawdown]
+        case "drawdown":
+            return [drawdown, market_fall]
+        case "beta":
+            return [describe_beta(answer, capitalize_first(answer.scope), risk.statistics), market_fall]
+        case "main_risk":
+            return [describe_main_risk(answer, risk), volatility, market_fall]
+    return [volatility, market_fall, drawdown]
+
+
+def _describe_volatility(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
+    volatility, index_volatility = risk.statistics.volatility, risk.benchmark_statistics.volatility
+    if volatility is None or not index_volatility:
+        return None
+    ratio = volatility / index_volatility
+    if ratio > MAX_SIMILAR_RATIO:
+        comparison = f"about {answer.format_number(ratio)} times as much as"
+    elif ratio < MIN_SIMILAR_RATIO:
+        comparison = "less than"
+    else:
+        comparison = "about as much as"
+    return (
+        f"{capitalize_first(answer.scope)} swings {comparison} the S&P 500: {VOLATILITY_PHRASE} is "
+        f"{answer.format_percent(volatility)} against {answer.format_percent(index_volatility)}."
+    )
+
+
+def _describe_market_fall(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
+    """Also covers a supposed rise, for which loss is negative."""
+    if risk.market_fall_loss is None or risk.statistics.beta is None:
+        return None
+    change, total_value = get_requested_change(answer), answer.portfolio.total_value
+    loss = risk.market_fall_loss * -change / Decimal(str(risk.market_fall))
+    total, beta = answer.format_amount(total_value), answer.format_number(risk.statistics.beta, BETA_FACTOR_DIGITS)
+    answer.add_step(
+        f"Estimated a market {'rise' if change > 0 else 'fall'}",
+        f"You’ve tended to move {beta} times as much as the market (your beta).",
+        f"{total} × {beta} × {answer.format_percent(change, 'never')} is about "
+        f"{answer.format_amount(loss if change < 0 else -loss)}.",
+    )
+    supposition = f"If the S&P 500 {describe_change(answer, change)}"
+    if loss >= total_value:
+        return f"{supposition}, you could lose nearly all of your {total}."
+    return (
+        f"{supposition}, you could expect to {'lose' if loss >= 0 else 'gain'} about "
+        f"{answer.format_amount(loss, 'never')}, or {answer.format_percent(loss / total_value, 'never')} of your money."
+    )
+
+
+def _describe_drawdown(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
+    drawdown, index_drawdown = risk.statistics.max_drawdown, risk.benchmark_statistics.max_drawdown
+    if drawdown is None or index_drawdown is None:
+        return None
+    return (
+        f"In the past year, what you hold now fell as much as {answer.format_percent(drawdown, 'never')} from its "
+        f"peak, against {answer.format_percent(index_drawdown, 'never')} for the index."
+    )
+
+
+def _add_history_step(answer: AnswerBuilder, risk: PortfolioRisk) -> None:
+    lines = [
+        f"I applied today’s weights to each day since {answer.format_date(risk.start_date)}, so this describes what "
+        "you hold now, not what you held then."
+    ]
+    if risk.unmeasured_weight:
+        lines.append(
+            f"The {answer.format_percent(risk.unmeasured_weight)} with too little price history counts as cash."
+        )
+    answer.add_step("Replayed the past year", *lines)
+
+
+def _set_statistics_card(answer: AnswerBuilder, risk: PortfolioRisk) -> None:
+    own, index = risk.statistics, risk.benchmark_statistics
+    percentages = {
+        "Volatility": (own.volatility, index.volatility),
+        "Worst fall": (own.max_drawdown, index.max_drawdown),
+    }
+    rows = [
+        ListCardRow(label, answer.format_percent(own_value), f"S&P 500: {answer.format_percent(index_value)}")
+        for label, (own_value, index_value) in percentages.items()
+        if own_value is not None and index_value is not None
+    ]
+    if own.beta is not None:
+        beta = answer.format_number(own.beta, PRECISE_DIGITS)
+        rows.append(ListCardRow("Beta", beta, f"S&P 500: {answer.format_number(1)}"))
+    answer.set_list_card("Risk over the past year", rows)
