@@ -18,7 +18,7 @@ test.describe('with a portfolio of $1,000', () => {
     await app.getBrokerPageButton('Allow access').click();
     await app.tap('See my portfolio');
 
-    await page.getByRole('button', { name: /Acme Chips \$350/ }).click();
+    await page.getByRole('button', { name: /Acme Chips, \$350/ }).click();
 
     await expect(page.getByRole('button', { name: 'Explore options' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Prepare order' })).toHaveCount(0);
@@ -27,7 +27,7 @@ test.describe('with a portfolio of $1,000', () => {
   test('a holding on a trading connection has an order button', async ({ app, page }) => {
     await app.signIn({ mode: 'trading' });
 
-    await page.getByRole('button', { name: /Acme Chips \$350/ }).click();
+    await page.getByRole('button', { name: /Acme Chips, \$350/ }).click();
 
     await expect(page.getByRole('button', { name: 'Prepare order' })).toBeVisible();
   });
@@ -111,5 +111,5 @@ test('sorting by name puts Amazon above Nvidia', async ({ app, page }) => {
   await page.getByRole('button', { name: /^Sort holdings/ }).click();
   await page.getByRole('radio', { name: 'By name' }).click();
 
-  await expect.poll(async () => (await getRowTop(/Nvidia \$/)) - (await getRowTop(/Amazon \$/))).toBeGreaterThan(0);
+  await expect.poll(async () => (await getRowTop(/Nvidia, \$/)) - (await getRowTop(/Amazon, \$/))).toBeGreaterThan(0);
 });

@@ -179,7 +179,7 @@ test.describe('hard content', () => {
     await app.signIn();
     await app.tap(/Choose an account/);
     await page.getByRole('radio', { name: /Empty IRA/ }).click();
-    await expect(page.getByText('Only cash so far')).toBeVisible();
+    await expect(page.getByText('No investments yet')).toBeVisible();
     await expect(page.getByLabel('Loading')).toHaveCount(0);
     await capture('empty-account');
   });

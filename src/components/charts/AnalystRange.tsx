@@ -5,8 +5,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/base/Text';
 import { type Numeric, formatCurrency, formatPrice, toNumber } from '@/formatting/numbers';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const TARGET_NAMES = ['low', 'mean', 'high'] as const;
+const TARGET_ALIGNMENTS = { low: 'text-left', mean: 'text-center', high: 'text-right' };
 
 interface AnalystRangeProps {
   low: Numeric;
@@ -38,6 +40,7 @@ function TickLabel({ percent, text }: { percent: number; text: string }): ReactE
 /** The range of analysts' targets with today's price, which may lie outside it. Any target may be missing. */
 export function AnalystRange({ price, currency, ...targets }: AnalystRangeProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const meanTarget = toNumber(targets.mean);
   const currentPrice = toNumber(price);
   const knownTargets = TARGET_NAMES.map((name) => toNumber(targets[name])).filter((target) => target !== null);
@@ -72,8 +75,9 @@ export function AnalystRange({ price, currency, ...targets }: AnalystRangeProps)
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         {TARGET_NAMES.map((name) => (
-          <Text key={name} variant="secondary">
-            {`${t(`charts.${name}`)} `}
+          <Text key={name} variant="secondary" className={TARGET_ALIGNMENTS[name]}>
+            {t(`charts.${name}`)}
+            {hasLargeText ? '\n' : ' '}
             <Text variant="span" tone={name === 'mean' ? 'accent' : 'primary'} className="font-semibold">
               {formatCurrency(targets[name], currency, { trimZeros: true })}
             </Text>

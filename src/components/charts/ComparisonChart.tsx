@@ -1,19 +1,21 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Chip } from '@/components/base/Chip';
 import { Text } from '@/components/base/Text';
 import { formatDate } from '@/formatting/dates';
 import { type Numeric, formatLead, formatPercent } from '@/formatting/numbers';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { EmptyChart } from './EmptyChart';
 import { LinePlot } from './LinePlot';
 import { type ChartPoint, type Series, buildSeries } from './series';
 import { type ScrubState, useScrubState, useScrubbedPoint } from './useScrubbing';
+
+// The window width, at the default text size, that fits both figures and the chip in one row.
+const MIN_INLINE_LEGEND_WIDTH = 335;
 
 interface ComparisonChartProps {
   label: string;
@@ -46,11 +48,13 @@ function LegendItem({ label, value, dotClass }: { label: string; value: Numeric;
 function Legend(props: { label: string; series: Series; scrubState: ScrubState }): ReactElement {
   const { label, series, scrubState } = props;
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  // Wrapping would depend on the chip's text, which changes while scrubbing and would move the plot.
+  const isChipInline = width / fontScale >= MIN_INLINE_LEGEND_WIDTH;
   const scrubbedPoint = useScrubbedPoint(scrubState, series);
   const { value, benchmark } = scrubbedPoint ?? series.lastPoint;
   return (
-    <View className={twMerge('items-start gap-1', !hasLargeText && 'flex-row justify-between')}>
+    <View className={twMerge('items-start gap-1', isChipInline && 'flex-row justify-between')}>
       <View className="max-w-full shrink flex-row gap-3">
         <LegendItem label={label} value={value} dotClass="bg-accent" />
         <LegendItem label={t('benchmark')} value={benchmark} dotClass="bg-chart-benchmark" />

@@ -28,7 +28,7 @@ function ConcentrationContent(props: { detail: ConcentrationDetail; accountId?: 
   }
   return (
     <>
-      <ConcentrationVerdict concentration={detail.concentration} />
+      <ConcentrationVerdict concentration={detail.concentration} accountId={accountId} />
       <SectorsCard detail={detail} />
       <PositionsCard detail={detail} accountId={accountId} />
       <RiskCard risk={detail.risk} currency={detail.currency} accountId={accountId} />

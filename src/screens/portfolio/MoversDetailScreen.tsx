@@ -13,6 +13,7 @@ import { ChangeHeadline } from '@/components/features/portfolio/ChangeHeadline';
 import { DetailNotices } from '@/components/features/portfolio/DetailNotices';
 import { MoverCard } from '@/components/features/portfolio/MoverCard';
 import { MoversOverview } from '@/components/features/portfolio/MoversCard';
+import { RateNote } from '@/components/features/portfolio/RateNote';
 import { getTradingDayLabel } from '@/components/features/portfolio/labels';
 import { DetailSkeleton } from '@/components/features/portfolio/skeletons';
 import { ListScreen } from '@/components/global/ListScreen';
@@ -96,6 +97,7 @@ export function MoversDetailScreen({ navigation, route }: ScreenProps<'MoversDet
         </>
       }
       data={lines}
+      ListFooterComponent={query.data && <RateNote amounts={query.data} className="px-4 pt-2" />}
       renderItem={({ item, index }) => {
         const isTotal = index === lines.length - 1;
         return (

@@ -272,10 +272,18 @@ describe('holdings', () => {
     expect(screen.getByText('Total gain')).toBeVisible();
   });
 
+  it('tells a screen reader what each percentage is', async () => {
+    await renderPortfolio();
+
+    expect(await screen.findByRole('button', { name: /^Nvidia,/ })).toHaveAccessibleName(
+      'Nvidia, $350.00, 10 shares, 35.0% of the total, Change today: +2.94%',
+    );
+  });
+
   it('says when an account holds only cash', async () => {
     await renderPortfolio(buildPortfolio({ holdings: [] }));
 
-    expect(await screen.findByText('Only cash so far')).toBeVisible();
+    expect(await screen.findByText('No investments yet')).toBeVisible();
   });
 
   it('opens a holding', async () => {

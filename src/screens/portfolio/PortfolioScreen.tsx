@@ -87,7 +87,7 @@ export function PortfolioScreen({ navigation }: TabScreenProps<'Portfolio'>): Re
     return (
       <PositionRow
         position={item.position}
-        currency={portfolio.currency}
+        portfolio={portfolio}
         order={order}
         onPress={() => navigation.navigate('HoldingDetail', { symbol: item.position.symbol, accountId })}
       />

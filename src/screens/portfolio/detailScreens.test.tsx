@@ -122,6 +122,13 @@ describe('What moved', () => {
     expect(screen.queryByText('Income, fees and currency')).toBeNull();
   });
 
+  it('gives the rate date of converted amounts', async () => {
+    stubApi('GET /portfolio/movers', buildDailyMovers({ currency: 'EUR', fx_rate_date: '2026-03-03' }));
+    await renderScreen('MoversDetail');
+
+    expect(await screen.findByText('In EUR at the rate of Mar 3, 2026')).toBeVisible();
+  });
+
   it('does not credit the gain to a holding that fell', async () => {
     stubApi('GET /portfolio/movers', buildDailyMovers({ movers: [buildMover({ amount: '-40' })] }));
     await renderScreen('MoversDetail');

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { ChangeText } from '@/components/base/ChangeText';
 import { Text } from '@/components/base/Text';
-import { joinDetails } from '@/formatting/details';
 
 import { formatShortTermReturn } from './labels';
 
@@ -24,12 +23,12 @@ export function ChangeHeadline(props: ChangeHeadlineProps): ReactElement {
   return (
     <View accessible className="px-1">
       <ChangeText amount={amount} currency={currency} variant="title" tabular={false} />
-      <Text tone="secondary">
-        {joinDetails(
-          `${formatShortTermReturn(portfolioReturn)} ${periodLabel}`,
-          benchmarkReturn !== null && t('movers.benchmark', { change: formatShortTermReturn(benchmarkReturn) }),
+      <View className="flex-row flex-wrap gap-x-3">
+        <Text tone="secondary">{`${formatShortTermReturn(portfolioReturn)} ${periodLabel}`}</Text>
+        {benchmarkReturn !== null && (
+          <Text tone="secondary">{t('movers.benchmark', { change: formatShortTermReturn(benchmarkReturn) })}</Text>
         )}
-      </Text>
+      </View>
     </View>
   );
 }

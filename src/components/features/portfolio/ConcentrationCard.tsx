@@ -45,10 +45,18 @@ function TopWeight({ label, name, weight, limit }: TopWeightProps): ReactElement
   );
 }
 
-export function ConcentrationVerdict({ concentration }: { concentration: Concentration }): ReactElement {
+interface ConcentrationProps {
+  concentration: Concentration;
+  accountId: string | undefined;
+}
+
+export function ConcentrationVerdict({ concentration, accountId }: ConcentrationProps): ReactElement {
   const { t } = useTranslation('portfolio');
   const { warnings, position_limit, sector_limit } = concentration;
-  if (warnings.length > 0) return <Banner tone="warning" message={warnings.map(getWarningText).join('\n')} />;
+  if (warnings.length > 0) {
+    const sentences = warnings.map((warning) => getWarningText(warning, accountId));
+    return <Banner tone="warning" message={sentences.join('\n')} />;
+  }
   return (
     <Note icon="check-circle" className="px-0">
       {t('concentration.withinLimits', {
@@ -59,8 +67,7 @@ export function ConcentrationVerdict({ concentration }: { concentration: Concent
   );
 }
 
-export function ConcentrationCard(props: { accountId?: string; concentration: Concentration }): ReactElement {
-  const { accountId, concentration } = props;
+export function ConcentrationCard({ concentration, accountId }: ConcentrationProps): ReactElement {
   const { top_position, top_sector, position_limit, sector_limit, slices } = concentration;
   const { t } = useTranslation('portfolio');
   const navigation = useAppNavigation();
@@ -89,7 +96,7 @@ export function ConcentrationCard(props: { accountId?: string; concentration: Co
           />
         </View>
       </View>
-      <ConcentrationVerdict concentration={concentration} />
+      <ConcentrationVerdict concentration={concentration} accountId={accountId} />
     </SummaryCard>
   );
 }

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { AmountRow } from '@/components/base/AmountRow';
 import { CardHeader } from '@/components/base/Card';
-import { ChangeText } from '@/components/base/ChangeText';
 import { GroupedItem } from '@/components/base/GroupedItem';
 import { IconTile } from '@/components/base/IconTile';
 import { SymbolTile } from '@/components/base/SymbolTile';
@@ -13,12 +12,12 @@ import { Text } from '@/components/base/Text';
 import { TextLink } from '@/components/base/TextLink';
 import { OptionSheet } from '@/components/global/OptionSheet';
 import { joinDetails } from '@/formatting/details';
-import { formatCurrency } from '@/formatting/numbers';
+import { formatCurrency, getDirection } from '@/formatting/numbers';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Portfolio, Position } from '@/services/api/generated';
 
-import { SORT_ORDERS, type SortOrder } from './holdingsList';
-import { formatPositionQuantity, formatWeight, getTradingDayLabel } from './labels';
+import { SORT_ORDERS, type SortOrder, formatPositionChange, getChangeCaption } from './holdingsList';
+import { formatPositionQuantity, formatWeight } from './labels';
 
 interface HoldingsHeaderProps {
   portfolio: Portfolio;
@@ -40,16 +39,12 @@ export function HoldingsHeader({ portfolio, order, onOrderChange }: HoldingsHead
       onPress={sheet.open}
     />
   );
-  const changeCaption =
-    order === 'gainReturn'
-      ? t('holdings.totalGain')
-      : t('holdings.dayChange', { day: getTradingDayLabel(portfolio.trading_day) });
   return (
     <View className="gap-1 rounded-t-card bg-card px-4 pb-1 pt-4">
       <CardHeader title={t('holdings.title')} accessory={holdingCount > 1 && sortLink} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="secondary">{t('holdings.count', { count: holdingCount })}</Text>
-        {holdingCount > 0 && <Text variant="secondary">{changeCaption}</Text>}
+        {holdingCount > 0 && <Text variant="secondary">{getChangeCaption(order, portfolio.trading_day)}</Text>}
       </View>
       <OptionSheet
         isOpen={sheet.isOpen}
@@ -65,29 +60,37 @@ export function HoldingsHeader({ portfolio, order, onOrderChange }: HoldingsHead
 
 interface PositionRowProps {
   position: Position;
-  currency: string;
+  portfolio: Portfolio;
   order: SortOrder;
   onPress: () => void;
 }
 
-function PositionChange({ position, order }: Pick<PositionRowProps, 'position' | 'order'>): ReactElement {
+export function PositionRow({ position, portfolio, order, onPress }: PositionRowProps): ReactElement {
   const { t } = useTranslation('portfolio');
-  if (position.price === null) return <Text variant="secondary">{t('holdings.noPrice')}</Text>;
-  if (order === 'gainReturn') return <ChangeText variant="secondary" percent={position.gain_return} digits={1} />;
-  if (position.is_price_stale) return <Text variant="secondary">{t('holdings.stalePrice')}</Text>;
-  return <ChangeText variant="secondary" percent={position.day_return} />;
-}
-
-export function PositionRow({ position, currency, order, onPress }: PositionRowProps): ReactElement {
   const { symbol, name, quantity, weight, value } = position;
+  const amount = formatCurrency(value, portfolio.currency);
+  const quantityText = formatPositionQuantity(quantity, position);
+  const changeText = formatPositionChange(position, order);
+  const spokenParts = [
+    name,
+    amount,
+    quantityText,
+    weight !== null && t('holdings.weightOfTotal', { weight: formatWeight(weight) }),
+    `${getChangeCaption(order, portfolio.trading_day)}: ${changeText}`,
+  ];
   return (
     <GroupedItem isFirst={false} isLast={false}>
       <AmountRow
+        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
         leading={<SymbolTile symbol={symbol} />}
         title={name}
-        amount={formatCurrency(value, currency)}
-        subtitle={joinDetails(formatPositionQuantity(quantity, position), weight !== null && formatWeight(weight))}
-        change={<PositionChange position={position} order={order} />}
+        amount={amount}
+        subtitle={joinDetails(quantityText, weight !== null && formatWeight(weight))}
+        change={
+          <Text variant="secondary" tone={getDirection(changeText) ?? 'secondary'} tabular>
+            {changeText}
+          </Text>
+        }
         onPress={onPress}
       />
     </GroupedItem>
@@ -97,7 +100,7 @@ export function PositionRow({ position, currency, order, onPress }: PositionRowP
 export function CashRow({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { cash, cash_weight, currency } = portfolio;
-  const weightText = cash_weight && t('holdings.weightOfPortfolio', { weight: formatWeight(cash_weight) });
+  const weightText = cash_weight && t('holdings.weightOfTotal', { weight: formatWeight(cash_weight) });
   return (
     <GroupedItem isFirst={false} isLast className="pb-1.5">
       <AmountRow

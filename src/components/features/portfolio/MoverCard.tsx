@@ -81,7 +81,6 @@ export function MoverCard({ mover, explanation, currency, onPress }: MoverCardPr
         title={mover.name}
         subtitle={t('movers.priceMove', { change: formatShortTermReturn(mover.day_return) })}
         trailing={<ChangeText amount={mover.amount} currency={currency} variant="figure" />}
-        hasChevron
         onPress={onPress}
       />
       <MoveParts explanation={explanation} currency={currency} />

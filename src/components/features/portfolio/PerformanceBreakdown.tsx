@@ -23,7 +23,7 @@ const CONTRIBUTOR_COUNT = 3;
 function IndexComparison({ detail }: { detail: PerformanceDetail }): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
   const rows = [
-    { label: t('performance.yourPortfolio'), value: Number(detail.closing_value), tint: 'indigo' },
+    { label: t('performance.yourInvestments'), value: Number(detail.closing_value), tint: 'indigo' },
     { label: t('common:benchmark'), value: Number(detail.benchmark_value), tint: 'gray' },
   ] as const;
   const largestValue = Math.max(...rows.map(({ value }) => value), 1);

@@ -24,11 +24,11 @@ export function PerformanceCard({ accountId, currency, period, onPeriodChange }:
   const navigation = useAppNavigation();
   const query = usePerformanceQuery(period, accountId);
   const footer = (
-    <View className="-mb-1 flex-row items-center justify-between gap-3">
+    <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-5">
       <TextLink
         label={t('performance.details')}
         icon="chevron-right"
-        className="shrink self-center"
+        className="self-center"
         onPress={() => navigation.navigate('PerformanceDetail', { accountId, period })}
       />
       <AskChip question={t(`questions.performance.${period}`)} accountId={accountId} />

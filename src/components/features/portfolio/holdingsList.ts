@@ -1,5 +1,8 @@
-import { toNumber } from '@/formatting/numbers';
+import { formatPercent, toNumber } from '@/formatting/numbers';
+import { i18n } from '@/i18n';
 import type { Position } from '@/services/api/generated';
+
+import { formatShortTermReturn, getTradingDayLabel } from './labels';
 
 export const SORT_ORDERS = ['value', 'dayReturn', 'gainReturn', 'name'] as const;
 const SORT_FIELDS = { value: 'value', dayReturn: 'day_return', gainReturn: 'gain_return' } as const;
@@ -24,4 +27,17 @@ export function buildHoldingsItems(positions: readonly Position[], order: SortOr
 
 export function getHoldingsItemKey(item: HoldingsItem): string {
   return item.type === 'position' ? `position:${item.position.symbol}` : item.type;
+}
+
+/** Names the percentage that `formatPositionChange` gives for `order`. */
+export function getChangeCaption(order: SortOrder, tradingDay: string): string {
+  if (order === 'gainReturn') return i18n.t('portfolio:holdings.totalGain');
+  return i18n.t('portfolio:holdings.dayChange', { day: getTradingDayLabel(tradingDay) });
+}
+
+export function formatPositionChange(position: Position, order: SortOrder): string {
+  if (position.price === null) return i18n.t('portfolio:holdings.noPrice');
+  if (order === 'gainReturn') return formatPercent(position.gain_return, { signed: true });
+  if (position.is_price_stale) return i18n.t('portfolio:holdings.stalePrice');
+  return formatShortTermReturn(position.day_return);
 }

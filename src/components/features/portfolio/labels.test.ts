@@ -14,6 +14,10 @@ describe('getWarningText', () => {
   ] as const)('formats %j', (overrides, expected) => {
     expect(getWarningText({ ...warning, ...overrides })).toBe(expected);
   });
+
+  it('does not call one account the portfolio', () => {
+    expect(getWarningText(warning, 'account-1')).toBe('NVDA is 35% of this account, above 20%.');
+  });
 });
 
 it('names Friday as the trading day on a Sunday', () => {

@@ -63,8 +63,15 @@ export function formatWeightAgainstLimit(weight: Numeric, limit: Numeric): strin
   return formatPercent(weight, { digits: [0, 1].find(differsFromLimit) ?? 2 });
 }
 
-export function getWarningText({ kind, name, weight, limit, is_fund }: ConcentrationWarning): string {
-  const values = { name, weight: formatWeightAgainstLimit(weight, limit), limit: formatWholePercent(limit) };
+/** With an `accountId`, the weight is a share of that account. */
+export function getWarningText(warning: ConcentrationWarning, accountId?: string): string {
+  const { kind, name, weight, limit, is_fund } = warning;
+  const values = {
+    name,
+    weight: formatWeightAgainstLimit(weight, limit),
+    limit: formatWholePercent(limit),
+    scope: i18n.t(`portfolio:concentration.scopes.${accountId === undefined ? 'portfolio' : 'account'}`),
+  };
   if (kind === 'sector') return i18n.t('portfolio:concentration.sectorWarning', values);
   return i18n.t(is_fund ? 'portfolio:concentration.fundWarning' : 'portfolio:concentration.positionWarning', values);
 }
