@@ -41,6 +41,18 @@ def test_drawdown_runs_from_the_peak_to_the_lowest_later_value():
     assert calculate_risk_statistics(daily_returns, BENCHMARK_RETURNS).max_drawdown == pytest.approx(-0.7)
 
 
+def test_drawdown_counts_a_fall_on_the_first_day():
+    daily_returns = np.array([-0.1] + [0.0] * 59)
+
+    assert calculate_risk_statistics(daily_returns, BENCHMARK_RETURNS).max_drawdown == pytest.approx(-0.1)
+
+
+def test_beta_uses_only_the_days_with_a_return():
+    daily_returns = np.array([np.nan, *(2 * BENCHMARK_RETURNS)])
+
+    assert calculate_risk_statistics(daily_returns, np.array([0.3, *BENCHMARK_RETURNS])).beta == pytest.approx(2)
+
+
 def test_statistics_are_unknown_below_sixty_returns():
     risk = calculate_risk_statistics(np.array([np.nan, *BENCHMARK_RETURNS[1:]]), BENCHMARK_RETURNS)
 
