@@ -73,3 +73,17 @@ test('removing a connection first lists the goals that it affects', async ({ app
   await expect(page.getByText('Alder Securities was removed.')).toBeVisible();
   expect((await (await api.get('/connections')).json()).results).toEqual([]);
 });
+
+test('a goal keeps its input while the user connects a broker for it', async ({ app, page }) => {
+  await app.signIn({ brokerIds: [] });
+  await app.openScreen('GoalEditor');
+  await page.getByLabel('Name').fill('House deposit');
+
+  await app.tap('Connect a broker');
+  await app.tap('Birchwood Invest');
+  await app.getBrokerPageButton('Allow access').click();
+  await app.tap(/^Continue$/);
+
+  await expect(page.getByRole('checkbox', { name: /Joint account/ })).toBeVisible();
+  await expect(page.getByLabel('Name')).toHaveValue('House deposit');
+});

@@ -30,6 +30,10 @@ test('goals', async ({ app, page, capture }) => {
   await expect(page.getByLabel('Target amount')).toBeVisible();
   await capture('editor');
 
+  await page.setViewportSize({ width: 320, height: 640 });
+  await capture('editor-small');
+  await page.setViewportSize({ width: 390, height: 844 });
+
   await app.tap('Delete goal');
   await capture('delete');
 });

@@ -41,7 +41,7 @@ export const brokers = {
     trading: 'Trading is on. No order is placed unless you confirm it.',
     accountCount_one: '{{count}} account',
     accountCount_other: '{{count}} accounts',
-    noAccounts: 'Your broker hasn’t shared any accounts yet.',
+    noAccounts: 'Your broker hasn’t shared any accounts yet. We’ll keep checking.',
     cash: '{{amount}} in cash',
     viewPortfolio: 'See my portfolio',
     resume: 'Continue',

@@ -22,7 +22,7 @@ describe('Goals', () => {
     [{ status: 'reached', progress: '1.28' }, 'Reached'],
     [{ status: 'overdue' }, '$53,790 to go. Tap to pick a new date.'],
     [{ currency: 'JPY' }, '¥96,210 of ¥150,000'],
-    [{ overlapping_goal_names: ['Retirement'] }, 'This money also counts for Retirement'],
+    [{ overlapping_goal_names: ['Retirement'] }, 'Counts the same money as Retirement'],
     [{ accounts: [], current_amount: null, progress: null }, 'Choose an account to track progress.'],
   ])('shows a goal with %j as "%s"', async (overrides, expectedText) => {
     stubApi('GET /goals', { results: [buildGoal(overrides)] });

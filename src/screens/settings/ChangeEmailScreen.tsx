@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/base/IconTile';
+import { ListRow } from '@/components/base/ListRow';
 import { Section } from '@/components/base/Section';
-import { Text } from '@/components/base/Text';
 import { CodeForm } from '@/components/features/auth/CodeForm';
 import { EmailForm } from '@/components/features/auth/EmailForm';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
@@ -40,8 +41,8 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         <CodeForm email={newEmail} onSubmit={confirmCode} onResend={() => requestCode(newEmail)} />
       ) : (
         <>
-          <Section title={t('email.current')} className="pb-2">
-            <Text className="py-3.5">{user?.email}</Text>
+          <Section className="pb-2">
+            <ListRow leading={<IconTile icon="email" />} title={t('email.current')} subtitle={user?.email} />
           </Section>
           <EmailForm
             autoFocus

@@ -17,7 +17,6 @@ export function GoalDateField(): ReactElement {
   return (
     <Section className="pt-1">
       <ListRow
-        icon="calendar-month"
         title={t('editor.date')}
         titleLines={2}
         trailing={
