@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/QueryState';
+import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
+import { client } from '@/services/api/generated/client.gen';
 import { replyNever, replyWithError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { renderWithProviders } from '@test/render';
@@ -33,6 +35,16 @@ beforeEach(async () => {
 
 afterEach(() => {
   jest.useRealTimers();
+});
+
+it('gives the request the timeout for broker requests', async () => {
+  const sync = stubApi('POST /sync');
+  const post = jest.spyOn(client, 'post');
+
+  await startSync();
+  await waitFor(() => expect(sync).toHaveBeenCalled());
+
+  expect(post.mock.lastCall?.[0]).toMatchObject({ url: '/sync', timeout: BROKER_REQUEST_TIMEOUT_MS });
 });
 
 it('says that a slow sync continues', async () => {
