@@ -5,7 +5,7 @@ import type { RebalanceProposal } from '@/services/api/generated';
 import { pressButton } from '@test/actions';
 import { stubApi } from '@test/api';
 import { buildAccount } from '@test/factories/brokers';
-import { buildInvestment, buildRebalance, buildTrade, stubBasket } from '@test/factories/ideas';
+import { buildInvestment, buildRebalance, buildTrade, buildTradingAccount, stubBasket } from '@test/factories/ideas';
 import { buildDraftBatch } from '@test/factories/orders';
 import { renderScreen, setOnline } from '@test/render';
 
@@ -56,6 +56,12 @@ describe('Rebalance', () => {
   it('says when short cash leaves nothing to trade', async () => {
     await renderRebalance({ state: 'no_trades', trades: [], is_cash_short: true });
     expect(await screen.findByText(/need more cash than this account has/)).toBeOnTheScreen();
+  });
+
+  it('says when whole shares leave nothing to trade', async () => {
+    const account = buildTradingAccount({ supports_fractional_shares: false });
+    await renderRebalance({ state: 'no_trades', trades: [], account });
+    expect(await screen.findByText(/as whole shares can bring it/)).toBeOnTheScreen();
   });
 
   it('discards the second step after confirmation', async () => {

@@ -123,11 +123,12 @@ export function RebalanceContent({ basketId, proposal }: RebalanceContentProps):
     );
   }
   if (state === 'no_trades') {
+    const closestKey = proposal.account.supports_fractional_shares ? 'rebalance.noTrades' : 'rebalance.noWholeShares';
     return (
       <EmptyState
         icon="scale-balance"
         title={t('rebalance.noTradesTitle')}
-        message={t(proposal.is_cash_short ? 'rebalance.noCash' : 'rebalance.noTrades')}
+        message={t(proposal.is_cash_short ? 'rebalance.noCash' : closestKey)}
         action={{ label: t('basket.invest'), onPress: () => navigation.replace('Invest', { basketId }) }}
       />
     );

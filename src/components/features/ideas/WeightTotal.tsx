@@ -8,6 +8,7 @@ import { Chip } from '@/components/base/Chip';
 import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { BasketFormValues } from './basketFormValues';
 import { formatBasketWeight } from './basketText';
@@ -16,6 +17,7 @@ import { PERCENT_DECIMALS, equalizeWeights, sumWeights } from './weights';
 export function WeightTotal(): ReactElement | null {
   const { t } = useTranslation('ideas');
   const { values, setFieldValue } = useFormikContext<BasketFormValues>();
+  const hasLargeText = useHasLargeText();
   const { total, isComplete } = sumWeights(values.items);
   const totalText = t('editor.total', { total: formatBasketWeight(total, PERCENT_DECIMALS) });
   const isEmpty = values.items.length === 0;
@@ -24,9 +26,9 @@ export function WeightTotal(): ReactElement | null {
 
   const amount = formatBasketWeight(Math.abs(1 - total), PERCENT_DECIMALS);
   return (
-    <View className="flex-row flex-wrap items-center gap-2 px-1 py-1">
+    <View className="flex-row items-center gap-2 px-1 py-1">
       <Icon name={isComplete ? 'check-circle' : 'alert-circle'} size={20} color={isComplete ? 'gain' : 'warning'} />
-      <Text variant="label" className="min-w-[40%] flex-1">
+      <Text variant="label" className="flex-1">
         {totalText}
         {!isComplete && (
           <Text variant="span" tone="warning" className="font-normal">
@@ -35,7 +37,7 @@ export function WeightTotal(): ReactElement | null {
         )}
       </Text>
       <Chip
-        icon="equal"
+        icon={hasLargeText ? undefined : 'equal'}
         label={t('editor.evenOut')}
         onPress={() => void setFieldValue('items', equalizeWeights(values.items))}
       />

@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/base/ProgressBar';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
 import { formatPrice, formatShares } from '@/formatting/numbers';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { OrderBatchSummary, OrderDetail } from '@/services/api/generated';
 
 import { StatusChip } from './StatusChip';
@@ -21,6 +22,7 @@ interface OrderStatusRowProps {
 
 export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps): ReactElement {
   const { t } = useTranslation('orders');
+  const hasLargeText = useHasLargeText();
   const status = getDisplayStatus(order);
   const explanation = explainOutcome(order, batch.broker_name);
 
@@ -45,7 +47,7 @@ export function OrderStatusRow({ order, batch, onPress }: OrderStatusRowProps): 
         onPress={onPress}
         hasChevron={Boolean(onPress)}
         trailing={
-          <View className="items-end gap-1">
+          <View className={hasLargeText ? 'items-start gap-1' : 'items-end gap-1'}>
             <StatusChip status={status} />
             {hasFill(order) && (
               <Text variant="secondary" tone="primary" tabular className="font-medium">
