@@ -39,6 +39,14 @@ def test_two_questions_get_two_sections(ask_question):
     assert len(ask_question("what moved today and am I diversified?")["sections"]) == 2
 
 
+def test_price_alone_completes_an_unfinished_alert(ask_question):
+    ask_question("alert me about Alpha")
+
+    ask_question("below 90")
+
+    assert list(Alert.objects.values_list("symbol", "kind", "threshold")) == [("AAA", "price_below", 90)]
+
+
 def test_answer_that_runs_again_creates_no_second_alert(ask_question):
     message_id = ask_question("let me know if Alpha drops below 90")["id"]
     Message.objects.filter(id=message_id).update(status="pending")

@@ -13,10 +13,11 @@ from plainstake.assistant.understanding.requests import (
     INTENTS_BY_FIXED_PERIOD,
     SUBJECT_REQUIRING_INTENTS,
     TIMELESS_INTENTS,
+    TRADE_INTENTS,
     build_request,
     fit_intent_to_period,
 )
-from plainstake.assistant.understanding.sizes import Size, find_size
+from plainstake.assistant.understanding.sizes import Size, find_side, find_size
 
 MAX_DETAIL_WORD_COUNT = 5
 MIN_OFF_TOPIC_SCORE = 0.3
@@ -25,8 +26,8 @@ CONNECTIVE_PATTERN = re.compile(
 )
 FILLER_TEXT = (
     "a about account actually again also an and as at but compared cool do during far for hmm how i if in instead is "
-    "it just last me mean meant my no nope not now of ok okay on one only oops over past please pls question s same "
-    "since so sorry stock thanks that the then thing to too versus vs wait well what with"
+    "it just last me mean meant my no nope not now of ok okay on one only oops over past please pls q question s "
+    "same since so sorry stock thanks that the then thing to too versus vs wait well what with"
 )
 FILLER_WORDS = frozenset(FILLER_TEXT.split())
 SIZE_PATTERN = re.compile(r"[\d$€£%.,]+k?|\b(?:half|all|third|quarter|shares?|percent|dollars|sold|bought|sell|buy)\b")
@@ -41,6 +42,10 @@ COMPARISON_PATTERN = re.compile(r"\b(?:vs|versus|compared?|than|against|overlap)
 NEGATION_PATTERN = re.compile(r"\bnot\b", re.IGNORECASE)
 DEFINITION_WORDS = r"\b(?:what'?s|what|about|and|is|are|does|means?|define|explain|an?|the)\b"
 OWN_FIGURE_PATTERN = re.compile(r"(?:and |so |ok )?(?:(?:what|how)(?: about|'?s| is) )?mine\W*", re.IGNORECASE)
+PRICE_LEVEL_PATTERN = re.compile(
+    r"(?:(?:ok|and|also|actually|make it),? )*(?P<level>(?:(?:above|below|over|under|at) )?\$?\d[\d,.]*)[!?]*",
+    re.IGNORECASE,
+)
 WHOLE_PORTFOLIO_PATTERN = re.compile(
     r"\b(?:portfolio|holdings|stocks|positions|investments|companies|funds|everything|anything|overall|which|any of)\b",
     re.IGNORECASE,
@@ -67,10 +72,12 @@ def has_connective(mentions: Mentions) -> bool:
     return CONNECTIVE_PATTERN.match(mentions.text) is not None
 
 
-def is_fragment(mentions: Mentions) -> bool:
+def is_fragment(mentions: Mentions, antecedent: Antecedent) -> bool:
     """Whether the text only names another symbol, period, account or size: "and this year?", "what about 20%?"."""
     remaining_text = mentions.remaining_text
-    has_size = has_connective(mentions) and SIZE_PATTERN.search(remaining_text) is not None
+    # "10 shares" completes a trade, and "sell 10 shares" is a request of its own.
+    is_trade_reply = antecedent.request.intent in TRADE_INTENTS and find_side(remaining_text) is None
+    has_size = (has_connective(mentions) or is_trade_reply) and SIZE_PATTERN.search(remaining_text) is not None
     words = re.findall(r"\w+", SIZE_PATTERN.sub(" ", remaining_text) if has_size else remaining_text)
     has_mention = mentions.has_subject or mentions.period or mentions.account or has_size
     is_own_question = re.match(r"what is|what's|how is|how's", mentions.text, re.IGNORECASE) is not None
@@ -119,12 +126,15 @@ def continue_request(previous: AnalysisRequest, mentions: Mentions) -> AnalysisR
     return fit_intent_to_period(request)
 
 
-def replace_pronoun(mentions: Mentions, antecedent: Antecedent) -> str:
-    """Return the question with its first pronoun replaced by what it refers to."""
+def resolve_references(mentions: Mentions, antecedent: Antecedent) -> str:
+    """Return the question with what it leaves implicit written out: "mine", a bare price, or its first pronoun."""
     text = mentions.text
     if antecedent.request.intent == Intent.DEFINITION and OWN_FIGURE_PATTERN.fullmatch(text):
         term = re.sub(DEFINITION_WORDS, "", antecedent.request.text, flags=re.IGNORECASE).strip(" ?")
         return f"what is my portfolio's {term}"
+    price_level = PRICE_LEVEL_PATTERN.fullmatch(text)
+    if antecedent.request.intent == Intent.CREATE_ALERT and antecedent.symbols and price_level:
+        return f"alert me if ${antecedent.symbols[0]} is {price_level['level']}"
     has_own_subject = mentions.has_subject and not COMPARISON_PATTERN.search(text)
     if not antecedent.symbols or has_own_subject or WHOLE_PORTFOLIO_PATTERN.search(text):
         return text

@@ -53,7 +53,7 @@ class Interpreter:
     def interpret_question(self, text: str, antecedent: Antecedent | None) -> Interpretation:
         mentions = find_mentions(text, self.vocabulary)
         if antecedent:
-            mentions = self._resolve_pronoun(mentions, antecedent)
+            mentions = self._resolve_references(mentions, antecedent)
         if unknown_name_result := ask_about_unknown_name(mentions, self.classifier):
             return unknown_name_result
         interpretation = self._classify(mentions, antecedent)
@@ -96,7 +96,7 @@ class Interpreter:
         return [build_request(intent, mentions) for intent in intents]
 
     def _classify(self, mentions: Mentions, antecedent: Antecedent | None) -> Interpretation:
-        if antecedent and follow_ups.is_fragment(mentions):
+        if antecedent and follow_ups.is_fragment(mentions, antecedent):
             return follow_ups.continue_request(antecedent.request, mentions)
         prediction = self.classifier.predict_intent(mentions.masked_text)
         if antecedent and follow_ups.is_another_detail(mentions, prediction, antecedent):
@@ -106,8 +106,8 @@ class Interpreter:
         request = build_request(prediction.intent, mentions)
         return self._inherit_subject(request, mentions, antecedent) if antecedent else request
 
-    def _resolve_pronoun(self, mentions: Mentions, antecedent: Antecedent) -> Mentions:
-        resolved_text = follow_ups.replace_pronoun(mentions, antecedent)
+    def _resolve_references(self, mentions: Mentions, antecedent: Antecedent) -> Mentions:
+        resolved_text = follow_ups.resolve_references(mentions, antecedent)
         if resolved_text == mentions.text:
             return mentions
         # "What does it mean?" is not about the symbol.

@@ -14,6 +14,7 @@ from plainstake.assistant.understanding.explanation_requests import is_explanati
         "where does the $8,990 come from",
         "can you break that down pls",
         "is that bad",
+        "that doesnt look right",
     ],
 )
 def test_message_about_the_previous_answer_is_recognized(text):

@@ -169,6 +169,7 @@ def test_unknown_company_in_lower_case_is_asked_about(text):
         ("tell me about Costco", "when is my next dividend", ("dividends",)),
         ("tell me about Costco", "what if the market falls 20%?", ("risk",)),
         ("how many apple shares do i have", "how much did i pay", ("holding_position", "AAPL")),
+        ("should I trim nvidia", "ok sell 5", ("trade_request", "NVDA")),
         ("what moved today", "what about bitcoin", ("unsupported",)),
         ("tell me about Costco", "am I diversified?", ("concentration",)),
         ("tell me about Costco", "what do analysts think of my holdings?", ("analyst_view",)),
@@ -185,6 +186,12 @@ def test_chain_of_follow_ups_keeps_every_part():
 
     assert (request.symbols, request.period.code, request.account_id) == (("AAPL",), "YTD", ROTH_ACCOUNT.id)
     assert request.previous_text == "how much have I made on nvidia in my roth"
+
+
+def test_size_alone_completes_a_trade_request():
+    [request] = interpret_conversation("buy apple", "$500")
+
+    assert (request.intent, request.symbols, request.side, request.amount) == ("trade_request", ("AAPL",), "buy", 500)
 
 
 def test_bare_number_in_a_follow_up_keeps_the_unit():
