@@ -28,6 +28,31 @@ test('answers whether to trim with options, reasoning and sourced analyst figure
   await expect(page.getByLabel(/^Source \d: .*targets, .+, \w+ \d+, \d{4}$/)).toBeVisible();
 });
 
+test('explains the previous answer step by step', async ({ app, page }) => {
+  await app.signIn();
+  await app.openScreen('Thread');
+  await askQuestion(page, 'How much cash do I have?');
+
+  await askQuestion(page, 'How did you get that?');
+
+  await expect(page.getByText('1. Read your holdings')).toBeVisible();
+});
+
+test('scrolls to a new question from an answer whose reasoning is open', async ({ app, page }) => {
+  await app.signIn();
+  await app.openScreen('Thread');
+  await askQuestion(page, 'Should I trim my largest position?');
+  await askQuestion(page, 'What moved today?');
+  await page
+    .getByRole('button', { name: /Reasoning/ })
+    .last()
+    .click();
+
+  await askQuestion(page, 'What changed this week?');
+
+  await expect(page.getByRole('heading', { name: 'You asked: What changed this week?' })).toBeInViewport();
+});
+
 test('finishes an answer without the socket', async ({ app, page }) => {
   await page.routeWebSocket('**/socket', (socket) => socket.close());
   await app.signIn();

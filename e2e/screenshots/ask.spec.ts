@@ -9,6 +9,9 @@ const QUESTIONS = {
   dividends: 'How much did I get in dividends this year?',
   definition: 'What is beta?',
   alert: 'Let me know if ABC drops below 150',
+  holdings: 'What do I own?',
+  'two-questions': 'how much cash do i have and when does apple report',
+  clarification: 'How is Zorbex doing?',
   unsupported: 'What is the weather in Paris?',
 };
 
@@ -31,6 +34,9 @@ test('options and reasoning', async ({ app, page, capture }) => {
     .last()
     .click();
   await capture('reasoning');
+
+  await askQuestion(page, 'How did you get that?');
+  await capture('explanation');
 });
 
 test('answers and the conversation list', async ({ app, page, capture }) => {
@@ -49,6 +55,16 @@ test('answers and the conversation list', async ({ app, page, capture }) => {
 
   await app.goOffline();
   await capture('list-offline');
+});
+
+test('narrow screen', async ({ app, page, capture }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.signIn();
+  await app.openScreen('Thread');
+  await capture('narrow-empty');
+  await askQuestion(page, 'Should I trim my largest position?');
+  await app.scrollBy(260);
+  await capture('narrow-options');
 });
 
 test('no connection', async ({ app, page, capture }) => {

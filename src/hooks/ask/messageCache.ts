@@ -1,4 +1,4 @@
-import { type InfiniteData, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { type InfiniteData, type QueryClient, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
 import { produce } from 'immer';
 
 import { type ListMessagesResponse, type Message, listMessagesInfiniteQueryKey } from '@/services/api/generated';
@@ -8,7 +8,7 @@ export type MessagePages = InfiniteData<ListMessagesResponse>;
 
 const EMPTY_PAGES: MessagePages = { pages: [{ results: [], next: null }], pageParams: [undefined] };
 
-export function getMessagesKey(conversationId: string) {
+export function getMessagesKey(conversationId: string): QueryKey {
   return listMessagesInfiniteQueryKey({ path: { conversation_id: conversationId } });
 }
 
@@ -27,7 +27,7 @@ function mapMessages(data: MessagePages, mapPage: (messages: Message[]) => Messa
 /** Responses and socket events can arrive out of order, so a cached message yields only to a newer revision. */
 export function keepNewestRevisions(cachedData: MessagePages | undefined, newData: MessagePages): MessagePages {
   const cachedMessages = new Map(flattenMessages(cachedData).map((message) => [message.id, message]));
-  const selectNewest = (message: Message) => {
+  const selectNewest = (message: Message): Message => {
     const cachedMessage = cachedMessages.get(message.id);
     return cachedMessage && cachedMessage.revision >= message.revision ? cachedMessage : message;
   };

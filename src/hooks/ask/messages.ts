@@ -1,12 +1,20 @@
 import { useEffect } from 'react';
 
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useSession } from '@/hooks/auth/session';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { openAnswerSocket } from '@/services/api/answerSocket';
 import {
   type Message,
+  type Options,
+  type RetryAnswerData,
   askQuestion,
   createConversation,
   getConversationQueryKey,
@@ -15,6 +23,7 @@ import {
 } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
+import { getDraft, storeDraft } from './drafts';
 import {
   type MessagePages,
   flattenMessages,
@@ -25,15 +34,15 @@ import {
   storeMessage,
 } from './messageCache';
 
-/** Every cache update restarts this interval, so only an answer that stays silent is refetched. */
-const SILENT_ANSWER_REFETCH_MS = 1500;
+/** Every cache update restarts this interval, so an answer is refetched only while no socket event arrives. */
+const UNFINISHED_ANSWER_REFETCH_MS = 1500;
 
 export interface Question {
   id: string;
   text: string;
 }
 
-export function useMessagesQuery(conversationId: string, isStored: boolean) {
+export function useMessagesQuery(conversationId: string, isStored: boolean): UseInfiniteQueryResult<MessagePages> {
   return useInfiniteQuery({
     queryKey: getMessagesKey(conversationId),
     queryFn: async ({ pageParam: cursor, signal }) =>
@@ -43,7 +52,7 @@ export function useMessagesQuery(conversationId: string, isStored: boolean) {
     getNextPageParam: ({ next }) => next,
     structuralSharing: (cachedData, newData) =>
       keepNewestRevisions(cachedData as MessagePages | undefined, newData as MessagePages),
-    refetchInterval: ({ state }) => flattenMessages(state.data).some(isUnfinished) && SILENT_ANSWER_REFETCH_MS,
+    refetchInterval: ({ state }) => flattenMessages(state.data).some(isUnfinished) && UNFINISHED_ANSWER_REFETCH_MS,
   });
 }
 
@@ -94,7 +103,11 @@ function buildQuestionMessage(conversationId: string, question: Question): Messa
 }
 
 /** Both requests carry ids from the app, so repeating a question whose response was lost stores it once. */
-export function useAskQuestionMutation(conversationId: string, isStored: boolean) {
+export function useAskQuestionMutation(
+  conversationId: string,
+  isStored: boolean,
+  draftId: string,
+): UseMutationResult<Message, Error, Question> {
   const queryClient = useQueryClient();
   const queryKey = getMessagesKey(conversationId);
   return useMutation({
@@ -103,6 +116,7 @@ export function useAskQuestionMutation(conversationId: string, isStored: boolean
       return (await askQuestion({ path: { conversation_id: conversationId }, body: question })).data;
     },
     onMutate: async (question) => {
+      if (getDraft(queryClient, draftId).trim() === question.text) storeDraft(queryClient, draftId, '');
       await queryClient.cancelQueries({ queryKey });
       storeMessage(queryClient, buildQuestionMessage(conversationId, question));
     },
@@ -113,13 +127,14 @@ export function useAskQuestionMutation(conversationId: string, isStored: boolean
       void invalidateOperations(queryClient, ['listMessages', 'listConversations']);
     },
     onError: (_error, question) => {
+      if (!getDraft(queryClient, draftId)) storeDraft(queryClient, draftId, question.text);
       removeMessage(queryClient, buildQuestionMessage(conversationId, question));
       void queryClient.invalidateQueries({ queryKey });
     },
   });
 }
 
-export function useRetryAnswerMutation() {
+export function useRetryAnswerMutation(): UseMutationResult<Message, Error, Options<RetryAnswerData>> {
   const queryClient = useQueryClient();
   return useMutation({ ...retryAnswerMutation(), onSuccess: (answer) => storeMessage(queryClient, answer) });
 }

@@ -1,14 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useQueryClient } from '@tanstack/react-query';
+import { type UseInfiniteQueryResult, useQueryClient } from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
 
 import type { Message } from '@/services/api/generated';
 import { invalidateOperations } from '@/services/api/invalidation';
 
 import { useConversationQuery } from './conversations';
-import { flattenMessages, isUnfinished } from './messageCache';
-import { useAnswerStream, useAskQuestionMutation, useMessagesQuery } from './messages';
+import { NEW_CONVERSATION_DRAFT_ID, storeDraft } from './drafts';
+import { type MessagePages, flattenMessages, isUnfinished } from './messageCache';
+import { type Question, useAnswerStream, useAskQuestionMutation, useMessagesQuery } from './messages';
 
 /** A recap has no question, and a question that is being sent has no answer. */
 export interface Exchange {
@@ -27,14 +28,26 @@ function groupExchanges(newestFirstMessages: Message[]): Exchange[] {
   return [...exchanges.values()].reverse();
 }
 
+interface ThreadState {
+  title?: string;
+  messagesQuery: UseInfiniteQueryResult<MessagePages>;
+  exchanges: Exchange[];
+  draftId: string;
+  setDraft: (text: string) => void;
+  sendQuestion: (text: string) => void;
+  isSending: boolean;
+  sendError: Error | null;
+  failedQuestion?: Question;
+}
+
 /** The state of one conversation. A new conversation is stored on the server with its first question. */
-export function useThread(conversationId: string, isExisting: boolean) {
+export function useThread(conversationId: string, isExisting: boolean): ThreadState {
   const queryClient = useQueryClient();
   const [isStored, setIsStored] = useState(isExisting);
-  const [draft, setDraft] = useState('');
+  const draftId = isStored ? conversationId : NEW_CONVERSATION_DRAFT_ID;
   const conversationQuery = useConversationQuery(conversationId, isStored);
   const messagesQuery = useMessagesQuery(conversationId, isStored);
-  const askMutation = useAskQuestionMutation(conversationId, isStored);
+  const askMutation = useAskQuestionMutation(conversationId, isStored, draftId);
   useAnswerStream(conversationId);
 
   const exchanges = useMemo(() => groupExchanges(flattenMessages(messagesQuery.data)), [messagesQuery.data]);
@@ -50,19 +63,15 @@ export function useThread(conversationId: string, isExisting: boolean) {
 
   function sendQuestion(text: string): void {
     const id = failedQuestion?.text === text ? failedQuestion.id : uuid.v4();
-    if (draft.trim() === text) setDraft('');
-    askMutation.mutate(
-      { id, text },
-      { onSuccess: () => setIsStored(true), onError: () => setDraft((currentDraft) => currentDraft || text) },
-    );
+    askMutation.mutate({ id, text }, { onSuccess: () => setIsStored(true) });
   }
 
   return {
     title: conversationQuery.data?.title,
     messagesQuery,
     exchanges,
-    draft,
-    setDraft,
+    draftId,
+    setDraft: (text) => storeDraft(queryClient, draftId, text),
     sendQuestion,
     isSending: askMutation.isPending,
     sendError: askMutation.error,

@@ -13,18 +13,10 @@ import { Suggestions } from '@/components/features/ask/Suggestions';
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
 import { useConversationsQuery } from '@/hooks/ask/conversations';
+import { NEW_CONVERSATION_DRAFT_ID } from '@/hooks/ask/drafts';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { TabScreenProps } from '@/navigation/types';
 import type { Conversation } from '@/services/api/generated';
-
-function NewQuestionComposer({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
-  const [draft, setDraft] = useState('');
-  const submitQuestion = (question: string) => {
-    setDraft('');
-    onAsk(question);
-  };
-  return <QuestionComposer value={draft} onChangeText={setDraft} onSubmit={submitQuestion} />;
-}
 
 export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
   const { t } = useTranslation('ask');
@@ -33,10 +25,13 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
   const deleteSheet = useDisclosure();
   const [conversationToDelete, setConversationToDelete] = useState<Conversation>();
 
-  const askQuestion = (question: string) => navigation.navigate('Thread', { question });
-  const confirmDeletion = (conversation: Conversation) => {
+  const askQuestion = (question: string): void => navigation.navigate('Thread', { question });
+  const confirmDeletion = (conversation: Conversation): void => {
     setConversationToDelete(conversation);
     deleteSheet.open();
+  };
+  const loadOlderConversations = (): void => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };
 
   return (
@@ -46,10 +41,10 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
         title={t('title')}
         actions={[
           { icon: 'magnify', label: t('search'), onPress: () => navigation.navigate('Search') },
-          { icon: 'pencil', label: t('newQuestion'), onPress: () => navigation.navigate('Thread') },
+          { icon: 'square-edit-outline', label: t('newQuestion'), onPress: () => navigation.navigate('Thread') },
         ]}
         onRefresh={query.refetch}
-        header={<NewQuestionComposer onAsk={askQuestion} />}
+        header={<QuestionComposer draftId={NEW_CONVERSATION_DRAFT_ID} onSubmit={askQuestion} />}
         data={conversations}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -60,9 +55,9 @@ export function AskScreen({ navigation }: TabScreenProps<'Ask'>): ReactElement {
             </GroupedItem>
           </>
         )}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        onEndReached={loadOlderConversations}
         ListEmptyComponent={
-          <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
+          <QueryState query={query} errorMessage={t('conversations.loadFailed')} skeleton={<SkeletonRows count={5} />}>
             {() => <Suggestions title={t('intro.tryAsking')} onAsk={askQuestion} />}
           </QueryState>
         }

@@ -1,8 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
+import { AccessibilityInfo } from 'react-native';
 
-import type { Message } from '@/services/api/generated';
+import type { AnswerCard, Message } from '@/services/api/generated';
 import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import {
   CONVERSATION_ID,
@@ -127,6 +128,86 @@ describe('asking', () => {
   });
 });
 
+describe('a draft', () => {
+  it('is restored when its conversation is opened again', async () => {
+    const { navigate } = await openConversation();
+    fireEvent.changeText(screen.getByLabelText('Your question'), 'And App');
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    await navigate('Thread', { conversationId: CONVERSATION_ID });
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('And App');
+  });
+
+  it('does not appear in another conversation', async () => {
+    await openConversation();
+    fireEvent.changeText(screen.getByLabelText('Your question'), 'And App');
+
+    await userEvent.press(screen.getByRole('button', { name: 'New question' }));
+
+    expect(await screen.findByPlaceholderText('Ask about your portfolio')).toHaveDisplayValue('');
+  });
+
+  it('moves from an empty thread to the Ask tab', async () => {
+    stubApi('GET /conversations', { results: [], next: null });
+    await renderScreen('Thread');
+    fireEvent.changeText(screen.getByLabelText('Your question'), 'Am I');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Earlier questions' }));
+
+    await screen.findByText('Try asking');
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Am I');
+  });
+
+  it('is cleared once it is sent', async () => {
+    stubQuestionRequest();
+    await openConversation();
+
+    await submitQuestion('And Apple?');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+  });
+});
+
+describe('the screen reader', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+  beforeEach(() => announce.mockClear());
+
+  it('announces an answer when it is complete', async () => {
+    await openConversation(buildPendingAnswer());
+
+    emitMessage(buildAnswer());
+
+    await waitFor(() => expect(announce.mock.calls).toEqual([[buildAnswer().text, { queue: true }]]));
+  });
+
+  it('announces an answer that fails', async () => {
+    await openConversation(buildPendingAnswer());
+
+    emitMessage(buildPendingAnswer({ status: 'failed', error_code: 'timeout', revision: 1 }));
+
+    await waitFor(() =>
+      expect(announce).toHaveBeenCalledWith('That answer took too long. Your question is saved.', { queue: true }),
+    );
+  });
+
+  it('does not announce an earlier answer', async () => {
+    await openConversation();
+
+    expect(announce).not.toHaveBeenCalled();
+  });
+
+  it('reads a weight and not the length of its bar', async () => {
+    const rows = [{ label: 'NVDA', weight: '0.35', is_above_limit: true }];
+    const card = { weights: { title: 'Largest holdings', limit: '0.2', rows } } as AnswerCard;
+
+    await openConversation(buildAnswer({ sections: [buildSection(HEADLINE, { card })] }));
+
+    expect(screen.getByLabelText('NVDA, 35.0%, above the limit')).toBeOnTheScreen();
+    expect(screen.queryByRole('progressbar')).toBeNull();
+  });
+});
+
 describe('streaming', () => {
   it('shows an answer that arrives on the socket', async () => {
     await openConversation(buildPendingAnswer());
@@ -146,7 +227,7 @@ describe('streaming', () => {
     expect(screen.getByText(HEADLINE)).toBeOnTheScreen();
   });
 
-  it('refetches an answer that stays silent', async () => {
+  it('refetches an unfinished answer that gets no event', async () => {
     await openConversation(buildPendingAnswer());
 
     stubMessages(buildAnswer());

@@ -5,6 +5,7 @@ import { Keyboard, ScrollView } from 'react-native';
 import uuid from 'react-native-uuid';
 
 import { EmptyState } from '@/components/base/EmptyState';
+import type { IconAction } from '@/components/base/IconButton';
 import { Skeleton } from '@/components/base/Skeleton';
 import { SkeletonCard } from '@/components/base/SkeletonCard';
 import { ExchangeList } from '@/components/features/ask/ExchangeList';
@@ -58,8 +59,9 @@ function Thread({ conversationId, isExisting, initialQuestion }: ThreadProps): R
   const thread = useThread(conversationId, isExisting);
   const { messagesQuery, exchanges, failedQuestion } = thread;
   const isEmpty = exchanges.length === 0;
+  const isNew = isEmpty && !isExisting;
 
-  const askQuestion = (text: string) => {
+  const askQuestion = (text: string): void => {
     if (thread.isSending) return;
     Keyboard.dismiss();
     thread.sendQuestion(text);
@@ -71,19 +73,17 @@ function Thread({ conversationId, isExisting, initialQuestion }: ThreadProps): R
 
   if (getErrorStatus(messagesQuery.error) === 404) return <MissingConversation />;
 
+  const loadOlderMessages = (): void => {
+    if (messagesQuery.hasNextPage) void messagesQuery.fetchNextPage({ cancelRefetch: false });
+  };
+  const headerAction: IconAction = isNew
+    ? { icon: 'history', label: t('earlierQuestions'), onPress: () => navigation.popTo('Tabs', { screen: 'Ask' }) }
+    : { icon: 'square-edit-outline', label: t('newQuestion'), onPress: () => navigation.replace('Thread') };
   const intro = <ThreadIntro onAsk={askQuestion} />;
   return (
     <FixedScreen
       title={thread.title || t(isExisting ? 'title' : 'newQuestion')}
-      actions={[
-        isEmpty
-          ? {
-              icon: 'history',
-              label: t('earlierQuestions'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Ask' }),
-            }
-          : { icon: 'pencil', label: t('newQuestion'), onPress: () => navigation.replace('Thread') },
-      ]}
+      actions={[headerAction]}
       footer={
         <>
           {failedQuestion && isOnline && (
@@ -95,10 +95,9 @@ function Thread({ conversationId, isExisting, initialQuestion }: ThreadProps): R
             />
           )}
           <QuestionComposer
-            value={thread.draft}
-            onChangeText={thread.setDraft}
+            draftId={thread.draftId}
             onSubmit={askQuestion}
-            isFollowUp={!isEmpty}
+            isFollowUp={!isNew}
             isSending={thread.isSending}
           />
         </>
@@ -107,7 +106,11 @@ function Thread({ conversationId, isExisting, initialQuestion }: ThreadProps): R
       {isEmpty ? (
         <ScrollView contentContainerClassName="px-4 py-3" keyboardShouldPersistTaps="handled">
           {isExisting ? (
-            <QueryState query={messagesQuery} skeleton={<ThreadSkeleton />}>
+            <QueryState
+              query={messagesQuery}
+              errorMessage={t('conversations.threadLoadFailed')}
+              skeleton={<ThreadSkeleton />}
+            >
               {() => intro}
             </QueryState>
           ) : (
@@ -115,11 +118,7 @@ function Thread({ conversationId, isExisting, initialQuestion }: ThreadProps): R
           )}
         </ScrollView>
       ) : (
-        <ExchangeList
-          exchanges={exchanges}
-          onAsk={askQuestion}
-          onStartReached={() => messagesQuery.hasNextPage && void messagesQuery.fetchNextPage({ cancelRefetch: false })}
-        />
+        <ExchangeList exchanges={exchanges} onAsk={askQuestion} onStartReached={loadOlderMessages} />
       )}
     </FixedScreen>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ContributionBars } from '@/components/charts/ContributionBars';
-import { Evidence } from '@/components/features/ask/Evidence';
+import { ReasoningAndSources } from '@/components/features/ask/ReasoningAndSources';
 import type { AnswerCard } from '@/services/api/generated';
 import { stubApi } from '@test/api';
 import { CONVERSATION_ID, buildAnswer, buildConversation, buildQuestion, buildSection } from '@test/factories/ask';
@@ -9,7 +9,7 @@ import { renderScreen } from '@test/render';
 import { getLatestSocket } from '@test/webSocket';
 
 // These two count the renders of an answer and of its card.
-jest.mock('@/components/features/ask/Evidence', () => ({ Evidence: jest.fn(() => null) }));
+jest.mock('@/components/features/ask/ReasoningAndSources', () => ({ ReasoningAndSources: jest.fn(() => null) }));
 jest.mock('@/components/charts/ContributionBars', () => ({ ContributionBars: jest.fn(() => null) }));
 
 function buildStreamingAnswer(sentences: string[]) {
@@ -44,7 +44,7 @@ async function streamSecondSentence() {
 it('renders only the answer that is streaming', async () => {
   await streamSecondSentence();
 
-  const renderedIds = jest.mocked(Evidence).mock.calls.map(([{ answer }]) => answer.id);
+  const renderedIds = jest.mocked(ReasoningAndSources).mock.calls.map(([{ answer }]) => answer.id);
   expect(new Set(renderedIds)).toEqual(new Set(['answer-2']));
 });
 

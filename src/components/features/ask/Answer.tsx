@@ -4,12 +4,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { Divider } from '@/components/base/Divider';
 import { IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
 import { useToast } from '@/components/global/Toast';
 import { isUnfinished } from '@/hooks/ask/messageCache';
 import { useRetryAnswerMutation } from '@/hooks/ask/messages';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { getErrorMessage } from '@/services/api/errors';
 import type { Message } from '@/services/api/generated';
@@ -17,9 +19,9 @@ import type { Message } from '@/services/api/generated';
 import { ActionButtons } from './ActionButtons';
 import { AnswerCardView } from './AnswerCardView';
 import { AnswerText } from './AnswerText';
-import { Evidence } from './Evidence';
 import { FollowUps } from './FollowUps';
 import { OptionCard } from './OptionCard';
+import { ReasoningAndSources } from './ReasoningAndSources';
 
 function ProgressLine(): ReactElement {
   const { t } = useTranslation('ask');
@@ -40,7 +42,8 @@ function FailureBanner({ answer }: { answer: Message }): ReactElement {
   return (
     <Banner
       tone="error"
-      message={error ? getErrorMessage(error) : t(`answer.failed.${answer.error_code ?? 'assistant_error'}`)}
+      title={t(`answer.failed.${answer.error_code ?? 'assistant_error'}`)}
+      message={error ? getErrorMessage(error) : t('answer.questionSaved')}
       action={{ label: t('common:actions.tryAgain'), onPress: () => mutate({ path }) }}
     />
   );
@@ -49,16 +52,16 @@ function FailureBanner({ answer }: { answer: Message }): ReactElement {
 function DisclaimerRow({ answer }: { answer: Message }): ReactElement {
   const { t } = useTranslation('ask');
   const showToast = useToast();
-  const copyAnswer = async () => {
+  const copyAnswer = async (): Promise<void> => {
     await setStringAsync(answer.text);
     showToast({ message: t('answer.copied') });
   };
   return (
-    <View className="-my-2 flex-row items-center pl-1">
-      <Text variant="caption" className="flex-1">
+    <View className="-my-2 -mr-2 flex-row items-center pl-1">
+      <Text variant="caption" className="flex-1 text-[11px]">
         {answer.disclaimer}
       </Text>
-      <IconButton icon="content-copy" label={t('answer.copy')} onPress={() => void copyAnswer()} />
+      <IconButton icon="content-copy" iconSize={18} label={t('answer.copy')} onPress={() => void copyAnswer()} />
     </View>
   );
 }
@@ -71,16 +74,25 @@ interface AnswerProps {
 }
 
 export function Answer({ answer, onAsk }: AnswerProps): ReactElement {
-  const [isLive] = useState(!answer || isUnfinished(answer));
+  // True from the moment the user waits for this answer, which a retry can also start.
+  const [isLive, setIsLive] = useState(false);
+  if (!isLive && (!answer || isUnfinished(answer))) setIsLive(true);
+  useAnnouncement(isLive && answer?.status === 'complete' ? answer.text : undefined);
+
   if (!answer) return <ProgressLine />;
   if (answer.status === 'failed') return <FailureBanner answer={answer} />;
 
   const hasText = answer.sections.some(({ sentences }) => sentences.length > 0);
+  const isComplete = answer.status === 'complete';
+  // The text of a clarification points at its choices, so they come directly after it.
+  const isClarification = answer.intent === 'clarification';
+  const followUps = isComplete && onAsk && <FollowUps questions={answer.follow_ups} onAsk={onAsk} />;
   return (
-    <View className="gap-2.5">
+    <View className="gap-3">
       {isUnfinished(answer) && !hasText && <ProgressLine />}
       {answer.sections.map(({ sentences, card, options, actions }, index) => (
         <Fragment key={index}>
+          {index > 0 && sentences.length > 0 && <Divider />}
           <AnswerText sentences={sentences} isLive={isLive} />
           {card && <AnswerCardView card={card} />}
           {options.map((option) => (
@@ -89,13 +101,10 @@ export function Answer({ answer, onAsk }: AnswerProps): ReactElement {
           <ActionButtons actions={actions} />
         </Fragment>
       ))}
-      <Evidence answer={answer} />
-      {answer.status === 'complete' && (
-        <>
-          {onAsk && <FollowUps questions={answer.follow_ups} onAsk={onAsk} />}
-          <DisclaimerRow answer={answer} />
-        </>
-      )}
+      {isClarification && followUps}
+      <ReasoningAndSources answer={answer} />
+      {!isClarification && followUps}
+      {isComplete && <DisclaimerRow answer={answer} />}
     </View>
   );
 }

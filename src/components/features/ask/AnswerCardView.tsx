@@ -41,29 +41,47 @@ function ChartCardView({ card }: { card: ChartCard }): ReactElement {
   );
 }
 
+interface WeightRowProps {
+  row: WeightsCard['rows'][number];
+  limit: WeightsCard['limit'];
+  /** The weight that would fill the bar. */
+  scale: number;
+}
+
+function WeightRow({ row: { label, weight, is_above_limit }, limit, scale }: WeightRowProps): ReactElement {
+  const { t } = useTranslation('ask');
+  const labelKey = is_above_limit ? 'answer.weightAboveLimit' : 'answer.weight';
+  return (
+    <View accessible aria-label={t(labelKey, { label, weight: formatPercent(weight) })} className="gap-0.5">
+      <View className="flex-row justify-between gap-3">
+        <Text variant="secondary" tone="primary" className="shrink font-medium">
+          {label}
+        </Text>
+        <Text variant="secondary" tone={is_above_limit ? 'warning' : 'primary'} tabular className="font-semibold">
+          {formatPercent(weight)}
+        </Text>
+      </View>
+      {/* The bar is scaled, so a screen reader would speak another percentage than the weight. */}
+      <View aria-hidden>
+        <ProgressBar
+          label={label}
+          value={Number(weight) / scale}
+          marker={limit === null ? undefined : Number(limit) / scale}
+          tint={is_above_limit ? 'amber' : 'indigo'}
+        />
+      </View>
+    </View>
+  );
+}
+
 function WeightsCardView({ card: { title, limit, rows } }: { card: WeightsCard }): ReactElement {
   const { t } = useTranslation('ask');
   const scale = Math.max(Number(limit), ...rows.map(({ weight }) => Number(weight))) / LARGEST_BAR_FRACTION || 1;
   const subtitle = limit === null ? undefined : t('answer.limit', { limit: formatPercent(limit, { digits: 0 }) });
   return (
     <Card title={title} subtitle={subtitle}>
-      {rows.map(({ label, weight, is_above_limit }) => (
-        <View key={label} className="gap-0.5">
-          <View className="flex-row justify-between gap-3">
-            <Text variant="secondary" tone="primary" numberOfLines={1} className="shrink font-medium">
-              {label}
-            </Text>
-            <Text variant="secondary" tone={is_above_limit ? 'warning' : 'primary'} tabular className="font-semibold">
-              {formatPercent(weight)}
-            </Text>
-          </View>
-          <ProgressBar
-            label={label}
-            value={Number(weight) / scale}
-            marker={limit === null ? undefined : Number(limit) / scale}
-            tint={is_above_limit ? 'amber' : 'indigo'}
-          />
-        </View>
+      {rows.map((row) => (
+        <WeightRow key={row.label} row={row} limit={limit} scale={scale} />
       ))}
     </Card>
   );
@@ -94,14 +112,16 @@ function ListCardView({ card }: { card: ListCard }): ReactElement {
             leading={symbol && <SymbolTile symbol={symbol} />}
             onPress={symbol ? () => navigation.navigate('Research', { symbol }) : undefined}
             trailing={
-              <Text
-                variant="label"
-                tone={tone === 'neutral' ? 'primary' : tone}
-                tabular
-                className="max-w-[55%] text-right"
-              >
-                {value}
-              </Text>
+              value !== '' && (
+                <Text
+                  variant="label"
+                  tone={tone === 'neutral' ? 'primary' : tone}
+                  tabular
+                  className="max-w-[55%] text-right"
+                >
+                  {value}
+                </Text>
+              )
             }
           />
         ))}

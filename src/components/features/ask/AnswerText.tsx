@@ -11,6 +11,7 @@ import { NumberBadge } from './NumberBadge';
 
 const REVEAL_INTERVAL_MS = 30;
 const CHARACTERS_PER_INTERVAL = 18;
+const SENTENCES_PER_PARAGRAPH = 2;
 
 interface AnswerTextProps {
   sentences: AnswerSection['sentences'];
@@ -58,22 +59,23 @@ function Sentences({
   });
 }
 
-/** The first sentence, which answers the question, stands above the rest. */
+/** The first sentence, which answers the question, stands above the rest, which are set in short paragraphs. */
 export function AnswerText({ sentences, isLive }: AnswerTextProps): ReactElement | null {
   const revealedLength = useRevealedLength(sumLengths(sentences), isLive);
   if (sentences.length === 0) return null;
-  const [headline, details] = [sentences.slice(0, 1), sentences.slice(1)];
 
+  const paragraphStarts = [0];
+  for (let index = 1; index < sentences.length; index += SENTENCES_PER_PARAGRAPH) paragraphStarts.push(index);
   return (
-    <View className="gap-1.5 px-1">
-      <Text className="text-[16px] font-semibold leading-[23px]">
-        <Sentences sentences={headline} revealedLength={revealedLength} />
-      </Text>
-      {details.length > 0 && (
-        <Text>
-          <Sentences sentences={details} revealedLength={revealedLength - sumLengths(headline)} />
+    <View className="gap-2 px-1">
+      {paragraphStarts.map((start, index) => (
+        <Text key={start} className={index === 0 ? 'text-[16px] font-semibold leading-[23px]' : undefined}>
+          <Sentences
+            sentences={sentences.slice(start, paragraphStarts[index + 1])}
+            revealedLength={revealedLength - sumLengths(sentences.slice(0, start))}
+          />
         </Text>
-      )}
+      ))}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, memo, useEffect, useRef, useState } from 'react';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/base/Text';
@@ -12,12 +13,18 @@ interface ExchangeViewProps extends Omit<Exchange, 'key'> {
   onAsk?: (question: string) => void;
 }
 
-const ExchangeView = memo(function ExchangeView({ question, answer, onAsk }: ExchangeViewProps) {
+const ExchangeView = memo(function ExchangeView({ question, answer, onAsk }: ExchangeViewProps): ReactElement {
+  const { t } = useTranslation('ask');
   return (
     <View className="gap-3 px-4 py-3">
       {question && (
         <View className="max-w-[86%] self-end rounded-[20px] rounded-br-md bg-button px-4 py-2.5">
-          <Text tone="onButton" selectable>
+          <Text
+            tone="onButton"
+            selectable
+            role="heading"
+            aria-label={t('answer.question', { question: question.text })}
+          >
             {question.text}
           </Text>
         </View>
@@ -43,7 +50,8 @@ export function ExchangeList({ exchanges, onAsk, onStartReached }: ExchangeListP
   const userScrolledKey = useRef<string>(undefined);
 
   useEffect(() => {
-    if (userScrolledKey.current !== lastKey) void listRef.current?.scrollToIndex({ index: lastIndex, animated: true });
+    // Not animated: revisions arrive milliseconds apart, and overlapping animations can cancel each other.
+    if (userScrolledKey.current !== lastKey) void listRef.current?.scrollToIndex({ index: lastIndex });
   }, [lastIndex, lastKey, lastRevision]);
 
   return (

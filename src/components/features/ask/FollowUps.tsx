@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-import { Icon } from '@/components/base/Icon';
+import { InlineIcon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -28,7 +28,7 @@ export function FollowUps({ questions, onAsk }: FollowUpsProps): ReactElement {
             !isOnline && 'opacity-40',
           )}
         >
-          <Icon name="arrow-right-bottom" size={16} />
+          <InlineIcon name="arrow-right-bottom" size={16} />
           <Text tone="accent" className="shrink text-[14px] font-medium leading-[19px]">
             {question}
           </Text>

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/base/Chip';
 import { Divider } from '@/components/base/Divider';
-import { Icon, type IconName } from '@/components/base/Icon';
+import { type IconName, InlineIcon } from '@/components/base/Icon';
 import { IconTile } from '@/components/base/IconTile';
 import { StatGrid } from '@/components/base/StatGrid';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { formatCurrency, formatPercent, formatShares } from '@/formatting/numbers';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { AnswerOption } from '@/services/api/generated';
 
 import { ActionButtons } from './ActionButtons';
@@ -24,7 +25,8 @@ const ICON_BY_ACTION: Record<AnswerOption['action'], IconName> = {
 
 function TradeFigures({ option }: { option: AnswerOption }): ReactElement {
   const { t } = useTranslation('ask');
-  const formatChange = (amount: string) => formatCurrency(amount, option.currency, { signed: true, whole: true });
+  const formatChange = (amount: string): string =>
+    formatCurrency(amount, option.currency, { signed: true, whole: true });
   const stats = [
     { label: t('option.shares'), value: formatShares(option.quantity) },
     { label: t('option.cash'), value: formatChange(option.cash_change) },
@@ -49,18 +51,19 @@ function Argument({ label, text }: { label: string; text: string }): ReactElemen
 
 export function OptionCard({ option }: { option: AnswerOption }): ReactElement {
   const { t } = useTranslation('ask');
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View className="rounded-card bg-card">
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} className="flex-row gap-3 p-3.5">
-        <IconTile icon={ICON_BY_ACTION[option.action]} />
+        {!hasLargeText && <IconTile icon={ICON_BY_ACTION[option.action]} />}
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-1">
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
               <Text variant="label">{option.title}</Text>
               <Chip tone="neutral" label={option.badge} />
             </View>
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="secondary" />
+            <InlineIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="secondary" />
           </View>
           <Text variant="secondary">{option.summary}</Text>
         </View>

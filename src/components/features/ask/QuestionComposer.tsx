@@ -7,24 +7,28 @@ import { Composer } from '@/components/base/Composer';
 import { Banner } from '@/components/global/Banner';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { formatNumber } from '@/formatting/numbers';
+import { useDraft } from '@/hooks/ask/drafts';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 const MAX_QUESTION_LENGTH = 2000;
 
 interface QuestionComposerProps {
-  value: string;
-  onChangeText: (text: string) => void;
+  draftId: string;
   onSubmit: (text: string) => void;
   isFollowUp?: boolean;
   isSending?: boolean;
 }
 
-export function QuestionComposer({ onSubmit, isFollowUp, ...composerProps }: QuestionComposerProps): ReactElement {
+export function QuestionComposer({ draftId, onSubmit, isFollowUp, isSending }: QuestionComposerProps): ReactElement {
   const { t } = useTranslation('ask');
   const isOnline = useIsOnline();
-  // The server counts code points. The field has no maxLength, which would cut pasted text without a word.
-  const length = [...composerProps.value.trim()].length;
+  const [draft, setDraft] = useDraft(draftId);
+  // The server counts code points. The field has no maxLength, which would truncate pasted text silently.
+  const length = [...draft.trim()].length;
   const isTooLong = length > MAX_QUESTION_LENGTH;
+  const submitQuestion = (text: string): void => {
+    if (!isTooLong) onSubmit(text);
+  };
 
   return (
     <View className="gap-2">
@@ -39,12 +43,13 @@ export function QuestionComposer({ onSubmit, isFollowUp, ...composerProps }: Que
         />
       )}
       <Composer
-        multiline
         label={t('composer.label')}
         placeholder={t(isFollowUp ? 'composer.followUpPlaceholder' : 'composer.placeholder')}
         disabled={!isOnline}
-        onSubmit={(text) => isTooLong || onSubmit(text)}
-        {...composerProps}
+        isSending={isSending}
+        value={draft}
+        onChangeText={setDraft}
+        onSubmit={submitQuestion}
       />
     </View>
   );

@@ -3,17 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/base/Icon';
+import { InlineIcon } from '@/components/base/Icon';
 import { Section } from '@/components/base/Section';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { formatDate, formatShortDate } from '@/formatting/dates';
+import { formatDate } from '@/formatting/dates';
 import type { AnswerSource, Message, ReasoningStep } from '@/services/api/generated';
 import { createWebPageOpener } from '@/services/device/webPages';
 
 import { NumberBadge } from './NumberBadge';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 function Reasoning({ steps }: { steps: ReasoningStep[] }): ReactElement {
   const { t } = useTranslation('ask');
@@ -25,12 +23,12 @@ function Reasoning({ steps }: { steps: ReasoningStep[] }): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         className="min-h-[48px] flex-row items-center gap-2.5"
       >
-        <Icon name="head-cog" />
-        <Text variant="label" className="flex-1">
-          {t('answer.reasoning')}
-        </Text>
-        <Text variant="secondary">{t('answer.stepCount', { count: steps.length })}</Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="secondary" />
+        <InlineIcon name="head-cog" size={22} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5 py-2">
+          <Text variant="label">{t('answer.reasoning')}</Text>
+          <Text variant="secondary">{t('answer.stepCount', { count: steps.length })}</Text>
+        </View>
+        <InlineIcon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="secondary" />
       </Touchable>
       {isExpanded &&
         steps.map(({ title, detail }, index) => (
@@ -61,19 +59,18 @@ function SourceRow({ source, number }: { source: AnswerSource; number: number })
       className="min-h-[44px] flex-row items-center gap-2.5 py-2.5"
     >
       <NumberBadge number={number} />
-      <Text variant="secondary" className="flex-1">
-        <Text variant="span" tone="primary">
+      <View className="flex-1 gap-0.5">
+        <Text variant="secondary" tone="primary">
           {title}
         </Text>
-        {` · ${publisher} · ${formatShortDate(date).replaceAll(' ', NO_BREAK_SPACE)}`}
-      </Text>
-      {openPage ? <Icon name="open-in-new" size={16} color="secondary" /> : null}
+        <Text variant="caption">{`${publisher} · ${formatDate(date)}`}</Text>
+      </View>
+      {openPage ? <InlineIcon name="open-in-new" size={16} color="secondary" /> : null}
     </Touchable>
   );
 }
 
-/** The steps behind an answer and the sources that it cites. */
-export function Evidence({ answer: { steps, sources } }: { answer: Message }): ReactElement | null {
+export function ReasoningAndSources({ answer: { steps, sources } }: { answer: Message }): ReactElement | null {
   if (steps.length === 0 && sources.length === 0) return null;
   return (
     <Section>
