@@ -9,6 +9,7 @@ EXPANSIONS = {
     "bout": "about",
     "btwn": "between",
     "cud": "could",
+    "diff": "difference",
     "hbu": "how about",
     "how'd": "how did",
     "howd": "how did",

@@ -48,4 +48,4 @@ def _join_words(text: str) -> str:
     plain_text = expand_abbreviations(text.lower()).replace("'", "")
     # Only in these phrases is "down" no topic.
     plain_text = re.sub(r"((?:break|dumb) \w+) down", r"\1", plain_text)
-    return " ".join(re.findall(r"[^\W\d]\w*", plain_text))
+    return " ".join(re.findall(r"[^\W\d]\w*(?:-\w+)*", plain_text))
