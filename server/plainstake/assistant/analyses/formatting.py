@@ -112,7 +112,7 @@ class FigureFormatter:
         if round_half_up(amount, 2) == 0:
             return "flat"
         text = f"{'up' if amount > 0 else 'down'} {self.format_amount(amount, 'never')}"
-        if fraction is None:
+        if not fraction:
             return text
         # With deposits, a time-weighted return can have the opposite sign to the gain.
         sign: SignDisplay = "always" if _to_decimal(fraction) * amount < 0 else "never"

@@ -49,12 +49,12 @@ def _resolve_symbols(request: AnalysisRequest, portfolio: Portfolio) -> Analysis
 
 
 def _is_last_session(period: RequestedPeriod, portfolio: Portfolio, context: AnalysisContext) -> bool:
-    """True for today, and for a past period without a trading day since, such as "yesterday" on a Sunday."""
+    """True for a period that starts on or after the last trading day, such as "yesterday" on a Sunday."""
     if period.code == TODAY_CODE:
         return True
     if period.start_date is None or period.end_date is None:
         return False
-    return portfolio.trading_day < period.start_date <= period.end_date <= context.today
+    return portfolio.trading_day <= period.start_date <= period.end_date <= context.today
 
 
 def _is_about_portfolio_balance(request: AnalysisRequest, context: AnalysisContext) -> bool:

@@ -9,8 +9,8 @@ from plainstake.analytics.concentration import AllocationSlice
 # Each pattern matches both what people type and what providers call the sector.
 SECTOR_PATTERNS = {
     "technology": r"(?<!bio)(?<!fin)tech",
-    "health care": r"health|pharma|biotech",
-    "financials": r"financials?\b|finance|\bbank",
+    "health care": r"health(?!y)|pharma|biotech",
+    "financials": r"financials?\b|finance|\bbank(?!rupt)",
     "consumer staples": r"staples|consumer defensive",
     "consumer discretionary": r"discretionary|consumer cyclical|\bretail",
     "communication services": r"communication|telecom|\bmedia\b",

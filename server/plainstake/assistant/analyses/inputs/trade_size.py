@@ -15,7 +15,7 @@ SIDE_PATTERNS: dict[TradeSide, str] = {
     ),
     "buy": r"\bbuy|\badd|\bput\b|\binvest\b|\bmore\b|double down|average down|top up|pick up|purchase|increase",
 }
-TARGET_WEIGHT_PATTERN = re.compile(r"\b(?:to|under|below) (\d{1,2}(?:\.\d+)?) ?(?:%|percent)", re.IGNORECASE)
+TARGET_WEIGHT_PATTERN = re.compile(r"\b(?:to|under|below|be|be at) (\d{1,2}(?:\.\d+)?) ?(?:%|percent)", re.IGNORECASE)
 
 
 def find_requested_side(answer: AnswerBuilder) -> TradeSide | None:

@@ -1,6 +1,7 @@
 """Price targets and ratings, each with its source and date."""
 
 from datetime import timedelta
+from decimal import Decimal
 
 from plainstake.assistant.analyses.analyst_firms import find_analyst_firm
 from plainstake.assistant.analyses.builder import AnswerBuilder, order_sentences
@@ -133,19 +134,9 @@ def _answer_comparison(
         return
     gaps = {symbol: calculate_target_gap(target, prices[symbol]) for symbol, target in targets.items()}
     ranked_symbols = sorted(gaps, key=lambda symbol: -gaps[symbol])
-    degrees = ["most", "least"]
     if answer.question.has_mention(LOWEST_FIRST_PATTERN):
         ranked_symbols.reverse()
-        degrees.reverse()
-    first_symbol, last_symbol = ranked_symbols[0], ranked_symbols[-1]
-    if first_symbol == last_symbol:
-        openings = {first_symbol: "I only have analysts’ views on"}
-    else:
-        openings = {
-            first_symbol: f"Analysts see the {degrees[0]} room to rise in",
-            last_symbol: f"They see the {degrees[1]} in",
-        }
-    for symbol, opening in openings.items():
+    for symbol, opening in _list_openings(ranked_symbols, gaps).items():
         target = describe_target(answer, targets[symbol], prices[symbol])
         sentence = f"{opening} {answer.get_name(symbol)}: their average target is {target}."
         answer.add_sentence(sentence, build_analyst_source(views[symbol]))
@@ -156,15 +147,28 @@ def _answer_comparison(
         "Compared each target with its price",
         "Average target ÷ latest price − 1, for each target that has a source and a date.",
     )
-    rows = (
-        ListCardRow(
-            label=answer.get_name(symbol),
-            value=answer.format_percent(gaps[symbol], "always"),
-            detail=f"{views[symbol].source} · {answer.format_date(views[symbol].as_of_date)}",
-            tone=get_tone(gaps[symbol]),
-            symbol=symbol,
-        )
-        for symbol in ranked_symbols
-    )
+    rows = (_build_gap_row(answer, views[symbol], gaps[symbol]) for symbol in ranked_symbols)
     answer.set_list_card("Average target against the price", rows)
     answer.follow_ups = [f"What do analysts think of {ranked_symbols[0]}?", "What is a price target?"]
+
+
+def _list_openings(ranked_symbols: list[str], gaps: dict[str, Decimal]) -> dict[str, str]:
+    """Return the start of a sentence for the first and the last symbol."""
+    first_symbol, last_symbol = ranked_symbols[0], ranked_symbols[-1]
+    if first_symbol == last_symbol:
+        return {first_symbol: "I only have analysts’ views on"}
+    first_degree, last_degree = ("most", "least") if gaps[first_symbol] >= gaps[last_symbol] else ("least", "most")
+    return {
+        first_symbol: f"Analysts see the {first_degree} room to rise in",
+        last_symbol: f"They see the {last_degree} in",
+    }
+
+
+def _build_gap_row(answer: AnswerBuilder, view: AnalystTargets, gap: Decimal) -> ListCardRow:
+    return ListCardRow(
+        label=answer.get_name(view.symbol),
+        value=answer.format_percent(gap, "always"),
+        detail=f"{view.source} · {answer.format_date(view.as_of_date)}",
+        tone=get_tone(gap),
+        symbol=view.symbol,
+    )

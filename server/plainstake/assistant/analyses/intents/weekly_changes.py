@@ -23,9 +23,10 @@ from plainstake.portfolio.selectors.week import get_week_summary
 
 DETAIL_PATTERNS = {
     "both": BOTH_ENDS_PATTERN,
+    "limits": r"\blimits?\b|\bcross",
     "weights": r"weight|allocation|drift|\bmix\b",
     "activity": r"\btrade|\bbuy|bought|\bsell|\bsold|deposit|dividend|activity|transaction",
-    "news": r"\bnews|headline",
+    "news": r"\bnews|headline|\bevents?\b|development",
     **RANKING_PATTERNS,
     "why": WHY_PATTERN,
 }
@@ -58,6 +59,9 @@ def answer_weekly_changes(answer: AnswerBuilder) -> None:
             answer.add_sentence(total)
         case "both":
             answer.add_sentences(drivers, total)
+        case "limits":
+            limits = _describe_limits(answer, week.changes) or f"No holding or sector crossed a limit {period_phrase}."
+            answer.add_sentences(limits, _describe_weights(answer, week.changes), total)
         case "weights":
             weights = _describe_weights(answer, week.changes) or f"No holding’s weight changed much {period_phrase}."
             answer.add_sentences(weights, _describe_limits(answer, week.changes), total, drivers)

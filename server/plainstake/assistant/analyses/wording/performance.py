@@ -41,25 +41,13 @@ def describe_drivers(answer: AnswerBuilder, detail: PerformanceDetail) -> str | 
     if driver is None:
         return None
     opposite = detail.contributions[-1 if detail.gain >= 0 else 0]
-    name, contribution = answer.get_name(driver.symbol), describe_contribution(answer, driver)
+    name, contribution = answer.get_name(driver.symbol), _describe_contribution(answer, driver)
     if driver is opposite:
         return f"{name} {contribution}."
     if opposite.gain * driver.gain >= 0:
         return f"{name} mattered most: it {contribution}."
     counterweight = f"{answer.get_name(opposite.symbol)} {_describe_gain(answer, opposite)}"
     return f"{name} mattered most: it {contribution}, while {counterweight}."
-
-
-def describe_contribution(answer: AnswerBuilder, contribution: Contribution) -> str:
-    """Return "added $1,054 as its price rose 2.4%"."""
-    effect = _describe_gain(answer, contribution)
-    if contribution.price_return is None:
-        return effect
-    is_short = contribution.closing_value < 0
-    is_expected = ((contribution.price_return >= 0) == (contribution.gain >= 0)) != is_short
-    return (
-        f"{effect} {'as' if is_expected else 'although'} its price {answer.describe_return(contribution.price_return)}"
-    )
 
 
 def add_contribution_ranking(answer: AnswerBuilder, detail: PerformanceDetail, period_phrase: str, rank: str) -> None:
@@ -105,12 +93,24 @@ def add_performance_steps(answer: AnswerBuilder, detail: PerformanceDetail) -> N
     )
 
 
+def _describe_contribution(answer: AnswerBuilder, contribution: Contribution) -> str:
+    """Return "added $1,054 as its price rose 2.4%"."""
+    effect = _describe_gain(answer, contribution)
+    if contribution.price_return is None:
+        return effect
+    is_short = contribution.closing_value < 0
+    is_expected = ((contribution.price_return >= 0) == (contribution.gain >= 0)) != is_short
+    return (
+        f"{effect} {'as' if is_expected else 'although'} its price {answer.describe_return(contribution.price_return)}"
+    )
+
+
 def _describe_gain(answer: AnswerBuilder, contribution: Contribution) -> str:
     return f"{'added' if contribution.gain >= 0 else 'cost you'} {answer.format_amount(contribution.gain, 'never')}"
 
 
 def _describe_first(answer: AnswerBuilder, first: Contribution, period_phrase: str, rank: str) -> str:
-    name, effect = answer.get_name(first.symbol), describe_contribution(answer, first)
+    name, effect = answer.get_name(first.symbol), _describe_contribution(answer, first)
     if rank == "worst" and first.gain < 0:
         return f"{name} hurt you most {period_phrase}: it {effect}."
     if rank == "worst":
@@ -125,9 +125,9 @@ def _describe_second(answer: AnswerBuilder, contributions: list[Contribution]) -
         return None
     if answer.question.has_mention(BOTH_ENDS_PATTERN):
         last = contributions[-1]
-        return f"At the other end, {answer.get_name(last.symbol)} {describe_contribution(answer, last)}."
+        return f"At the other end, {answer.get_name(last.symbol)} {_describe_contribution(answer, last)}."
     second = contributions[1]
-    return f"Next was {answer.get_name(second.symbol)}, which {describe_contribution(answer, second)}."
+    return f"Next was {answer.get_name(second.symbol)}, which {_describe_contribution(answer, second)}."
 
 
 def _describe_price_leader(answer: AnswerBuilder, contributions: list[Contribution], rank: str) -> str | None:

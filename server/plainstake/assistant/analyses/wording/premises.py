@@ -13,12 +13,14 @@ ASSUMED_DIRECTION_PATTERNS = {
         rf"{WHY_PATTERN}.*\b(up|ris(e|ing)|rose|jump|higher|green|surg|pop|rall|ripp|spik|ahead|beat|outperf|better)"
     ),
 }
+# The premise of "why is the market down?" is not about the user's result.
+MARKET_SUBJECT_PATTERN = r"\b(is|was|did) the (whole |stock )?market"
 NEGATION_PATTERN = r"\bnot\b|n't\b"
 
 
 def contradicts_premise(answer: AnswerBuilder, change: Number) -> bool:
     direction = answer.question.find_detail(ASSUMED_DIRECTION_PATTERNS)
-    if direction is None:
+    if direction is None or answer.question.has_mention(MARKET_SUBJECT_PATTERN):
         return False
     assumes_rise = direction == ("down" if answer.question.has_mention(NEGATION_PATTERN) else "up")
     return change <= 0 if assumes_rise else change >= 0

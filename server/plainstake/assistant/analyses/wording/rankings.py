@@ -12,14 +12,18 @@ from plainstake.assistant.analyses.wording.holdings import (
 )
 from plainstake.portfolio.results.overview import Position
 
-BOTH_ENDS_PATTERN = r"(winners|gainers|best) (and|&) (biggest )?(losers|worst)"
+BOTH_ENDS_PATTERN = (
+    r"(winners|gainers|best|helped|contributors) (and|&) (biggest |what )?(losers|worst|hurt|detractors)"
+)
 LOSS_LIST_PATTERN = r"(which|what|any) .*(losing(?! .*most)|underwater|in the red|at a loss)"
 RANKING_PATTERNS = {
     "worst": r"worst|loser|laggard|\bdrag|\bhurt|weakest|(lost|losing|cost|down)( me)? the most|biggest loss"
+    r"|\bdud\b|lowest (\w+ )?(gain|return)"
     rf"|{LOSS_LIST_PATTERN}",
     "best": r"attribution|\bbest\b|winner|gainer|top perform|strongest|carr(y|ied)|\brank"
     r"|(made|making|earned|up|grown|gained)( me)? the most"
-    r"|biggest gain|contribut|\bdriv(ing|es|er)|\bdrove|\bhelped",
+    r"|biggest gain|contribut|\bdriv(ing|es|er)|\bdrove|\bhelped"
+    r"|highest (\w+ )?(gain|return)|money.?maker|worked out",
 }
 MONEY_PATTERN = (
     r"money|dollar|contribut|carr(y|ied)|\bdrag|\bhurt|\bdriv|\bdrove|helped|(made|lost|cost)( me)? the most"
@@ -30,6 +34,9 @@ def answer_gain_ranking(answer: AnswerBuilder, rank: str) -> None:
     """rank is a key of RANKING_PATTERNS."""
     answer.title = f"Your {rank} holding"
     positions = rank_by_gain_return(answer.portfolio)
+    if not answer.portfolio.holdings:
+        answer.add_sentence("You don’t hold any stocks or funds yet, so there’s nothing to rank.")
+        return
     if not positions:
         answer.add_sentence("I can’t rank your holdings by gain, because your broker didn’t report what you paid.")
         answer.follow_ups = [f"Which holding did {rank} over the past year?"]

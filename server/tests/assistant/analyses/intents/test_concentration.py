@@ -16,6 +16,10 @@ from tests.assistant.analyses.scenarios import build_account, build_holding, bui
         ("any overlap", [], "You own one company in more than one way: Alpha."),
         ("my top 2", [], "Your two largest holdings make up 55% of the total: Alpha (35%) and FFF (20%)."),
         ("how is my money split", [], "Your portfolio is 48% individual stocks, 20% funds and 32% cash."),
+        ("my top two", [], "Your two largest holdings make up 55%"),
+        ("is my mix healthy", [], "Your portfolio is concentrated"),
+        ("after look-through", ["AAA"], "Counting your funds, you have $3,700"),
+        ("sectors including funds", [], "Counting what’s inside your funds, your largest sector is technology (37%)"),
         ("exposure by country", [], "I can’t measure that"),
     ],
 )

@@ -1,5 +1,7 @@
 from datetime import UTC, date, datetime
 
+import pytest
+
 from plainstake.assistant.analyses.wording.market_facts import quote_headline
 from tests.assistant.analyses.scenarios import (
     DEFAULT_ACCOUNT,
@@ -96,8 +98,27 @@ def test_winners_and_losers_are_both_named(portfolio, analyze):
     ]
 
 
-def test_up_or_down_question_starts_with_the_total(portfolio, analyze):
-    assert analyze("daily_movers", "am I up or down").sentences[0].startswith("You’re up $120")
+@pytest.mark.parametrize(
+    ("text", "expected_start"),
+    [
+        ("up or down today", "You’re up $120"),
+        ("me versus the S&P", "You’re up $120"),
+        ("how did the S&P do", "The market as a whole"),
+        ("which of mine are red", "Bravo hurt you most"),
+    ],
+)
+def test_first_sentence_gives_the_requested_detail(portfolio, analyze, text, expected_start):
+    assert analyze("daily_movers", text).sentences[0].startswith(expected_start)
+
+
+def test_premise_about_the_market_is_not_corrected_with_the_users_result(portfolio, analyze):
+    assert analyze("daily_movers", "why is the market down").sentences[1] == "You’re up $120 (1.21%) today."
+
+
+def test_current_trading_day_named_by_its_date_is_today(portfolio, analyze):
+    result = analyze("performance", period=build_day("on Tuesday", date(2026, 3, 3)))
+
+    assert result.sentences[0].startswith("You’re up $120 (1.21%) today")
 
 
 def test_move_opposite_to_the_index_is_called_against_the_market(portfolio, analyze):

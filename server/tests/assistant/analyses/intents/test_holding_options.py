@@ -127,8 +127,9 @@ def test_only_a_trading_connection_offers_an_order(link_accounts, analyze, mode,
     assert [(action.side, action.quantity) for action in trim.order_actions] == expected
 
 
-def test_target_weight_sizes_the_sale(portfolio, analyze):
-    assert ("trim", 11) in list_trades(analyze("holding_options", "trim it to 24.5%", "AAA", side="sell"))
+@pytest.mark.parametrize("text", ["trim it to 24.5%", "how many would I sell to be at 24.5%"])
+def test_target_weight_sizes_the_sale(portfolio, analyze, text):
+    assert ("trim", 11) in list_trades(analyze("holding_options", text, "AAA", side="sell"))
 
 
 def test_named_sale_states_its_realized_gain(portfolio, analyze):

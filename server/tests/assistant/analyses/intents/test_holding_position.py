@@ -48,3 +48,11 @@ def test_cost_of_a_short_position_is_shown_as_received(link_accounts, analyze):
     step = get_step(analyze("holding_position", "", "AAA"), "Compared value with cost")
 
     assert step.startswith("−$500 now + $450 received = −$50.")
+
+
+def test_cost_question_about_a_short_position_gives_the_proceeds(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", -5, -450)], cash_balance=2000))
+
+    result = analyze("holding_position", "what did I pay", "AAA")
+
+    assert result.sentences[0] == "You received $450 when you sold Alpha short."

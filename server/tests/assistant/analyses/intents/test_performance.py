@@ -152,3 +152,15 @@ def test_returns_are_labelled_as_dollars_for_another_currency(portfolio, analyze
     result = analyze("performance", period=ONE_MONTH)
 
     assert result.sentences[-1] == "The percentages are measured in US dollars, as the index is."
+
+
+def test_highest_gain_is_a_ranking(portfolio, analyze):
+    assert analyze("performance", "which has the highest percent gain").sentences[0].startswith("Alpha is your best")
+
+
+def test_ranking_without_holdings_does_not_blame_the_cost_basis(link_accounts, analyze):
+    link_accounts(build_account([], cash_balance=500))
+
+    assert analyze("performance", "my best stock").sentences == [
+        "You don’t hold any stocks or funds yet, so there’s nothing to rank."
+    ]

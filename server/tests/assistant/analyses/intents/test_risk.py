@@ -53,3 +53,9 @@ def test_biggest_risk_names_a_holding(portfolio, analyze):
 )
 def test_instrument_risk_starts_with_beta_only_on_request(portfolio, analyze, text, expected_start):
     assert analyze("risk", text, "AAA").sentences[0].startswith(expected_start)
+
+
+def test_risk_of_a_negative_total_is_declined_for_that_reason(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", 5)], cash_balance=-900))
+
+    assert analyze("risk").sentences == ["I can’t measure risk, because I have no value above zero for your portfolio."]

@@ -35,3 +35,9 @@ def test_week_without_history_gives_the_day_change(link_accounts, analyze):
     link_accounts(DEFAULT_ACCOUNT | {"activity_start_date": None})
 
     assert analyze("weekly_changes").sentences[1] == "So far, your portfolio is up $120 (1.21%), and worth $10,000."
+
+
+def test_question_about_limits_starts_with_them(portfolio, analyze):
+    result = analyze("weekly_changes", "did anything cross a limit")
+
+    assert result.sentences[0] == "No holding or sector crossed a limit this week."

@@ -18,15 +18,17 @@ from plainstake.assistant.analyses.intents.concentration.sectors import (
     answer_sector,
     answer_sectors,
 )
+from plainstake.assistant.analyses.wording.missing_data import answer_without_holdings
 
 DETAIL_PATTERNS = {
     "overlap": (
-        r"overlap|redundant|same (stuff|stocks|compan|thing)|twice|doubl|duplicat|look.?through|already (hold|own)"
+        r"overlap|redundant|same (stuff|stocks|compan|thing)|twice|doubl|duplicat|already (hold|own)"
         r"|hidden|inside my"
     ),
-    "untracked": r"countr|geograph|region|emerging|china|europe|\bai\b|small.?cap|magnificent|\bmag ?7|crypto",
+    "look_through": r"look.?through",
+    "untracked": r"countr|geograph|region|emerging|china|europe|\bai\b|small.?cap|magnificent|\bmag ?(7|seven)|crypto",
     "missing_sectors": r"missing|\bgaps?\b|lack|don'?t (i )?(have|own)|no exposure",
-    "top_positions": r"\btop.?(\d+|three|five|ten|few|heavy)",
+    "top_positions": r"\btop.?(\d+|two|three|four|five|ten|few|heavy)",
     "sectors": r"sector|industr",
     "asset_mix": (
         r"asset (class|mix|alloc)|money split"
@@ -44,9 +46,11 @@ def answer_concentration(answer: AnswerBuilder) -> None:
     ]
     top_position = answer.portfolio.concentration.top_position
     detail = answer.question.find_detail(DETAIL_PATTERNS)
-    if top_position is None:
-        answer.add_sentence(f"I can’t work out weights, because the value of {answer.scope} isn’t above zero.")
-    elif detail == "overlap":
+    if not answer.portfolio.holdings:
+        answer_without_holdings(answer)
+    elif top_position is None:
+        answer.add_sentence(f"I can’t work out weights, because I have no value above zero for {answer.scope}.")
+    elif detail == "overlap" or (detail == "look_through" and not answer.symbols):
         answer_overlap(answer)
     elif answer.symbols:
         answer_symbols(answer)

@@ -7,7 +7,7 @@ from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, MAX_LIST_ROW_CO
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words, spell_count
 from plainstake.assistant.analyses.inputs.holdings import sum_known
-from plainstake.assistant.analyses.intents.concentration.sectors import describe_top_sector
+from plainstake.assistant.analyses.intents.concentration.sectors import LOOK_THROUGH_PATTERN, describe_top_sector
 from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
 from plainstake.assistant.analyses.wording.exposure import (
     add_look_through_step,
@@ -24,9 +24,8 @@ from plainstake.assistant.analyses.wording.holdings import (
 from plainstake.portfolio.positions import list_position_weights
 from plainstake.portfolio.selectors.concentration import get_look_through
 
-LOOK_THROUGH_PATTERN = r"indirect|through|includ|counting|\b(true|real|total) exposure|combined"
-TOP_COUNT_PATTERN = re.compile(r"top.?([1-9]\d?|five|ten)", re.IGNORECASE)
-TOP_COUNT_WORDS = {"five": 5, "ten": 10}
+TOP_COUNT_PATTERN = re.compile(r"top.?([1-9]\d?|two|four|five|ten)", re.IGNORECASE)
+TOP_COUNT_WORDS = {"two": 2, "four": 4, "five": 5, "ten": 10}
 DEFAULT_TOP_COUNT = 3
 
 

@@ -12,6 +12,7 @@ from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
 from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
 from plainstake.portfolio.selectors.concentration import get_look_through
 
+LOOK_THROUGH_PATTERN = r"indirect|through|includ|counting|\b(true|real|total) exposure|combined"
 NOTABLE_SECTOR_WEIGHT = Decimal("0.1")
 
 
@@ -61,8 +62,9 @@ def answer_sectors(answer: AnswerBuilder) -> None:
     answer.title = "Your sectors"
     direct_slices = answer.portfolio.concentration.slices
     look_through = get_look_through(answer.snapshot)
-    is_mostly_funds = direct_slices[0].kind == "funds" and bool(look_through.companies)
-    slices = look_through.slices if is_mostly_funds else direct_slices
+    needs_fund_contents = direct_slices[0].kind == "funds" or answer.question.has_mention(LOOK_THROUGH_PATTERN)
+    is_look_through = needs_fund_contents and look_through.as_of is not None
+    slices = look_through.slices if is_look_through else direct_slices
     sectors = [item for item in slices if item.sector]
     if not sectors:
         answer.add_sentence("I don’t know the sector of any of your holdings, so I can’t split them that way.")
@@ -70,23 +72,23 @@ def answer_sectors(answer: AnswerBuilder) -> None:
     parts = [
         f"{_get_slice_label(item).lower()} ({answer.format_percent(item.weight)})" for item in sectors[:MAX_NAMED_COUNT]
     ]
-    prefix = "Counting what’s inside your funds, your" if is_mostly_funds else "Your"
+    prefix = "Counting what’s inside your funds, your" if is_look_through else "Your"
     following = f", followed by {join_words(parts[1:])}" if len(parts) > 1 else ""
     answer.add_sentence(f"{prefix} {'largest' if following else 'only'} sector is {parts[0]}{following}.")
-    if not is_mostly_funds and sectors[0].weight > SECTOR_WEIGHT_LIMIT:
+    if not is_look_through and sectors[0].weight > SECTOR_WEIGHT_LIMIT:
         answer.add_sentence(
             f"{_get_slice_label(sectors[0])} is above the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} at which I flag "
             "a sector, because companies in one line of business tend to fall together."
         )
     if fund_slice := next((item for item in slices if item.kind == "funds"), None):
         weight = answer.format_percent(fund_slice.weight)
-        if is_mostly_funds:
+        if is_look_through:
             answer.add_sentence(f"Another {weight} is in fund holdings that I have no list of, so these are minimums.")
         else:
             answer.add_sentence(f"Another {weight} is in funds, which I count apart from sectors.")
     _add_grouping_step(answer, sectors[:MAX_NAMED_COUNT])
     answer.follow_ups.insert(0, "Which sectors am I missing?")
-    _set_slices_card(answer, "By sector, with what’s inside funds" if is_mostly_funds else "By sector", slices)
+    _set_slices_card(answer, "By sector, with what’s inside funds" if is_look_through else "By sector", slices)
 
 
 def answer_missing_sectors(answer: AnswerBuilder) -> None:

@@ -22,12 +22,15 @@ from plainstake.portfolio.results.changes import DailyMovers, Mover
 from plainstake.portfolio.selectors.movers import get_daily_movers
 
 DETAIL_PATTERNS = {
-    "market": r"whole market|just me|(is|did|how'?s|how is|how did) the (stock )?market|s&p",
+    "market": r"whole market|just me|(is|did|how'?s|how is|how did) the ((stock )?market|s&p)",
     "news": r"\bnews|headline",
-    "total": r"\b(am i|was i|portfolio) up or down",
+    "total": r"^(?!.*\b(which|what)\b).*up or down",
     "both": r"(winners|gainers|best|\bup) (and|&|or) (what'?s )?(losers|worst|down)",
-    "losers": r"loser|worst|\bdrag|hurt|(what|which)('?s)? .*\b(fell|dropped|down)\b|(fell|lost|dropped|down) the most",
-    "gainers": r"gainer|winner|\bbest\b|popped|(added|rose|gained|up) the most",
+    "losers": (
+        r"loser|worst|\bdrag|hurt|(fell|lost|dropped|down) the most"
+        r"|(what|which|anything)('?s)? .*\b(fell|drop(ped)?|down|red|sinking|tanking|falling)\b"
+    ),
+    "gainers": r"gainer|winner|\bbest\b|popp(ed|ing)|(added|rose|gained|up) the most|which .*\b(green|rose|rising)\b",
 }
 SIDE_VERBS = {"gainers": "made", "losers": "lost"}
 MAJORITY_SHARE = Decimal("0.5")

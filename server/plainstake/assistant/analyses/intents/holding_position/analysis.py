@@ -58,7 +58,10 @@ def _get_period(answer: AnswerBuilder) -> RequestedPeriod | None:
 
 def _add_holding_sentences(answer: AnswerBuilder, holding: HoldingDetail) -> None:
     """A question about a period, or about several holdings, gets one sentence for each."""
-    position, detail = holding.position, answer.question.find_detail(DETAIL_PATTERNS)
+    position, period = holding.position, _get_period(answer)
+    detail = answer.question.find_detail(DETAIL_PATTERNS)
+    if period and detail == "gain":
+        detail = None
     add_value_step(answer, position)
     if position.value is not None and position.cost_basis is not None:
         add_gain_step(answer, position.value, position.cost_basis)
@@ -69,7 +72,7 @@ def _add_holding_sentences(answer: AnswerBuilder, holding: HoldingDetail) -> Non
     if detail == "date":
         add_purchase_dates(answer, position)
     answer.add_sentences(sentences[0], STALE_PRICE_SENTENCE if position.is_price_stale else None)
-    if _get_period(answer) is None:
+    if period is None:
         answer.add_sentences(*sentences[1:], describe_extra_exposure(answer, position.symbol))
     _add_card_and_links(answer, position)
 
@@ -111,6 +114,8 @@ def _describe_cost(answer: AnswerBuilder, holding: HoldingDetail) -> str:
     name, cost_basis = answer.get_name(holding.position.symbol), holding.position.cost_basis
     if cost_basis is None or holding.average_cost is None:
         return f"Your broker didn’t report what you paid for {name}, so I can’t show your cost or your gain."
+    if holding.position.quantity < 0:
+        return f"You received {answer.format_amount(cost_basis, 'never')} when you sold {name} short."
     return (
         f"You paid {answer.format_amount(cost_basis)} for your {name} shares, so your average cost, the price at which "
         f"you break even, is {answer.format_price(holding.average_cost, holding.currency)} a share."

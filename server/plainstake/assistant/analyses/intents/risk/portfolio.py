@@ -41,6 +41,9 @@ OPENINGS = {
 
 
 def answer_portfolio_risk(answer: AnswerBuilder, detail: str | None) -> None:
+    if answer.portfolio.total_value <= 0:
+        answer.add_sentence(f"I can’t measure risk, because I have no value above zero for {answer.scope}.")
+        return
     risk = get_portfolio_risk(answer.snapshot)
     if risk.statistics.volatility is None:
         answer.add_sentence(describe_short_history(answer, answer.scope, risk.statistics))
