@@ -112,6 +112,26 @@ test('failed card', async ({ app, page, capture }) => {
   await capture('failed-card');
 });
 
+test('failed first sync', async ({ app, page, capture }) => {
+  const notices = [{ kind: 'sync_failed', names: ['Alder Securities'] }];
+  const api = await app.signIn();
+  const portfolio = await (await api.get('/portfolio')).json();
+  await app.stubResponse('/portfolio', { ...portfolio, as_of: null, notices });
+  await app.reloadWithoutCache();
+  await expect(page.getByText('We couldn’t reach Alder Securities')).toBeVisible();
+  await capture('first-sync-failed');
+});
+
+test('broker and market data outage', async ({ app, page, server, capture }) => {
+  await app.signIn();
+  await server.setFailures({ broker_outage: true, market_data_outage: true });
+  await server.runJob('sync_connections');
+  await app.reloadWithoutCache();
+  await expect(page.getByText(/We couldn’t reach Alder Securities/)).toBeVisible();
+  await expect(page.getByLabel('Loading')).toHaveCount(0);
+  await capture('outage');
+});
+
 test('offline', async ({ app, page, capture }) => {
   await app.signIn();
   await expect(page.getByText(/pts (ahead|behind)/)).toBeVisible();

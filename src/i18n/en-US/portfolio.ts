@@ -24,6 +24,8 @@ export const portfolio = {
   sync: {
     holdingsTitle: 'Reading your holdings',
     holdingsMessage: 'This usually takes a few seconds.',
+    failedTitle: 'We couldn’t reach {{names}}',
+    failedMessage: 'Your account is linked, but we haven’t been able to read your holdings yet.',
     historyTitle: 'Building your history',
     historyMessage: 'Your holdings are in. Your performance will appear here shortly.',
   },
@@ -90,7 +92,7 @@ export const portfolio = {
     fundWarning: '{{name}}, a fund, is {{weight}} of {{scope}}, above {{limit}}.',
     scopes: { portfolio: 'your portfolio', account: 'this account' },
     sectorWarning: '{{name}} is {{weight}}, above {{limit}}.',
-    withinLimits: 'No position is above {{positionLimit}}, and no sector above {{sectorLimit}}.',
+    withinLimits: 'No position above {{positionLimit}}, no sector above {{sectorLimit}}.',
     barLabel: 'The limit is {{limit}}',
     slices: { funds: 'Funds', unknown: 'Unclassified', cash: 'Cash' },
     sectors: 'Sectors',

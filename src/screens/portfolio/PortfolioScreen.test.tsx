@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { errors } from '@/i18n/en-US/errors';
 import { replyWithError, stubApi } from '@test/api';
+import { buildConnection } from '@test/factories/brokers';
 import {
   buildConcentration,
   buildDailyMovers,
@@ -113,6 +114,25 @@ describe('states', () => {
     expect(await screen.findByText('8.2 pts ahead')).toBeVisible();
   });
 
+  it('offers a retry instead of progress when the first sync has failed', async () => {
+    await renderPortfolio(buildPortfolio({ as_of: null, notices: [{ kind: 'sync_failed', names: ['Alder'] }] }));
+    await screen.findByText('We couldn’t reach Alder');
+    stubApi('POST /sync', () => void stubApi('GET /portfolio', buildPortfolio()));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('$1,000.00')).toBeVisible();
+  });
+
+  it('shows no progress when the broker has refused the first sync', async () => {
+    const connections = buildPortfolio().connections.map((item) => ({ ...item, status: 'needs_reauth' as const }));
+    stubApi('GET /connections', { results: [buildConnection({ status: 'needs_reauth' })] });
+    await renderPortfolio(buildPortfolio({ as_of: null, connections }));
+    await screen.findByRole('button', { name: /Sign in again/ });
+
+    expect(screen.queryByText('Reading your holdings')).toBeNull();
+  });
+
   it('shortens a notice that names many symbols', async () => {
     await renderPortfolio(buildPortfolio({ notices: [{ kind: 'missing_price', names: ['A', 'B', 'C', 'D', 'E'] }] }));
 
@@ -201,7 +221,7 @@ describe('cards', () => {
   it('says when no limit is passed', async () => {
     await renderPortfolio(buildPortfolio({ concentration: buildConcentration({ warnings: [] }) }));
 
-    expect(await screen.findByText('No position is above 20%, and no sector above 40%.')).toBeVisible();
+    expect(await screen.findByText('No position above 20%, no sector above 40%.')).toBeVisible();
   });
 
   it.each([

@@ -6,12 +6,11 @@ import type { IconAction } from '@/components/base/IconButton';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import type { Period } from '@/components/charts/PeriodSelector';
 import { AccountSelector } from '@/components/features/portfolio/AccountSelector';
+import { FirstSync } from '@/components/features/portfolio/FirstSync';
 import { CashRow, HoldingsHeader, PositionRow } from '@/components/features/portfolio/HoldingsRows';
 import { NoConnection } from '@/components/features/portfolio/NoConnection';
-import { PortfolioBanners } from '@/components/features/portfolio/PortfolioBanners';
 import { PortfolioCards } from '@/components/features/portfolio/PortfolioCards';
 import { PortfolioSummary } from '@/components/features/portfolio/PortfolioSummary';
-import { SyncProgressCard } from '@/components/features/portfolio/SyncProgressCard';
 import {
   type HoldingsItem,
   type SortOrder,
@@ -37,15 +36,8 @@ function PortfolioOverview({ fullPortfolio, accountId, onAccountChange }: Portfo
   // The cards unmount while another account loads, and the period has to outlast that.
   const [period, setPeriod] = useState<Period>('1Y');
   if (fullPortfolio.connections.length === 0) return <NoConnection />;
-  if (fullPortfolio.as_of === null) {
-    return (
-      <>
-        <PortfolioBanners portfolio={fullPortfolio} />
-        <SyncProgressCard stage="holdings" progress={fullPortfolio.history_progress ?? 0} />
-        <SkeletonRows count={5} />
-      </>
-    );
-  }
+  if (fullPortfolio.as_of === null) return <FirstSync portfolio={fullPortfolio} />;
+
   const accountSelector = fullPortfolio.accounts.length > 1 && (
     <AccountSelector portfolio={fullPortfolio} accountId={accountId} onChange={onAccountChange} />
   );
