@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { ChangeText } from '@/components/base/ChangeText';
 import { Text } from '@/components/base/Text';
 import { type Numeric, formatCurrency, toNumber } from '@/formatting/numbers';
+import { useFontScale } from '@/hooks/useFontScale';
 
 // Below this size, rounding to whole units would hide most of every amount.
 export const MIN_WHOLE_AMOUNT = 100;
@@ -24,7 +25,7 @@ function estimateColumnWidth(texts: string[], fontScale: number): number {
 
 /** Gains to the right and losses to the left of a shared zero line. */
 export function ContributionBars({ items, currency }: ContributionBarsProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const amounts = items.map(({ amount }) => toNumber(amount) ?? 0);
   const minimum = Math.min(0, ...amounts);
   const maximum = Math.max(0, ...amounts);
