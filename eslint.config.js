@@ -39,6 +39,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['index.ts', '{src,dev}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
     files: ['**/*.config.js', 'scripts/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -7,6 +7,8 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ...TEXT_COLORS.flatMap((text) => SURFACE_COLORS.map((surface): [ColorName, ColorName] => [text, surface])),
   ['secondary', 'control'],
   ['primary', 'controlSelected'],
+  ['gain', 'control'],
+  ['loss', 'control'],
   ['accent', 'accentSoft'],
   ['gain', 'gainSoft'],
   ['loss', 'lossSoft'],

@@ -6,7 +6,7 @@ import { twMerge } from 'tailwind-merge';
 import { COMPACT_FONT_SCALE_LIMIT, FONT_SCALE_LIMIT } from '@/constants/layout';
 
 const VARIANT_CLASSES = {
-  // No line height: with one, iOS shrinks `adjustsFontSizeToFit` text that fits (react-native issue 52642).
+  // No line height: with one, iOS can shrink `adjustsFontSizeToFit` text that already fits.
   total: 'font-bold text-[38px] tracking-[-1px] text-primary',
   title: 'font-bold text-[28px] leading-[34px] tracking-[-0.7px] text-primary',
   heading: 'font-bold text-[22px] leading-[28px] tracking-[-0.4px] text-primary',
