@@ -105,6 +105,14 @@ def test_notification_queued_during_the_deletion_of_its_token_is_discarded():
     assert (PendingNotification.objects.count(), FakePush.objects.count()) == (0, 0)
 
 
+def test_account_deletion_deletes_undelivered_notifications(api_client, user):
+    queue_sample_notification(PushTokenFactory(user=user).user)
+
+    api_client.delete("/me")
+
+    assert not PendingNotification.objects.exists()
+
+
 def test_expired_token_is_deleted():
     queue_sample_notification(PushTokenFactory(token=f"{EXPIRED_TOKEN_PREFIX}1").user)
 

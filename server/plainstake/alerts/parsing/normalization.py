@@ -65,6 +65,8 @@ PHRASE_REPLACEMENTS = (
     (r"\b(us|american) dollars\b", "dollars"),
     (r"\b(at|on) (any|some) (point|time|stage)\b|\bfrom now on\b|\bgoing forward\b", "ever"),
     (r"\bover time\b", "overall"),
+    (r"\b(past|through|above|over) (\S+) on the way up\b", r"up \1 \2"),
+    (r"\b(past|through|below|under) (\S+) on the way down\b", r"down \1 \2"),
     (r"\b(set|hit me|wake me|ping me|pings?|sign me) up\b", "alert"),
     (r"\b(drop|shoot|send) me a (note|line|message|text)\b", "alert me"),
     (r"\b(watch over|close eye|look out|keep me posted)\b", "watch"),

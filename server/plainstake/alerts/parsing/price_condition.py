@@ -20,6 +20,8 @@ SINGLE_DAY_PATTERN = re.compile(
     r"|\b((in|within|over|during|on) )?(1|a|the|any( given)?|a single|the same) (trading )?(day|session)\b"
     r"|\b(in|within|over) (24 (hours|hrs|h)|1 d)\b"
 )
+# "Moves over $10 in a day" names the size of a move, whatever the price.
+MOVE_PERIOD_PATTERN = re.compile(r"\b(in|within) (1|a|a single) (trading )?(day|session)\b")
 EITHER_DIRECTION_PATTERN = re.compile(r"\b(either|any|both) (way|ways|direction|directions)\b|\bplus (or )?minus\b")
 OR_BEYOND_PATTERN = re.compile(
     r"(dollars |usd )?(a share |per share )?(or|and) (goes |anything |even )?"
@@ -30,9 +32,11 @@ RELATIVE_AMOUNT_PATTERN = re.compile(r"\b(by|more than|at least|or more|gains|lo
 UNSUPPORTED_PHRASE_PATTERN = re.compile(
     # The user's own gain, loss or position.
     r"\b(if|when) (i|im|i am|ive|we) (up|down|make|made|lose|lost|gain|have|hold|got)\b"
-    r"|\bmy (\S+ )?(gains?|costs?)\b|\bmy\b.*\bworth\b"
+    r"|\bmy (\S+ )?(gains?|costs?)\b|\bmy\b.*\bworth\b|\b(costs|makes) me\b"
+    # The company's sales or profit, or its rank.
+    r"|\b(sells|makes) (more|less)\b|\bmakes (over|under)\b|\b(a|my|the) top \d"
     # The opening or closing price.
-    r"|\b(starts|begins|ends) today\b"
+    r"|\b(starts|begins|ends) (today|above|below|over|under)\b|\bat the bell\b"
     # An instruction to trade or to edit.
     r"|^(please |can you |could you )?(buy|sell|short|purchase|change)\b"
 )
@@ -55,6 +59,7 @@ def has_condition_word(text: str) -> bool:
 
 def parse_price_condition(text: str, current_price: Decimal | None) -> PriceCondition:
     """text is the output of normalize_text."""
+    has_move_period = MOVE_PERIOD_PATTERN.search(text) is not None
     text = EITHER_DIRECTION_PATTERN.sub("up or down", SINGLE_DAY_PATTERN.sub("today", text))
     words = text.split()
     number_indexes = [index for index, word in enumerate(words) if is_number(word)]
@@ -75,7 +80,8 @@ def parse_price_condition(text: str, current_price: Decimal | None) -> PriceCond
     if vocabulary.FOREIGN_CURRENCY_WORDS.intersection(words):
         # The number is not a price in the instrument's currency, so the form must not be filled with it.
         return PriceCondition(kind, None, "foreign_currency")
-    if reason == "relative_price" or (kind != "pct_move" and _is_size_of_move(text, threshold, current_price)):
+    is_size_of_move = has_move_period or _is_too_small_for_level(text, threshold, current_price)
+    if reason == "relative_price" or (kind != "pct_move" and is_size_of_move):
         return PriceCondition(kind, None, "relative_price")
     if not threshold or threshold > MAX_THRESHOLD or threshold % MIN_THRESHOLD:
         return PriceCondition(kind, None, "missing_threshold")
@@ -90,7 +96,7 @@ def _check_percent_move(words: list[str], start_index: int) -> ConfirmationReaso
     is_rising = bool(word_set & (vocabulary.RISE_WORDS | {"higher", "north"}))
     if (vocabulary.MULTI_DAY_WORDS | vocabulary.REFERENCE_WORDS).intersection(words):
         return "multi_day_percent"
-    if word_set & {"less", "under"}:
+    if word_set & {"less", "under", "most"}:
         return "unsupported_condition"
     if is_falling != is_rising:
         return "one_way_percent"
@@ -129,6 +135,8 @@ def _find_price_kind(words: list[str]) -> AlertKind | None:
 def _is_difference(words: list[str]) -> bool:
     """Return whether the number is the size of a move ("drops 10", "gains more than 10") and not a level."""
     word_set = set(words)
+    if words[-1:] == ["by"]:
+        return True
     if not word_set & (vocabulary.FALL_WORDS | vocabulary.RISE_WORDS | vocabulary.MOVE_WORDS):
         return False
     if word_set & {"to", "through", "thru", "hits", "reaches"}:
@@ -136,7 +144,7 @@ def _is_difference(words: list[str]) -> bool:
     return bool(RELATIVE_AMOUNT_PATTERN.search(" ".join(words))) or word_set.isdisjoint(vocabulary.DIRECTION_WORDS)
 
 
-def _is_size_of_move(text: str, threshold: Decimal | None, current_price: Decimal | None) -> bool:
+def _is_too_small_for_level(text: str, threshold: Decimal | None, current_price: Decimal | None) -> bool:
     if not threshold or not current_price:
         return False
     return threshold < current_price * MIN_LEVEL_TO_PRICE_RATIO and MOVE_OVER_PATTERN.search(text) is not None

@@ -29,6 +29,11 @@ TIME_PATTERN = re.compile(
     r"(?P<hour>\d{1,2}?)(?:(?:[:.]| h | )?(?P<minute>[0-5]\d))?(?![\d.,:])"
     r"(?: ?(?:oclock|o clock))?(?: (?P<suffix>am|pm|a(?! [a-z])|p|h|hrs|hours)\b)?"
 )
+# A number without minutes, am or pm is an hour only in these positions. In "my top 5 movers" it is a count.
+BARE_HOUR_PATTERN = re.compile(
+    rf"\b(at|around|about|by|{'|'.join(vocabulary.DAY_CODE_BY_NAME)}|(morning|afternoon|evening|night|day)s?) \d"
+    r"|\d (in the|at night|(every|each) (morning|afternoon|evening|night))\b"
+)
 MINUTES_BY_OFFSET = {"half past": 30, "quarter past": 15, "quarter to": -15}
 # "5:30" is more often 17:30 than 05:30, so an hour below this needs am, pm or a leading zero.
 FIRST_UNAMBIGUOUS_HOUR = 7
@@ -93,7 +98,8 @@ def _find_days(text: str) -> list[str]:
 
 def _parse_time(match: re.Match[str], text: str) -> str | None:
     hour = _resolve_hour(match, text)
-    if hour is None:
+    is_count = match[0] == match["hour"] and not BARE_HOUR_PATTERN.search(text)
+    if hour is None or is_count:
         return None
     minutes = hour * 60 + int(match["minute"] or 0) + MINUTES_BY_OFFSET.get(match["offset"], 0)
     return f"{minutes // 60 % 24:02}:{minutes % 60:02}"

@@ -122,7 +122,7 @@ UNSUPPORTED_WORDS = _split_words("""
     before after between outside range near around approaches twice tomorrow tonight
 """)
 # After a number, these make it something other than a price.
-UNIT_WORDS = _split_words("b k point shares")
+UNIT_WORDS = _split_words("b k point shares trades day")
 REFERENCE_WORDS = _split_words("from since peak ath off current currently another further extra versus vs compared")
 MULTI_DAY_WORDS = _split_words("""
     days week weeks weekly wk month months monthly quarter year years yearly ytd overall total sessions hour hr minute
