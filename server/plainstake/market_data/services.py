@@ -76,13 +76,14 @@ def refresh_market_status() -> None:
 @acquire_provider_slot()
 def refresh_quotes(symbols: Iterable[str]) -> None:
     refresh_market_status()
-    trading_day = get_market_status().trading_day
+    status = get_market_status()
+    trading_day = status.trading_day
     for batch in split_into_batches(symbols, QUOTE_BATCH_SIZE):
         with tolerate_outage("quotes"):
             # A split must be stored before the first quote at the new price.
             earlier_quotes = LatestQuote.objects.filter(symbol__in=batch, trading_day__lt=trading_day)
             fetch_history(Instrument.objects.filter(symbol__in=earlier_quotes.values("symbol")), trading_day)
-            storage.store_quotes(get_market_data().get_quotes(batch), trading_day)
+            storage.store_quotes(get_market_data().get_quotes(batch), status)
 
 
 def refresh_fx_rates() -> None:

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import asdict, replace
-from datetime import date
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from typing import TypeVar
 
@@ -17,6 +17,7 @@ from plainstake.market_data.interface import (
     EarningsDate,
     FundConstituents,
     Listing,
+    MarketStatus,
     NewsItem,
     Profile,
     Quote,
@@ -31,7 +32,7 @@ from plainstake.market_data.models import (
     NewsArticle,
     SeriesKind,
 )
-from plainstake.market_data.selectors import EXCHANGE_TIME_ZONE
+from plainstake.market_data.selectors import CLOSING_TIME, EXCHANGE_TIME_ZONE
 from plainstake.market_data.series import WRITE_BATCH_SIZE, merge_series, read_series
 from plainstake.market_data.symbols import normalize_symbol
 
@@ -41,6 +42,8 @@ LEGAL_SUFFIX_PATTERN = re.compile(
     r"(,?\s+(&\s+)?(inc|incorporated|corp|corporation|co|company|ltd|limited|plc|holdings|class [a-c])\.?)+$",
     re.IGNORECASE,
 )
+# A quote up to this long after CLOSING_TIME is the closing price. Asian exchanges open the next day's session later.
+CLOSING_QUOTE_DELAY = timedelta(hours=1)
 LISTING_FIELDS = ["name", "short_name", "aliases", "asset_type", "currency", "price_divisor"]
 PROFILE_TEXT_FIELDS = ["sector", "industry", "description", "exchange"]
 PROFILE_NUMBER_FIELDS = ["market_cap", "price_earnings_ratio", "expense_ratio"]
@@ -109,15 +112,17 @@ def store_profiles(profiles: Mapping[str, Profile], trading_day: date) -> None:
     upsert_rows(Instrument, instruments.values(), [*PROFILE_TEXT_FIELDS, *PROFILE_NUMBER_FIELDS, "profile_date"])
 
 
-def store_quotes(quotes: Mapping[str, Quote], current_trading_day: date) -> None:
-    splits = read_series(SeriesKind.SPLIT, quotes, current_trading_day)
+def store_quotes(quotes: Mapping[str, Quote], status: MarketStatus) -> None:
+    splits = read_series(SeriesKind.SPLIT, quotes, status.trading_day)
     rows = []
     for symbol, quote in quotes.items():
         currency, divisor = get_major_unit(quote.currency)
         price = clean_price(quote.price, divisor)
-        if price is None:
+        # After the session, a foreign exchange's price and previous close can be on either side of the split.
+        is_split_ambiguous = symbol in splits and _is_after_session(quote, status)
+        if price is None or is_split_ambiguous:
             continue
-        trading_day = min(quote.quoted_at.astimezone(EXCHANGE_TIME_ZONE).date(), current_trading_day)
+        trading_day = min(quote.quoted_at.astimezone(EXCHANGE_TIME_ZONE).date(), status.trading_day)
         previous_close = clean_price(quote.previous_close, divisor)
         split_ratio = splits.get(symbol, {}).get(trading_day, 1)
         rows.append(
@@ -131,6 +136,11 @@ def store_quotes(quotes: Mapping[str, Quote], current_trading_day: date) -> None
             )
         )
     upsert_rows(LatestQuote, rows)
+
+
+def _is_after_session(quote: Quote, status: MarketStatus) -> bool:
+    closed_at = datetime.combine(status.trading_day, CLOSING_TIME)
+    return not status.is_open and quote.quoted_at > closed_at + CLOSING_QUOTE_DELAY
 
 
 @transaction.atomic
@@ -148,7 +158,9 @@ def store_history(
         instrument.is_tracked = True
         splits[symbol] = clean_series(actions[symbol].splits)
         dividends[symbol] = clean_series(actions[symbol].dividends, instrument.price_divisor)
-        clean_closes[symbol] = clean_series(closes.get(symbol, {}), instrument.price_divisor)
+        # A foreign exchange's closes can be ahead of trading_day. A later refresh stores those.
+        due_closes = {day: close for day, close in closes.get(symbol, {}).items() if day <= trading_day}
+        clean_closes[symbol] = clean_series(due_closes, instrument.price_divisor)
         last_date = max(clean_closes[symbol], default=None)
         if last_date and last_date >= (instrument.last_close_date or date.min):
             split_ratio = calculate_split_ratio(splits[symbol], last_date, trading_day)

@@ -1,4 +1,4 @@
-"""The holdings of the last sync, adjusted for the splits since."""
+"""The holdings of the last sync, in the shares of the current trading day."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -42,21 +42,24 @@ def load_holdings(account_ids: Sequence[UUID], current_day: date) -> dict[UUID, 
         "last_price",
         named=True,
     )
-    splits = get_splits({row.symbol for row in rows if row.quantity_date and row.quantity_date < current_day})
+    splits = get_splits({row.symbol for row in rows if row.quantity_date and row.quantity_date != current_day})
 
     holdings: dict[UUID, list[CurrentHolding]] = {account_id: [] for account_id in account_ids}
     for row in rows:
-        split_ratio = calculate_split_ratio(splits.get(row.symbol, {}), row.quantity_date or current_day, current_day)
+        symbol_splits, quantity_date = splits.get(row.symbol, {}), row.quantity_date or current_day
+        split_ratio = calculate_split_ratio(symbol_splits, quantity_date, current_day)
+        # Before the market opens, a broker can already report the shares of the next trading day.
+        pending_split_ratio = calculate_split_ratio(symbol_splits, current_day, quantity_date)
         holdings[row.account_id].append(
             CurrentHolding(
                 symbol=row.symbol,
                 name=row.name,
                 asset_type=AssetType(row.asset_type),
                 sector=row.sector or None,
-                quantity=row.quantity * split_ratio,
+                quantity=row.quantity * split_ratio / pending_split_ratio,
                 multiplier=row.multiplier,
                 cost_basis=row.cost_basis,
-                last_price=row.last_price / split_ratio if row.last_price else None,
+                last_price=row.last_price * pending_split_ratio / split_ratio if row.last_price else None,
             )
         )
     return holdings

@@ -30,10 +30,11 @@ class AccountReading:
 
 @dataclass(frozen=True)
 class ConnectionReading:
-    """read_at is taken before the first call to the broker."""
+    """read_at is taken before the first call to the broker. quantity_date is the default of as_of_date."""
 
     read_at: datetime
     trading_day: date
+    quantity_date: date
     accounts: list[AccountReading]
 
 
@@ -149,7 +150,7 @@ def _merge_lots(account: Account, symbol: str, lots: Sequence[BrokerHolding], re
         name=first_lot.name or symbol,
         asset_type=first_lot.asset_type or AssetType.OTHER,
         quantity=sum((lot.quantity for lot in lots), Decimal(0)),
-        quantity_date=first_lot.as_of_date or reading.trading_day,
+        quantity_date=first_lot.as_of_date or reading.quantity_date,
         cost_basis=sum(known_costs, Decimal(0)) if len(known_costs) == len(lots) else None,
         last_price=next((lot.last_price for lot in lots if lot.last_price and lot.last_price > 0), None),
         multiplier=first_lot.multiplier,

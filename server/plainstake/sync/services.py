@@ -18,7 +18,7 @@ from plainstake.brokers.interface import (
 from plainstake.brokers.models import Account, BrokerConnection, ConnectionStatus
 from plainstake.brokers.services import mark_needs_reauth
 from plainstake.brokers.tokens import get_connection_token
-from plainstake.market_data.selectors import get_instruments, get_market_status, get_quotes
+from plainstake.market_data.selectors import EXCHANGE_TIME_ZONE, get_instruments, get_market_status, get_quotes
 from plainstake.market_data.services import ensure_market_data, refresh_quotes
 from plainstake.portfolio.services import record_balances, set_history_progress, update_history
 from plainstake.sync.accounts import AccountReading, ConnectionReading, get_holding_symbol, store_reading
@@ -117,7 +117,10 @@ def _read_connection(connection: BrokerConnection) -> ConnectionReading:
         AccountReading(account, gateway.list_holdings(token, account.id)) for account in gateway.list_accounts(token)
     ]
     _ensure_quotes({get_holding_symbol(holding) for account in accounts for holding in account.holdings})
-    return ConnectionReading(read_at, get_market_status().trading_day, accounts)
+    status = get_market_status()
+    # Brokers apply a split overnight, before its trading day opens.
+    quantity_date = status.trading_day if status.is_open else timezone.localdate(read_at, EXCHANGE_TIME_ZONE)
+    return ConnectionReading(read_at, status.trading_day, quantity_date, accounts)
 
 
 def _update_histories(connection: BrokerConnection, updated_account_ids: list[UUID]) -> None:

@@ -42,6 +42,11 @@ class TestScheduledRefresh:
 
         assert selectors.get_quotes(["AAA"])["AAA"].day_return == 0
 
+    def test_quote_after_the_session_is_stored_for_a_symbol_without_a_split(self):
+        update_market(prices={"AAA": 120}, is_open=False)
+
+        assert selectors.get_quotes(["AAA"])["AAA"].price == 120
+
     def test_corrected_close_replaces_stored_one(self, serve_scenario):
         serve_scenario(build_wednesday_scenario(closes=(100, 111, 120)))
 

@@ -36,6 +36,12 @@ def test_fallback_close_is_adjusted_for_later_split(load_scenario):
     assert selectors.get_prices(["AAA"])["AAA"].price == 100
 
 
+def test_fallback_close_is_not_from_after_the_trading_day(load_scenario):
+    load_scenario(build_scenario(build_instrument(closes=(400, None, 100), splits=build_series(None, None, 4))))
+
+    assert selectors.get_prices(["AAA"])["AAA"].price == 400
+
+
 def test_unknown_symbol_has_no_price(load_scenario):
     load_scenario(build_scenario())
 
