@@ -5,6 +5,7 @@ import { configure } from '@testing-library/react-native';
 import '@/i18n';
 
 import { resetApiStubs, stubApi } from './api';
+import { resetClock } from './clock';
 import { buildAppConfig, buildCurrentUser } from './factories/auth';
 import { clearQueryTimers, installTimers } from './timers';
 import { installFakeWebSocket } from './webSocket';
@@ -13,6 +14,7 @@ configure({ asyncUtilTimeout: 10_000 });
 installTimers();
 
 beforeEach(async () => {
+  resetClock();
   onlineManager.setOnline(true);
   resetApiStubs();
   installFakeWebSocket();

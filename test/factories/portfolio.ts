@@ -1,4 +1,3 @@
-import { toIsoDate } from '@/formatting/dates';
 import type {
   Concentration,
   ConcentrationDetail,
@@ -15,7 +14,8 @@ import type {
   WeekSummary,
 } from '@/services/api/generated';
 
-const TODAY = toIsoDate(new Date());
+import { TODAY } from '../clock';
+
 const NVDA_WEIGHT: PositionWeight = {
   symbol: 'NVDA',
   name: 'Nvidia',
@@ -76,7 +76,7 @@ export function buildConcentration(overrides: Partial<Concentration> = {}): Conc
 }
 
 export function buildPortfolio(overrides: Partial<Portfolio> = {}): Portfolio {
-  const syncTime = new Date(new Date().setHours(14, 41)).toISOString();
+  const syncTime = new Date(`${TODAY}T14:41`).toISOString();
   return {
     currency: 'USD',
     fx_rate_date: null,

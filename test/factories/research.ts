@@ -1,5 +1,6 @@
-import { toIsoDate } from '@/formatting/dates';
 import type { InstrumentDetail, InstrumentSummary, PriceChart } from '@/services/api/generated';
+
+import { START_TIME, TODAY } from '../clock';
 
 export function buildInstrumentSummary(overrides: Partial<InstrumentSummary> = {}): InstrumentSummary {
   return {
@@ -28,8 +29,8 @@ export function buildInstrumentDetail(overrides: Partial<InstrumentDetail> = {})
       price: '35',
       day_change: '1',
       day_return: '0.0294',
-      as_of: new Date().toISOString(),
-      trading_day: toIsoDate(new Date()),
+      as_of: START_TIME.toISOString(),
+      trading_day: TODAY,
       is_stale: false,
     },
     is_market_open: true,

@@ -11,7 +11,7 @@ jest.mock('@react-native-community/netinfo', () => {
 });
 
 // Bugsnag schedules a retry of undelivered reports, which would keep Jest from exiting.
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
 
 const fetchMock = jest.fn();
 
