@@ -77,6 +77,15 @@ test('dragging across the chart shows the date in place of the lead', async ({ a
   await expect(page.getByText(/pts (ahead|behind)/)).toHaveCount(0);
 });
 
+test('holding a finger on the chart shows the date under it', async ({ app, page }) => {
+  await app.signIn();
+  await page.getByRole('img', { name: /^Chart from/ }).hover({ position: { x: 100, y: 60 } });
+
+  await page.mouse.down();
+
+  await expect(page.getByText(/^\w{3} \d+, \d{4}$/)).toBeVisible();
+});
+
 test('the account selector shows the total of one account', async ({ app, page }) => {
   const api = await app.signIn();
   const { accounts } = await (await api.get('/portfolio')).json();

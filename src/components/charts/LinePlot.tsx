@@ -12,7 +12,7 @@ import { type ThemeColors, useColors } from '@/hooks/useColors';
 
 import { getAxisLabels } from './axisLabels';
 import type { PlotPoint, Series } from './series';
-import type { ScrubState } from './useScrubbing';
+import { type ScrubState, useScrubGesture } from './useScrubbing';
 
 export const PLOT_HEIGHT = 140;
 const DOT_RADIUS = 4.5;
@@ -23,10 +23,6 @@ const Y_KEYS: YKey[] = ['value', 'benchmark'];
 const DOMAIN: { y: [number, number] } = { y: [0, 1] };
 const HIDDEN_X_AXIS = { lineWidth: 0, labelOffset: 0 };
 const HIDDEN_Y_AXES = [{ lineWidth: 0, labelOffset: 0 }];
-// A horizontal drag scrubs at once, and a vertical one scrolls the screen.
-const SCRUB_CONFIG = {
-  pan: { activeOffsetX: [-6, 6] as [number, number], failOffsetY: [-10, 10] as [number, number] },
-};
 
 type YKey = 'value' | 'benchmark';
 type NormalizedPoint = { index: number; value: number; benchmark: number | null };
@@ -121,6 +117,7 @@ function DateAxis({ series }: { series: Series }): ReactElement {
 export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactElement {
   const { series, summary, scrubState, markerDate } = props;
   const colors = useColors();
+  const { gesture, chartActions } = useScrubGesture(scrubState);
   const data = useMemo(() => normalizePoints(series.points), [series]);
   const markerIndex = markerDate === undefined ? -1 : series.points.findIndex(({ date }) => date >= markerDate);
   return (
@@ -134,8 +131,8 @@ export const LinePlot = memo(function LinePlot(props: LinePlotProps): ReactEleme
           padding={PLOT_PADDING}
           xAxis={HIDDEN_X_AXIS}
           yAxis={HIDDEN_Y_AXES}
-          chartPressState={scrubState}
-          chartPressConfig={SCRUB_CONFIG}
+          customGestures={gesture}
+          actionsRef={chartActions}
           // The chart clips its children to the data's bounds, which would cut the dots and the strokes.
           renderOutside={(chart) => (
             <>

@@ -15,13 +15,18 @@ const POINTS = [
   { date: '2026-03-04', value: 0.061, benchmark: 0.132 },
 ];
 
-function scrubToIndex(index: number) {
-  const chartPressState: ScrubState = (CartesianChart as jest.Mock).mock.calls[0][0].chartPressState;
+/** In the mocked chart, a touch at `x` matches the point at index `x`. */
+function runGestureCallback(name: 'onUpdate' | 'onEnd', event: object = {}) {
+  const { actionsRef, customGestures } = (CartesianChart as jest.Mock).mock.calls[0][0];
+  actionsRef.set({ handleTouch: (state: ScrubState, x: number) => state.matchedIndex.set(x) });
   return act(async () => {
-    chartPressState.matchedIndex.set(index);
-    chartPressState.isActive.set(true);
+    customGestures.toGestureArray()[0].handlers[name](event);
     await jest.advanceTimersByTimeAsync(100);
   });
+}
+
+function scrubToIndex(index: number) {
+  return runGestureCallback('onUpdate', { x: index, y: 0 });
 }
 
 beforeEach(() => {
@@ -56,4 +61,13 @@ it('gives one haptic tick for each new point', async () => {
   await scrubToIndex(2);
 
   expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+it('shows the lead again when the finger lifts', async () => {
+  render(<ComparisonChart label="You" points={POINTS} />);
+  await scrubToIndex(1);
+
+  await runGestureCallback('onEnd');
+
+  expect(screen.getByText('7.1 pts behind')).toBeVisible();
 });
