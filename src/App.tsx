@@ -35,7 +35,9 @@ export function App({ apiUrl, services, children }: AppProps): ReactElement | nu
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void session.restore().then(() => setIsSessionRestored(true));
+    const restoration = session.restore().then(() => setIsSessionRestored(true));
+    // Android can recreate the activity, and with it App and its session, in the same JavaScript runtime.
+    return () => void restoration.then(() => session.close());
   }, [session]);
 
   if (!isReady) return null;

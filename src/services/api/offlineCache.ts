@@ -61,10 +61,15 @@ export class OfflineCache {
     this.unsubscribe = persistQueryClientSubscribe({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
   }
 
+  /** Stops saving, and keeps what is stored. */
+  close(): void {
+    this.unsubscribe?.();
+  }
+
   async clear(): Promise<void> {
     // Cleared while still subscribed, so that a throttled write that is pending stores an empty cache.
     this.queryClient.clear();
-    this.unsubscribe?.();
+    this.close();
     await this.persister.removeClient();
   }
 }

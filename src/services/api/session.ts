@@ -63,6 +63,11 @@ export class Session {
     this.setState({ status: 'signedIn', isNewSignIn: false });
   }
 
+  /** Stops saving the offline cache, which the next instance restores. The user stays signed in. */
+  close(): void {
+    this.offlineCache.close();
+  }
+
   async start(tokens: Tokens): Promise<void> {
     this.sendPendingSignOut();
 
