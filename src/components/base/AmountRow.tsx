@@ -20,24 +20,27 @@ interface AmountRowProps {
   accessibilityLabel?: string;
 }
 
-/** A list row whose two lines share their width separately, so that a long amount narrows only the title. */
+/** A list row with an amount beside its title, or below it if the amount would leave the title too little width. */
 export function AmountRow(props: AmountRowProps): ReactElement {
   const { leading, title, amount, subtitle, change, onPress, accessibilityLabel } = props;
   const hasLargeText = useHasLargeText();
-  const lineClass = hasLargeText ? undefined : 'flex-row justify-between gap-3';
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <View className={lineClass}>
-          <Text variant="label" numberOfLines={hasLargeText ? undefined : 1} className="shrink">
+        <View className={hasLargeText ? undefined : 'flex-row flex-wrap items-end justify-end gap-x-3'}>
+          <Text
+            variant="label"
+            numberOfLines={hasLargeText ? undefined : 2}
+            className={hasLargeText ? undefined : 'grow basis-row-title'}
+          >
             {title}
           </Text>
-          <Text variant="label" tabular className="shrink-0">
+          <Text variant="label" tabular>
             {amount}
           </Text>
         </View>
-        <View className={lineClass}>
+        <View className={hasLargeText ? undefined : 'flex-row justify-between gap-3'}>
           <Text variant="secondary" className="shrink">
             {subtitle}
           </Text>

@@ -9,6 +9,16 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const LAYOUTS = {
+  inline: { contentClass: 'flex-1 flex-row items-center gap-3', textClass: 'flex-1 gap-0.5' },
+  /** Moves `trailing` below the text if it would leave the text too little width. */
+  wrapping: {
+    contentClass: 'flex-1 flex-row flex-wrap items-center justify-end gap-x-3',
+    textClass: 'grow basis-row-title gap-0.5',
+  },
+  stacked: { contentClass: 'flex-1 items-start gap-1', textClass: 'gap-0.5 self-stretch' },
+};
+
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   subtitle?: ReactNode;
@@ -47,13 +57,15 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const inlineLayout = trailing ? LAYOUTS.wrapping : LAYOUTS.inline;
+  const layout = hasLargeText ? LAYOUTS.stacked : inlineLayout;
   const rowClass = twMerge('min-h-[50px] flex-row items-center gap-3 py-2.5', disabled && 'opacity-40', className);
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'loss' : 'accent'} />}
-      <View className={hasLargeText ? 'flex-1 items-start gap-1' : 'flex-1 flex-row items-center gap-3'}>
-        <View className={hasLargeText ? 'gap-0.5 self-stretch' : 'flex-1 gap-0.5'}>
+      <View className={layout.contentClass}>
+        <View className={layout.textClass}>
           <Text
             variant="label"
             tone={isDestructive ? 'loss' : 'primary'}

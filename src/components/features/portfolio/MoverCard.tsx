@@ -79,6 +79,7 @@ export function MoverCard({ mover, explanation, currency, onPress }: MoverCardPr
         className="min-h-[44px] py-0"
         leading={<SymbolTile symbol={mover.symbol} />}
         title={mover.name}
+        titleLines={2}
         subtitle={t('movers.priceMove', { change: formatShortTermReturn(mover.day_return) })}
         trailing={<ChangeText amount={mover.amount} currency={currency} variant="figure" />}
         onPress={onPress}
