@@ -16,7 +16,7 @@ import { DetailSkeleton } from '@/components/features/portfolio/skeletons';
 import { type WeekRow, buildWeekRows } from '@/components/features/portfolio/weekChanges';
 import { ListScreen } from '@/components/global/ListScreen';
 import { QueryState } from '@/components/global/QueryState';
-import { formatShortDate } from '@/formatting/dates';
+import { formatMonthDay } from '@/formatting/dates';
 import { useWeekSummaryQuery } from '@/hooks/portfolio/portfolio';
 import type { ScreenProps } from '@/navigation/types';
 import type { WeekSummary } from '@/services/api/generated';
@@ -34,7 +34,7 @@ function WeekHeadline({ summary: { detail, changes } }: { summary: WeekSummary }
         currency={detail.currency}
         portfolioReturn={performance.portfolio_return}
         benchmarkReturn={performance.benchmark_return}
-        periodLabel={t('week.since', { date: formatShortDate(performance.start_date) })}
+        periodLabel={t('week.since', { date: formatMonthDay(performance.start_date) })}
       />
       {changes.length === 0 && <Note>{t('week.nothing')}</Note>}
     </>

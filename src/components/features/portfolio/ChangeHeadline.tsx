@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ChangeText } from '@/components/base/ChangeText';
 import { Text } from '@/components/base/Text';
+import { joinDetails } from '@/formatting/details';
 
 import { formatShortTermReturn } from './labels';
 
@@ -20,15 +21,13 @@ interface ChangeHeadlineProps {
 export function ChangeHeadline(props: ChangeHeadlineProps): ReactElement {
   const { amount, currency, portfolioReturn, benchmarkReturn, periodLabel } = props;
   const { t } = useTranslation('portfolio');
+  const returnText = `${formatShortTermReturn(portfolioReturn)} ${periodLabel}`;
+  const benchmarkText =
+    benchmarkReturn !== null && t('movers.benchmark', { change: formatShortTermReturn(benchmarkReturn) });
   return (
     <View accessible className="px-1">
       <ChangeText amount={amount} currency={currency} variant="title" tabular={false} />
-      <View className="flex-row flex-wrap gap-x-3">
-        <Text tone="secondary">{`${formatShortTermReturn(portfolioReturn)} ${periodLabel}`}</Text>
-        {benchmarkReturn !== null && (
-          <Text tone="secondary">{t('movers.benchmark', { change: formatShortTermReturn(benchmarkReturn) })}</Text>
-        )}
-      </View>
+      <Text tone="secondary">{joinDetails(returnText, benchmarkText)}</Text>
     </View>
   );
 }

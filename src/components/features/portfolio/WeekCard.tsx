@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/base/RowGroup';
 import { SkeletonRows } from '@/components/base/SkeletonRows';
 import { Text } from '@/components/base/Text';
 import { QueryState } from '@/components/global/QueryState';
-import { formatShortDate } from '@/formatting/dates';
+import { formatMonthDay } from '@/formatting/dates';
 import { useWeekSummaryQuery } from '@/hooks/portfolio/portfolio';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { WeekSummary } from '@/services/api/generated';
@@ -27,7 +27,7 @@ function WeekHighlights({ summary, accountId }: { summary: WeekSummary; accountI
         amount={detail.gain}
         currency={detail.currency}
         percent={detail.performance.portfolio_return}
-        suffix={t('week.since', { date: formatShortDate(detail.performance.start_date) })}
+        suffix={t('week.since', { date: formatMonthDay(detail.performance.start_date) })}
         variant="secondary"
         tabular={false}
         className="-mt-2 font-semibold"

@@ -74,10 +74,14 @@ export function getChangeTitle(change: WeekChange): string {
   });
 }
 
-export function getChangeSubtitle({ date, account_name, opening_weight, closing_weight }: WeekChange): string {
+export function getChangeSubtitle(change: WeekChange): string {
+  const { date, account_name, opening_weight, closing_weight, price_return } = change;
   if (date) return joinDetails(formatRelativeDay(date), account_name);
   if (!opening_weight || !closing_weight) return '';
   const [from, to] = [formatWeight(opening_weight), formatWeight(closing_weight)];
   if (from === to) return i18n.t('portfolio:week.weightUnchanged', { weight: to });
+  // A deposit or a trade can lower the weight of a holding that rose, which would read as a mistake.
+  const opposesPriceMove = (Number(closing_weight) - Number(opening_weight)) * (price_return ?? 0) < 0;
+  if (opposesPriceMove) return i18n.t('portfolio:holdings.weightOfTotal', { weight: to });
   return i18n.t('portfolio:week.weightChange', { from, to });
 }
