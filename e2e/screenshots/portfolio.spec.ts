@@ -139,6 +139,9 @@ test('offline', async ({ app, page, capture }) => {
   await app.goOffline();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await capture('offline');
+  await app.openScreen('HoldingDetail', { symbol: 'NVDA' });
+  await expect(page.getByText('Your position')).toBeVisible();
+  await capture('offline-holding');
 });
 
 test('needs re-authentication, in euros', async ({ app, page, server, capture }) => {

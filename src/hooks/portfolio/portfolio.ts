@@ -64,6 +64,11 @@ export function useSelectedAccount(accountId: string | undefined): PortfolioAcco
   return data?.accounts.find(({ id }) => id === accountId);
 }
 
+/** Reads the portfolio from the cache, without a request. */
+export function useCachedPortfolioQuery(accountId?: string): UseQueryResult<Portfolio> {
+  return useQuery({ ...getPortfolioOptions({ query: { account_id: accountId } }), enabled: false });
+}
+
 /** Reloads when a first sync ends, because figures loaded while it ran lack the new account's history. */
 export function useInvalidateAfterFirstSync(portfolio: Portfolio | undefined): void {
   const queryClient = useQueryClient();

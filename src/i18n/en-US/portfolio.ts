@@ -112,7 +112,7 @@ export const portfolio = {
   },
   risk: {
     title: 'Risk',
-    subtitle: 'What today’s holdings did since {{date}}.',
+    subtitle: 'How your current holdings have moved since {{date}}.',
     you: 'You',
     yourFigure: 'You: {{figure}}',
     benchmarkFigure: 'S&P 500: {{benchmarkFigure}}',
@@ -213,6 +213,7 @@ export const portfolio = {
     gainReturn: '{{change}} on what you paid.',
     noCostBasis: 'Your broker didn’t report what you paid, so the gain is unknown.',
     noMarketData: 'We have no market data for this holding, so there is no chart.',
+    offline: 'More details will load when you’re back online.',
     accounts: 'By account',
     research: 'Research {{symbol}}',
     researchSubtitle: 'Profile, news and what to watch',

@@ -1,10 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { getPortfolioOptions } from '@/services/api/generated';
 import { replyWithError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { buildHoldingDetail, buildPortfolio, buildPosition } from '@test/factories/portfolio';
 import { buildInstrumentDetail, buildPriceChart } from '@test/factories/research';
-import { renderScreen, setOnline } from '@test/render';
+import { renderScreen, renderWithProviders, setOnline } from '@test/render';
 
 function renderHolding(reply: object = buildHoldingDetail()) {
   stubApi('GET /portfolio/holdings/NVDA', reply);
@@ -116,5 +117,30 @@ describe('HoldingDetailScreen', () => {
 
     expect(await screen.findByText('You don’t hold NVDA')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Research NVDA' })).toBeVisible();
+  });
+});
+
+describe('a holding first opened while offline', () => {
+  async function openHoldingOffline() {
+    const { queryClient, navigate } = await renderWithProviders(null);
+    await queryClient.prefetchQuery(getPortfolioOptions({ query: {} }));
+    setOnline(false);
+    await navigate('HoldingDetail', { symbol: 'NVDA' });
+  }
+
+  it('shows its position from the cached portfolio, with the time', async () => {
+    await openHoldingOffline();
+
+    expect(await screen.findByText('+$50.00')).toBeVisible();
+    expect(screen.getByText('These are your figures as of 12:00 PM.')).toBeVisible();
+  });
+
+  it('loads its detail on reconnection', async () => {
+    stubApi('GET /portfolio/holdings/NVDA', buildHoldingDetail());
+    await openHoldingOffline();
+
+    setOnline(true);
+
+    expect(await screen.findByText('By account')).toBeVisible();
   });
 });

@@ -14,6 +14,7 @@ import { AccountSplitCard } from '@/components/features/portfolio/AccountSplitCa
 import { AskButton } from '@/components/features/portfolio/AskButtons';
 import { DetailNotices } from '@/components/features/portfolio/DetailNotices';
 import { PositionCard } from '@/components/features/portfolio/PositionCard';
+import { type HoldingSummary, findHoldingSummary } from '@/components/features/portfolio/holdingSummary';
 import { ChartScreenSkeleton } from '@/components/features/portfolio/skeletons';
 import { AnalystCard } from '@/components/features/research/AnalystCard';
 import { InstrumentChartCard } from '@/components/features/research/InstrumentChartCard';
@@ -22,7 +23,7 @@ import { useAlertAction } from '@/components/features/research/useAlertAction';
 import { QueryState } from '@/components/global/QueryState';
 import { Screen } from '@/components/global/Screen';
 import { joinDetails } from '@/formatting/details';
-import { useHoldingQuery } from '@/hooks/portfolio/portfolio';
+import { useCachedPortfolioQuery, useHoldingQuery } from '@/hooks/portfolio/portfolio';
 import { useInstrumentQuery, useRefreshInstrument } from '@/hooks/research/instruments';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ScreenProps } from '@/navigation/types';
@@ -56,19 +57,26 @@ function ResearchLink({ symbol }: { symbol: string }): ReactElement {
   );
 }
 
+function HoldingQuote({ holding }: { holding: HoldingSummary }): ReactElement {
+  const { position } = holding;
+  return (
+    <QuoteHeader
+      description={joinDetails(position.name, position.sector)}
+      price={position.price}
+      currency={position.price_currency}
+      dayReturn={position.day_return}
+      tradingDay={holding.trading_day}
+      isStale={position.is_price_stale}
+    />
+  );
+}
+
 function HoldingContent({ holding }: { holding: HoldingDetail }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { position, has_market_data } = holding;
   return (
     <>
-      <QuoteHeader
-        description={joinDetails(position.name, position.sector)}
-        price={position.price}
-        currency={position.price_currency}
-        dayReturn={position.day_return}
-        tradingDay={holding.trading_day}
-        isStale={position.is_price_stale}
-      />
+      <HoldingQuote holding={holding} />
       {has_market_data && <InstrumentChartCard symbol={position.symbol} initialView="price" />}
       <PositionCard holding={holding} />
       {has_market_data && <HoldingAnalystCard symbol={position.symbol} />}
@@ -109,6 +117,7 @@ export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingD
   const { symbol, accountId } = route.params;
   const { t } = useTranslation('portfolio');
   const query = useHoldingQuery(symbol, accountId);
+  const portfolioQuery = useCachedPortfolioQuery(accountId);
   const alertAction = useAlertAction(symbol);
   const refreshInstrument = useRefreshInstrument();
 
@@ -124,6 +133,19 @@ export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingD
             onPress: () => navigation.replace('Research', { symbol }),
           }}
         />
+      </Screen>
+    );
+  }
+
+  // Offline, a holding that was never opened has no cached detail.
+  const summary = portfolioQuery.data && findHoldingSummary(portfolioQuery.data, symbol);
+  if (query.isPaused && !query.data && summary) {
+    return (
+      <Screen title={symbol}>
+        <DetailNotices accountId={accountId} updatedAt={portfolioQuery.dataUpdatedAt} />
+        <HoldingQuote holding={summary} />
+        <PositionCard holding={summary} />
+        <Note icon="cloud-off-outline">{t('holding.offline')}</Note>
       </Screen>
     );
   }

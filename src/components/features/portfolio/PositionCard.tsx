@@ -7,15 +7,15 @@ import { Card } from '@/components/base/Card';
 import { type Stat, StatGrid } from '@/components/base/StatGrid';
 import { Text } from '@/components/base/Text';
 import { formatCurrency, formatPercent, formatPrice, formatShares, getDirection } from '@/formatting/numbers';
-import type { HoldingDetail } from '@/services/api/generated';
 
 import { RateNote } from './RateNote';
 import { Term } from './Term';
+import type { HoldingSummary } from './holdingSummary';
 import { formatWeight, isContract } from './labels';
 
 const MIN_ROUNDED_VALUE = 10_000;
 
-export function PositionCard({ holding }: { holding: HoldingDetail }): ReactElement {
+export function PositionCard({ holding }: { holding: HoldingSummary }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { position, currency, average_cost, is_above_limit } = holding;
   const whole = Math.abs(Number(position.value)) >= MIN_ROUNDED_VALUE;

@@ -1,0 +1,24 @@
+import type { HoldingDetail, Portfolio, Position } from '@/services/api/generated';
+
+/** The part of a holding's detail that the portfolio also determines. */
+export type HoldingSummary = Omit<HoldingDetail, 'accounts' | 'can_trade' | 'has_market_data'>;
+
+function calculateAverageCost({ cost_basis, quantity, multiplier }: Position): string | null {
+  const unitCount = Number(quantity) * Number(multiplier);
+  return cost_basis === null || unitCount === 0 ? null : String(Number(cost_basis) / unitCount);
+}
+
+/** Returns undefined if `portfolio` does not hold `symbol`. */
+export function findHoldingSummary(portfolio: Portfolio, symbol: string): HoldingSummary | undefined {
+  const { currency, fx_rate_date, trading_day, holdings, concentration } = portfolio;
+  const position = holdings.find((holding) => holding.symbol === symbol);
+  if (!position) return undefined;
+  return {
+    currency,
+    fx_rate_date,
+    trading_day,
+    position,
+    average_cost: calculateAverageCost(position),
+    is_above_limit: Number(position.weight) > Number(concentration.position_limit),
+  };
+}
