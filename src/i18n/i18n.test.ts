@@ -15,6 +15,6 @@ describe('i18n', () => {
   it.each(['AT&T <b>', '$t(appName)', '{{shares}}', '$& $1'])('interpolates %p as plain text', (label) => {
     const { i18n } = jest.requireActual<typeof import('.')>('.');
 
-    expect(i18n.t('charts.since', { date: label })).toBe(`since ${label}`);
+    expect(i18n.t('charts.since', { date: label })).toBe(`Since ${label}`);
   });
 });
