@@ -54,9 +54,9 @@ def sync_outdated_account(account_id: UUID) -> None:
 
 
 def _filter_outdated_connection(account_id: UUID) -> QuerySet[BrokerConnection]:
-    return BrokerConnection.objects.filter(
-        accounts=account_id, status=ConnectionStatus.ACTIVE, last_sync_at__lt=timezone.now() - MAX_SYNC_AGE
-    )
+    """Includes a connection that never synced, which can hold accounts that relinking moved to it."""
+    connections = BrokerConnection.objects.filter(accounts=account_id, status=ConnectionStatus.ACTIVE)
+    return connections.exclude(last_sync_at__gte=timezone.now() - MAX_SYNC_AGE)
 
 
 def _build_cache_key(account_id: UUID) -> str:

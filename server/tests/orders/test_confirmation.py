@@ -100,6 +100,13 @@ def test_confirmation_does_not_wait_for_a_queued_sync(trader, queue_sync):
     assert get_error(trader.confirm_batch(batch)) == (409, "sync_in_progress")
 
 
+def test_connection_that_never_synced_is_synced_before_the_confirmation(trader, queue_sync):
+    batch = trader.draft_order(quantity="5")
+    BrokerConnection.objects.update(last_sync_at=None)
+
+    assert get_error(trader.confirm_batch(batch)) == (409, "sync_in_progress")
+
+
 def test_repeated_confirmation_queues_one_sync(trader, queue_sync):
     batch = trader.draft_order(quantity="5")
     expire_last_sync()

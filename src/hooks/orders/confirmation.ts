@@ -1,8 +1,11 @@
 import { useRef, useState } from 'react';
 
+import { focusManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '@/components/global/Toast';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getErrorCode, getErrorMessage, getErrorStatus } from '@/services/api/errors';
 import { type OrderBatchDetail, type OrderDetail, confirmOrders } from '@/services/api/generated';
 
@@ -19,10 +22,10 @@ interface OrderConfirmation {
 }
 
 /**
- * Repeats the request while the server reads the account from its broker. TanStack Query's `retry` is not used,
- * because it pauses in the background and would confirm whenever the app is next opened.
+ * Repeats the request while the server reads the account from its broker and `isReviewVisible` is true. TanStack
+ * Query's `retry` is not used, because it pauses in the background and would confirm whenever the app is next opened.
  */
-async function confirmAfterSync(orderIds: string[]): Promise<OrderBatchDetail> {
+async function confirmAfterSync(orderIds: string[], isReviewVisible: () => boolean): Promise<OrderBatchDetail> {
   const deadline = Date.now() + SYNC_TIMEOUT_MS;
   while (true) {
     try {
@@ -30,7 +33,7 @@ async function confirmAfterSync(orderIds: string[]): Promise<OrderBatchDetail> {
     } catch (error) {
       if (getErrorCode(error) !== 'sync_in_progress') throw error;
       await new Promise((resolve) => setTimeout(resolve, SYNC_RETRY_DELAY_MS));
-      if (Date.now() > deadline) throw error;
+      if (Date.now() > deadline || !isReviewVisible()) throw error;
     }
   }
 }
@@ -39,7 +42,10 @@ async function confirmAfterSync(orderIds: string[]): Promise<OrderBatchDetail> {
 export function useOrderConfirmation(): OrderConfirmation {
   const { t } = useTranslation('orders');
   const { deviceAuthentication } = useDeviceServices();
-  const mutation = useBatchMutation(confirmAfterSync);
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const isReviewVisible = (): boolean => navigation.isFocused() && focusManager.isFocused();
+  const mutation = useBatchMutation((orderIds: string[]) => confirmAfterSync(orderIds, isReviewVisible));
   const [isConfirming, setIsConfirming] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   // State updates arrive too late to stop a second tap in the same frame.
@@ -64,7 +70,10 @@ export function useOrderConfirmation(): OrderConfirmation {
     isLocked.current = true;
     setIsConfirming(true);
     setErrorMessage(undefined);
-    setErrorMessage(await authenticateAndConfirm(drafts));
+    const failureMessage = await authenticateAndConfirm(drafts);
+    // A user who has left the review would otherwise assume that the orders were placed.
+    if (failureMessage && !navigation.isFocused()) showToast({ message: failureMessage });
+    setErrorMessage(failureMessage);
     setIsConfirming(false);
     isLocked.current = false;
   }

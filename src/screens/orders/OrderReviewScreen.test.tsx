@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OrderBatchDetail } from '@/services/api/generated';
@@ -174,6 +175,46 @@ describe('confirmation', () => {
     await act(() => jest.advanceTimersByTimeAsync(17_000));
 
     expect(screen.getByText(/Your broker is slow/)).toBeOnTheScreen();
+  });
+
+  describe('while the account syncs', () => {
+    afterEach(() => focusManager.setFocused(undefined));
+
+    async function startConfirmation() {
+      const confirmOrders = stubApi('POST /orders/confirm', replyWithError(409, 'sync_in_progress'));
+      await renderReview();
+      jest.useFakeTimers();
+      pressButton('Confirm order');
+      await act(() => jest.advanceTimersByTimeAsync(100));
+      return confirmOrders;
+    }
+
+    it('sends no further request after the review is closed', async () => {
+      const confirmOrders = await startConfirmation();
+
+      pressButton('Close');
+      await act(() => jest.advanceTimersByTimeAsync(3000));
+
+      expect(confirmOrders).toHaveBeenCalledTimes(1);
+    });
+
+    it('says that nothing was sent after the review is closed', async () => {
+      await startConfirmation();
+
+      pressButton('Close');
+      await act(() => jest.advanceTimersByTimeAsync(2000));
+
+      expect(screen.getByText(/so nothing was sent/)).toBeOnTheScreen();
+    });
+
+    it('sends no further request after the app moves to the background', async () => {
+      const confirmOrders = await startConfirmation();
+
+      focusManager.setFocused(false);
+      await act(() => jest.advanceTimersByTimeAsync(3000));
+
+      expect(confirmOrders).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('names a failed sync and keeps the draft', async () => {
