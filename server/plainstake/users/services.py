@@ -29,13 +29,16 @@ def sign_in_with_google(*, id_token: str, nonce: str) -> SessionTokens:
 
 def sign_in_with_apple(*, id_token: str, nonce: str, authorization_code: str | None = None) -> SessionTokens:
     verified_identity = verify_identity_token(provider=IdentityProvider.APPLE, id_token=id_token, nonce=nonce)
+    if not authorization_code:
+        return create_session(_get_or_create_identity(verified_identity).user)
+
+    client_id = verified_identity.client_id
+    # Before the user is created, so that a failed exchange stores no e-mail address.
+    refresh_token = exchange_authorization_code(client_id=client_id, authorization_code=authorization_code)
     identity = _get_or_create_identity(verified_identity)
-    if authorization_code:
-        client_id = verified_identity.client_id
-        refresh_token = exchange_authorization_code(client_id=client_id, authorization_code=authorization_code)
-        AppleToken.objects.update_or_create(
-            identity=identity, defaults={"client_id": client_id, "encrypted_token": encrypt_token(refresh_token)}
-        )
+    AppleToken.objects.update_or_create(
+        identity=identity, defaults={"client_id": client_id, "encrypted_token": encrypt_token(refresh_token)}
+    )
     return create_session(identity.user)
 
 

@@ -5,7 +5,7 @@ import pytest
 from cryptography.fernet import Fernet
 from django.core.management import call_command
 
-from plainstake.users.models import AppleToken, Session
+from plainstake.users.models import AppleToken, Session, User
 from plainstake.users.tasks import revoke_apple_tokens
 from tests.responses import get_error
 from tests.users.identity_server import (
@@ -68,6 +68,13 @@ def test_token_is_stored_encrypted(sign_in):
 def test_expired_code_does_not_sign_in(sign_in):
     assert get_error(sign_in(EXPIRED_CODE)) == (400, "identity_token_invalid")
     assert not Session.objects.exists()
+
+
+def test_failed_exchange_creates_no_user(anonymous_client, identity_server):
+    anonymous_client.post("/auth/apple", build_credential("apple") | {"authorization_code": EXPIRED_CODE})
+
+    assert "/auth/token" in identity_server.last_form_by_path
+    assert not User.objects.exists()
 
 
 def test_outage_during_the_exchange_is_reported(sign_in, identity_server):

@@ -1,10 +1,12 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 import time_machine
 from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken
 
-from plainstake.users.sessions import create_session
+from plainstake.users.sessions import REFRESH_TOKEN_ID_CLAIM, create_session, rotate_session
 from tests.responses import get_error
 
 
@@ -67,6 +69,22 @@ def test_repeated_refresh_ends_the_refresh_token_of_the_first_response(tokens, r
     refresh_session(tokens.refresh)
 
     assert get_error(refresh_session(first_tokens["refresh"])) == (401, "session_invalid")
+
+
+def test_concurrent_refreshes_leave_one_valid_refresh_token(run_in_parallel, tokens, refresh_session):
+    rotate_tokens = partial(rotate_session, tokens.refresh)
+
+    new_pairs = run_in_parallel(rotate_tokens, rotate_tokens)
+
+    assert sorted(refresh_session(pair.refresh).status_code for pair in new_pairs) == [200, 401]
+
+
+def test_access_token_without_a_refresh_token_id_is_accepted(tokens, refresh_session, get_current_user):
+    access_token = AccessToken(tokens.access)
+    del access_token[REFRESH_TOKEN_ID_CLAIM]
+    refresh_session(tokens.refresh)
+
+    assert get_current_user(access_token).status_code == 200
 
 
 def test_access_token_expires_after_fifteen_minutes(tokens, get_current_user):
