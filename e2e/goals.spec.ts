@@ -28,6 +28,7 @@ test("a new goal shows its accounts' value as progress", async ({ page }) => {
 
 test('lowering the target to the current value marks the goal as reached', async ({ app, page }) => {
   await app.tap('House deposit');
+  await page.getByLabel('Target amount').tap();
   await page.getByLabel('Target amount').fill('1000');
   await app.tap('Save goal');
 

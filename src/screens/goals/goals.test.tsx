@@ -84,6 +84,25 @@ describe('Goal editor', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['150000.00', '150,000'],
+    ['1250.50', '1,250.50'],
+  ])('shows the stored amount %s as "%s"', async (amount, expectedText) => {
+    stubApi('GET /goals', { results: [buildGoal({ target_amount: amount })] });
+    await renderScreen('GoalEditor', { params: { goalId: 'goal-1' } });
+
+    expect(await screen.findByLabelText('Target amount')).toHaveDisplayValue(expectedText);
+  });
+
+  it('removes the group separators while the amount is edited', async () => {
+    stubApi('GET /goals', { results: [buildGoal()] });
+    await renderScreen('GoalEditor', { params: { goalId: 'goal-1' } });
+
+    fireEvent(await screen.findByLabelText('Target amount'), 'focus');
+
+    expect(screen.getByLabelText('Target amount')).toHaveDisplayValue('150000');
+  });
+
   it('says that a goal keeps the currency it was set in', async () => {
     stubApi('GET /goals', { results: [buildGoal({ currency: 'EUR' })] });
     await renderScreen('GoalEditor', { params: { goalId: 'goal-1' } });

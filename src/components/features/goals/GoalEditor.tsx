@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
+import { AmountFormField } from '@/components/base/AmountFormField';
 import { Button } from '@/components/base/Button';
 import { FormField } from '@/components/base/FormField';
 import { Banner } from '@/components/global/Banner';
@@ -54,11 +55,10 @@ export function GoalEditor({ title, goal, otherGoals, accounts }: GoalEditorProp
       <Screen variant="modal" title={title} footer={footer}>
         <OfflineBanner message={t('offline')} />
         <FormField name="name" label={t('editor.name')} placeholder={t('editor.namePlaceholder')} />
-        <FormField
+        <AmountFormField
           name="amount"
           label={t('editor.amount')}
-          inputMode="decimal"
-          suffix={currency}
+          currency={currency}
           hint={currency === displayCurrency ? undefined : t('editor.keepsCurrency', { currency })}
         />
         <GoalDateField />
