@@ -28,6 +28,7 @@ export const ideas = {
     ownTitle: 'Your theme',
     holdings: 'Why each one is here',
     holdingsHint: 'Tap a holding to research it.',
+    matchHint: 'Some may only mention your words. You can remove any in the next step.',
     risk: 'What could go wrong',
     exclusions: 'Left out: {{names}}',
     correction: 'Read “{{typed}}” as “{{corrected}}”.',

@@ -34,7 +34,7 @@ function MatchResult({ match, draft }: { match: ThemeMatch; draft: BasketDraft }
           action={{ label: t('theme.tooFew.action'), onPress: () => navigation.navigate('BasketEditor', { draft }) }}
         />
       )}
-      {items.length > 0 && <ThemeHoldingsCard items={items} />}
+      {items.length > 0 && <ThemeHoldingsCard items={items} hint={t('theme.matchHint')} />}
       {match.has_enough_matches && (
         <>
           <ThemeChartCard items={items} />
@@ -61,7 +61,11 @@ export function ThemeMatchScreen({ navigation, route }: ScreenProps<'ThemeMatch'
       }
     >
       <OfflineBanner message={t('tab.offline')} />
-      <DescribeThemeCard initialText={text} onSubmit={(newText) => navigation.setParams({ text: newText })} />
+      <DescribeThemeCard
+        key={text}
+        initialText={text}
+        onSubmit={(newText) => navigation.setParams({ text: newText })}
+      />
       <QueryState query={query} skeleton={<SkeletonRows count={5} />}>
         {(match) => <MatchResult match={match} draft={toDraft(match)} />}
       </QueryState>

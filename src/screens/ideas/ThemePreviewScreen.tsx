@@ -44,7 +44,7 @@ export function ThemePreviewScreen({ route }: ScreenProps<'ThemePreview'>): Reac
       <OfflineBanner message={t('tab.offline')} />
       <ThemeHero theme={theme} />
       <ThemeChartCard items={theme.items} />
-      <ThemeHoldingsCard items={theme.items} />
+      <ThemeHoldingsCard items={theme.items} hint={t('theme.holdingsHint')} />
       <Card title={t('theme.risk')}>
         <Text>{theme.risk}</Text>
       </Card>

@@ -82,6 +82,13 @@ describe('a described theme', () => {
     expect(await screen.findByText('Left out: Tesla, oil')).toBeOnTheScreen();
   });
 
+  it('says that a pick may only mention the words', async () => {
+    stubApi('POST /themes/match', buildThemeMatch());
+    await renderScreen('ThemeMatch', { params });
+
+    expect(await screen.findByText(/Some may only mention your words/)).toBeOnTheScreen();
+  });
+
   it('names a corrected word', async () => {
     stubApi(
       'POST /themes/match',

@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Gradient } from '@/components/base/Gradient';
 import { Icon } from '@/components/base/Icon';
-import { ListRow } from '@/components/base/ListRow';
 import { RowGroup } from '@/components/base/RowGroup';
 import { SymbolTile } from '@/components/base/SymbolTile';
 import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
 import type { Period } from '@/components/charts/PeriodSelector';
 import { useThemePerformanceQuery } from '@/hooks/ideas/themes';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -41,31 +42,35 @@ export function ThemeChartCard({ items }: { items: ThemeItem[] }): ReactElement 
   return <BasketChartCard label={t('chart.theme')} query={query} period={period} onPeriodChange={setPeriod} />;
 }
 
-export function ThemeHoldingsCard({ items }: { items: ThemeItem[] }): ReactElement {
-  const { t } = useTranslation('ideas');
+function ThemeItemRow({ item, hasWeight }: { item: ThemeItem; hasWeight: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const hasWeights = items.length >= MIN_ITEM_COUNT;
-
   return (
-    <Card title={t('theme.holdings')} subtitle={hasWeights ? t('theme.holdingsHint') : undefined}>
+    <Touchable className="flex-row gap-3 py-3" onPress={() => navigation.navigate('Research', { symbol: item.symbol })}>
+      <SymbolTile symbol={item.symbol} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row gap-3">
+          <Text variant="label" className="flex-1">
+            {item.name}
+          </Text>
+          {hasWeight && (
+            <Text variant="label" tabular>
+              {formatBasketWeight(item.target_weight)}
+            </Text>
+          )}
+        </View>
+        <Text variant="secondary">{item.reason}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ThemeHoldingsCard({ items, hint }: { items: ThemeItem[]; hint: string }): ReactElement {
+  const { t } = useTranslation('ideas');
+  return (
+    <Card title={t('theme.holdings')} subtitle={hint}>
       <RowGroup>
-        {items.map(({ symbol, name, reason, target_weight }) => (
-          <ListRow
-            key={symbol}
-            className="items-start py-3"
-            leading={<SymbolTile symbol={symbol} />}
-            title={name}
-            titleLines={2}
-            subtitle={reason}
-            trailing={
-              hasWeights && (
-                <Text variant="label" tabular className="self-start">
-                  {formatBasketWeight(target_weight)}
-                </Text>
-              )
-            }
-            onPress={() => navigation.navigate('Research', { symbol })}
-          />
+        {items.map((item) => (
+          <ThemeItemRow key={item.symbol} item={item} hasWeight={items.length >= MIN_ITEM_COUNT} />
         ))}
       </RowGroup>
     </Card>
