@@ -48,6 +48,15 @@ test('first sync at a slow broker', async ({ app, page, server, capture }) => {
   await expect(page.getByText('Building your history')).toBeHidden();
 });
 
+test('linking that takes over 15 seconds', async ({ app, page, capture }) => {
+  await app.signIn({ brokerIds: [] });
+  await app.openScreen('BrokerLogin', { brokerId: 'alder', mode: 'read_only' });
+  await app.stubPending('/broker-logins/complete');
+  await app.getBrokerPageButton('Allow access').click();
+  await expect(page.getByText('This is taking longer than usual.')).toBeVisible();
+  await capture('login-slow');
+});
+
 test('loading and errors', async ({ app, page, capture }) => {
   await app.stubError('/brokers');
   await app.signIn({ brokerIds: [] });

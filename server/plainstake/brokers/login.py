@@ -4,8 +4,9 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from urllib.parse import parse_qs
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from django.db import transaction
 from django.utils import timezone
 
 from plainstake.brokers.interface import (
@@ -67,7 +68,9 @@ def start_login(*, user: User, broker_id: str, mode: ConnectionMode, connection_
 @acquire_provider_slot()
 def complete_login(*, user: User, callback_url: str) -> BrokerConnection:
     """Return the new connection, or the existing one that the login was started for. It is not synced yet."""
-    attempt = _consume_login_attempt(user=user, callback_url=callback_url)
+    attempt = _find_login_attempt(user=user, callback_url=callback_url)
+    if attempt is None or attempt.is_completed:
+        raise BadRequestError("login_expired", "The state in callback_url is unknown, used or expired.")
     broker = get_broker(attempt.broker_id)
     grant = _request_grant(callback_url)
     is_trading = attempt.mode == grant.mode == ConnectionMode.TRADING
@@ -80,10 +83,17 @@ def complete_login(*, user: User, callback_url: str) -> BrokerConnection:
         "status": ConnectionStatus.ACTIVE,
         "encrypted_token": encrypt_token(grant.token),
     }
-    if attempt.connection_id is None:
-        return BrokerConnection.objects.create(user=user, **fields)
-    connection, _ = BrokerConnection.objects.update_or_create(user=user, id=attempt.connection_id, defaults=fields)
+    with transaction.atomic():
+        connection_id = attempt.connection_id or uuid4()
+        connection, _ = BrokerConnection.objects.update_or_create(user=user, id=connection_id, defaults=fields)
+        LoginAttempt.objects.filter(id=attempt.id).update(connection=connection, is_completed=True)
     return connection
+
+
+def find_linked_connection(*, user: User, callback_url: str) -> BrokerConnection | None:
+    """Return the result of an earlier complete_login for callback_url."""
+    attempt = _find_login_attempt(user=user, callback_url=callback_url)
+    return attempt.connection if attempt and attempt.is_completed else None
 
 
 def get_broker(broker_id: str) -> Broker:
@@ -93,16 +103,12 @@ def get_broker(broker_id: str) -> Broker:
     raise InvalidFieldError("broker_id", "unknown_broker", f"broker_id {broker_id!r} is not a supported broker.")
 
 
-def _consume_login_attempt(*, user: User, callback_url: str) -> LoginAttempt:
+def _find_login_attempt(*, user: User, callback_url: str) -> LoginAttempt | None:
     # urlsplit would raise for some malformed URLs, and PostgreSQL for a state that contains NUL.
     query = callback_url.partition("?")[2].partition("#")[0]
     states = parse_qs(query).get("state", [])
     attempts = LoginAttempt.objects.filter(user=user, created_at__gte=timezone.now() - LOGIN_LIFETIME)
-    attempt = next((candidate for candidate in attempts if [candidate.state] == states), None)
-    # Of two concurrent requests, only one deletes the row.
-    if attempt is None or attempt.delete()[0] == 0:
-        raise BadRequestError("login_expired", "The state in callback_url is unknown, used or expired.")
-    return attempt
+    return next((attempt for attempt in attempts if [attempt.state] == states), None)
 
 
 def _request_grant(callback_url: str) -> LoginGrant:

@@ -79,13 +79,14 @@ class Activity(BaseModel):
 
 
 class LoginAttempt(BaseModel):
-    """A hosted login in progress. state is single-use and valid only for user."""
+    """A hosted login. state is valid only for user. Once is_completed, connection is the one that it linked."""
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
     connection = models.ForeignKey(BrokerConnection, models.CASCADE, null=True, related_name="+")
     state = models.TextField(unique=True)
     broker_id = models.TextField()
     mode = models.TextField(choices=ConnectionMode)
+    is_completed = models.BooleanField(db_default=False, default=False)
 
 
 class PendingRevocation(BaseModel):

@@ -27,7 +27,9 @@ def sign_out(*, refresh: str) -> None:
 
 def unlink_connection(connection: BrokerConnection) -> None:
     with lock_user_sync(connection.user_id):
-        remove_connection(connection)
+        # While this call waited for the lock, another may have removed the connection or replaced its token.
+        if current_connection := BrokerConnection.objects.filter(id=connection.id).first():
+            remove_connection(current_connection)
 
 
 def delete_user(user: User) -> None:

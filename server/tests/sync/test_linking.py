@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from django.db import connections
@@ -17,14 +18,18 @@ CLOSES = {"AAA": [100, 105, 110]}
 ACCOUNT = build_account({"AAA": 10}, institution_account_id="A-1")
 
 
+def run_hosted_login(api_client, **fields):
+    """Return the body of the request that completes the login."""
+    login_url = api_client.post("/broker-logins", {"broker_id": "alder", **fields}).json()["login_url"]
+    return {"callback_url": get_callback_url(login_url, ConnectionMode.READ_ONLY)}
+
+
 @pytest.fixture
 def complete_login(api_client):
     """Go through the hosted login over HTTP. The queued history task runs only where the test runs commit hooks."""
 
     def _complete_login(**fields):
-        login_url = api_client.post("/broker-logins", {"broker_id": "alder", **fields}).json()["login_url"]
-        callback_url = get_callback_url(login_url, ConnectionMode.READ_ONLY)
-        response = api_client.post("/broker-logins/complete", {"callback_url": callback_url})
+        response = api_client.post("/broker-logins/complete", run_hosted_login(api_client, **fields))
         assert response.status_code == 200, response.content
         return response.json()
 
@@ -55,6 +60,33 @@ def test_queued_task_completes_the_history(
 
     performance = get_portfolio("/performance", period="ALL")
     assert (performance["start_date"], performance["history_progress"]) == (DAYS[0], None)
+
+
+def test_repeated_completion_returns_the_same_connection(update_providers, api_client):
+    update_providers(CLOSES, ACCOUNT)
+    body = run_hosted_login(api_client)
+    first_response = api_client.post("/broker-logins/complete", body)
+
+    assert api_client.post("/broker-logins/complete", body).json() == first_response.json()
+
+
+def test_concurrent_completions_link_one_connection(run_in_parallel, update_providers, create_api_client, user):
+    update_providers(CLOSES, ACCOUNT)
+    body = run_hosted_login(create_api_client(user))
+    requests = [partial(create_api_client(user).post, "/broker-logins/complete", body) for _ in range(3)]
+
+    responses = run_in_parallel(*requests)
+
+    assert [response.json()["id"] for response in responses] == [str(user.connections.get().id)] * 3
+
+
+def test_repeated_completion_does_not_restore_a_removed_connection(update_providers, api_client):
+    update_providers(CLOSES, ACCOUNT)
+    body = run_hosted_login(api_client)
+    connection = api_client.post("/broker-logins/complete", body).json()
+    api_client.delete(f"/connections/{connection['id']}")
+
+    assert get_error(api_client.post("/broker-logins/complete", body)) == (400, "login_expired")
 
 
 def test_callback_url_without_a_known_state_is_refused(api_client):

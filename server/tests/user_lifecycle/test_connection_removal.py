@@ -1,4 +1,5 @@
-from plainstake.brokers.models import PendingRevocation
+from plainstake.brokers.models import BrokerConnection, PendingRevocation
+from plainstake.user_lifecycle.services import unlink_connection
 from tests.goals.factories import GoalFactory
 
 
@@ -19,5 +20,14 @@ def test_removal_empties_the_portfolio(api_client, linked_account):
 
 def test_removal_queues_revocation_of_broker_token(api_client, linked_account):
     api_client.delete(f"/connections/{linked_account.connection_id}")
+
+    assert PendingRevocation.objects.count() == 1
+
+
+def test_removal_that_waited_for_another_queues_no_second_revocation(api_client, linked_account):
+    outdated_connection = BrokerConnection.objects.get()
+    api_client.delete(f"/connections/{linked_account.connection_id}")
+
+    unlink_connection(outdated_connection)
 
     assert PendingRevocation.objects.count() == 1

@@ -2,6 +2,7 @@ from django.apps import apps
 from django.db.models import CASCADE
 
 from plainstake.brokers.models import PendingRevocation
+from plainstake.user_lifecycle.services import delete_user
 from plainstake.users.models import AppleToken, User
 from tests.goals.factories import GoalFactory
 from tests.notifications.factories import PushTokenFactory
@@ -53,6 +54,15 @@ def test_deletion_queues_revocation_of_broker_token(api_client, linked_account):
     api_client.delete("/me")
 
     assert PendingRevocation.objects.get().encrypted_token == linked_account.connection.encrypted_token
+
+
+def test_deletion_that_waited_for_another_queues_no_second_revocation(api_client, linked_account):
+    outdated_user = User.objects.get()
+    api_client.delete("/me")
+
+    delete_user(outdated_user)
+
+    assert PendingRevocation.objects.count() == 1
 
 
 def test_deleted_user_is_signed_out(api_client):

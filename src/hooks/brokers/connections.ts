@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
+import { getErrorStatus } from '@/services/api/errors';
 import {
   type ConnectionDependents,
   type LinkedConnection,
@@ -36,10 +37,17 @@ export function useConnectionDependentsQuery(connectionId: string): UseQueryResu
   });
 }
 
-export function useRemoveConnectionMutation(connectionId: string): UseMutationResult<unknown, Error, void> {
+export function useRemoveConnectionMutation(connectionId: string): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => removeConnection({ path: { connection_id: connectionId }, timeout: BROKER_REQUEST_TIMEOUT_MS }),
+    async mutationFn() {
+      try {
+        await removeConnection({ path: { connection_id: connectionId }, timeout: BROKER_REQUEST_TIMEOUT_MS });
+      } catch (error) {
+        // 404 means that an earlier request has removed the connection.
+        if (getErrorStatus(error) !== 404) throw error;
+      }
+    },
     onSuccess: () => void queryClient.invalidateQueries(),
   });
 }

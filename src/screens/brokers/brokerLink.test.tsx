@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@test/actions';
-import { replyWithError, stubApi } from '@test/api';
+import { replyNever, replyWithError, stubApi } from '@test/api';
 import { buildConnection } from '@test/factories/brokers';
 import { renderScreen, setOnline } from '@test/render';
 
@@ -21,6 +21,8 @@ beforeEach(() => {
     redirect_url: 'plainstake://broker-login',
   });
 });
+
+afterEach(() => jest.useRealTimers());
 
 async function finishHostedLogin() {
   fireEvent(await screen.findByTestId('hosted-login'), 'callback', CALLBACK_URL);
@@ -95,6 +97,22 @@ describe('login for an existing connection', () => {
     await finishHostedLogin();
 
     expect(await screen.findByText('Alder Securities gave read-only access, so trading is off.')).toBeOnTheScreen();
+  });
+
+  it('offers to send the same callback again after 15 seconds', async () => {
+    const completeLogin = stubApi('POST /broker-logins/complete', buildConnection({ mode: 'trading' }));
+    completeLogin.mockReturnValueOnce(replyNever());
+    await renderScreen('BrokerLogin', { params });
+    await screen.findByTestId('hosted-login');
+    jest.useFakeTimers();
+    await finishHostedLogin();
+    await screen.findByText(/Reading your accounts/);
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Alder Securities is connected, with trading on.')).toBeOnTheScreen();
+    expect(completeLogin.mock.lastCall?.[0].body).toEqual({ callback_url: CALLBACK_URL });
   });
 
   it('retries for the same connection', async () => {

@@ -10,6 +10,7 @@ import { Banner } from '@/components/global/Banner';
 import { OfflineBanner } from '@/components/global/OfflineBanner';
 import { Screen } from '@/components/global/Screen';
 import { ScreenIntro } from '@/components/global/ScreenIntro';
+import { SlowRequestBanner } from '@/components/global/SlowRequestBanner';
 import { useDeleteAccountMutation } from '@/hooks/settings/me';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
@@ -32,6 +33,7 @@ export function DeleteAccountScreen(): ReactElement {
   const footer = (
     <>
       {deletion.isError && <Banner tone="error" message={getErrorMessage(deletion.error)} />}
+      {deletion.isPending && <SlowRequestBanner onRetry={deletion.mutate} />}
       <TextField
         label={t('deletion.confirmationLabel', { word })}
         value={typedText}

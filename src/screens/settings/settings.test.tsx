@@ -1,11 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '@test/actions';
-import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
+import { replyNever, replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import { buildCurrentUser } from '@test/factories/auth';
 import { buildConnection } from '@test/factories/brokers';
 import { renderScreen } from '@test/render';
 import { createFakeServices } from '@test/services';
+
+afterEach(() => jest.useRealTimers());
+
+async function pressAndWaitForRetryOffer(buttonName: string) {
+  await waitFor(() => expect(screen.getByRole('button', { name: buttonName })).toBeEnabled());
+  jest.useFakeTimers();
+  await pressButton(buttonName);
+  await waitFor(() => expect(screen.getByRole('button', { name: buttonName })).toBeBusy());
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+}
 
 describe('Settings', () => {
   it('marks a connection that needs a new login', async () => {
@@ -73,6 +83,16 @@ describe('connection removal', () => {
     for (const title of ['House deposit', 'Chip makers', 'Clean energy', '2 open orders']) {
       expect(await screen.findByText(title)).toBeOnTheScreen();
     }
+  });
+
+  it('offers a retry after 15 seconds, which succeeds if the connection is already removed', async () => {
+    stubApi('DELETE /connections/{id}', replyWithError(404, 'not_found')).mockReturnValueOnce(replyNever());
+    await openRemovalSheet({ goal_names: [], basket_names: [], plan_basket_names: [], open_order_count: 0 });
+    await pressAndWaitForRetryOffer('Remove');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Alder Securities was removed.')).toBeOnTheScreen();
   });
 
   it('cannot be confirmed while the affected items are unknown', async () => {
@@ -148,6 +168,16 @@ describe('account deletion', () => {
     stubApi('DELETE /me');
     const { session } = await typeConfirmation('DELETE ');
     await pressButton('Delete my account');
+
+    await waitFor(() => expect(session.getState()).toEqual({ status: 'signedOut', reason: 'deleted' }));
+  });
+
+  it('offers a retry after 15 seconds', async () => {
+    stubApi('DELETE /me').mockReturnValueOnce(replyNever());
+    const { session } = await typeConfirmation('DELETE');
+    await pressAndWaitForRetryOffer('Delete my account');
+
+    await pressButton('Try again');
 
     await waitFor(() => expect(session.getState()).toEqual({ status: 'signedOut', reason: 'deleted' }));
   });

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,6 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { InlineIcon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/QueryState';
+import { SlowRequestBanner } from '@/components/global/SlowRequestBanner';
 import { useCompleteBrokerLoginMutation, useStartBrokerLoginMutation } from '@/hooks/brokers/brokers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
@@ -19,7 +20,7 @@ interface HostedLoginProps {
   onFailure: (message: string) => void;
 }
 
-function ProgressCover({ message }: { message: string }): ReactElement {
+function ProgressCover({ message, children }: { message: string; children?: ReactNode }): ReactElement {
   const colors = useColors();
   useAnnouncement(message);
   return (
@@ -28,6 +29,7 @@ function ProgressCover({ message }: { message: string }): ReactElement {
       <Text tone="secondary" className="text-center">
         {message}
       </Text>
+      <View className="self-stretch">{children}</View>
     </View>
   );
 }
@@ -40,6 +42,7 @@ export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps)
   const completion = useCompleteBrokerLoginMutation();
   const [isPageLoaded, setIsPageLoaded] = useState(false);
   const onError = (error: Error): void => onFailure(getErrorMessage(error));
+  const completeLogin = (callbackUrl: string): void => completion.mutate(callbackUrl, { onSuccess, onError });
   const reportPageFailure = (): void => onFailure(t('login.pageFailed'));
 
   const startLogin = useEffectEvent(() => start.mutate(request, { onError }));
@@ -53,7 +56,13 @@ export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps)
     return () => clearTimeout(timer);
   }, [isPageLoading]);
 
-  if (!completion.isIdle) return <ProgressCover message={t('login.completing')} />;
+  if (!completion.isIdle) {
+    return (
+      <ProgressCover message={t('login.completing')}>
+        <SlowRequestBanner onRetry={() => completeLogin(completion.variables)} />
+      </ProgressCover>
+    );
+  }
   return (
     <>
       <View className="flex-row items-center justify-center gap-1.5 border-b border-border bg-bar px-4 py-2">
@@ -69,7 +78,7 @@ export function HostedLogin({ request, onSuccess, onFailure }: HostedLoginProps)
             callbackUrl={start.data.redirect_url}
             onLoad={() => setIsPageLoaded(true)}
             onError={reportPageFailure}
-            onCallback={(url) => completion.mutate(url, { onSuccess, onError })}
+            onCallback={completeLogin}
           />
         )}
         {!isPageLoaded && <ProgressCover message={t('login.opening')} />}

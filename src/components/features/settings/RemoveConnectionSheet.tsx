@@ -11,6 +11,7 @@ import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
 import { QueryState } from '@/components/global/QueryState';
 import { Sheet } from '@/components/global/Sheet';
+import { SlowRequestBanner } from '@/components/global/SlowRequestBanner';
 import { useConnectionDependentsQuery, useRemoveConnectionMutation } from '@/hooks/brokers/connections';
 import { getErrorMessage } from '@/services/api/errors';
 import type { ConnectionDependents, LinkedConnection } from '@/services/api/generated';
@@ -50,6 +51,7 @@ function RemovalForm({ connection, onRemoved, onClose }: RemovalProps): ReactEle
   const { t } = useTranslation(['settings', 'common']);
   const dependentsQuery = useConnectionDependentsQuery(connection.id);
   const removal = useRemoveConnectionMutation(connection.id);
+  const removeConnection = (): void => removal.mutate(undefined, { onSuccess: onRemoved });
 
   return (
     <>
@@ -60,15 +62,22 @@ function RemovalForm({ connection, onRemoved, onClose }: RemovalProps): ReactEle
         {(dependents) => <DependentList dependents={dependents} />}
       </QueryState>
       {removal.isError && <Banner tone="error" message={getErrorMessage(removal.error)} />}
+      {removal.isPending && <SlowRequestBanner onRetry={removeConnection} />}
       <Button
         variant="danger"
         className="mt-2"
         label={t('removal.confirm')}
         disabled={!dependentsQuery.data}
         isLoading={removal.isPending}
-        onPress={() => removal.mutate(undefined, { onSuccess: onRemoved })}
+        onPress={removeConnection}
       />
-      <Button variant="plain" className="-mt-2" label={t('common:actions.cancel')} onPress={onClose} />
+      <Button
+        variant="plain"
+        className="-mt-2"
+        label={t('common:actions.cancel')}
+        disabled={removal.isPending}
+        onPress={onClose}
+      />
     </>
   );
 }
