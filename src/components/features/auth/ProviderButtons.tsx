@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Divider } from '@/components/base/Divider';
+import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { Banner } from '@/components/global/Banner';
 import { useEnabledIdentityProviders, useProviderSignInMutation } from '@/hooks/auth/signIn';
@@ -13,7 +14,8 @@ import { getErrorMessage } from '@/services/api/errors';
 
 import { GoogleLogo } from './GoogleLogo';
 
-const PROVIDER_LOGOS = { apple: 'apple', google: <GoogleLogo /> } as const;
+// Elements rather than icon names, which Button omits at large text sizes.
+const PROVIDER_LOGOS = { apple: <Icon name="apple" size={20} color="primary" />, google: <GoogleLogo /> };
 
 export function ProviderButtons(): ReactElement | null {
   const { t } = useTranslation('auth');
