@@ -52,8 +52,9 @@ class Answer:
 
     @property
     def text(self) -> str:
-        paragraphs = (" ".join(sentence.text for sentence in section.sentences) for section in self.sections)
-        return "\n\n".join(filter(None, paragraphs))
+        """What the app copies and announces."""
+        worded_sections = [section for section in self.sections if section.sentences]
+        return "\n\n".join(map(_format_section, worded_sections))
 
 
 def compose_answer(results: Sequence[AnalysisResult], requests: Sequence[AnalysisRequest] = ()) -> Answer:
@@ -85,6 +86,15 @@ def split_citations(sentence: str) -> AnswerSentence:
     """Turn "It rose.[1][2]" into its text and the numbers 1 and 2."""
     text = TRAILING_CITATIONS_PATTERN.sub("", sentence)
     return AnswerSentence(text, [int(number) for number in re.findall(r"\d+", sentence[len(text) :])])
+
+
+def _format_section(section: AnswerSection) -> str:
+    """A list with no values, such as an explanation's steps, is prose and so is part of the text."""
+    paragraph = " ".join(sentence.text for sentence in section.sentences)
+    rows = section.card.list.rows if section.card and section.card.list else []
+    if any(row.value for row in rows):
+        return paragraph
+    return "\n".join([paragraph, *(f"{row.label}: {row.detail}" for row in rows)])
 
 
 def _build_section(result: AnalysisResult, answer_sources: list[AnswerSource]) -> AnswerSection:

@@ -17,6 +17,14 @@ def test_explanation_shows_the_steps_of_the_previous_answer(ask_question):
     assert list_shown_steps(ask_question("how did you get that?")) == [step["detail"] for step in answer["steps"]]
 
 
+def test_explanation_text_includes_the_steps(ask_question):
+    step = ask_question(PERFORMANCE_QUESTION)["steps"][0]
+
+    lines = ask_question("how did you get that?")["text"].splitlines()
+
+    assert lines[:2] == ["Here’s how I worked that out.", f"1. {step['title']}: {step['detail']}"]
+
+
 def test_explanation_defines_the_terms_of_the_previous_answer(ask_question):
     ask_question("What do analysts think of Alpha?")
 

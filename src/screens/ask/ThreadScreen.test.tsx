@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AccessibilityInfo } from 'react-native';
 
+import { getDraft } from '@/hooks/ask/drafts';
 import type { AnswerCard, Message } from '@/services/api/generated';
 import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import {
@@ -157,6 +158,16 @@ describe('a draft', () => {
 
     await screen.findByText('Try asking');
     expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Am I');
+  });
+
+  it('is removed on sign-out', async () => {
+    const { session, queryClient } = await openConversation();
+    fireEvent.changeText(screen.getByLabelText('Your question'), 'And App');
+    expect(getDraft(queryClient, CONVERSATION_ID)).toBe('And App');
+
+    await act(() => session.signOut());
+
+    expect(getDraft(queryClient, CONVERSATION_ID)).toBe('');
   });
 
   it('is cleared once it is sent', async () => {

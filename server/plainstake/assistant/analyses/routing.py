@@ -6,6 +6,7 @@ from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.context import AnalysisContext
 from plainstake.assistant.analyses.inputs.holdings import resolve_reference
 from plainstake.assistant.analyses.inputs.periods import TODAY_CODE
+from plainstake.assistant.analyses.question import SYMBOL_MASK, QuestionMatcher
 from plainstake.assistant.analyses.requests import AnalysisRequest, HoldingReference, Intent, RequestedPeriod
 from plainstake.baskets.models import Basket
 from plainstake.portfolio.results.overview import Portfolio
@@ -16,6 +17,11 @@ DEFAULT_PERIODS = {
     Intent.DAILY_MOVERS: RequestedPeriod(TODAY_CODE),
     Intent.WEEKLY_CHANGES: RequestedPeriod(Period.ONE_WEEK),
 }
+EXCLUSION_PATTERN = (
+    r"\b(without|excluding|ex|except( for)?|minus|ignoring|not counting|apart from|(leave|take|strip) out"
+    r"|(never|hadn'?t|didn'?t) (bought|buy|owned|own|held|hold)) (my |the )?"
+    rf"({SYMBOL_MASK}|largest|biggest|top|best|worst)|(leave|take) {SYMBOL_MASK} out"
+)
 
 
 def route_request(request: AnalysisRequest, context: AnalysisContext) -> AnalysisRequest:
@@ -23,6 +29,8 @@ def route_request(request: AnalysisRequest, context: AnalysisContext) -> Analysi
     portfolio = context.get_snapshot(request.account_id).portfolio
     request = _resolve_symbols(request, portfolio)
     intent, period = request.intent, request.period or DEFAULT_PERIODS.get(request.intent)
+    if intent in CHANGE_INTENTS and request.symbols and QuestionMatcher(request).has_mention(EXCLUSION_PATTERN):
+        return replace(request, intent=Intent.PERFORMANCE, period=period)
     if intent in {*CHANGE_INTENTS, Intent.HOLDING_POSITION} and period and _is_last_session(period, portfolio, context):
         return replace(request, intent=Intent.DAILY_MOVERS)
     if intent in {*CHANGE_INTENTS, Intent.PORTFOLIO_SUMMARY} and request.symbols:

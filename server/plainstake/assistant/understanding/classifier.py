@@ -22,7 +22,7 @@ MIN_CORRECTED_WORD_LENGTH = 5
 MIN_CORRECTION_FREQUENCY = 3
 # Below either limit the assistant asks what the user meant.
 MIN_SCORE = -0.6
-MIN_MARGIN = 0.15
+MIN_MARGIN = 0.25
 
 
 @dataclass(frozen=True)
@@ -56,6 +56,7 @@ class IntentClassifier:
         self.known_words = frozenset(word_counts)
         self.frequent_words = [word for word, count in word_counts.most_common() if count >= MIN_CORRECTION_FREQUENCY]
         self.symbol_contexts = {context for text in texts for context in features.list_symbol_contexts(text)}
+        self.word_pairs = {pair for text in texts for pair in features.list_word_pairs(text)}
         self.model = make_pipeline(_build_vectorizer(), LinearSVC(C=REGULARIZATION, random_state=0)).fit(texts, labels)
 
     def predict_intent(self, masked_text: str) -> Prediction:

@@ -14,7 +14,7 @@ MAX_PAIR_DISTANCE = 4
 # Only the kind of a period is a feature, so any date serves as the current one.
 REFERENCE_DATE = date(2030, 12, 31)
 # "Sell NVDA?" asks for options, and "sell NVDA" for an order.
-TENTATIVE_COMMAND_PATTERN = re.compile(r"(?:.*, )?(?:sell|buy|trim|dump|add|exit)\b[^,]*\?", re.IGNORECASE)
+TENTATIVE_COMMAND_PATTERN = re.compile(r"(?:.*, |TICKER )?(?:sell|buy|trim|dump|add|exit)\b[^,]*\?", re.IGNORECASE)
 WORD_CLASSES_TEXT = (Path(__file__).parent / "word_classes.toml").read_text(encoding="utf-8")
 CLASSES_BY_WORD = {
     word: f"#{name}" for name, words in tomllib.loads(WORD_CLASSES_TEXT).items() for word in words.split()
@@ -67,10 +67,14 @@ def list_mention_kinds(text: str) -> list[str]:
     return [" ".join(subset) for size in range(1, len(kinds) + 1) for subset in combinations(kinds, size)]
 
 
+def list_word_pairs(text: str) -> list[tuple[str, str]]:
+    return list(pairwise(["<start>", *split_words(text)]))
+
+
 def list_symbol_contexts(text: str) -> list[tuple[str, str]]:
     """Return the word before and the word after each symbol."""
     words = ["<start>", *split_words(text), "<end>"]
-    return [(words[index - 1], words[index + 1]) for index, word in enumerate(words) if word == "ticker"]
+    return [(words[index - 1], words[index + 1]) for index, word in enumerate(words) if word in ("ticker", "tickers")]
 
 
 def _list_bigrams(words: list[str]) -> list[str]:

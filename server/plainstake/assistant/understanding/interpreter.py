@@ -11,8 +11,13 @@ from plainstake.assistant.understanding.classifier import IntentClassifier
 from plainstake.assistant.understanding.follow_ups import Antecedent
 from plainstake.assistant.understanding.mentions import Mentions, find_mentions
 from plainstake.assistant.understanding.requests import GENERAL_INTENTS, build_request
-from plainstake.assistant.understanding.splitting import MAX_QUESTION_COUNT, split_questions, split_topics
-from plainstake.assistant.understanding.unknown_names import ask_about_unknown_name
+from plainstake.assistant.understanding.splitting import (
+    MAX_QUESTION_COUNT,
+    TOPIC_SEPARATOR_PATTERN,
+    split_questions,
+    split_topics,
+)
+from plainstake.assistant.understanding.unknown_names import ask_about_unknown_name, capitalize_name, find_unknown_name
 from plainstake.assistant.understanding.vocabulary import UserVocabulary
 
 MIN_TOPIC_SCORE = 0.5
@@ -21,6 +26,7 @@ TOPIC_INTENTS = frozenset(
     {
         *(Intent.PERFORMANCE, Intent.CONCENTRATION, Intent.RISK, Intent.ANALYST_VIEW, Intent.EARNINGS),
         *(Intent.DIVIDENDS, Intent.GOAL_PROGRESS, Intent.BASKET_STATUS, Intent.ACTIVITY_HISTORY),
+        *(Intent.PORTFOLIO_SUMMARY, Intent.DAILY_MOVERS),
     }
 )
 # The intents whose answers name the account that they cover.
@@ -54,8 +60,11 @@ class Interpreter:
         mentions = find_mentions(text, self.vocabulary)
         if antecedent:
             mentions = self._resolve_references(mentions, antecedent)
-        if unknown_name_result := ask_about_unknown_name(mentions, self.classifier):
-            return unknown_name_result
+        if name := find_unknown_name(mentions, self.classifier):
+            capitalized_mentions = find_mentions(capitalize_name(mentions.text, name), self.vocabulary)
+            if not capitalized_mentions.symbols:
+                return ask_about_unknown_name(name, mentions, self.classifier)
+            mentions = capitalized_mentions
         interpretation = self._classify(mentions, antecedent)
         needs_account = isinstance(interpretation, AnalysisRequest) and interpretation.intent not in GENERAL_INTENTS
         if needs_account and mentions.has_unresolved_account:
@@ -84,14 +93,14 @@ class Interpreter:
 
     def _interpret_topics(self, text: str) -> list[AnalysisRequest]:
         """Return two requests for "the price target and earnings date for NVDA", and none for a single topic."""
-        if " and " not in text:
+        if not TOPIC_SEPARATOR_PATTERN.search(text):
             return []
         mentions = find_mentions(text, self.vocabulary)
-        if mentions.has_unresolved_account:
+        if mentions.has_unresolved_account or find_unknown_name(mentions, self.classifier):
             return []
         predictions = [self.classifier.predict_intent(topic) for topic in split_topics(mentions.masked_text)]
-        intents = [prediction.intent for prediction in predictions if prediction.score >= MIN_TOPIC_SCORE]
-        if len(set(intents) & TOPIC_INTENTS) < 2:
+        intents = dict.fromkeys(prediction.intent for prediction in predictions if prediction.score >= MIN_TOPIC_SCORE)
+        if len(intents) < 2 or not TOPIC_INTENTS.issuperset(intents):
             return []
         return [build_request(intent, mentions) for intent in intents]
 

@@ -43,6 +43,13 @@ COUNT = rf"{NUMBER}|(?:a )?couple(?: of)?"
 # "52 week high" and "12 month target" name a figure, not a period.
 NOT_A_FIGURE_NAME = r"(?![ -](?:high|low|range|(?:price )?target|consensus|early|old))"
 BEGINNING = r"(?:the )?(?:very )?(?:start|beginning)"
+QUARTER_NAMES = [
+    "q1|(?:first|1st) quarter",
+    "q2|(?:second|2nd) quarter",
+    "q3|(?:third|3rd) quarter",
+    "q4|(?:fourth|4th) quarter",
+]
+QUARTER_YEAR = rf"(?: (?:of )?(?:(?P<year>{YEAR})|(?P<relative_year>this|last) year))?"
 
 
 @dataclass(frozen=True)
@@ -132,14 +139,26 @@ def _parse_previous_year(match: re.Match[str], today: date) -> RequestedPeriod:
     return _create_dated_period(f"in {year}", date(year, 1, 1), date(year, 12, 31))
 
 
+def _parse_current_month(match: re.Match[str], today: date) -> RequestedPeriod:
+    return _create_dated_period("so far this month", today.replace(day=1))
+
+
+def _parse_previous_month(match: re.Match[str], today: date) -> RequestedPeriod:
+    last_day = today.replace(day=1) - ONE_DAY
+    return _create_dated_period(f"in {last_day:%B}", last_day.replace(day=1), last_day)
+
+
 def _create_quarter(start_date: date) -> RequestedPeriod:
     label = f"in Q{start_date.month // MONTHS_PER_QUARTER + 1} {start_date.year}"
     return _create_dated_period(label, start_date, start_date + relativedelta(months=MONTHS_PER_QUARTER, days=-1))
 
 
 def _parse_numbered_quarter(match: re.Match[str], today: date) -> RequestedPeriod:
-    month = (int(match["number"]) - 1) * MONTHS_PER_QUARTER + 1
-    default_year = today.year - 1 if month > today.month else today.year
+    """The default year is the latest in which the quarter has begun."""
+    index = next(index for index, name in enumerate(QUARTER_NAMES) if re.match(name, match[0], re.IGNORECASE))
+    month = index * MONTHS_PER_QUARTER + 1
+    is_previous_year = match["relative_year"].lower() == "last" if match["relative_year"] else month > today.month
+    default_year = today.year - 1 if is_previous_year else today.year
     return _create_quarter(date(int(match["year"] or default_year), month, 1))
 
 
@@ -202,14 +221,18 @@ PARSERS_BY_PATTERN: dict[str, PeriodParser | str] = {
     rf"(?:from|between) (?P<first>{CALENDAR_DATE}) (?:to|and|until|through) (?P<last>{CALENDAR_DATE})": (
         _parse_date_range
     ),
+    rf"(?P<first>{CALENDAR_DATE}) (?:to|until|through|thru) (?P<last>{CALENDAR_DATE})": _parse_date_range,
+    # "3/4" is March 4 in one country and April 3 in another.
+    r"(?:since|from|on) \d{1,2}/\d{1,2}(?:/\d{2,4})?|(?:the )?(?:day|week|month|year) before (?:yesterday|last)"
+    rf"|(?:before|after|through|until) (?:{MONTH}(?: {DAY})?(?: {YEAR})?|20[12]\d)": _parse_undated,
     rf"(?:since|from) (?:{BEGINNING} of |last |early )?(?P<date>{CALENDAR_DATE})": _parse_since_date,
-    rf"q(?P<number>[1-4])(?: (?:of )?(?P<year>{YEAR}))?": _parse_numbered_quarter,
-    rf"(?:in )?(?:the )?(?:first|second) (?:half|quarter)(?: of (?:{YEAR}|(?:the|this|last) year))?": _parse_undated,
+    rf"(?:{'|'.join(QUARTER_NAMES)}){QUARTER_YEAR}": _parse_numbered_quarter,
+    rf"(?:in )?(?:(?:the )?(?:first|second) half|h[12])(?: (?:of )?(?:{YEAR}|(?:the|this|last) year))?": _parse_undated,
     rf"(?:in|during|for|over|on|last) (?P<date>{CALENDAR_DATE})(?! (?:shares?|dollars|bucks))": _parse_single_date,
     rf"(?P<date>{YEAR}|(?!may){MONTH})(?:'s)?(?= (?:returns?|performance|gains?|dividends|fees|trades|go))": (
         _parse_single_date
     ),
-    rf"(?:(?<=was )|(?<=about )|(?<=and ))(?P<date>{MONTH}(?: {YEAR})?|20[12]\d)(?= for| so| like|\W*$)": (
+    rf"(?:(?<=was )|(?<=was my )|(?<=about )|(?<=and ))(?P<date>{MONTH}(?: {YEAR})?|20[12]\d)(?= for| so| like|\W*$)": (
         _parse_single_date
     ),
     rf"ytd|year[ -]to[ -]date|this (?:calendar )?(?:year|yr)|(?:for|on) the year|the year so far|since new year'?s?"
@@ -232,17 +255,21 @@ PARSERS_BY_PATTERN: dict[str, PeriodParser | str] = {
     r"ttm|yoy|year (?:over|on) year": "1Y",
     r"(?:last|previous|prior) (?:year|yr)": _parse_previous_year,
     r"(?:(?P<last>last|previous)|this) quarter|qtd": _parse_relative_quarter,
-    r"(?:this|last|the|my) (?:month|mo)|mtd|month[ -]to[ -]date": "1M",
+    r"(?:last|previous|prior) (?:month|mo)": _parse_previous_month,
+    r"(?:this|the|my) (?:month|mo)|mtd|month[ -]to[ -]date": _parse_current_month,
     r"(?<!a )(?<!per )(?<!every )(?<!each )(?<!52 )(?<!52-)(?:we+k|wk)|wtd|(?:few|several) days": "1W",
-    rf"(?:(?P<since>since)|on|last)(?: last)? (?P<weekday>{'|'.join(WEEKDAY_NAMES)})": _parse_weekday,
+    r"(?:(?:(?P<since>since)|on|last)(?: last)? |(?<=moved )|(?<=happened )|(?<=do )|(?<=was ))"
+    rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)})": _parse_weekday,
     r"all[ -]time(?! high| low)|lifetime|in total|altogether|overall"
     rf"|(?:since|from) (?:inception|day (?:one|1)|{BEGINNING}"
     r"|(?:i|we) (?:first )?(?:started|began|opened|bought|joined|linked|made|created|got)|opening)": "ALL",
     r"today'?s?|tday|this (?:morning|afternoon)|(?:for|on) the day|intraday|overnight"
     r"|since (?:yesterday|the open)": "1D",
     r"yesterday": _parse_yesterday,
-    r"(?:since|over|during|in) (?:the |last |this )?(?:spring|summer|fall|autumn|winter|holidays|pandemic|covid)"
-    r"|since (?:the|last) \w+|since (?:christmas|easter|thanksgiving)"
+    # "May" and "SEP" (an account type) are months only in the phrases above.
+    rf"(?!may|sep\b)(?P<date>{MONTH}(?: {DAY})?(?: {YEAR})?)": _parse_single_date,
+    r"(?:(?:since|over|during|in) (?:the |last |this )?|last )(?:spring|summer|fall|autumn|winter|holidays|pandemic"
+    r"|covid|christmas|easter|thanksgiving)|since (?:the|last) \w+|(?:before|after) the (?:election|crash|pandemic)"
     r"|(?:over |in )?the (?:last|past) (?:few|several) (?:weeks|months|years)": _parse_undated,
 }
 PERIOD_PARSERS = [

@@ -6,6 +6,9 @@ from plainstake.assistant.understanding.mentions import SYMBOL_PLACEHOLDER
 
 MAX_QUESTION_COUNT = 3
 MIN_QUESTION_WORD_COUNT = 3
+# In a longer text without "and", a comma ends a clause and not an item.
+MAX_BARE_LIST_WORD_COUNT = 4
+TOPIC_SEPARATOR_PATTERN = re.compile(r",? (?:and|&) |, ")
 QUESTION_START = (
     r"(?:(?:and|also|plus|then|so|please|oh),? )*"
     r"(?:what|whats|how|hows|why|when|whens|where|which|who|is|are|am|do|does|did|has|have|should|can|could|will|any"
@@ -38,9 +41,10 @@ def split_questions(text: str) -> list[str]:
 
 
 def split_topics(masked_text: str) -> list[str]:
-    """Return the two phrases that a single "and" joins, each with the symbol that they share. Otherwise return none."""
-    topics = masked_text.split(" and ")
-    if len(topics) != 2:
+    """Return the phrases of a list of two or three, each with the symbol that they share. Otherwise return none."""
+    topics = TOPIC_SEPARATOR_PATTERN.split(masked_text)
+    is_list = " and " in masked_text or " & " in masked_text or len(masked_text.split()) <= MAX_BARE_LIST_WORD_COUNT
+    if not is_list or not 1 < len(topics) <= MAX_QUESTION_COUNT:
         return []
     if SYMBOL_PLACEHOLDER not in masked_text:
         return topics

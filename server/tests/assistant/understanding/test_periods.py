@@ -64,6 +64,15 @@ def test_standard_period_gets_its_code(text, expected_code):
         ("in february", "in February", date(2026, 2, 1), date(2026, 2, 28)),
         ("how bad was february for me", "in February", date(2026, 2, 1), date(2026, 2, 28)),
         ("and 2024?", "in 2024", date(2024, 1, 1), date(2024, 12, 31)),
+        ("this month", "so far this month", date(2026, 6, 1), None),
+        ("mtd return", "so far this month", date(2026, 6, 1), None),
+        ("last month", "in May", date(2026, 5, 1), date(2026, 5, 31)),
+        ("how was my September", "in September", date(2025, 9, 1), date(2025, 9, 30)),
+        ("how was my 2024", "in 2024", date(2024, 1, 1), date(2024, 12, 31)),
+        ("jan through march", "from January to March", date(2026, 1, 1), date(2026, 3, 31)),
+        ("what happened monday", "on Monday", date(2026, 6, 15), date(2026, 6, 15)),
+        ("in the 3rd quarter", "in Q3 2025", date(2025, 7, 1), date(2025, 9, 30)),
+        ("the first quarter of last year", "in Q1 2025", date(2025, 1, 1), date(2025, 3, 31)),
         ("in Q4", "in Q4 2025", date(2025, 10, 1), date(2025, 12, 31)),
         ("last quarter", "in Q1 2026", date(2026, 1, 1), date(2026, 3, 31)),
         ("from november to february", "from November to February", date(2025, 11, 1), date(2026, 2, 28)),
@@ -81,7 +90,19 @@ def test_other_period_gets_its_dates_and_label(text, expected_label, expected_st
     )
 
 
-@pytest.mark.parametrize("text", ["since the election", "over the summer", "since february 30", "over 99999 years"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "since the election",
+        "over the summer",
+        "since february 30",
+        "over 99999 years",
+        "since 3/4",
+        "before march",
+        "last summer",
+        "the month before last",
+    ],
+)
 def test_period_without_known_dates_keeps_the_users_words(text):
     period = find_period(text, TODAY).period
 
@@ -90,7 +111,15 @@ def test_period_without_known_dates_keeps_the_users_words(text):
 
 @pytest.mark.parametrize(
     "text",
-    ["52 week high", "12 month target", "how much do I get a month", "may I ask", "put $2000 in", "all time high"],
+    [
+        "52 week high",
+        "12 month target",
+        "how much do I get a month",
+        "may I ask",
+        "put $2000 in",
+        "all time high",
+        "my SEP IRA",
+    ],
 )
 def test_text_without_a_period_has_none(text):
     assert find_period(text, TODAY) is None

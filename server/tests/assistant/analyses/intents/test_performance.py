@@ -68,6 +68,22 @@ def test_future_period_is_declined(portfolio, analyze):
     assert result.sentences == ["I can’t measure your return in 2030: I only have prices up to today."]
 
 
+def test_gain_without_a_holding_leaves_out_its_contribution(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", 10), build_holding("BBB", 5)]))
+
+    assert analyze("performance", "how did I do without Alpha", "AAA", period=ONE_MONTH).sentences[0] == (
+        "Without Alpha, you’d have lost $10 over the past month, against your actual gain of $30."
+    )
+
+
+def test_gain_without_a_symbol_that_was_not_held_is_unchanged(link_accounts, analyze):
+    link_accounts(build_account([build_holding("AAA", 10)]))
+
+    assert analyze("performance", "my return excluding Bravo", "BBB", period=ONE_MONTH).sentences == [
+        "You didn’t hold Bravo over the past month, so your gain of $40 stays the same."
+    ]
+
+
 def test_another_benchmark_is_declined_first(portfolio, analyze):
     assert analyze("performance", "did I beat the nasdaq").sentences[0] == "I can only compare you with the S&P 500."
 

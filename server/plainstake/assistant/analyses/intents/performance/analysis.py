@@ -4,8 +4,15 @@ from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import AnswerCard, ChartCard, ChartCardPoint
 from plainstake.assistant.analyses.inputs.holdings import sum_unrealized_gain
-from plainstake.assistant.analyses.inputs.periods import DEFAULT_PERIOD, STANDARD_CODES, is_measurable, resolve_period
+from plainstake.assistant.analyses.inputs.periods import (
+    DEFAULT_PERIOD,
+    STANDARD_CODES,
+    TODAY_CODE,
+    is_measurable,
+    resolve_period,
+)
 from plainstake.assistant.analyses.intents.performance.comparison import add_comparison, describe_money_gain
+from plainstake.assistant.analyses.intents.performance.exclusion import add_gain_without_symbols
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.wording.holdings import describe_unrealized_gain
 from plainstake.assistant.analyses.wording.performance import add_contribution_ranking, add_performance_steps
@@ -32,7 +39,7 @@ SINCE_PURCHASE_PATTERN = r"since (i|we) (first )?bought"
 def answer_performance(answer: AnswerBuilder) -> None:
     refusal = next((text for pattern, text in DECLINED_DETAILS.items() if answer.question.has_mention(pattern)), None)
     answer.add_sentences(refusal)
-    rank = None if refusal else answer.question.find_detail(RANKING_PATTERNS)
+    rank = None if refusal or answer.symbols else answer.question.find_detail(RANKING_PATTERNS)
     if rank and (answer.request.period is None or answer.question.has_mention(SINCE_PURCHASE_PATTERN)):
         answer_gain_ranking(answer, rank)
         return
@@ -52,7 +59,10 @@ def answer_performance(answer: AnswerBuilder) -> None:
     period_phrase = _describe_covered_period(answer, period, performance)
     _set_chart_card(answer, performance)
     add_performance_steps(answer, detail)
-    if rank:
+    # route_request keeps symbols in a performance request only where they are to be left out.
+    if answer.symbols:
+        add_gain_without_symbols(answer, detail, period_phrase)
+    elif rank:
         answer.title = "What hurt most" if rank == "worst" else "What helped most"
         add_contribution_ranking(answer, detail, period_phrase, rank)
         answer.add_sentence(f"Altogether {describe_money_gain(answer, detail)}.")
@@ -62,6 +72,8 @@ def answer_performance(answer: AnswerBuilder) -> None:
 
 def _describe_covered_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> str:
     """Return the phrase for the dates measured, after declining a requested period that history does not cover."""
+    if period.code == TODAY_CODE:
+        return answer.trading_day_phrase
     if period.code != Period.ALL and not performance.is_partial_period:
         return describe_period(period)
     start_date = answer.format_date(performance.start_date)

@@ -148,8 +148,9 @@ def _describe_index_value(answer: AnswerBuilder, detail: PerformanceDetail) -> s
         f"Your starting value, with any deposits and withdrawals on the days you made them, comes to {index_value}.",
     )
     phrase = (
-        f"the same money in the S&P 500 would have come to {index_value}, {answer.format_amount(difference, 'never')} "
-        f"{'more' if difference > 0 else 'less'} than your {answer.format_amount(detail.closing_value)}"
+        f"the same money in the S&P 500 would have come to {index_value}, which is "
+        f"{answer.format_amount(difference, 'never')} {'more' if difference > 0 else 'less'} than your "
+        f"{answer.format_amount(detail.closing_value)}"
     )
     contradicts_returns = bool(detail.net_flow) and float(difference) * detail.performance.excess_return > 0
     return f"{phrase}, because of when you moved money in and out" if contradicts_returns else phrase
