@@ -1,5 +1,7 @@
 """A period's gain with some holdings left out: "how would I have done without Nvidia"."""
 
+from decimal import Decimal
+
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.wording.arithmetic import describe_sum
 from plainstake.assistant.analyses.wording.performance import set_period_contributions_card
@@ -16,7 +18,7 @@ def add_gain_without_symbols(answer: AnswerBuilder, detail: PerformanceDetail, p
         answer.add_sentence(f"You didn’t hold {names} {period_phrase}, so your {total} stays the same.")
         return
 
-    excluded_gain = sum(item.gain for item in excluded)
+    excluded_gain = sum((item.gain for item in excluded), Decimal(0))
     remaining_gain = detail.gain - excluded_gain
     terms = [(detail.gain, "in all"), (-excluded_gain, f"from {names}")]
     answer.add_step(f"Left out {names}", f"{describe_sum(answer, terms)}.")
