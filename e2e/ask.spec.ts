@@ -24,7 +24,7 @@ test('answers whether to trim with options, reasoning and sourced analyst figure
 
   await expect(page.getByRole('button', { name: /^\W*(Keep|Trim|Exit)/ })).toHaveCount(3);
   await expect(page.getByText(/shares × \$/).first()).toBeVisible();
-  await expect(page.getByText(/target .*is \$/).first()).toBeVisible();
+  await expect(page.getByText(/price target, .*is \$/).first()).toBeVisible();
   await expect(page.getByLabel(/^Source \d: .*targets, .+, \w+ \d+, \d{4}$/)).toBeVisible();
 });
 

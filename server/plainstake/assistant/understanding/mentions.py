@@ -20,7 +20,7 @@ INDEX_FUND_SYMBOLS = frozenset({"SPY", "VOO", "IVV", "QQQ", "VTI"})
 OWN_COMPARISON_PATTERN = re.compile(
     r"\b(?:i|me|my|we|our)\b.*\b(?:beat(?:ing|en)?|(?:out|under)perform\w*|(?:better|worse) than|vs\.?|versus|against"
     r"|compared? (?:to|with)|behind|ahead of|up with|off (?:just )?(?:buying|holding|with|in)"
-    r"|(?:had|have|d) just (?:bought|held)) (?:the )?$",
+    r"|(?:had|have|d|if i) just (?:bought|held)|than if i (?:had )?(?:bought|held)) (?:the )?$",
     re.IGNORECASE,
 )
 HOLDING_NOUN = (

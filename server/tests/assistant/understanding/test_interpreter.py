@@ -75,6 +75,8 @@ def list_intents_and_symbols(requests):
         ("what % is nvda", ("holding_position", "NVDA")),
         ("did i loose money last month", ("performance",)),
         ("am i doing better than voo", ("performance",)),
+        ("am i doing better than if i just bought voo", ("performance",)),
+        ("exit strategy for apple", ("holding_options", "AAPL")),
         ("is apple doing better than voo", ("ticker_research", "AAPL", "VOO")),
         ("cancel my apple alert at 200", ("unsupported", "AAPL")),
         ("how would i have done without Nvidia", ("performance", "NVDA")),
