@@ -130,7 +130,7 @@ export const portfolio = {
     droveLoss: '{{name}} drove your loss {{day}}.',
     largest: '{{name}} had the largest effect {{day}}.',
     nothing: 'None of your holdings has moved.',
-    benchmark: 'S&P 500 {{change}}',
+    benchmark: 'S&P\u00A0500\u00A0{{change}}',
     priceMove: 'Price {{change}}',
     traded: 'You traded it, so those shares count from your trade price.',
     marketPart: 'The market’s part',
