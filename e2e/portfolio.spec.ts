@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { THOUSAND_DOLLAR_SCENARIO, buildLargeScenario } from './portfolioScenarios';
+import { HARD_CONTENT_SCENARIO, THOUSAND_DOLLAR_SCENARIO, buildLargeScenario } from './portfolioScenarios';
 
 test.describe('with a portfolio of $1,000', () => {
   test.use({ scenario: THOUSAND_DOLLAR_SCENARIO });
@@ -61,7 +61,7 @@ test.describe('with a portfolio of $1,000', () => {
     await expect(page.getByLabel('Your question')).not.toBeEditable();
     await expect(page.getByText('Answers need a connection')).toBeVisible();
     await page.getByRole('tab', { name: 'Portfolio' }).click();
-    await expect(page.getByText(/These are your holdings as of \d+:\d\d/)).toBeVisible();
+    await expect(page.getByText(/These are your holdings as of .*\d+:\d\d/)).toBeVisible();
     await expect(page.getByText('$1,000.00')).toBeVisible();
   });
 });
@@ -108,6 +108,20 @@ test.describe('with 500 holdings', () => {
 
     await expect(page.getByText('Company S500')).toBeVisible();
     expect(await page.getByRole('button', { name: /Company S\d+/ }).count()).toBeLessThan(50);
+  });
+});
+
+test.describe('at 320 points', () => {
+  test.use({ scenario: HARD_CONTENT_SCENARIO, viewport: { width: 320, height: 844 } });
+
+  test('a ten-digit amount leaves a long name the width of its row', async ({ app, page }) => {
+    await app.signIn();
+    await expect(page.getByText('Performance details')).toBeVisible();
+
+    await app.scrollBy(100_000);
+
+    const name = page.getByRole('button', { name: /^Global Small.*, \$12,345,678/ }).getByText(/^Global Small/);
+    expect((await name.boundingBox())?.width).toBeGreaterThan(200);
   });
 });
 
