@@ -4,7 +4,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from '@/components/base/Text';
 import { replyNever } from '@test/api';
 
-import { QueryState, SLOW_REQUEST_TIMEOUT_MS } from './QueryState';
+import { QueryState } from './QueryState';
+import { SLOW_REQUEST_TIMEOUT_MS } from './SlowRequestBanner';
 
 function Total({ fetchTotal }: { fetchTotal: () => Promise<string> }) {
   const query = useQuery({ queryKey: ['total'], queryFn: fetchTotal });

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type QueryFilters, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +6,8 @@ import { View } from 'react-native';
 
 import { ErrorState } from '@/components/base/ErrorState';
 
-import { Banner } from './Banner';
+import { SlowRequestBanner } from './SlowRequestBanner';
 
-export const SLOW_REQUEST_TIMEOUT_MS = 15_000;
 const QUERIES_WITHOUT_DATA: QueryFilters = { type: 'active', predicate: ({ state }) => state.data === undefined };
 
 /** The part of a TanStack Query result that QueryState reads. */
@@ -30,27 +29,9 @@ interface QueryStateProps<Data> {
 
 function LoadingState({ onRetry, children }: { onRetry: () => void; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    if (isSlow) return undefined;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isSlow]);
-
-  function retryRequest(): void {
-    setIsSlow(false);
-    onRetry();
-  }
-
   return (
     <View className="gap-3">
-      {isSlow && (
-        <Banner
-          icon="timer-sand"
-          message={t('states.slow')}
-          action={{ label: t('actions.tryAgain'), onPress: retryRequest }}
-        />
-      )}
+      <SlowRequestBanner onRetry={onRetry} />
       <View accessible aria-busy aria-label={t('states.loading')} className="gap-3">
         {children}
       </View>

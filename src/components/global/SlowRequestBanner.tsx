@@ -3,7 +3,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
-import { SLOW_REQUEST_TIMEOUT_MS } from './QueryState';
+
+export const SLOW_REQUEST_TIMEOUT_MS = 15_000;
 
 /** Render it while a request that is safe to repeat is pending. It appears after SLOW_REQUEST_TIMEOUT_MS. */
 export function SlowRequestBanner({ onRetry }: { onRetry: () => void }): ReactElement | null {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/QueryState';
+import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/SlowRequestBanner';
 import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { client } from '@/services/api/generated/client.gen';
 import { replyNever, replyWithError, stubApi } from '@test/api';

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/QueryState';
+import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/SlowRequestBanner';
 import { useToast } from '@/components/global/Toast';
 import { BROKER_REQUEST_TIMEOUT_MS } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';

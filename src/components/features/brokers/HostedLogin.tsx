@@ -5,8 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { InlineIcon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
-import { SLOW_REQUEST_TIMEOUT_MS } from '@/components/global/QueryState';
-import { SlowRequestBanner } from '@/components/global/SlowRequestBanner';
+import { SLOW_REQUEST_TIMEOUT_MS, SlowRequestBanner } from '@/components/global/SlowRequestBanner';
 import { useCompleteBrokerLoginMutation, useStartBrokerLoginMutation } from '@/hooks/brokers/brokers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
