@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -17,13 +19,14 @@ interface ErrorStateProps {
 }
 
 export function ErrorState(props: ErrorStateProps): ReactElement {
-  const { message, icon = 'alert-circle-outline', onRetry, className } = props;
   const { t } = useTranslation();
+  const { message = t('states.failed'), icon = 'alert-circle-outline', onRetry, className } = props;
+  useAnnouncement(message);
   return (
     <View className={twMerge('items-center gap-3 rounded-card bg-card px-4 py-6', className)}>
       <IconTile icon={icon} tint="gray" />
       <Text tone="secondary" role="alert" className="text-center">
-        {message ?? t('states.failed')}
+        {message}
       </Text>
       {onRetry && (
         <Button variant="secondary" label={t('actions.tryAgain')} onPress={onRetry} className="min-h-[44px] px-6" />

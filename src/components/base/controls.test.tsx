@@ -7,6 +7,7 @@ import { createNumberSchema } from '@/formatting/numberInput';
 
 import { Button } from './Button';
 import { Composer } from './Composer';
+import { ErrorState } from './ErrorState';
 import { FormField } from './FormField';
 import { ListRow } from './ListRow';
 import { SwipeRow } from './SwipeRow';
@@ -55,6 +56,15 @@ it('shows a form field’s error once the field loses focus', async () => {
   await userEvent.type(screen.getByLabelText('Amount'), 'ten');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number, such as 1250.5.');
+});
+
+it('announces a failed load to the screen reader', () => {
+  render(<ErrorState message="We couldn’t load your goals." />);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'We couldn’t load your goals.',
+    { queue: true },
+  );
 });
 
 it('announces a field’s error to the screen reader', () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 
@@ -31,6 +32,15 @@ describe('Toast', () => {
 
     expect(onUndo).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Deleted')).toBeNull();
+  });
+
+  it('announces a message that repeats the one on screen', () => {
+    showDeletionToast();
+    jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Deleted', { queue: true });
   });
 
   it('hides after its duration', () => {

@@ -9,7 +9,7 @@ import type { Action } from '@/components/base/Button';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { PAGE_MARGIN } from '@/constants/layout';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { announceMessage } from '@/hooks/useAnnouncement';
 
 export const TOAST_DURATION_MS = 6000;
 // Clears the tab bar, and a footer with one row of buttons.
@@ -57,10 +57,10 @@ function Toast({ message, action, onHide }: ToastContent & { onHide: () => void 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const insets = useSafeAreaInsets();
-  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
+    announceMessage(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
