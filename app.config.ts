@@ -8,7 +8,7 @@ const DARK_ACCENT_COLOR = '#979AFF';
 const config: ExpoConfig = {
   name: 'Plainstake',
   slug: 'plainstake',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   scheme: 'plainstake',
   orientation: 'portrait',

@@ -78,7 +78,7 @@ REST_FRAMEWORK: dict[str, Any] = {
 DRF_STANDARDIZED_ERRORS = {"EXCEPTION_HANDLER_CLASS": "plainstake.common.exception_handling.ApiExceptionHandler"}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Plainstake API",
-    "VERSION": "1.0.0",
+    "VERSION": "1.1.0",
     "SCHEMA_PATH_PREFIX": "",
     "SERVE_URLCONF": "config.urls",
     "COMPONENT_SPLIT_REQUEST": True,
