@@ -21,5 +21,7 @@ def find_analyst_firm(text: str) -> re.Match[str] | None:
     match = FIRM_PATTERN.search(text)
     if match is None or LIST_PATTERN.search(text):
         return None
-    has_other_company = any(item.end <= match.start() or item.start >= match.end() for item in find_symbols(text))
+    has_other_company = any(
+        symbol_match.end <= match.start() or symbol_match.start >= match.end() for symbol_match in find_symbols(text)
+    )
     return match if has_other_company else None

@@ -29,7 +29,7 @@ from plainstake.assistant.analyses.results import (
 )
 from plainstake.market_data.interface import AssetType
 from plainstake.market_data.selectors import InstrumentSummary, get_instruments
-from plainstake.portfolio.results.overview import Position
+from plainstake.portfolio.results.overview import FUND_TYPES, Position
 
 MAX_SENTENCE_COUNT = 5
 MAX_LIST_ROW_COUNT = 10
@@ -39,7 +39,11 @@ GENERAL_FOLLOW_UPS = ("What is an ETF?", "Tell me about VOO", "What is diversifi
 
 
 class AnswerBuilder(FigureFormatter):
-    """Every analysis receives one. It holds the request and the portfolio, and collects what the analysis writes."""
+    """Every analysis receives one. It holds the request and the portfolio, and collects what the analysis writes.
+
+    Only functions named answer_*, add_* and set_* write to it. A describe_* function returns text, and has no effect
+    beyond recording the figures that it formats.
+    """
 
     def __init__(self, request: AnalysisRequest, context: AnalysisContext) -> None:
         self.request = request
@@ -102,7 +106,7 @@ class AnswerBuilder(FigureFormatter):
 
     def is_fund(self, symbol: str) -> bool:
         instrument = self.find_position(symbol) or self.find_instrument(symbol)
-        return instrument is not None and instrument.asset_type in (AssetType.ETF, AssetType.FUND)
+        return instrument is not None and instrument.asset_type in FUND_TYPES
 
     def get_name(self, symbol: str) -> str:
         """Return the name for a sentence: "Nvidia" for a company, and the symbol for a fund, whose name is long."""
@@ -124,6 +128,10 @@ class AnswerBuilder(FigureFormatter):
         """Skip each None, which stands for a sentence that does not apply."""
         for text in filter(None, texts):
             self.add_sentence(text)
+
+    def add_closing_sentence(self, text: str) -> None:
+        """Replace the last sentence where the answer already has MAX_SENTENCE_COUNT."""
+        self._sentences = [*self._sentences[: MAX_SENTENCE_COUNT - 1], text]
 
     def add_step(self, title: str, *lines: str | None) -> None:
         """Skip each None, and add no step where no line remains."""

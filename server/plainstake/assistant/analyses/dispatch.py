@@ -90,7 +90,8 @@ def run_analysis(request: AnalysisRequest, context: AnalysisContext) -> Analysis
     """Answer any intent but CLARIFICATION. The result keeps the intent of request."""
     ensure_market_data(request.symbols)
     answer = AnswerBuilder(route_request(request, context), context)
-    intent, portfolio = answer.request.intent, answer.portfolio
+    intent = answer.request.intent
+    portfolio = answer.portfolio
     if intent in STANDALONE_INTENTS or (intent in MARKET_INTENTS and answer.symbols):
         ANALYSES[intent](answer)
     elif intent is Intent.TICKER_RESEARCH:

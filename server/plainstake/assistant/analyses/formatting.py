@@ -71,10 +71,10 @@ class FigureFormatter:
     def format_points(self, difference: Number, digits: int = 1) -> str:
         """Format the size of a difference between two returns."""
         points = _to_decimal(difference) * 100
-        text = self._format_decimal(
-            "percent", points, digits if round_half_up(points, digits) else PRECISE_DIGITS, "never"
-        )
-        return f"{text} percentage point{'' if text == '1' else 's'}"
+        if round_half_up(points, digits) == 0:
+            digits = PRECISE_DIGITS
+        text = self._format_decimal("percent", points, digits, "never")
+        return f"{text} percentage point" if text == "1" else f"{text} percentage points"
 
     def format_number(self, value: Number, digits: int = 1) -> str:
         return self._format_decimal("number", _to_decimal(value), digits, "negative")
@@ -84,12 +84,14 @@ class FigureFormatter:
 
     def format_shares(self, quantity: Decimal, multiplier: Decimal | int = 1) -> str:
         """Return "240 shares", or "2 contracts" for an instrument with a multiplier."""
-        text, unit = self.format_quantity(quantity), "share" if multiplier == 1 else "contract"
+        text = self.format_quantity(quantity)
+        unit = "share" if multiplier == 1 else "contract"
         return f"{text} {unit}" if text == "1" else f"{text} {unit}s"
 
     def format_count(self, count: int, noun: str, plural_noun: str | None = None) -> str:
         number = self.format_number(count)
-        return f"one {noun}" if count == 1 else f"{number} {plural_noun or f'{noun}s'}"
+        plural_noun = plural_noun or f"{noun}s"
+        return f"one {noun}" if count == 1 else f"{number} {plural_noun}"
 
     def join_truncated(self, names: Sequence[str]) -> str:
         """Return "A, B and C", or "A, B, C and 4 more"."""
@@ -111,7 +113,8 @@ class FigureFormatter:
         """Return "up $1,094 (0.86%)", "down $164" or "flat"."""
         if round_half_up(amount, 2) == 0:
             return "flat"
-        text = f"{'up' if amount > 0 else 'down'} {self.format_amount(amount, 'never')}"
+        direction = "up" if amount > 0 else "down"
+        text = f"{direction} {self.format_amount(amount, 'never')}"
         if not fraction:
             return text
         # With deposits, a time-weighted return can have the opposite sign to the gain.
@@ -122,7 +125,8 @@ class FigureFormatter:
         """Return "rose 2.4%", "fell 0.4%" or "was flat"."""
         if round_half_up(_to_decimal(fraction) * 100, PRECISE_DIGITS) == 0:
             return verbs.zero
-        return f"{verbs.positive if fraction > 0 else verbs.negative} {self.format_percent(fraction, 'never', digits)}"
+        verb = verbs.positive if fraction > 0 else verbs.negative
+        return f"{verb} {self.format_percent(fraction, 'never', digits)}"
 
     def _format_money(self, value: Decimal, currency: str, digits: int, sign: SignDisplay) -> str:
         self.figures.append(Figure("amount", value))

@@ -26,6 +26,10 @@ class QuestionMatcher:
                     return detail
         return None
 
+    def find_reply(self, replies_by_pattern: Mapping[str, str]) -> str | None:
+        """Return the reply of the first pattern that matches."""
+        return next((reply for pattern, reply in replies_by_pattern.items() if self.has_mention(pattern)), None)
+
     def has_mention(self, pattern: str) -> bool:
         return any(re.search(pattern, text, re.IGNORECASE) for text in self._texts)
 

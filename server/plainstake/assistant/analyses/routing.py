@@ -28,7 +28,8 @@ def route_request(request: AnalysisRequest, context: AnalysisContext) -> Analysi
     """For example, performance "today" goes to daily_movers, and performance of one holding to holding_position."""
     portfolio = context.get_snapshot(request.account_id).portfolio
     request = _resolve_symbols(request, portfolio)
-    intent, period = request.intent, request.period or DEFAULT_PERIODS.get(request.intent)
+    intent = request.intent
+    period = request.period or DEFAULT_PERIODS.get(request.intent)
     if intent in CHANGE_INTENTS and request.symbols and QuestionMatcher(request).has_mention(EXCLUSION_PATTERN):
         return replace(request, intent=Intent.PERFORMANCE, period=period)
     if intent in {*CHANGE_INTENTS, Intent.HOLDING_POSITION} and period and _is_last_session(period, portfolio, context):

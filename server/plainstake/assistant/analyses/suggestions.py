@@ -57,11 +57,12 @@ def _build_move_question(answer: AnswerBuilder) -> str:
     day_change = answer.portfolio.day_change
     if not answer.is_trading_day_today or day_change == 0:
         return "What moved my portfolio?"
-    return f"Why is my portfolio {'up' if day_change > 0 else 'down'} today?"
+    direction = "up" if day_change > 0 else "down"
+    return f"Why is my portfolio {direction} today?"
 
 
 def _build_concentration_question(answer: AnswerBuilder) -> str:
-    warning = next((item for item in answer.portfolio.concentration.warnings if not item.is_fund), None)
+    warning = next((warning for warning in answer.portfolio.concentration.warnings if not warning.is_fund), None)
     if warning is None:
         return "Am I diversified?"
     if warning.kind == "sector":
@@ -71,7 +72,11 @@ def _build_concentration_question(answer: AnswerBuilder) -> str:
 
 def _build_alert_suggestion(answer: AnswerBuilder) -> Suggestion:
     """Prefer the second largest holding, because the largest is often the subject of another prompt."""
-    prices = [(item.symbol, item.price) for item in answer.portfolio.holdings if item.price and not item.is_price_stale]
+    prices = [
+        (position.symbol, position.price)
+        for position in answer.portfolio.holdings
+        if position.price and not position.is_price_stale
+    ]
     if not prices:
         return RECAP_SUGGESTION
     symbol, price = prices[1] if len(prices) > 1 else prices[0]

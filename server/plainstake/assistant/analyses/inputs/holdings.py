@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
+from operator import itemgetter
 
 from plainstake.assistant.analyses.requests import HoldingReference
 from plainstake.market_data.dividends import DividendRate
@@ -60,6 +61,8 @@ def rank_by_gain_return(portfolio: Portfolio) -> list[Position]:
 
 def estimate_annual_incomes(portfolio: Portfolio, rates: Iterable[DividendRate]) -> dict[str, Decimal]:
     """Return what each long position would pay in a year at its rate, in the display currency, largest first."""
-    values = {item.symbol: item.value for item in portfolio.holdings if item.value and item.value > 0}
+    values = {
+        position.symbol: position.value for position in portfolio.holdings if position.value and position.value > 0
+    }
     incomes = {rate.symbol: values[rate.symbol] * rate.dividend_yield for rate in rates if rate.symbol in values}
-    return dict(sorted(incomes.items(), key=lambda item: -item[1]))
+    return dict(sorted(incomes.items(), key=itemgetter(1), reverse=True))

@@ -24,8 +24,10 @@ SECTOR_PATTERNS = {
 
 def sum_sector(slices: Sequence[AllocationSlice], sector: str) -> tuple[Decimal, Decimal]:
     """Return the value and the weight of sector, which is a key of SECTOR_PATTERNS."""
-    matches = [item for item in slices if is_in_sector(item.sector, sector)]
-    return sum((item.value for item in matches), Decimal(0)), sum((item.weight for item in matches), Decimal(0))
+    matches = [allocation for allocation in slices if is_in_sector(allocation.sector, sector)]
+    return sum((allocation.value for allocation in matches), Decimal(0)), sum(
+        (allocation.weight for allocation in matches), Decimal(0)
+    )
 
 
 def is_in_sector(provider_sector: str | None, sector: str) -> bool:

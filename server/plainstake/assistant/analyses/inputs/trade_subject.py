@@ -40,6 +40,16 @@ class TradeSubject:
     inputs: OptionInputs
     accounts: Mapping[UUID, LinkedAccount]
     reservations: list[Reservation]
+    synced_cash: Decimal
+
+    @property
+    def value(self) -> Decimal:
+        """Of the shares in inputs."""
+        return self.inputs.quantity * self.inputs.unit_value
+
+    @property
+    def unreserved_cash(self) -> Decimal:
+        return self.synced_cash - self.reserved_cash
 
     @property
     def reserved_cash(self) -> Decimal:
@@ -57,7 +67,7 @@ class TradeSubject:
         if not self.reserved_quantity:
             return self.position.gain
         cost_basis = sum_known(account.cost_basis for account in self.inputs.accounts)
-        return self.inputs.quantity * self.inputs.unit_value - cost_basis
+        return self.value - cost_basis
 
 
 def load_trade_subject(answer: AnswerBuilder, symbol: str) -> TradeSubject | None:
@@ -90,6 +100,7 @@ def load_trade_subject(answer: AnswerBuilder, symbol: str) -> TradeSubject | Non
         inputs=inputs,
         accounts=linked_accounts,
         reservations=reservations,
+        synced_cash=answer.portfolio.cash,
     )
 
 
@@ -103,8 +114,8 @@ def _find_price(answer: AnswerBuilder, symbol: str, position: Position | None) -
 def _build_option_accounts(
     answer: AnswerBuilder, symbol: str, linked_accounts: Mapping[UUID, LinkedAccount]
 ) -> dict[UUID, OptionAccount]:
-    detail = get_holding_detail(answer.snapshot, symbol)
-    holdings = {item.account_id: item for item in detail.accounts} if detail else {}
+    holding_detail = get_holding_detail(answer.snapshot, symbol)
+    holdings = {part.account_id: part for part in holding_detail.accounts} if holding_detail else {}
     option_accounts = {}
     for account in answer.portfolio.accounts:
         holding = holdings.get(account.id)
@@ -139,7 +150,8 @@ def _load_reservations(
 
 def _subtract_reservation(account: OptionAccount, reservation: Reservation) -> OptionAccount:
     """The remaining shares keep their average cost."""
-    quantity, cost_basis = account.quantity - reservation.quantity, account.cost_basis
+    quantity = account.quantity - reservation.quantity
+    cost_basis = account.cost_basis
     if reservation.quantity and cost_basis is not None:
         cost_basis *= quantity / account.quantity
     available_cash = max(account.available_cash - reservation.cash, Decimal(0))

@@ -11,6 +11,7 @@ from plainstake.assistant.analyses.formatting import capitalize_first, join_word
 from plainstake.assistant.analyses.inputs.holdings import sum_known
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.wording.activity_records import (
+    add_activity_step,
     add_coverage_limit,
     add_empty_records_sentences,
     describe_activity_period,
@@ -103,6 +104,7 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
     answer.follow_ups = ["How much have I deposited?", "What have I paid in fees?", "What were my last trades?"]
     period = answer.request.period or RequestedPeriod(Period.ALL)
     activities = load_activities(answer, period, topic.types)
+    add_activity_step(answer, period, len(activities))
     subject_phrase = answer.account_phrase
     if answer.symbols:
         preposition = "of" if topic_key in ("purchases", "sales") else "for"
@@ -117,7 +119,7 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
         add_empty_records_sentences(answer, period, f"{topic.noun}s{subject_phrase}")
     if topic_key == "fees":
         add_fund_fee_sentences(answer, load_fund_fees(answer))
-    answer.set_list_card(f"Latest {topic.noun}s", (_build_row(answer, item) for item in activities))
+    answer.set_list_card(f"Latest {topic.noun}s", (_build_row(answer, activity) for activity in activities))
 
 
 def _list_sentences(
@@ -138,7 +140,7 @@ def _describe_total(
         amount = answer.format_amount(_sum_amounts(activities), "negative" if topic is TOPICS["interest"] else "never")
         count = answer.format_count(len(activities), "trade" if activities[0].quantity else "payment")
         return f"{topic.total_template.format(amount=amount, scope=scope_phrase, count=count)}."
-    groups = [[item for item in activities if item.type == activity_type] for activity_type in TYPE_LABELS]
+    groups = [[activity for activity in activities if activity.type == activity_type] for activity_type in TYPE_LABELS]
     parts = [_describe_group(answer, group) for group in groups if group]
     lead_in = ", including" if len(parts) > MAX_NAMED_TYPE_COUNT else ":"
     count = answer.format_count(len(activities), topic.noun)
@@ -146,7 +148,8 @@ def _describe_total(
 
 
 def _describe_group(answer: AnswerBuilder, group: Sequence[PortfolioActivity]) -> str:
-    label, amount = TYPE_LABELS[group[0].type], _sum_amounts(group)
+    label = TYPE_LABELS[group[0].type]
+    amount = _sum_amounts(group)
     count = answer.format_count(len(group), label, IRREGULAR_PLURALS.get(label))
     return f"{count} ({answer.format_amount(amount, 'never')})" if amount else count
 
@@ -163,7 +166,8 @@ def _describe_activity(answer: AnswerBuilder, activity: PortfolioActivity, topic
         amount = amount or "an unknown amount"
         subject = f"{amount} on {name}" if name else amount
     if label != topic.noun:
-        subject = f"{'an' if label[0] in 'aeiou' else 'a'} {label} of {subject}"
+        article = "an" if label[0] in "aeiou" else "a"
+        subject = f"{article} {label} of {subject}"
     return f"on {answer.format_date(activity.date)}: {subject}"
 
 

@@ -28,7 +28,8 @@ CAVEAT = "A price target is an analyst’s opinion of the price in about a year,
 
 def answer_analyst_view(answer: AnswerBuilder) -> None:
     symbols = answer.relevant_symbols
-    views, prices = get_analyst_views(symbols), get_prices(symbols)
+    views = get_analyst_views(symbols)
+    prices = get_prices(symbols)
     if len(answer.symbols) != 1:
         _answer_comparison(answer, views, prices)
         return
@@ -52,12 +53,13 @@ def answer_analyst_view(answer: AnswerBuilder) -> None:
 
 
 def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice) -> None:
-    name, detail = answer.get_name(view.symbol), answer.question.find_detail(DETAIL_PATTERNS)
-    if detail == "single_ratings" or find_analyst_firm(answer.request.text):
+    name = answer.get_name(view.symbol)
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS)
+    if requested_detail == "single_ratings" or find_analyst_firm(answer.request.text):
         answer.add_sentence(
             f"I only have the analysts’ combined view of {name}, not each firm’s rating or its changes."
         )
-    sentences = _list_view_sentences(answer, view, price, detail)
+    sentences = _list_view_sentences(answer, view, price, requested_detail)
     if not sentences:
         answer.add_sentence(f"I have no complete analyst target or rating for {name}.")
         return
@@ -67,34 +69,37 @@ def _answer_view(answer: AnswerBuilder, view: AnalystTargets, price: InstrumentP
         answer.add_sentence(f"These date from {answer.format_date(view.as_of_date)}, so they may be out of date.")
     answer.add_sentence(CAVEAT)
     _add_position_sentence(answer, view, price)
+    if view.target_mean is not None:
+        _add_gap_step(answer, view.target_mean, price)
     answer.add_step("Checked the source", f"{view.source}, as of {answer.format_date(view.as_of_date)}.")
     answer.card = AnswerCard(analyst_range=_build_range_card(view, price))
 
 
 def _list_view_sentences(
-    answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice, detail: str | None
+    answer: AnswerBuilder, view: AnalystTargets, price: InstrumentPrice, requested_detail: str | None
 ) -> list[str]:
-    name, sentences = answer.get_name(view.symbol), {}
+    name = answer.get_name(view.symbol)
+    sentences = {}
     if view.target_mean is not None:
         subject = (
-            "The average target" if detail in ("range", "rating") else f"Analysts’ average price target for {name}"
+            "The average target"
+            if requested_detail in ("range", "rating")
+            else f"Analysts’ average price target for {name}"
         )
         sentences["mean"] = f"{subject} is {describe_target(answer, view.target_mean, price)}."
-        target, gap = (
-            answer.format_price(view.target_mean, price.currency),
-            calculate_target_gap(view.target_mean, price),
-        )
-        answer.add_step(
-            "Compared the target with the price",
-            f"{target} ÷ {answer.format_price(price.price, price.currency)} − 1 = {answer.format_percent(gap)}.",
-        )
     if target_range := describe_target_range(answer, view, price.currency):
-        subject = f"Analysts’ targets for {name}" if detail == "range" or not sentences else "Their targets"
+        subject = f"Analysts’ targets for {name}" if requested_detail == "range" or not sentences else "Their targets"
         sentences["range"] = f"{subject} run from {target_range}."
     if view.rating:
         analysts = f" from {answer.format_count(view.analyst_count, 'analyst')}" if view.analyst_count else ""
         sentences["rating"] = f"The overall rating on {name}{analysts} is “{describe_rating(view.rating)}.”"
-    return order_sentences(sentences, detail)
+    return order_sentences(sentences, requested_detail)
+
+
+def _add_gap_step(answer: AnswerBuilder, target: Decimal, price: InstrumentPrice) -> None:
+    ratio = f"{answer.format_price(target, price.currency)} ÷ {answer.format_price(price.price, price.currency)}"
+    gap = answer.format_percent(calculate_target_gap(target, price))
+    answer.add_step("Compared the target with the price", f"{ratio} − 1 = {gap}.")
 
 
 def _build_range_card(view: AnalystTargets, price: InstrumentPrice) -> AnalystRangeCard:
@@ -154,7 +159,8 @@ def _answer_comparison(
 
 def _list_openings(ranked_symbols: list[str], gaps: dict[str, Decimal]) -> dict[str, str]:
     """Return the start of a sentence for the first and the last symbol."""
-    first_symbol, last_symbol = ranked_symbols[0], ranked_symbols[-1]
+    first_symbol = ranked_symbols[0]
+    last_symbol = ranked_symbols[-1]
     if first_symbol == last_symbol:
         return {first_symbol: "I only have analysts’ views on"}
     first_degree, last_degree = ("most", "least") if gaps[first_symbol] >= gaps[last_symbol] else ("least", "most")

@@ -1,6 +1,8 @@
 """A basket's value, its return beside the S&P 500, its drift and its recurring plan."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
 
 from plainstake.analytics.periods import Period
@@ -24,6 +26,13 @@ DETAIL_PATTERNS = {
 }
 
 
+@dataclass(frozen=True)
+class MeasuredPerformance:
+    start_date: date
+    covers_period: bool
+    chart: ChartCard
+
+
 def answer_basket_status(answer: AnswerBuilder) -> None:
     answer.title = "Your baskets"
     answer.follow_ups = ["Do my baskets need rebalancing?", "How are my baskets doing?", "What is rebalancing?"]
@@ -39,45 +48,49 @@ def answer_basket_status(answer: AnswerBuilder) -> None:
         answer.follow_ups = ["What is rebalancing?"]
         return
     baskets = select_named_items(answer.request.text, all_baskets) or all_baskets
-    detail = answer.question.find_detail(DETAIL_PATTERNS)
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS)
     if len(baskets) == 1:
-        _answer_basket(answer, baskets[0], detail)
+        _answer_basket(answer, baskets[0], requested_detail)
     else:
-        _answer_baskets(answer, baskets, detail)
+        _answer_baskets(answer, baskets, requested_detail)
     answer.actions += [
         AnswerAction(kind="open_basket", label=f"Open {basket.name}", basket_id=basket.id)
         for basket in baskets[:MAX_NAMED_COUNT]
     ]
 
 
-def _answer_basket(answer: AnswerBuilder, summary: BasketSummary, detail: str | None) -> None:
+def _answer_basket(answer: AnswerBuilder, summary: BasketSummary, requested_detail: str | None) -> None:
     basket = _load_detail(answer, summary)
     answer.title = basket.name
+    performance = _load_performance(answer, summary)
+    if performance:
+        _add_performance_step(answer, summary.name, performance)
+        answer.card = AnswerCard(chart=performance.chart)
+    _add_drift_step(answer, basket)
     sentences = {
-        "performance": _describe_performance(answer, summary),
+        "performance": _describe_performance(answer, summary.name, performance),
         "value": _describe_value(answer, basket),
-        "drift": _describe_drift(answer, basket) if basket.has_holdings or detail == "drift" else None,
-        "plan": _describe_plan(answer, basket) if basket.plan or detail == "plan" else None,
-        "items": _describe_items(answer, basket) if detail == "items" else None,
+        "drift": _describe_drift(answer, basket) if basket.has_holdings or requested_detail == "drift" else None,
+        "plan": _describe_plan(answer, basket) if basket.plan or requested_detail == "plan" else None,
+        "items": _describe_items(answer, basket) if requested_detail == "items" else None,
     }
-    answer.add_sentences(*order_sentences(sentences, detail))
-    if detail in ("drift", "items"):
+    answer.add_sentences(*order_sentences(sentences, requested_detail))
+    if requested_detail in ("drift", "items"):
         answer.set_list_card("Weights now", (_build_item_row(answer, item) for item in basket.items))
 
 
-def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], detail: str | None) -> None:
-    if detail is None:
+def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], requested_detail: str | None) -> None:
+    if requested_detail is None:
         baskets = sorted(baskets, key=lambda basket: -(basket.basket_return or 0))
-    elif detail == "drift":
+    elif requested_detail == "drift":
         baskets = sorted(baskets, key=lambda basket: not basket.is_off_target)
-    describers = {"plan": _describe_plan, "drift": _describe_drift, "items": _describe_items, "value": _describe_value}
     for summary in baskets[:MAX_NAMED_COUNT]:
-        if detail:
-            answer.add_sentence(describers[detail](answer, _load_detail(answer, summary)))
+        if requested_detail:
+            _add_detail_sentence(answer, _load_detail(answer, summary), requested_detail)
         else:
-            answer.add_sentence(_describe_performance(answer, summary))
+            _add_performance_sentence(answer, summary)
     off_target_names = [f"“{basket.name}”" for basket in baskets if basket.is_off_target]
-    if off_target_names and detail != "drift":
+    if off_target_names and requested_detail != "drift":
         verb = "has" if len(off_target_names) == 1 else "have"
         answer.add_sentence(f"{answer.join_truncated(off_target_names)} {verb} drifted from the target weights.")
     rows = (
@@ -92,33 +105,59 @@ def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], det
     answer.set_list_card("Return of the target weights over the past year", rows)
 
 
-def _describe_performance(answer: AnswerBuilder, summary: BasketSummary) -> str:
-    """Also set the chart card, and add the step that says what the return measures."""
+def _add_detail_sentence(answer: AnswerBuilder, basket: BasketDetail, requested_detail: str) -> None:
+    describers = {"plan": _describe_plan, "drift": _describe_drift, "items": _describe_items, "value": _describe_value}
+    answer.add_sentence(describers[requested_detail](answer, basket))
+    if requested_detail == "drift":
+        _add_drift_step(answer, basket)
+
+
+def _add_performance_sentence(answer: AnswerBuilder, summary: BasketSummary) -> None:
+    performance = _load_performance(answer, summary)
+    answer.add_sentence(_describe_performance(answer, summary.name, performance))
+    if performance:
+        _add_performance_step(answer, summary.name, performance)
+
+
+def _load_performance(answer: AnswerBuilder, summary: BasketSummary) -> MeasuredPerformance | None:
+    """Return None for a period that baskets do not support, or without enough price history."""
     period = answer.request.period or DEFAULT_PERIOD
     if period.code not in list(Period):
-        return (
-            f"I can’t measure “{summary.name}” {describe_period(period)}: baskets show a week, a month, this year, a "
-            "year or all history."
-        )
+        return None
     basket = get_basket(user=answer.context.user, basket_id=summary.id)
     performance = get_basket_performance(basket, Period(period.code))
     if performance.basket_return is None or performance.benchmark_return is None:
-        return f"I don’t have enough price history to measure “{summary.name}”."
-    start_date = answer.format_date(performance.start_date)
-    covers_period = period.code != Period.ALL and not performance.is_partial_period
-    period_phrase = describe_period(period) if covers_period else f"since {start_date}"
-    answer.add_step(
-        f"Measured “{summary.name}”",
-        f"I assumed its target weights were bought on {start_date} and held, with dividends. Your own result depends "
-        "on when you bought.",
-    )
+        return None
     points = [ChartCardPoint(point.date, point.basket_return, point.benchmark_return) for point in performance.points]
-    answer.card = AnswerCard(
-        chart=ChartCard(summary.name, performance.basket_return, performance.benchmark_return, points)
+    return MeasuredPerformance(
+        start_date=performance.start_date,
+        covers_period=period.code != Period.ALL and not performance.is_partial_period,
+        chart=ChartCard(summary.name, performance.basket_return, performance.benchmark_return, points),
     )
-    own_move = answer.describe_return(performance.basket_return, GAINED_OR_LOST)
-    index_move = answer.describe_return(performance.benchmark_return, GAINED_OR_LOST)
-    return f"At its target weights, “{summary.name}” {own_move} {period_phrase}, while the S&P 500 {index_move}."
+
+
+def _describe_performance(answer: AnswerBuilder, name: str, performance: MeasuredPerformance | None) -> str:
+    period = answer.request.period or DEFAULT_PERIOD
+    period_phrase = describe_period(period)
+    if period.code not in list(Period):
+        return (
+            f"I can’t measure “{name}” {period_phrase}: baskets show a week, a month, this year, a year or all history."
+        )
+    if performance is None:
+        return f"I don’t have enough price history to measure “{name}”."
+    if not performance.covers_period:
+        period_phrase = f"since {answer.format_date(performance.start_date)}"
+    own_move = answer.describe_return(performance.chart.subject_return, GAINED_OR_LOST)
+    index_move = answer.describe_return(performance.chart.benchmark_return, GAINED_OR_LOST)
+    return f"At its target weights, “{name}” {own_move} {period_phrase}, while the S&P 500 {index_move}."
+
+
+def _add_performance_step(answer: AnswerBuilder, name: str, performance: MeasuredPerformance) -> None:
+    answer.add_step(
+        f"Measured “{name}”",
+        f"I assumed its target weights were bought on {answer.format_date(performance.start_date)} and held, with "
+        "dividends. Your own result depends on when you bought.",
+    )
 
 
 def _describe_value(answer: AnswerBuilder, basket: BasketDetail) -> str:
@@ -132,18 +171,30 @@ def _describe_value(answer: AnswerBuilder, basket: BasketDetail) -> str:
 def _describe_drift(answer: AnswerBuilder, basket: BasketDetail) -> str:
     if not basket.has_holdings or basket.value is None:
         return f"“{basket.name}” has no shares that I can value, so there’s nothing to rebalance."
-    item = max(basket.items, key=lambda item: abs((item.actual_weight or 0) - item.target_weight))
-    weights = (
-        f"{answer.format_percent(item.actual_weight or 0)} against a target of "
-        f"{answer.format_percent(item.target_weight)}"
-    )
+    item = _find_most_drifted_item(basket)
+    verdict = "has drifted off target" if basket.is_off_target else "is close to target"
+    weights = _describe_weights(answer, item)
+    return f"“{basket.name}” {verdict}: the biggest gap is {answer.get_name(item.symbol)}, at {weights}."
+
+
+def _add_drift_step(answer: AnswerBuilder, basket: BasketDetail) -> None:
+    if not basket.has_holdings or basket.value is None:
+        return
+    item = _find_most_drifted_item(basket)
     answer.add_step(
         f"Compared “{basket.name}” with its targets",
         f"{item.symbol}: {answer.format_amount(item.value or Decimal(0))} ÷ {answer.format_amount(basket.value)} = "
-        f"{weights}.",
+        f"{_describe_weights(answer, item)}.",
     )
-    verdict = "has drifted off target" if basket.is_off_target else "is close to target"
-    return f"“{basket.name}” {verdict}: the biggest gap is {answer.get_name(item.symbol)}, at {weights}."
+
+
+def _find_most_drifted_item(basket: BasketDetail) -> BasketItemDetail:
+    return max(basket.items, key=lambda item: abs((item.actual_weight or 0) - item.target_weight))
+
+
+def _describe_weights(answer: AnswerBuilder, item: BasketItemDetail) -> str:
+    actual_weight = answer.format_percent(item.actual_weight or 0)
+    return f"{actual_weight} against a target of {answer.format_percent(item.target_weight)}"
 
 
 def _describe_plan(answer: AnswerBuilder, basket: BasketDetail) -> str:

@@ -18,7 +18,8 @@ OUTCOME_DETAILS = {
 def answer_create_alert(answer: AnswerBuilder) -> None:
     context = answer.context
     result = create_alert_from_text(user=context.user, text=answer.request.text, request_id=context.question_id)
-    symbol, alert = result.draft.symbol, result.alert
+    symbol = result.draft.symbol
+    alert = result.alert
     answer.title = "Recap" if result.draft.kind == "recap" else f"{symbol or 'New'} alert"
     answer.card = AnswerCard(alert=result)
     answer.add_sentences(*SENTENCE_BOUNDARY_PATTERN.split(describe_result(result)))

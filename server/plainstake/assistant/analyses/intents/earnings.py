@@ -8,10 +8,7 @@ from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.inputs.periods import find_upcoming_window
 from plainstake.assistant.analyses.results import AnswerAction
 from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
-from plainstake.assistant.analyses.wording.market_facts import (
-    add_news_sentence,
-    describe_earnings_date,
-)
+from plainstake.assistant.analyses.wording.market_facts import add_news_sentence, describe_earnings_date
 from plainstake.market_data.interface import EarningsDate
 from plainstake.market_data.selectors import get_earnings_dates, get_news, get_next_earnings
 
@@ -19,7 +16,7 @@ RESULTS_PATTERN = (
     r"\bbeat|\bmiss|\beps\b|estimate|expectation|revenue|profit|\bearn\b|guidance|surprise|recap|results from"
     r"|how (were|was|did)|\bgood\b"
 )
-PAST_PATTERN = r"\blast\b|latest|already|\bdid\b|\bwere\b|\bwas\b|recent|happened|reported"
+PAST_REPORT_PATTERN = rf"\b(last|did|were|was)\b|latest|already|recent|happened|reported|{RESULTS_PATTERN}"
 RECENT_REPORT_WINDOW = timedelta(days=120)
 REPORT_NEWS_WINDOW = timedelta(days=2)
 
@@ -45,7 +42,7 @@ def answer_earnings(answer: AnswerBuilder) -> None:
         return
     answer.title = "Earnings calendar"
     answer.follow_ups = ["What do analysts think of my holdings?", "When is my next dividend?"]
-    if answer.question.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
+    if answer.question.has_mention(PAST_REPORT_PATTERN):
         _add_past_sentences(answer, sorted(last_dates.values(), key=lambda earnings: earnings.date, reverse=True))
     _add_calendar_sentences(answer, sorted(next_dates.values(), key=lambda earnings: earnings.date))
 
@@ -61,10 +58,10 @@ def _add_symbol_sentences(
         answer.add_sentence(
             f"I have {name}’s report dates and news, but not its results or analysts’ estimates for them."
         )
-    if last_earnings and answer.question.has_mention(f"{PAST_PATTERN}|{RESULTS_PATTERN}"):
+    if last_earnings and answer.question.has_mention(PAST_REPORT_PATTERN):
         answer.add_sentence(f"{name} last reported on {answer.format_date(last_earnings.date)}.")
         last_news_date = last_earnings.date + REPORT_NEWS_WINDOW
-        if news := [item for item in get_news([symbol], last_earnings.date) if item.date <= last_news_date]:
+        if news := [story for story in get_news([symbol], last_earnings.date) if story.date <= last_news_date]:
             add_news_sentence(answer, news[-1])
     if next_earnings is None:
         answer.add_sentence(f"I have no date yet for {name}’s next earnings report.")
@@ -86,13 +83,13 @@ def _add_past_sentences(answer: AnswerBuilder, past_dates: Sequence[EarningsDate
 
 def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[EarningsDate]) -> None:
     if not upcoming_dates:
-        holds_only_funds = all(item.is_fund for item in answer.portfolio.holdings)
+        holds_only_funds = all(position.is_fund for position in answer.portfolio.holdings)
         reason = ", because funds don’t report earnings" if holds_only_funds else ""
         answer.add_sentence(f"I have no coming earnings dates for your holdings{reason}.")
         return
     first, *later_dates = upcoming_dates
     window = find_upcoming_window(answer)
-    due_dates = [item for item in upcoming_dates if window and window.includes(item.date)]
+    due_dates = [earnings for earnings in upcoming_dates if window and window.includes(earnings.date)]
     if window and due_dates:
         answer.add_sentence(f"Reporting {window.phrase}: {_join_dates(answer, due_dates)}.")
         first = due_dates[0]
@@ -107,12 +104,12 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
     _add_position_sentence(answer, first.symbol)
     rows = (
         ListCardRow(
-            answer.get_name(item.symbol),
-            answer.format_date(item.date),
-            answer.describe_days_until(item.date).capitalize(),
-            symbol=item.symbol,
+            answer.get_name(earnings.symbol),
+            answer.format_date(earnings.date),
+            answer.describe_days_until(earnings.date).capitalize(),
+            symbol=earnings.symbol,
         )
-        for item in upcoming_dates
+        for earnings in upcoming_dates
     )
     answer.set_list_card("Coming earnings", rows)
 
@@ -132,5 +129,7 @@ def _add_position_sentence(answer: AnswerBuilder, symbol: str) -> None:
 
 
 def _join_dates(answer: AnswerBuilder, earnings_dates: Sequence[EarningsDate]) -> str:
-    parts = [f"{answer.get_name(item.symbol)} on {answer.format_date(item.date)}" for item in earnings_dates]
+    parts = [
+        f"{answer.get_name(earnings.symbol)} on {answer.format_date(earnings.date)}" for earnings in earnings_dates
+    ]
     return answer.join_truncated(parts)

@@ -55,7 +55,8 @@ def _answer_without_goals(answer: AnswerBuilder) -> None:
 
 def _add_named_target_sentences(answer: AnswerBuilder, target_amount: Decimal) -> None:
     total_value = answer.portfolio.total_value
-    total, target = answer.format_amount(total_value), answer.format_amount(target_amount)
+    total = answer.format_amount(total_value)
+    target = answer.format_amount(target_amount)
     gap = answer.format_amount(target_amount - total_value, "never")
     if total_value >= target_amount:
         answer.add_sentence(f"You’re already {gap} past {target}, with {total}.")

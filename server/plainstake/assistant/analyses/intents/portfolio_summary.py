@@ -10,6 +10,7 @@ from plainstake.assistant.analyses.requests import HoldingReference
 from plainstake.assistant.analyses.wording.arithmetic import describe_sum
 from plainstake.assistant.analyses.wording.fund_fees import FUND_FEE_PATTERN, answer_fund_fees
 from plainstake.assistant.analyses.wording.holdings import (
+    add_gain_step,
     add_value_step,
     describe_omitted_gains,
     describe_unrealized_gain,
@@ -37,24 +38,24 @@ DETAIL_PATTERNS = {
 
 
 def answer_summary(answer: AnswerBuilder) -> None:
-    detail = answer.question.find_detail(DETAIL_PATTERNS)
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS)
     answer.follow_ups = ["Am I beating the S&P 500?", "Am I diversified?", "What changed this week?"]
     _add_total_step(answer)
     if answer.question.has_mention(r"\bp/?e\b|valuation"):
         answer.add_sentence("I only have the P/E ratio of single companies, not of a whole portfolio.")
-    if detail == "cash" or not answer.portfolio.holdings:
+    if requested_detail == "cash" or not answer.portfolio.holdings:
         _answer_cash(answer)
-    elif detail == "fund_fees":
+    elif requested_detail == "fund_fees":
         answer_fund_fees(answer)
-    elif detail in ("best", "worst"):
-        answer_gain_ranking(answer, detail)
-    elif detail == "gain":
+    elif requested_detail in ("best", "worst"):
+        answer_gain_ranking(answer, requested_detail)
+    elif requested_detail == "gain":
         _answer_gain(answer)
-    elif detail in ("largest", "smallest"):
-        _answer_size_extreme(answer, HoldingReference(detail))
-    elif detail == "accounts":
+    elif requested_detail in ("largest", "smallest"):
+        _answer_size_extreme(answer, HoldingReference(requested_detail))
+    elif requested_detail == "accounts":
         _answer_accounts(answer)
-    elif detail == "holdings" and not answer.question.has_mention(r"worth|value"):
+    elif requested_detail == "holdings" and not answer.question.has_mention(r"worth|value"):
         _answer_holdings(answer)
     else:
         _answer_overview(answer)
@@ -70,6 +71,7 @@ def _answer_overview(answer: AnswerBuilder) -> None:
     )
     _add_split_sentence(answer)
     if totals := sum_unrealized_gain(portfolio):
+        add_gain_step(answer, totals.value, totals.cost_basis)
         answer.add_sentence(f"{capitalize_first(describe_unrealized_gain(answer, totals))} on what you paid.")
     _add_largest_sentence(answer)
     _set_holdings_card(answer)
@@ -105,7 +107,9 @@ def _answer_cash(answer: AnswerBuilder) -> None:
     else:
         weight = f", {answer.format_percent(portfolio.cash_weight)} of {answer.scope}" if portfolio.cash_weight else ""
         answer.add_sentence(f"You have {answer.format_amount(portfolio.cash)} in cash{weight}.")
-    parts = [f"{answer.format_amount(item.cash)} in {item.name}" for item in portfolio.accounts if item.cash]
+    parts = [
+        f"{answer.format_amount(account.cash)} in {account.name}" for account in portfolio.accounts if account.cash
+    ]
     if len(parts) > 1:
         answer.add_sentence(f"That’s {answer.join_truncated(parts)}.")
     if portfolio.holdings:
@@ -123,10 +127,13 @@ def _answer_gain(answer: AnswerBuilder) -> None:
         answer.add_sentence("I can’t work out your gain, because your broker didn’t report what you paid.")
         _add_split_sentence(answer)
         return
-    change, cost_basis = describe_unrealized_gain(answer, totals), answer.format_amount(totals.cost_basis)
+    add_gain_step(answer, totals.value, totals.cost_basis)
+    change = describe_unrealized_gain(answer, totals)
+    cost_basis = answer.format_amount(totals.cost_basis)
+    result_noun = "gain" if totals.gain >= 0 else "loss"
     answer.add_sentences(
         f"{capitalize_first(change)} on the {cost_basis} you paid for them.",
-        f"That {'gain' if totals.gain >= 0 else 'loss'} is unrealized, meaning on paper until you sell, and it leaves "
+        f"That {result_noun} is unrealized, meaning on paper until you sell, and it leaves "
         "out dividends and anything you’ve already sold.",
     )
     positions = rank_by_gain_return(answer.portfolio)
@@ -152,12 +159,16 @@ def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> 
     if position.gain is not None:
         change = answer.describe_amount_change(position.gain, position.gain_return)
         answer.add_sentence(f"You’re {change} on your {answer.format_shares(position.quantity, position.multiplier)}.")
-    next_positions = [item for item in answer.portfolio.holdings[1:MAX_NAMED_COUNT] if item.weight is not None]
+    next_positions = [
+        position for position in answer.portfolio.holdings[1:MAX_NAMED_COUNT] if position.weight is not None
+    ]
     if reference is HoldingReference.LARGEST and next_positions:
         parts = [
-            f"{answer.get_name(item.symbol)} at {answer.format_percent(item.weight or 0)}" for item in next_positions
+            f"{answer.get_name(position.symbol)} at {answer.format_percent(position.weight or 0)}"
+            for position in next_positions
         ]
-        answer.add_sentence(f"Next {'comes' if len(parts) == 1 else 'come'} {join_words(parts)}.")
+        verb = "comes" if len(parts) == 1 else "come"
+        answer.add_sentence(f"Next {verb} {join_words(parts)}.")
     add_value_step(answer, position)
     answer.follow_ups.insert(0, f"What are my options for {position.symbol}?")
     _set_holdings_card(answer)
@@ -166,19 +177,22 @@ def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> 
 def _answer_accounts(answer: AnswerBuilder) -> None:
     accounts = answer.portfolio.accounts
     answer.title = "Your accounts"
-    values = ["unknown" if item.value is None else answer.format_amount(item.value) for item in accounts]
+    values = ["unknown" if account.value is None else answer.format_amount(account.value) for account in accounts]
     parts = [f"{account.name} ({value})" for account, value in zip(accounts, values, strict=True)]
     answer.add_sentence(
         f"You have {answer.format_amount(answer.portfolio.total_value)} in "
         f"{answer.format_count(len(accounts), 'account')}: {answer.join_truncated(parts)}."
     )
     _add_split_sentence(answer)
-    rows = (ListCardRow(item.name, value, item.broker_name) for item, value in zip(accounts, values, strict=True))
+    rows = (
+        ListCardRow(account.name, value, account.broker_name) for account, value in zip(accounts, values, strict=True)
+    )
     answer.set_list_card("Accounts", rows)
 
 
 def _add_split_sentence(answer: AnswerBuilder) -> None:
-    cash, invested_value = answer.portfolio.cash, _describe_invested_value(answer)
+    cash = answer.portfolio.cash
+    invested_value = _describe_invested_value(answer)
     if cash < 0:
         answer.add_sentence(f"You have {invested_value}, and owe your broker {answer.format_amount(cash, 'never')}.")
     elif cash == 0:

@@ -48,7 +48,7 @@ def answer_trade_request(answer: AnswerBuilder) -> None:
         "How much cash do I have?",
     ]
     if answer.question.has_mention(OTHER_ORDER_TYPE_PATTERN):
-        _decline_order_type(answer, symbol)
+        _answer_other_order_type(answer, symbol)
         return
     subject = load_trade_subject(answer, symbol)
     if subject is None:
@@ -87,7 +87,7 @@ def _answer_sized_trade(answer: AnswerBuilder, subject: TradeSubject, side: Trad
     add_trade_step(answer, subject, option)
     add_sale_limits_step(answer, subject, [option])
     answer.actions += list_order_actions(subject, option)
-    _explain_next_step(answer, [subject.accounts[leg.account.account_id] for leg in option.legs])
+    _add_next_step_sentences(answer, [subject.accounts[leg.account.account_id] for leg in option.legs])
 
 
 def _answer_unsized_trade(answer: AnswerBuilder, subject: TradeSubject, side: TradeSide | None) -> None:
@@ -96,12 +96,14 @@ def _answer_unsized_trade(answer: AnswerBuilder, subject: TradeSubject, side: Tr
         quantity = answer.format_shares(subject.inputs.quantity, subject.multiplier)
         answer.add_sentence(f"You have {quantity} of {subject.name} that you could sell, at about {price} each.")
     else:
-        cash = answer.format_amount(answer.portfolio.cash - subject.reserved_cash)
+        cash = answer.format_amount(subject.unreserved_cash)
         answer.add_sentence(
             f"{subject.name} costs about {price} a share, and you have {cash} in cash{answer.account_phrase}."
         )
     accounts = [
-        subject.accounts[item.account_id] for item in subject.inputs.accounts if side != "sell" or item.quantity > 0
+        subject.accounts[account.account_id]
+        for account in subject.inputs.accounts
+        if side != "sell" or account.quantity > 0
     ]
     trading_accounts = [account for account in accounts if account.can_trade]
     if trading_accounts and subject.multiplier == 1:
@@ -111,10 +113,10 @@ def _answer_unsized_trade(answer: AnswerBuilder, subject: TradeSubject, side: Tr
                 kind="prepare_order", label="Prepare order", symbol=subject.symbol, side=side, account_id=account_id
             )
         )
-    _explain_next_step(answer, trading_accounts or accounts)
+    _add_next_step_sentences(answer, trading_accounts or accounts)
 
 
-def _decline_order_type(answer: AnswerBuilder, symbol: str) -> None:
+def _answer_other_order_type(answer: AnswerBuilder, symbol: str) -> None:
     answer.add_sentence(
         "I can’t prepare that kind of order: Plainstake only buys and sells shares at the market price."
     )
@@ -133,13 +135,13 @@ def _answer_without_symbol(answer: AnswerBuilder) -> None:
     if any(account.can_trade for account in accounts):
         answer.add_sentence("Tell me which one and how much, and I’ll prepare it for you to review.")
     else:
-        _explain_unavailable_trading(answer, accounts[0])
+        _add_unavailable_trading_sentence(answer, accounts[0])
     answer.follow_ups = ["What do I own?", "How much cash do I have?"]
     if answer.portfolio.holdings:
         answer.follow_ups.insert(0, f"What are my options for {answer.portfolio.holdings[0].symbol}?")
 
 
-def _explain_next_step(answer: AnswerBuilder, accounts: Sequence[LinkedAccount]) -> None:
+def _add_next_step_sentences(answer: AnswerBuilder, accounts: Sequence[LinkedAccount]) -> None:
     if any(action.kind == "prepare_order" for action in answer.actions):
         answer.add_sentence(
             "I haven’t placed anything: tap Prepare order to review it, and it’s only sent once you confirm."
@@ -147,12 +149,16 @@ def _explain_next_step(answer: AnswerBuilder, accounts: Sequence[LinkedAccount])
     else:
         answer.add_sentence("I haven’t placed anything.")
     if blocked_account := next((account for account in accounts if not account.can_trade), None):
-        _explain_unavailable_trading(answer, blocked_account)
-    lines = [f"{item.name} {'can' if item.can_trade else 'can’t'} trade through Plainstake." for item in accounts]
-    answer.add_step("Checked your connection", *lines)
+        _add_unavailable_trading_sentence(answer, blocked_account)
+    answer.add_step("Checked your connection", *map(_describe_trading_ability, accounts))
 
 
-def _explain_unavailable_trading(answer: AnswerBuilder, account: LinkedAccount) -> None:
+def _describe_trading_ability(account: LinkedAccount) -> str:
+    verb = "can" if account.can_trade else "can’t"
+    return f"{account.name} {verb} trade through Plainstake."
+
+
+def _add_unavailable_trading_sentence(answer: AnswerBuilder, account: LinkedAccount) -> None:
     if account.mode == ConnectionMode.TRADING:
         answer.add_sentence(f"{account.broker_name} needs you to sign in again before you can trade here.")
     elif account.supports_trading:

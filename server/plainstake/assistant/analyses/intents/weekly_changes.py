@@ -50,12 +50,13 @@ def answer_weekly_changes(answer: AnswerBuilder) -> None:
 
     start_date = answer.format_date(performance.start_date)
     period_phrase = f"since {start_date}" if performance.is_partial_period else "this week"
-    total, drivers = _describe_total(answer, week, period_phrase), describe_drivers(answer, week.detail)
+    total = _describe_total(answer, week, period_phrase)
+    drivers = describe_drivers(answer, week.detail)
     add_performance_steps(answer, week.detail)
     set_period_contributions_card(answer, week.detail)
     match answer.question.find_detail(DETAIL_PATTERNS):
-        case "best" | "worst" as rank:
-            add_contribution_ranking(answer, week.detail, period_phrase, rank)
+        case "best" | "worst" as superlative:
+            add_contribution_ranking(answer, week.detail, period_phrase, superlative)
             answer.add_sentence(total)
         case "both":
             answer.add_sentences(drivers, total)
@@ -98,7 +99,8 @@ def _answer_without_history(answer: AnswerBuilder, week: WeekSummary) -> None:
 
 
 def _describe_total(answer: AnswerBuilder, week: WeekSummary, period_phrase: str) -> str:
-    gain, performance = week.detail.gain, week.detail.performance
+    gain = week.detail.gain
+    performance = week.detail.performance
     subject = f"{capitalize_first(answer.scope)} is" if answer.request.account_id else "You’re"
     change = describe_correction(answer, gain) + answer.describe_amount_change(gain, performance.portfolio_return)
     index_move = answer.describe_return(performance.benchmark_return)
@@ -106,10 +108,10 @@ def _describe_total(answer: AnswerBuilder, week: WeekSummary, period_phrase: str
 
 
 def _add_news_sentences(answer: AnswerBuilder, week: WeekSummary) -> None:
-    contributions = sorted(week.detail.contributions, key=lambda item: -abs(item.gain))
-    news = get_news([item.symbol for item in contributions], week.detail.performance.start_date)
-    latest_news = {item.symbol: item for item in reversed(news)}
-    stories = [latest_news[item.symbol] for item in contributions if item.symbol in latest_news]
+    contributions = sorted(week.detail.contributions, key=lambda contribution: -abs(contribution.gain))
+    news = get_news([contribution.symbol for contribution in contributions], week.detail.performance.start_date)
+    latest_news = {story.symbol: story for story in reversed(news)}
+    stories = [latest_news[contribution.symbol] for contribution in contributions if contribution.symbol in latest_news]
     for story in stories[:MAX_STORY_COUNT]:
         add_news_sentence(answer, story)
     if not stories:

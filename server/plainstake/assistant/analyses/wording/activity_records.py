@@ -7,7 +7,7 @@ from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.inputs.periods import is_measurable, resolve_date_range
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.periods import describe_period, explain_unmeasurable
+from plainstake.assistant.analyses.wording.periods import describe_period, describe_unmeasurable_reason
 from plainstake.portfolio.results.changes import PortfolioActivity
 from plainstake.portfolio.selectors.activities import list_activities
 
@@ -17,15 +17,19 @@ def load_activities(answer: AnswerBuilder, period: RequestedPeriod, types: Colle
     if not is_measurable(period, answer.portfolio.trading_day):
         return []
     date_range = resolve_date_range(period, answer.portfolio.trading_day)
-    activities = list_activities(
+    return list_activities(
         answer.snapshot, date_range.first_date, date_range.last_date, types=types, symbols=answer.symbols
     )
-    entries = answer.format_count(len(activities), "matching entry", "matching entries")
+
+
+def add_activity_step(answer: AnswerBuilder, period: RequestedPeriod, activity_count: int) -> None:
+    if not is_measurable(period, answer.portfolio.trading_day):
+        return
+    entries = answer.format_count(activity_count, "matching entry", "matching entries")
     answer.add_step(
         "Read your account activity",
         f"I found {entries} {describe_activity_period(answer, period)}. Brokers can take days to post the latest.",
     )
-    return activities
 
 
 def describe_activity_period(answer: AnswerBuilder, period: RequestedPeriod) -> str:
@@ -45,7 +49,9 @@ def add_empty_records_sentences(answer: AnswerBuilder, period: RequestedPeriod, 
             f"{answer.format_date(first_date)}."
         )
     elif period.start_date is None and not is_measurable(period, answer.portfolio.trading_day):
-        answer.add_sentence(f"I can’t show {subject} {describe_period(period)}: {explain_unmeasurable(period)}.")
+        answer.add_sentence(
+            f"I can’t show {subject} {describe_period(period)}: {describe_unmeasurable_reason(period)}."
+        )
     else:
         answer.add_sentence(f"I see no {subject} {describe_activity_period(answer, period)}.")
         add_coverage_limit(answer, period)

@@ -57,7 +57,8 @@ def describe_ratio(answer: AnswerBuilder, value: Decimal) -> str:
 def _describe_result(answer: AnswerBuilder, result: Decimal, displayed_result: Decimal, currency: str) -> str:
     """displayed_result is what the rounded operands give."""
     is_exact = _round_amount(displayed_result, currency) == _round_amount(result, currency)
-    return f"{'=' if is_exact else '≈'} {answer.format_amount(result, currency=currency)}"
+    relation = "=" if is_exact else "≈"
+    return f"{relation} {answer.format_amount(result, currency=currency)}"
 
 
 def _round_amount(amount: Decimal, currency: str) -> Decimal:

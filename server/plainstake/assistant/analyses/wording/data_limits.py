@@ -20,12 +20,12 @@ def add_holdings_step(answer: AnswerBuilder) -> None:
     portfolio = answer.portfolio
     holdings = answer.format_count(len(portfolio.holdings), "holding") if portfolio.holdings else "only cash"
     accounts = answer.scope if answer.request.account_id else answer.format_count(len(portfolio.accounts), "account")
-    detail = f"{capitalize_first(holdings)} in {accounts}"
+    summary = f"{capitalize_first(holdings)} in {accounts}"
     if portfolio.as_of:
         synced_at = portfolio.as_of.astimezone(answer.context.time_zone)
         day_phrase = "" if synced_at.date() == answer.current_date else f" on {answer.format_date(synced_at.date())}"
-        detail += f", synced{day_phrase} at {dates.format_time(synced_at, 'h:mm a', locale=LOCALE)}"
-    answer.add_step("Read your holdings", f"{detail}.")
+        summary += f", synced{day_phrase} at {dates.format_time(synced_at, 'h:mm a', locale=LOCALE)}"
+    answer.add_step("Read your holdings", f"{summary}.")
 
 
 def add_data_limits(answer: AnswerBuilder) -> None:

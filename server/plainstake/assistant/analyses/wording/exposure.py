@@ -8,25 +8,23 @@ from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT
 from plainstake.portfolio.selectors.concentration import get_company_exposure
 
 
-def describe_extra_exposure(answer: AnswerBuilder, symbol: str) -> str | None:
-    """For a company held directly, state what the user's funds add to it, and add the reasoning step."""
+def add_extra_exposure_sentence(answer: AnswerBuilder, symbol: str) -> None:
+    """For a company held directly, state what the user's funds add to it, if anything."""
     exposure = find_fund_exposure(answer, symbol)
     if exposure is None:
-        return None
+        return
     add_look_through_step(answer, exposure)
-    return (
+    answer.add_sentence(
         f"You own another {answer.format_amount(get_fund_value(exposure))} of {answer.get_name(symbol)} through "
         f"{join_fund_symbols(answer, exposure)}, which brings it to {answer.format_percent(exposure.weight)}."
     )
 
 
-def describe_indirect_holding(answer: AnswerBuilder, symbol: str) -> str | None:
-    """For a company not held directly, state what the user's funds hold of it, and add the reasoning step."""
-    exposure = find_fund_exposure(answer, symbol)
-    if exposure is None:
-        return None
+def add_indirect_holding_sentence(answer: AnswerBuilder, exposure: CompanyExposure) -> None:
+    """For a company not held directly, state what the user's funds hold of it."""
     add_look_through_step(answer, exposure)
-    return f"You don’t own {answer.get_name(symbol)} directly, but {describe_fund_holding(answer, exposure)}."
+    name = answer.get_name(exposure.symbol)
+    answer.add_sentence(f"You don’t own {name} directly, but {describe_fund_holding(answer, exposure)}.")
 
 
 def find_fund_exposure(answer: AnswerBuilder, symbol: str) -> CompanyExposure | None:

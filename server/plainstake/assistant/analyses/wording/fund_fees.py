@@ -78,7 +78,11 @@ def add_fund_fee_sentences(answer: AnswerBuilder, fees: list[FundFee]) -> None:
 
 def _get_fund_values(answer: AnswerBuilder) -> dict[str, Decimal]:
     holdings = answer.portfolio.holdings
-    return {item.symbol: item.value for item in holdings if item.is_fund and item.value and item.value > 0}
+    return {
+        position.symbol: position.value
+        for position in holdings
+        if position.is_fund and position.value and position.value > 0
+    }
 
 
 def _format_ratio(answer: AnswerBuilder, fee: FundFee) -> str:

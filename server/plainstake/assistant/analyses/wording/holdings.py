@@ -33,17 +33,25 @@ def describe_position_limit(answer: AnswerBuilder, weight: Decimal) -> str:
 
 
 def describe_fall_cost(answer: AnswerBuilder, value: Decimal, name: str) -> str:
-    """Return the sentence that turns the size of a position into money at risk, and add its reasoning step."""
-    move = f"{answer.format_percent(EXAMPLE_FALL)} {'fall' if value > 0 else 'rise'}"
+    """Return the sentence that turns the size of a position into money at risk."""
+    loss = answer.format_amount(abs(value) * EXAMPLE_FALL)
+    return f"A {_describe_adverse_move(answer, value)} in {name} would cost you {loss}."
+
+
+def add_fall_cost_step(answer: AnswerBuilder, value: Decimal) -> None:
     answer.add_step(
-        f"Priced a {move}", f"{describe_portion(answer, abs(value), EXAMPLE_FALL)}. It’s an example, not a forecast."
+        f"Priced a {_describe_adverse_move(answer, value)}",
+        f"{describe_portion(answer, abs(value), EXAMPLE_FALL)}. It’s an example, not a forecast.",
     )
-    return f"A {move} in {name} would cost you {answer.format_amount(abs(value) * EXAMPLE_FALL)}."
+
+
+def add_fall_cost_sentence(answer: AnswerBuilder, value: Decimal, name: str) -> None:
+    add_fall_cost_step(answer, value)
+    answer.add_sentence(describe_fall_cost(answer, value, name))
 
 
 def describe_unrealized_gain(answer: AnswerBuilder, totals: UnrealizedGain) -> str:
-    """Return "your holdings are up $1,200 (21.4%)", and add its reasoning step."""
-    add_gain_step(answer, totals.value, totals.cost_basis)
+    """Return "your holdings are up $1,200 (21.4%)"."""
     subject = "the holdings whose cost I know" if totals.omitted_symbols else "your holdings"
     return f"{subject}{answer.account_phrase} are {answer.describe_amount_change(totals.gain, totals.gain_return)}"
 
@@ -85,3 +93,9 @@ def set_gains_card(answer: AnswerBuilder, positions: Sequence[Position]) -> None
         for position in positions
     )
     answer.set_list_card("Gain since you bought", rows)
+
+
+def _describe_adverse_move(answer: AnswerBuilder, value: Decimal) -> str:
+    """Return "20% fall", or "20% rise" for the negative value of a short position."""
+    direction = "fall" if value > 0 else "rise"
+    return f"{answer.format_percent(EXAMPLE_FALL)} {direction}"

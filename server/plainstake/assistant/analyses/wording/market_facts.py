@@ -1,5 +1,6 @@
 """Wording of the market data that several analyses cite: analyst targets, earnings dates and news."""
 
+from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
@@ -13,6 +14,13 @@ TIMING_PHRASES = {
     EarningsTiming.AFTER_CLOSE: ", after the market closes",
     EarningsTiming.UNKNOWN: "",
 }
+
+
+@dataclass(frozen=True)
+class PriceTarget:
+    mean: Decimal
+    price: InstrumentPrice
+    view: AnalystTargets
 
 
 def build_analyst_source(view: AnalystTargets) -> AnswerSource:
@@ -30,9 +38,10 @@ def calculate_target_gap(target: Decimal, price: InstrumentPrice) -> Decimal:
 def describe_target(answer: AnswerBuilder, target: Decimal, price: InstrumentPrice) -> str:
     """Return "$214, 14% above the latest price of $187.30"."""
     gap = calculate_target_gap(target, price)
+    comparison = "above" if gap >= 0 else "below"
     return (
         f"{answer.format_price(target, price.currency)}, {answer.format_percent(gap, 'never')} "
-        f"{'above' if gap >= 0 else 'below'} the latest price of {answer.format_price(price.price, price.currency)}"
+        f"{comparison} the latest price of {answer.format_price(price.price, price.currency)}"
     )
 
 
@@ -54,20 +63,30 @@ def describe_earnings_date(answer: AnswerBuilder, earnings: EarningsDate) -> str
     )
 
 
-def describe_analyst_outlook(answer: AnswerBuilder, symbol: str) -> str | None:
-    """Return the sentence with the mean target and its citation, and add the reasoning step."""
-    view, price = get_analyst_views([symbol]).get(symbol), get_prices([symbol]).get(symbol)
+def find_price_target(symbol: str) -> PriceTarget | None:
+    """Return None without a mean target or a price."""
+    view = get_analyst_views([symbol]).get(symbol)
+    price = get_prices([symbol]).get(symbol)
     if view is None or price is None or view.target_mean is None:
         return None
-    target_range = describe_target_range(answer, view, price.currency)
+    return PriceTarget(view.target_mean, price, view)
+
+
+def add_price_target_sentence(answer: AnswerBuilder, target: PriceTarget) -> None:
+    view = target.view
+    target_range = describe_target_range(answer, view, target.price.currency)
     range_phrase = f", in a range from {target_range}" if target_range else ""
     answer.add_step(
         "Read the analyst targets",
-        f"The average is {answer.format_price(view.target_mean, price.currency)}{range_phrase} ({view.source}, "
+        f"The average is {answer.format_price(target.mean, target.price.currency)}{range_phrase} ({view.source}, "
         f"{answer.format_date(view.as_of_date)}). Targets are opinions, and often wrong.",
     )
-    target, citation = describe_target(answer, view.target_mean, price), answer.cite_source(build_analyst_source(view))
-    return f"Analysts’ average price target, their estimate for a year ahead, is {target}.{citation}"
+    # The step needs its source even where the answer has no room for the sentence.
+    citation = answer.cite_source(build_analyst_source(view))
+    target_phrase = describe_target(answer, target.mean, target.price)
+    answer.add_sentence(
+        f"Analysts’ average price target, their estimate for a year ahead, is {target_phrase}.{citation}"
+    )
 
 
 def quote_headline(title: str) -> str:

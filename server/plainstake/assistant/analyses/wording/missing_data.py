@@ -60,4 +60,6 @@ def answer_without_symbol(answer: AnswerBuilder) -> None:
         answer.add_sentence("I couldn’t tell which company or fund you mean, or it’s one that I have no data for.")
     answer.add_sentence("Try its name or its ticker, the short code such as AAPL for Apple.")
     template = "Tell me about {}" if answer.request.intent is Intent.TICKER_RESEARCH else "How is my {} position doing?"
-    answer.follow_ups = [template.format(item.symbol) for item in answer.portfolio.holdings[:MAX_FOLLOW_UP_COUNT]]
+    answer.follow_ups = [
+        template.format(position.symbol) for position in answer.portfolio.holdings[:MAX_FOLLOW_UP_COUNT]
+    ]

@@ -18,5 +18,5 @@ def describe_period(period: RequestedPeriod) -> str:
     return PERIOD_PHRASES.get(period.code, period.label)
 
 
-def explain_unmeasurable(period: RequestedPeriod) -> str:
+def describe_unmeasurable_reason(period: RequestedPeriod) -> str:
     return "I only have prices up to today" if period.start_date else "I don’t know its dates, so name a day or a month"

@@ -30,59 +30,65 @@ MONEY_PATTERN = (
 )
 
 
-def answer_gain_ranking(answer: AnswerBuilder, rank: str) -> None:
-    """rank is a key of RANKING_PATTERNS."""
-    answer.title = f"Your {rank} holding"
+def answer_gain_ranking(answer: AnswerBuilder, superlative: str) -> None:
+    """superlative is a key of RANKING_PATTERNS."""
+    answer.title = f"Your {superlative} holding"
     positions = rank_by_gain_return(answer.portfolio)
     if not answer.portfolio.holdings:
         answer.add_sentence("You don’t hold any stocks or funds yet, so there’s nothing to rank.")
         return
     if not positions:
         answer.add_sentence("I can’t rank your holdings by gain, because your broker didn’t report what you paid.")
-        answer.follow_ups = [f"Which holding did {rank} over the past year?"]
+        answer.follow_ups = [f"Which holding did {superlative} over the past year?"]
         return
     is_loss_question = answer.question.has_mention(LOSS_LIST_PATTERN)
     is_by_amount = answer.question.has_mention(MONEY_PATTERN) and not is_loss_question
     if is_by_amount:
         positions.sort(key=lambda position: -(position.gain or 0))
-    if rank == "worst":
+    if superlative == "worst":
         positions.reverse()
     first = positions[0]
 
-    sentences = [_describe_first(answer, first, rank), _describe_second(answer, positions)]
+    sentences = [_describe_first(answer, first, superlative), _describe_second(answer, positions)]
     if len(positions) > 1:
         sentences.insert(0 if is_loss_question else len(sentences), _describe_losses(answer, positions))
     unranked_symbols = [position.symbol for position in answer.portfolio.holdings if position.gain_return is None]
     answer.add_sentences(*sentences, describe_omitted_gains(answer, unranked_symbols))
     arithmetic = describe_gain_arithmetic(answer, first.value or Decimal(0), first.cost_basis or Decimal(0))
+    measure = "money" if is_by_amount else "percent"
     answer.add_step(
-        f"Ranked them by gain in {'money' if is_by_amount else 'percent'}",
+        f"Ranked them by gain in {measure}",
         f"{answer.get_name(first.symbol)}: {arithmetic}",
     )
     set_gains_card(answer, positions)
+    opposite_superlative = "best" if superlative == "worst" else "worst"
     answer.follow_ups = [
         f"What are my options for {first.symbol}?",
-        f"Which is my {'best' if rank == 'worst' else 'worst'} holding?",
+        f"Which is my {opposite_superlative} holding?",
     ]
 
 
-def _describe_first(answer: AnswerBuilder, position: Position, rank: str) -> str:
+def _describe_first(answer: AnswerBuilder, position: Position, superlative: str) -> str:
     change = _describe_gain(answer, position)
     if len(answer.portfolio.holdings) == 1:
-        rank = "only"
-    elif ((position.gain or 0) > 0) == (rank == "worst"):
+        superlative = "only"
+    elif ((position.gain or 0) > 0) == (superlative == "worst"):
         change = f"though it’s still {change}"
     origin = "since you bought it" if position.quantity > 0 else "since you sold it short"
-    return f"{answer.get_name(position.symbol)} is your {rank} holding{answer.account_phrase}, {change} {origin}."
+    return (
+        f"{answer.get_name(position.symbol)} is your {superlative} holding{answer.account_phrase}, {change} {origin}."
+    )
 
 
 def _describe_second(answer: AnswerBuilder, positions: Sequence[Position]) -> str | None:
     if len(positions) == 1:
         return None
     if answer.question.has_mention(BOTH_ENDS_PATTERN):
-        opening, position = "At the other end is", positions[-1]
+        opening = "At the other end is"
+        position = positions[-1]
     else:
-        opening, position = "Next is", positions[1]
+        opening = "Next is"
+        position = positions[1]
     return f"{opening} {answer.get_name(position.symbol)}, {_describe_gain(answer, position)}."
 
 
@@ -90,7 +96,8 @@ def _describe_losses(answer: AnswerBuilder, positions: Sequence[Position]) -> st
     symbols = [position.symbol for position in positions if (position.gain or 0) < 0]
     if not symbols:
         return f"None of your {answer.format_count(len(positions), 'holding')} is worth less than you paid."
-    return f"{answer.join_names(symbols)} {'is' if len(symbols) == 1 else 'are'} worth less than you paid."
+    verb = "is" if len(symbols) == 1 else "are"
+    return f"{answer.join_names(symbols)} {verb} worth less than you paid."
 
 
 def _describe_gain(answer: AnswerBuilder, position: Position) -> str:

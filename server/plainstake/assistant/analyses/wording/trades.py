@@ -63,13 +63,14 @@ def describe_uncovered_trade(answer: AnswerBuilder, subject: TradeSubject, side:
         return (
             f"That’s more {subject.name} than you have{answer.account_phrase}: you own "
             f"{answer.format_shares(inputs.quantity, subject.multiplier)}, worth "
-            f"{answer.format_amount(inputs.quantity * inputs.unit_value)}."
+            f"{answer.format_amount(subject.value)}."
         )
     if side == "buy" and value > largest_cash:
         location = "the most you have in one account is" if len(inputs.accounts) > 1 else "you have"
+        orders_phrase = " after your open orders" if subject.reserved_cash else ""
         return (
             f"Your cash doesn’t cover {answer.format_amount(value)} of {subject.name}: {location} "
-            f"{answer.format_amount(largest_cash)}{' after your open orders' if subject.reserved_cash else ''}."
+            f"{answer.format_amount(largest_cash)}{orders_phrase}."
         )
     return (
         f"{answer.format_amount(value)} is less than one share of {subject.name}, which costs "
@@ -96,7 +97,7 @@ def describe_accounts(answer: AnswerBuilder, subject: TradeSubject, option: Hold
 
     Return None where there is no choice of account.
     """
-    candidates = [item for item in subject.inputs.accounts if item.quantity or option.action == "add"]
+    candidates = [account for account in subject.inputs.accounts if account.quantity or option.action == "add"]
     if len(candidates) < 2:
         return None
     names = [subject.accounts[leg.account.account_id].name for leg in option.legs]
@@ -105,7 +106,8 @@ def describe_accounts(answer: AnswerBuilder, subject: TradeSubject, option: Hold
     if option.action == "exit":
         return f"uses {join_words(names)}"
     quantities = [answer.format_quantity(leg.quantity_change) for leg in option.legs]
-    return f"sells {join_words([f'{quantity} in {name}' for quantity, name in zip(quantities, names, strict=True)])}"
+    sales = [f"{quantity} in {name}" for quantity, name in zip(quantities, names, strict=True)]
+    return f"sells {join_words(sales)}"
 
 
 def add_open_orders_step(answer: AnswerBuilder, subject: TradeSubject) -> None:
@@ -129,7 +131,8 @@ def add_trade_step(answer: AnswerBuilder, subject: TradeSubject, option: Holding
         lines.append("The gain is unknown, because I don’t have what you paid for these shares.")
     elif option.cash_change > 0 and option.realized_gain is not None:
         terms = [(option.cash_change, "received"), (option.realized_gain - option.cash_change, "paid")]
-        lines.append(f"{describe_sum(answer, terms)}, your {'gain' if option.realized_gain >= 0 else 'loss'}.")
+        result_noun = "gain" if option.realized_gain >= 0 else "loss"
+        lines.append(f"{describe_sum(answer, terms)}, your {result_noun}.")
     answer.add_step(STEP_TITLES[option.action], *lines)
 
 

@@ -76,7 +76,8 @@ def _find_earnings(answer: AnswerBuilder, instrument: InstrumentDetail) -> Watch
 
 def _find_ownership(answer: AnswerBuilder, instrument: InstrumentDetail) -> WatchPoint | None:
     symbol = instrument.profile.symbol
-    position, exposure = answer.find_position(symbol), get_company_exposure(answer.snapshot, symbol)
+    position = answer.find_position(symbol)
+    exposure = get_company_exposure(answer.snapshot, symbol)
     holding = exposure or position
     if holding is None or holding.value is None or holding.weight is None or holding.value <= 0:
         return None
@@ -124,20 +125,21 @@ def _find_volatility(answer: AnswerBuilder, instrument: InstrumentDetail) -> Wat
         comparison = "largely apart from the market"
     else:
         comparison = "roughly with the market"
-    detail = f"worst fall in the past year was {answer.format_percent(statistics.max_drawdown, 'never', 0)}"
-    sentence = f"{answer.get_name(symbol)} tends to move {comparison}, and its {detail}."
-    return WatchPoint("volatility", f"Moves {comparison}", f"Its {detail}", sentence)
+    fall_phrase = f"worst fall in the past year was {answer.format_percent(statistics.max_drawdown, 'never', 0)}"
+    sentence = f"{answer.get_name(symbol)} tends to move {comparison}, and its {fall_phrase}."
+    return WatchPoint("volatility", f"Moves {comparison}", f"Its {fall_phrase}", sentence)
 
 
 def _find_fund_concentration(answer: AnswerBuilder, instrument: InstrumentDetail) -> WatchPoint | None:
-    items = instrument.constituents.items if instrument.constituents else []
-    top_weight = sum((item.weight for item in items), Decimal(0))
+    constituents = instrument.constituents.items if instrument.constituents else []
+    top_weight = sum((constituent.weight for constituent in constituents), Decimal(0))
     if top_weight < NOTABLE_TOP_CONSTITUENTS_WEIGHT:
         return None
-    title = (
-        f"Its top {answer.format_count(len(items), 'holding')} make up {answer.format_percent(top_weight, digits=0)}"
+    holdings = answer.format_count(len(constituents), "holding")
+    title = f"Its top {holdings} make up {answer.format_percent(top_weight, digits=0)}"
+    detail = (
+        f"{constituents[0].name or constituents[0].symbol} alone is {answer.format_percent(constituents[0].weight)}"
     )
-    detail = f"{items[0].name or items[0].symbol} alone is {answer.format_percent(items[0].weight)}"
     return WatchPoint("concentration", title, detail, f"{title} of the fund, and {detail}.")
 
 
@@ -147,9 +149,11 @@ def _find_analyst_disagreement(answer: AnswerBuilder, instrument: InstrumentDeta
         return None
     if view.target_high < view.target_low * WIDE_TARGET_RATIO:
         return None
-    detail = f"targets run from {describe_target_range(answer, view, instrument.profile.currency)}"
+    range_phrase = f"targets run from {describe_target_range(answer, view, instrument.profile.currency)}"
     title = "Analysts disagree widely"
-    return WatchPoint("analyst", title, f"Their {detail}", f"{title}: their {detail}.", build_analyst_source(view))
+    return WatchPoint(
+        "analyst", title, f"Their {range_phrase}", f"{title}: their {range_phrase}.", build_analyst_source(view)
+    )
 
 
 def _find_dividend(answer: AnswerBuilder, instrument: InstrumentDetail) -> WatchPoint | None:
@@ -158,5 +162,5 @@ def _find_dividend(answer: AnswerBuilder, instrument: InstrumentDetail) -> Watch
     if rate is None or rate.next_ex_date is None or rate.next_amount is None:
         return None
     title = f"{answer.format_price(rate.next_amount, rate.currency)} dividend coming"
-    detail = f"those who own it before {answer.format_date(rate.next_ex_date)}"
-    return WatchPoint("dividend", title, f"For {detail}", f"There’s a {title} for {detail}.")
+    recipients = f"those who own it before {answer.format_date(rate.next_ex_date)}"
+    return WatchPoint("dividend", title, f"For {recipients}", f"There’s a {title} for {recipients}.")

@@ -45,12 +45,12 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         "Do my funds overlap with my stocks?",
     ]
     top_position = answer.portfolio.concentration.top_position
-    detail = answer.question.find_detail(DETAIL_PATTERNS)
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS)
     if not answer.portfolio.holdings:
         answer_without_holdings(answer)
     elif top_position is None:
         answer.add_sentence(f"I can’t work out weights, because I have no value above zero for {answer.scope}.")
-    elif detail == "overlap" or (detail == "look_through" and not answer.symbols):
+    elif requested_detail == "overlap" or (requested_detail == "look_through" and not answer.symbols):
         answer_overlap(answer)
     elif answer.symbols:
         answer_symbols(answer)
@@ -58,16 +58,16 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         answer_category(answer, category)
     elif sector := answer.question.find_detail(SECTOR_PATTERNS):
         answer_sector(answer, sector)
-    elif detail == "missing_sectors":
+    elif requested_detail == "missing_sectors":
         answer_missing_sectors(answer)
-    elif detail == "top_positions":
+    elif requested_detail == "top_positions":
         answer_top_positions(answer)
-    elif detail == "asset_mix":
+    elif requested_detail == "asset_mix":
         answer_asset_mix(answer)
-    elif detail == "untracked":
+    elif requested_detail == "untracked":
         answer.add_sentence("I can’t measure that, because I can only group your money by company and by sector.")
         answer_sectors(answer)
-    elif detail == "sectors":
+    elif requested_detail == "sectors":
         answer_sectors(answer)
     else:
         answer_overall(answer, top_position)

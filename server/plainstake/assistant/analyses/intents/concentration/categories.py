@@ -9,7 +9,7 @@ from plainstake.assistant.analyses.builder import MAX_LIST_ROW_COUNT, AnswerBuil
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words
 from plainstake.assistant.analyses.inputs.holdings import sum_known
-from plainstake.assistant.analyses.intents.concentration.sectors import describe_top_sector
+from plainstake.assistant.analyses.intents.concentration.sectors import add_top_sector_sentence
 from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
 from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
 from plainstake.market_data.interface import AssetType
@@ -41,21 +41,21 @@ CATEGORY_PATTERNS = {label: category.question_pattern for label, category in CAT
 def answer_category(answer: AnswerBuilder, label: str) -> None:
     answer.title = f"How much is in {label}"
     category = CATEGORIES[label]
-    candidates = [item for item in answer.portfolio.holdings if item.is_fund or not category.is_funds_only]
+    candidates = [position for position in answer.portfolio.holdings if position.is_fund or not category.is_funds_only]
     symbols = {
         symbol
-        for symbol, profile in get_profiles([item.symbol for item in candidates]).items()
+        for symbol, profile in get_profiles([earnings.symbol for earnings in candidates]).items()
         if re.search(category.profile_pattern, f"{profile.name} {profile.industry or ''}", re.IGNORECASE)
     }
-    positions = [item for item in candidates if item.symbol in symbols and item.value]
-    value = sum_known(item.value for item in positions)
+    positions = [earnings for earnings in candidates if earnings.symbol in symbols and earnings.value]
+    value = sum_known(position.value for position in positions)
     if positions:
-        names = answer.join_names(item.symbol for item in positions)
+        names = answer.join_names(position.symbol for position in positions)
         size = describe_value_and_weight(answer, value, value / answer.portfolio.total_value)
         answer.add_sentence(f"You have {size}, in {label}: {names}.")
         rows = [
-            WeightsCardRow(item.symbol, item.symbol, item.weight or Decimal(0), is_above_limit=False)
-            for item in positions[:MAX_LIST_ROW_COUNT]
+            WeightsCardRow(position.symbol, position.symbol, position.weight or Decimal(0), is_above_limit=False)
+            for position in positions[:MAX_LIST_ROW_COUNT]
         ]
         answer.card = AnswerCard(weights=WeightsCard(label.capitalize(), None, rows))
     else:
@@ -79,7 +79,8 @@ def answer_asset_mix(answer: AnswerBuilder) -> None:
     parts = [f"{answer.format_percent(row.weight)} {row.label.lower()}" for row in rows]
     lines = [f"{label}: {describe_ratio(answer, value)}." for label, value in values.items()]
     answer.add_step("Grouped your money by type", *lines)
-    answer.add_sentences(f"{capitalize_first(answer.scope)} is {join_words(parts)}.", describe_top_sector(answer))
+    answer.add_sentence(f"{capitalize_first(answer.scope)} is {join_words(parts)}.")
+    add_top_sector_sentence(answer)
     answer.card = AnswerCard(weights=WeightsCard("By type", None, rows))
 
 

@@ -63,8 +63,9 @@ def _add_overlap_sentences(answer: AnswerBuilder, overlaps: list[CompanyExposure
     largest = overlaps[0]
     direct_part = f"{answer.format_amount(largest.direct_value)} directly and " if largest.direct_value else ""
     fund_part = f"{answer.format_amount(get_fund_value(largest))} through {join_fund_symbols(answer, largest)}"
+    list_opening = ", led by" if len(overlaps) > MAX_NAMED_COUNT else ":"
     answer.add_sentences(
-        f"You own {count} in more than one way{', led by' if len(overlaps) > MAX_NAMED_COUNT else ':'} {names}.",
+        f"You own {count} in more than one way{list_opening} {names}.",
         f"In {answer.get_name(largest.symbol)} you have {direct_part}{fund_part}, "
         f"{answer.format_percent(largest.weight)} of {answer.scope} in all.",
     )

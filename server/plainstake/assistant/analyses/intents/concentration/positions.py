@@ -7,17 +7,17 @@ from plainstake.assistant.analyses.builder import MAX_BAR_COUNT, MAX_LIST_ROW_CO
 from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, WeightsCardRow
 from plainstake.assistant.analyses.formatting import capitalize_first, join_words, spell_count
 from plainstake.assistant.analyses.inputs.holdings import sum_known
-from plainstake.assistant.analyses.intents.concentration.sectors import LOOK_THROUGH_PATTERN, describe_top_sector
+from plainstake.assistant.analyses.intents.concentration.sectors import LOOK_THROUGH_PATTERN, add_top_sector_sentence
 from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
 from plainstake.assistant.analyses.wording.exposure import (
+    add_extra_exposure_sentence,
+    add_indirect_holding_sentence,
     add_look_through_step,
-    describe_extra_exposure,
-    describe_indirect_holding,
     find_fund_exposure,
 )
 from plainstake.assistant.analyses.wording.holdings import (
+    add_fall_cost_sentence,
     add_value_step,
-    describe_fall_cost,
     describe_position_limit,
     describe_value_and_weight,
 )
@@ -37,7 +37,7 @@ def answer_overall(answer: AnswerBuilder, top_position: PositionWeight) -> None:
     else:
         _add_weights_step(answer, [top_position])
         answer.add_sentence(_describe_spread(answer, top_position))
-    answer.add_sentences(describe_top_sector(answer))
+    add_top_sector_sentence(answer)
     if len(answer.portfolio.holdings) > DEFAULT_TOP_COUNT + 1:
         answer.add_sentence(f"{_describe_top_total(answer, DEFAULT_TOP_COUNT)}.")
     _add_limits_step(answer)
@@ -48,13 +48,14 @@ def answer_top_positions(answer: AnswerBuilder) -> None:
     answer.title = "Your largest holdings"
     count = _find_top_count(answer.request.text)
     positions = list_position_weights(answer.portfolio.holdings)[:count]
-    parts = [f"{answer.get_name(item.symbol)} ({answer.format_percent(item.weight)})" for item in positions]
+    parts = [f"{answer.get_name(position.symbol)} ({answer.format_percent(position.weight)})" for position in positions]
     names = join_words(parts) if len(parts) <= MAX_BAR_COUNT else answer.join_truncated(parts)
     answer.add_sentence(f"{_describe_top_total(answer, count)}: {names}.")
     if companies := _list_large_companies(answer):
-        subject = f"{answer.join_names(item.symbol for item in companies)} {'is' if len(companies) == 1 else 'are'}"
+        verb = "is" if len(companies) == 1 else "are"
+        subject = f"{answer.join_names(company.symbol for company in companies)} {verb}"
         answer.add_sentence(f"{subject} {describe_position_limit(answer, companies[0].weight)}.")
-    answer.add_step("Added them up", f"{describe_ratio(answer, sum_known(item.value for item in positions))}.")
+    answer.add_step("Added them up", f"{describe_ratio(answer, sum_known(position.value for position in positions))}.")
     _add_limits_step(answer)
     _set_positions_card(answer, count)
 
@@ -69,19 +70,17 @@ def answer_symbols(answer: AnswerBuilder) -> None:
 
 def _list_large_companies(answer: AnswerBuilder) -> list[PositionWeight]:
     positions = list_position_weights(answer.portfolio.holdings)
-    return [item for item in positions if item.weight > POSITION_WEIGHT_LIMIT and not item.is_fund]
+    return [position for position in positions if position.weight > POSITION_WEIGHT_LIMIT and not position.is_fund]
 
 
 def _add_large_company_sentences(answer: AnswerBuilder, companies: list[PositionWeight]) -> None:
     largest = companies[0]
-    parts = [f"{answer.get_name(item.symbol)} is {_format_weight(answer, item)}" for item in companies]
+    parts = [f"{answer.get_name(company.symbol)} is {_format_weight(answer, company)}" for company in companies]
     limit = describe_position_limit(answer, largest.weight)
     _add_weights_step(answer, companies)
-    answer.add_sentences(
-        f"{capitalize_first(answer.scope)} is concentrated: {join_words(parts)} of it, {limit}.",
-        describe_fall_cost(answer, largest.value, answer.get_name(largest.symbol)),
-        describe_extra_exposure(answer, largest.symbol),
-    )
+    answer.add_sentence(f"{capitalize_first(answer.scope)} is concentrated: {join_words(parts)} of it, {limit}.")
+    add_fall_cost_sentence(answer, largest.value, answer.get_name(largest.symbol))
+    add_extra_exposure_sentence(answer, largest.symbol)
     answer.follow_ups.insert(0, f"What are my options for {largest.symbol}?")
 
 
@@ -96,7 +95,8 @@ def _add_large_fund_sentences(answer: AnswerBuilder, fund: PositionWeight) -> No
         answer.add_sentences(fund_sentence, "I have no list of what it holds, so I can’t check how spread out it is.")
         return
     company = companies[0]
-    name, weight = answer.get_name(company.symbol), answer.format_weight(company.weight, POSITION_WEIGHT_LIMIT)
+    name = answer.get_name(company.symbol)
+    weight = answer.format_weight(company.weight, POSITION_WEIGHT_LIMIT)
     if company.weight > POSITION_WEIGHT_LIMIT:
         verdict = f"{capitalize_first(answer.scope)} is concentrated"
     else:
@@ -109,7 +109,8 @@ def _add_large_fund_sentences(answer: AnswerBuilder, fund: PositionWeight) -> No
 
 def _describe_spread(answer: AnswerBuilder, top_position: PositionWeight) -> str:
     """For a portfolio with no holding above the limit."""
-    name, weight = answer.get_name(top_position.symbol), _format_weight(answer, top_position)
+    name = answer.get_name(top_position.symbol)
+    weight = _format_weight(answer, top_position)
     if any(warning.kind == "sector" for warning in answer.portfolio.concentration.warnings):
         return (
             f"You lean heavily on one sector, though your largest holding, {name}, is only {weight} of {answer.scope}."
@@ -119,18 +120,22 @@ def _describe_spread(answer: AnswerBuilder, top_position: PositionWeight) -> str
 
 
 def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
-    name, position = answer.get_name(symbol), answer.find_position(symbol)
+    name = answer.get_name(symbol)
+    position = answer.find_position(symbol)
+    exposure = find_fund_exposure(answer, symbol)
     if position is None:
-        indirect_holding = describe_indirect_holding(answer, symbol)
-        answer.add_sentence(indirect_holding or f"You don’t own {name}, directly or in any fund whose contents I know.")
+        if exposure:
+            add_indirect_holding_sentence(answer, exposure)
+        else:
+            answer.add_sentence(f"You don’t own {name}, directly or in any fund whose contents I know.")
         return
     if position.value is None or position.weight is None:
         answer.add_sentence(f"I have no price for {name}, so I can’t work out its share of {answer.scope}.")
         return
     add_value_step(answer, position)
-    weight, value = answer.format_weight(position.weight, POSITION_WEIGHT_LIMIT), answer.format_amount(position.value)
+    weight = answer.format_weight(position.weight, POSITION_WEIGHT_LIMIT)
+    value = answer.format_amount(position.value)
     limit = describe_position_limit(answer, position.weight)
-    exposure = find_fund_exposure(answer, symbol)
     if exposure and answer.question.has_mention(LOOK_THROUGH_PATTERN):
         total = describe_value_and_weight(answer, exposure.value, exposure.weight)
         answer.add_sentences(
@@ -141,11 +146,10 @@ def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
         return
     answer.add_sentence(f"{name} is {weight} of {answer.scope} ({value}), {limit}.")
     if len(answer.symbols) == 1:
-        answer.add_sentences(
-            "It’s a fund, so that money is spread over everything it holds." if position.is_fund else None,
-            describe_fall_cost(answer, position.value, "it"),
-            describe_extra_exposure(answer, symbol),
-        )
+        if position.is_fund:
+            answer.add_sentence("It’s a fund, so that money is spread over everything it holds.")
+        add_fall_cost_sentence(answer, position.value, "it")
+        add_extra_exposure_sentence(answer, symbol)
         answer.follow_ups.insert(0, f"What are my options for {symbol}?")
 
 
@@ -167,7 +171,7 @@ def _format_weight(answer: AnswerBuilder, position: PositionWeight) -> str:
 
 
 def _add_weights_step(answer: AnswerBuilder, positions: list[PositionWeight]) -> None:
-    lines = [f"{answer.get_name(item.symbol)}: {describe_ratio(answer, item.value)}." for item in positions]
+    lines = [f"{answer.get_name(position.symbol)}: {describe_ratio(answer, position.value)}." for position in positions]
     answer.add_step("Divided each value by your total", *lines)
 
 
@@ -188,8 +192,8 @@ def _add_limits_step(answer: AnswerBuilder) -> None:
 def _set_positions_card(answer: AnswerBuilder, count: int = MAX_BAR_COUNT) -> None:
     row_count = min(max(count, MAX_BAR_COUNT), MAX_LIST_ROW_COUNT)
     rows = [
-        WeightsCardRow(item.symbol, item.symbol, item.weight, item.weight > POSITION_WEIGHT_LIMIT)
-        for index, item in enumerate(list_position_weights(answer.portfolio.holdings))
-        if index < row_count or item.symbol in answer.symbols
+        WeightsCardRow(position.symbol, position.symbol, position.weight, position.weight > POSITION_WEIGHT_LIMIT)
+        for index, position in enumerate(list_position_weights(answer.portfolio.holdings))
+        if index < row_count or position.symbol in answer.symbols
     ]
     answer.card = AnswerCard(weights=WeightsCard("Largest holdings", POSITION_WEIGHT_LIMIT, rows))

@@ -22,20 +22,22 @@ def answer_sector(answer: AnswerBuilder, sector: str) -> None:
     value, weight = sum_sector(slices, sector)
     look_through = get_look_through(answer.snapshot)
     total_value, total_weight = sum_sector(look_through.slices, sector)
-    stocks = [item for item in answer.portfolio.holdings if not item.is_fund]
-    names = answer.join_names(item.symbol for item in stocks if is_in_sector(item.sector, sector))
+    stocks = [position for position in answer.portfolio.holdings if not position.is_fund]
+    names = answer.join_names(position.symbol for position in stocks if is_in_sector(position.sector, sector))
     fund_value = total_value - value
     if fund_value > value:
+        extent = "mostly" if value else "all of it"
         answer.add_sentence(
             f"You have at least {describe_value_and_weight(answer, total_value, total_weight)}, in {sector}, "
-            f"{'mostly' if value else 'all of it'} through your funds."
+            f"{extent} through your funds."
         )
         if value:
             answer.add_sentence(f"Directly, you own {answer.format_amount(value)}, in {names}.")
     elif value:
+        comparison = "above" if weight > SECTOR_WEIGHT_LIMIT else "within"
         answer.add_sentence(
             f"You have {answer.format_weight(weight, SECTOR_WEIGHT_LIMIT)} of {answer.scope} in {sector}, "
-            f"{'above' if weight > SECTOR_WEIGHT_LIMIT else 'within'} the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} "
+            f"{comparison} the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} "
             "at which I flag a sector."
         )
         answer.add_sentence(f"That’s {answer.format_amount(value)}, in {names}.")
@@ -65,22 +67,24 @@ def answer_sectors(answer: AnswerBuilder) -> None:
     needs_fund_contents = direct_slices[0].kind == "funds" or answer.question.has_mention(LOOK_THROUGH_PATTERN)
     is_look_through = needs_fund_contents and look_through.as_of is not None
     slices = look_through.slices if is_look_through else direct_slices
-    sectors = [item for item in slices if item.sector]
+    sectors = [allocation for allocation in slices if allocation.sector]
     if not sectors:
         answer.add_sentence("I don’t know the sector of any of your holdings, so I can’t split them that way.")
         return
     parts = [
-        f"{_get_slice_label(item).lower()} ({answer.format_percent(item.weight)})" for item in sectors[:MAX_NAMED_COUNT]
+        f"{_get_slice_label(sector).lower()} ({answer.format_percent(sector.weight)})"
+        for sector in sectors[:MAX_NAMED_COUNT]
     ]
     prefix = "Counting what’s inside your funds, your" if is_look_through else "Your"
-    following = f", followed by {join_words(parts[1:])}" if len(parts) > 1 else ""
-    answer.add_sentence(f"{prefix} {'largest' if following else 'only'} sector is {parts[0]}{following}.")
+    others_phrase = f", followed by {join_words(parts[1:])}" if len(parts) > 1 else ""
+    adjective = "largest" if others_phrase else "only"
+    answer.add_sentence(f"{prefix} {adjective} sector is {parts[0]}{others_phrase}.")
     if not is_look_through and sectors[0].weight > SECTOR_WEIGHT_LIMIT:
         answer.add_sentence(
             f"{_get_slice_label(sectors[0])} is above the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} at which I flag "
             "a sector, because companies in one line of business tend to fall together."
         )
-    if fund_slice := next((item for item in slices if item.kind == "funds"), None):
+    if fund_slice := next((allocation for allocation in slices if allocation.kind == "funds"), None):
         weight = answer.format_percent(fund_slice.weight)
         if is_look_through:
             answer.add_sentence(f"Another {weight} is in fund holdings that I have no list of, so these are minimums.")
@@ -104,13 +108,13 @@ def answer_missing_sectors(answer: AnswerBuilder) -> None:
         answer.add_sentence(f"You have money in all {answer.format_number(len(SECTOR_PATTERNS))} sectors.")
     if fund_sectors:
         answer.add_sentence(f"You hold {answer.join_truncated(fund_sectors)} only through your funds.")
-    unlisted_slice = next((item for item in look_through.slices if item.kind == "funds"), None)
+    unlisted_slice = next((allocation for allocation in look_through.slices if allocation.kind == "funds"), None)
     if unseen_sectors and unlisted_slice:
         answer.add_sentence(
             f"Your funds may well fill those gaps: {answer.format_percent(unlisted_slice.weight)} of your money is in "
             "fund holdings that I have no list of."
         )
-    answer.add_sentences(describe_top_sector(answer))
+    add_top_sector_sentence(answer)
     answer.add_step(
         "Checked each sector",
         f"Your stocks cover {answer.format_number(len(SECTOR_PATTERNS) - len(missing_sectors))} of the "
@@ -119,35 +123,40 @@ def answer_missing_sectors(answer: AnswerBuilder) -> None:
     _set_slices_card(answer, "By sector", slices)
 
 
-def describe_top_sector(answer: AnswerBuilder) -> str | None:
-    """Return None where the largest sector is small, or is the only holding. Otherwise also add its step."""
+def add_top_sector_sentence(answer: AnswerBuilder) -> None:
+    """Add nothing where the largest sector is small, or is the only holding."""
     sector = answer.portfolio.concentration.top_sector
     if sector is None or sector.weight < NOTABLE_SECTOR_WEIGHT or len(answer.portfolio.holdings) == 1:
-        return None
+        return
     _add_grouping_step(answer, [sector])
-    label, weight = _get_slice_label(sector).lower(), answer.format_weight(sector.weight, SECTOR_WEIGHT_LIMIT)
+    label = _get_slice_label(sector).lower()
+    weight = answer.format_weight(sector.weight, SECTOR_WEIGHT_LIMIT)
     if sector.weight <= SECTOR_WEIGHT_LIMIT:
-        return f"Among the stocks you own directly, the largest sector is {label}, at {weight}."
-    return (
+        answer.add_sentence(f"Among the stocks you own directly, the largest sector is {label}, at {weight}.")
+        return
+    answer.add_sentence(
         f"{capitalize_first(label)} stocks make up {weight}, past the {answer.format_percent(SECTOR_WEIGHT_LIMIT)} "
         "mark for one sector, and they tend to fall together."
     )
 
 
 def _add_grouping_step(answer: AnswerBuilder, sectors: Sequence[AllocationSlice]) -> None:
-    lines = [f"{_get_slice_label(item)}: {describe_ratio(answer, item.value)}." for item in sectors]
+    lines = [f"{_get_slice_label(sector)}: {describe_ratio(answer, sector.value)}." for sector in sectors]
     answer.add_step("Grouped your money by sector", *lines)
 
 
 def _set_slices_card(answer: AnswerBuilder, title: str, slices: Sequence[AllocationSlice]) -> None:
     rows = [
         WeightsCardRow(
-            _get_slice_label(item), None, item.weight, bool(item.sector) and item.weight > SECTOR_WEIGHT_LIMIT
+            _get_slice_label(allocation),
+            None,
+            allocation.weight,
+            bool(allocation.sector) and allocation.weight > SECTOR_WEIGHT_LIMIT,
         )
-        for item in slices
+        for allocation in slices
     ]
     answer.card = AnswerCard(weights=WeightsCard(title, SECTOR_WEIGHT_LIMIT, rows))
 
 
-def _get_slice_label(item: AllocationSlice) -> str:
-    return item.sector or {"funds": "Funds", "cash": "Cash"}.get(item.kind, "Other")
+def _get_slice_label(allocation: AllocationSlice) -> str:
+    return allocation.sector or {"funds": "Funds", "cash": "Cash"}.get(allocation.kind, "Other")

@@ -52,24 +52,26 @@ def answer_daily_movers(answer: AnswerBuilder) -> None:
         "gainers": [mover for mover in movers if mover.amount > 0],
         "losers": [mover for mover in movers if mover.amount < 0],
     }
-    leader = next((mover for mover in movers if mover.amount * daily.day_change > 0), movers[0])
-    detail = answer.question.find_detail(DETAIL_PATTERNS) or "total"
-    if detail == "market":
-        _add_market_sentences(answer, daily, leader)
-    elif detail == "news":
+    top_mover = next((mover for mover in movers if mover.amount * daily.day_change > 0), movers[0])
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS) or "total"
+    if requested_detail == "market":
+        _add_market_sentences(answer, daily, top_mover)
+    elif requested_detail == "news":
         _add_news_sentences(answer, daily, movers)
-    elif detail == "both":
+    elif requested_detail == "both":
         _add_both_sides_sentences(answer, daily, movers_by_side)
-    elif side_movers := movers_by_side.get(detail):
-        leader = side_movers[0]
+    elif side_movers := movers_by_side.get(requested_detail):
+        top_mover = side_movers[0]
         _add_side_sentences(answer, daily, side_movers)
     else:
-        if detail in SIDE_VERBS:
-            answer.add_sentence(f"None of your holdings {SIDE_VERBS[detail]} money {answer.trading_day_phrase}.")
-        _add_total_sentences(answer, daily, movers, leader)
-    _add_steps(answer, daily, movers, leader)
+        if requested_detail in SIDE_VERBS:
+            answer.add_sentence(
+                f"None of your holdings {SIDE_VERBS[requested_detail]} money {answer.trading_day_phrase}."
+            )
+        _add_total_sentences(answer, daily, movers, top_mover)
+    _add_steps(answer, daily, movers, top_mover)
     answer.set_contributions_card({mover.symbol: mover.amount for mover in movers}, daily.other_amount)
-    answer.follow_ups.insert(0, f"What are my options for {leader.symbol}?")
+    answer.follow_ups.insert(0, f"What are my options for {top_mover.symbol}?")
 
 
 def _answer_without_movers(answer: AnswerBuilder, daily: DailyMovers) -> None:
@@ -83,37 +85,38 @@ def _answer_without_movers(answer: AnswerBuilder, daily: DailyMovers) -> None:
     answer.add_sentences(describe_market_move(answer, daily))
 
 
-def _add_total_sentences(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover], leader: Mover) -> None:
-    source = f"{_describe_share(movers, leader)} {answer.get_name(leader.symbol)}"
+def _add_total_sentences(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover], top_mover: Mover) -> None:
+    origin_phrase = f"{_describe_share(movers, top_mover)} {answer.get_name(top_mover.symbol)}"
     index_clause = ""
     if daily.benchmark_return is not None:
         index_clause = f", while the S&P 500 {answer.describe_return(daily.benchmark_return, digits=PRECISE_DIGITS)}"
     answer.add_sentences(
-        f"{_describe_total(answer, daily)}, {source}.", f"It {_describe_move(answer, leader)}{index_clause}."
+        f"{_describe_total(answer, daily)}, {origin_phrase}.", f"It {_describe_move(answer, top_mover)}{index_clause}."
     )
-    add_event_sentences(answer, leader)
-    if opposite := next((mover for mover in movers if mover.amount * leader.amount < 0), None):
+    add_event_sentences(answer, top_mover)
+    if opposite := next((mover for mover in movers if mover.amount * top_mover.amount < 0), None):
         answer.add_sentence(
             f"{answer.get_name(opposite.symbol)} went the other way and {describe_effect(answer, opposite)}."
         )
 
 
-def _add_market_sentences(answer: AnswerBuilder, daily: DailyMovers, leader: Mover) -> None:
+def _add_market_sentences(answer: AnswerBuilder, daily: DailyMovers, top_mover: Mover) -> None:
     answer.add_sentences(
         describe_market_move(answer, daily),
         f"{_describe_total(answer, daily)}.",
-        f"{answer.get_name(leader.symbol)} mattered most: it {_describe_move(answer, leader)}.",
+        f"{answer.get_name(top_mover.symbol)} mattered most: it {_describe_move(answer, top_mover)}.",
     )
-    add_event_sentences(answer, leader)
+    add_event_sentences(answer, top_mover)
 
 
 def _add_side_sentences(answer: AnswerBuilder, daily: DailyMovers, side_movers: Sequence[Mover]) -> None:
-    leader, *others = side_movers[:MAX_NAMED_COUNT]
+    top_mover, *others = side_movers[:MAX_NAMED_COUNT]
+    verb = "helped" if top_mover.amount > 0 else "hurt"
     answer.add_sentence(
-        f"{answer.get_name(leader.symbol)} {'helped' if leader.amount > 0 else 'hurt'} you most "
-        f"{answer.trading_day_phrase}: it {_describe_move(answer, leader)}."
+        f"{answer.get_name(top_mover.symbol)} {verb} you most "
+        f"{answer.trading_day_phrase}: it {_describe_move(answer, top_mover)}."
     )
-    add_event_sentences(answer, leader)
+    add_event_sentences(answer, top_mover)
     if others:
         answer.add_sentence(f"Next came {_join_amounts(answer, others)}.")
     answer.add_sentence(f"{_describe_total(answer, daily)} overall.")
@@ -141,8 +144,8 @@ def _add_news_sentences(answer: AnswerBuilder, daily: DailyMovers, movers: Seque
     answer.add_sentence(f"{_describe_total(answer, daily)} overall.")
 
 
-def _add_steps(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover], leader: Mover) -> None:
-    shown_movers = [mover for index, mover in enumerate(movers) if index < MAX_NAMED_COUNT or mover is leader]
+def _add_steps(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover], top_mover: Mover) -> None:
+    shown_movers = [mover for index, mover in enumerate(movers) if index < MAX_NAMED_COUNT or mover is top_mover]
     add_effect_step(answer, shown_movers)
     shown_amount = sum((mover.amount for mover in shown_movers), Decimal(0))
     terms = [
@@ -152,24 +155,25 @@ def _add_steps(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover
     ]
     if shown_amount != daily.day_change:
         answer.add_step("Added up the day", f"{describe_sum(answer, terms)}.")
-    add_market_part_step(answer, daily, leader)
+    add_market_part_step(answer, daily, top_mover)
     add_news_step(answer, [mover for mover in movers if mover.explanation])
 
 
 def _describe_total(answer: AnswerBuilder, daily: DailyMovers) -> str:
     if answer.request.account_id:
-        subject = f"{capitalize_first(answer.scope)} {'is' if answer.is_trading_day_today else 'was'}"
+        verb = "is" if answer.is_trading_day_today else "was"
+        subject = f"{capitalize_first(answer.scope)} {verb}"
     else:
         subject = "You’re" if answer.is_trading_day_today else "You were"
     change = answer.describe_amount_change(daily.day_change, daily.day_return, PRECISE_DIGITS)
     return f"{subject} {describe_correction(answer, daily.day_change)}{change} {answer.trading_day_phrase}"
 
 
-def _describe_share(movers: Sequence[Mover], leader: Mover) -> str:
+def _describe_share(movers: Sequence[Mover], top_mover: Mover) -> str:
     if len(movers) == 1:
         return "all from"
-    same_side_amount = sum(mover.amount for mover in movers if mover.amount * leader.amount > 0)
-    return "mostly from" if leader.amount / same_side_amount > MAJORITY_SHARE else "led by"
+    same_side_amount = sum(mover.amount for mover in movers if mover.amount * top_mover.amount > 0)
+    return "mostly from" if top_mover.amount / same_side_amount > MAJORITY_SHARE else "led by"
 
 
 def _describe_move(answer: AnswerBuilder, mover: Mover) -> str:

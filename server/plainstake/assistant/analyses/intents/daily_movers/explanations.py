@@ -12,7 +12,8 @@ from plainstake.portfolio.results.changes import DailyMovers, MoveEvent, Mover
 
 
 def describe_effect(answer: AnswerBuilder, mover: Mover) -> str:
-    return f"{'made' if mover.amount > 0 else 'cost'} you {answer.format_amount(mover.amount, 'never')}"
+    verb = "made" if mover.amount > 0 else "cost"
+    return f"{verb} you {answer.format_amount(mover.amount, 'never')}"
 
 
 def describe_market_move(answer: AnswerBuilder, daily: DailyMovers) -> str | None:
@@ -63,10 +64,9 @@ def add_market_part_step(answer: AnswerBuilder, daily: DailyMovers, mover: Mover
     if explanation is None or explanation.beta is None:
         return
     beta = answer.format_number(explanation.beta, PRECISE_DIGITS)
-    index_return, market_return, own_return = (
-        answer.format_percent(fraction or 0, digits=PRECISE_DIGITS)
-        for fraction in (daily.benchmark_return, explanation.market_return, explanation.own_return)
-    )
+    index_return = answer.format_percent(daily.benchmark_return or 0, digits=PRECISE_DIGITS)
+    market_return = answer.format_percent(explanation.market_return or 0, digits=PRECISE_DIGITS)
+    own_return = answer.format_percent(explanation.own_return or 0, digits=PRECISE_DIGITS)
     answer.add_step(
         "Separated the market’s part",
         f"{answer.get_name(mover.symbol)} usually moves {beta}× the market.",
@@ -92,7 +92,8 @@ def find_news(mover: Mover) -> AnswerSource | None:
 
 
 def _describe_event(answer: AnswerBuilder, mover: Mover, event: MoveEvent) -> str:
-    name, event_date = answer.get_name(mover.symbol), answer.format_date(event.date)
+    name = answer.get_name(mover.symbol)
+    event_date = answer.format_date(event.date)
     if event.kind == "earnings":
         return f"{name} had its earnings report on {event_date}, which often moves the price."
     if event.kind == "split":

@@ -45,7 +45,8 @@ def answer_symbol_moves(answer: AnswerBuilder, daily: DailyMovers) -> None:
 
 
 def _add_quote_sentences(answer: AnswerBuilder, daily: DailyMovers, symbol: str) -> None:
-    name, price = answer.get_name(symbol), get_prices([symbol]).get(symbol)
+    name = answer.get_name(symbol)
+    price = get_prices([symbol]).get(symbol)
     if price is None or price.previous_close is None or price.day_return is None or price.is_stale:
         answer.add_sentence(
             f"I have no current quote for {name}, so I can’t say how it moved {answer.trading_day_phrase}."
@@ -68,5 +69,6 @@ def _add_quote_sentences(answer: AnswerBuilder, daily: DailyMovers, symbol: str)
 
 def _describe_price_move(answer: AnswerBuilder, symbol: str, day_return: Number, price: Decimal, currency: str) -> str:
     move = describe_correction(answer, day_return) + answer.describe_return(day_return, digits=PRECISE_DIGITS)
-    destination = f"{'to' if day_return else 'at'} {answer.format_price(price, currency)}"
+    preposition = "to" if day_return else "at"
+    destination = f"{preposition} {answer.format_price(price, currency)}"
     return f"{answer.get_name(symbol)} {move} {answer.trading_day_phrase}, {destination}"

@@ -7,9 +7,9 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import PRECISE_DIGITS
 from plainstake.assistant.analyses.inputs.holdings import estimate_annual_incomes, sum_known, sum_unrealized_gain
 from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
-from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target
+from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target, find_price_target
 from plainstake.market_data.dividends import get_dividend_rates
-from plainstake.market_data.selectors import get_analyst_views, get_prices
+from plainstake.market_data.interface import AssetType
 from plainstake.portfolio.results.overview import Position
 from plainstake.portfolio.selectors.performance import get_performance
 from plainstake.portfolio.selectors.risk import get_portfolio_risk
@@ -26,11 +26,13 @@ def _add_cash(answer: AnswerBuilder) -> None:
 
 
 def _add_stocks(answer: AnswerBuilder) -> None:
-    _add_owned_names(answer, [item for item in answer.portfolio.holdings if item.asset_type == "stock"], "stock")
+    _add_owned_names(
+        answer, [position for position in answer.portfolio.holdings if position.asset_type == AssetType.STOCK], "stock"
+    )
 
 
 def _add_funds(answer: AnswerBuilder) -> None:
-    _add_owned_names(answer, [item for item in answer.portfolio.holdings if item.is_fund], "fund")
+    _add_owned_names(answer, [position for position in answer.portfolio.holdings if position.is_fund], "fund")
 
 
 def _add_owned_names(answer: AnswerBuilder, positions: list[Position], noun: str) -> None:
@@ -47,11 +49,10 @@ def _add_largest_position(answer: AnswerBuilder) -> None:
 
 
 def _add_largest_sector(answer: AnswerBuilder) -> None:
-    item = answer.portfolio.concentration.top_sector
-    if item and item.sector:
-        answer.add_sentence(
-            f"Your largest is {item.sector.lower()}, at {describe_value_and_weight(answer, item.value, item.weight)}."
-        )
+    top_sector = answer.portfolio.concentration.top_sector
+    if top_sector and top_sector.sector:
+        size = describe_value_and_weight(answer, top_sector.value, top_sector.weight)
+        answer.add_sentence(f"Your largest is {top_sector.sector.lower()}, at {size}.")
 
 
 def _add_benchmark(answer: AnswerBuilder) -> None:
@@ -66,7 +67,8 @@ def _add_benchmark(answer: AnswerBuilder) -> None:
 
 def _add_cost_basis(answer: AnswerBuilder) -> None:
     if totals := sum_unrealized_gain(answer.portfolio):
-        cost_basis, value = answer.format_amount(totals.cost_basis), answer.format_amount(totals.value)
+        cost_basis = answer.format_amount(totals.cost_basis)
+        value = answer.format_amount(totals.value)
         answer.add_sentence(f"Yours is {cost_basis}, for holdings now worth {value}.")
 
 
@@ -77,7 +79,9 @@ def _add_unrealized_gain(answer: AnswerBuilder) -> None:
 
 
 def _add_dividends(answer: AnswerBuilder) -> None:
-    rates = get_dividend_rates([item.symbol for item in answer.portfolio.holdings], answer.portfolio.trading_day)
+    rates = get_dividend_rates(
+        [position.symbol for position in answer.portfolio.holdings], answer.portfolio.trading_day
+    )
     if income := sum_known(estimate_annual_incomes(answer.portfolio, rates.values()).values()):
         answer.add_sentence(f"At the past year’s rates, your holdings pay about {answer.format_amount(income)} a year.")
 
@@ -116,11 +120,10 @@ def _add_market_fall(answer: AnswerBuilder) -> None:
 
 def _add_analyst_target(answer: AnswerBuilder) -> None:
     symbol = answer.relevant_symbols[0]
-    view, price = get_analyst_views([symbol]).get(symbol), get_prices([symbol]).get(symbol)
-    if view and view.target_mean and price:
-        target = describe_target(answer, view.target_mean, price)
+    if target := find_price_target(symbol):
+        target_phrase = describe_target(answer, target.mean, target.price)
         answer.add_sentence(
-            f"For {answer.get_name(symbol)}, the average target is {target}.", build_analyst_source(view)
+            f"For {answer.get_name(symbol)}, the average target is {target_phrase}.", build_analyst_source(target.view)
         )
 
 

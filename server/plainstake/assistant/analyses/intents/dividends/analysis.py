@@ -32,18 +32,18 @@ def answer_dividends(answer: AnswerBuilder) -> None:
     ]
     rates = get_dividend_rates(answer.relevant_symbols, answer.portfolio.trading_day)
     incomes = estimate_annual_incomes(answer.portfolio, rates.values())
-    detail = answer.question.find_detail(DETAIL_PATTERNS)
-    if answer.request.period and detail in (None, "payers"):
-        detail = "received"
-    if detail == "received" and answer.portfolio.accounts and (incomes or not answer.symbols):
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS)
+    if answer.request.period and requested_detail in (None, "payers"):
+        requested_detail = "received"
+    if requested_detail == "received" and answer.portfolio.accounts and (incomes or not answer.symbols):
         add_received_sentences(answer)
 
     if answer.symbols:
         for symbol in answer.symbols:
-            add_symbol_sentences(answer, symbol, rates.get(symbol), incomes.get(symbol), detail)
+            add_symbol_sentences(answer, symbol, rates.get(symbol), incomes.get(symbol), requested_detail)
     elif not incomes:
         answer.add_sentence("None of the holdings you own now paid a dividend in the past twelve months.")
     else:
-        if detail == "next":
+        if requested_detail == "next":
             add_upcoming_sentences(answer, [rates[symbol] for symbol in incomes])
-        add_income_sentences(answer, rates, incomes, detail)
+        add_income_sentences(answer, rates, incomes, requested_detail)

@@ -17,16 +17,24 @@ MONTHS_PER_YEAR = 12
 
 
 def add_income_sentences(
-    answer: AnswerBuilder, rates: Mapping[str, DividendRate], incomes: Mapping[str, Decimal], detail: str | None
+    answer: AnswerBuilder,
+    rates: Mapping[str, DividendRate],
+    incomes: Mapping[str, Decimal],
+    requested_detail: str | None,
 ) -> None:
     total_income = sum_known(incomes.values())
     yearly = f"{answer.format_amount(total_income)} a year"
     monthly = f"{answer.format_amount(total_income / MONTHS_PER_YEAR)} a month"
-    amounts = f"{monthly} in dividends, or {yearly}" if detail == "monthly" else f"{yearly} in dividends, or {monthly}"
-    answer.add_sentences(
-        _describe_detail(answer, rates, incomes, detail), f"Your holdings{answer.account_phrase} pay about {amounts}."
+    amounts = (
+        f"{monthly} in dividends, or {yearly}"
+        if requested_detail == "monthly"
+        else f"{yearly} in dividends, or {monthly}"
     )
-    if detail in (None, "monthly", "forecast"):
+    answer.add_sentences(
+        _describe_detail(answer, rates, incomes, requested_detail),
+        f"Your holdings{answer.account_phrase} pay about {amounts}.",
+    )
+    if requested_detail in (None, "monthly", "forecast"):
         answer.add_sentences(
             _describe_top_payer(answer, incomes) if len(incomes) > 1 else None,
             _describe_portfolio_yield(answer, incomes),
@@ -42,9 +50,10 @@ def add_income_sentences(
 
 
 def add_symbol_sentences(
-    answer: AnswerBuilder, symbol: str, rate: DividendRate | None, income: Decimal | None, detail: str | None
+    answer: AnswerBuilder, symbol: str, rate: DividendRate | None, income: Decimal | None, requested_detail: str | None
 ) -> None:
-    name, position = answer.get_name(symbol), answer.find_position(symbol)
+    name = answer.get_name(symbol)
+    position = answer.find_position(symbol)
     if rate is None:
         answer.add_sentence(f"I see no dividend from {name} in the past twelve months.")
         answer.add_step(f"Looked for {name}’s dividends", "The market data lists none in the past twelve months.")
@@ -64,15 +73,18 @@ def add_symbol_sentences(
             f"At that rate your {quantity} would bring in about {answer.format_amount(income)} a year."
         )
         answer.add_step("Applied them to today’s shares", _describe_income_arithmetic(answer, rate))
-    if detail == "next" or len(answer.symbols) == 1:
+    if requested_detail == "next" or len(answer.symbols) == 1:
         sentences["next"] = describe_next_dividend(answer, rate)
-    answer.add_sentences(*order_sentences(sentences, detail))
+    answer.add_sentences(*order_sentences(sentences, requested_detail))
 
 
 def _describe_detail(
-    answer: AnswerBuilder, rates: Mapping[str, DividendRate], incomes: Mapping[str, Decimal], detail: str | None
+    answer: AnswerBuilder,
+    rates: Mapping[str, DividendRate],
+    incomes: Mapping[str, Decimal],
+    requested_detail: str | None,
 ) -> str | None:
-    match detail:
+    match requested_detail:
         case "yield":
             rate = max((rates[symbol] for symbol in incomes), key=lambda rate: rate.dividend_yield)
             return (
@@ -85,7 +97,8 @@ def _describe_detail(
             return _describe_portfolio_yield(answer, incomes)
         case "payers":
             holdings = answer.format_count(len(answer.portfolio.holdings), "holding")
-            payers = f"{answer.format_number(len(incomes))} {'pays' if len(incomes) == 1 else 'pay'}"
+            verb = "pays" if len(incomes) == 1 else "pay"
+            payers = f"{answer.format_number(len(incomes))} {verb}"
             return f"Of your {holdings}, {payers} dividends: {answer.join_names(incomes)}."
         case "non_payers":
             if names := answer.join_names(symbol for symbol in answer.relevant_symbols if symbol not in incomes):

@@ -8,6 +8,7 @@ from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.inputs.holdings import sum_known
 from plainstake.assistant.analyses.inputs.periods import DEFAULT_PERIOD
 from plainstake.assistant.analyses.wording.activity_records import (
+    add_activity_step,
     add_coverage_limit,
     add_empty_records_sentences,
     describe_activity_period,
@@ -20,7 +21,9 @@ LATEST_PAYMENT_PATTERN = r"\b(last|latest|recent) (dividend|pay)"
 
 def add_received_sentences(answer: AnswerBuilder) -> None:
     period = answer.request.period or DEFAULT_PERIOD
-    payments = [activity for activity in load_activities(answer, period, ("dividend",)) if activity.amount]
+    activities = load_activities(answer, period, ("dividend",))
+    add_activity_step(answer, period, len(activities))
+    payments = [activity for activity in activities if activity.amount]
     payer_phrase = f" from {answer.join_names(answer.symbols)}" if answer.symbols else ""
     if not payments:
         add_empty_records_sentences(answer, period, f"dividends paid to you{payer_phrase}{answer.account_phrase}")

@@ -41,7 +41,8 @@ def add_upcoming_sentences(answer: AnswerBuilder, rates: Sequence[DividendRate])
 
 
 def describe_next_dividend(answer: AnswerBuilder, rate: DividendRate) -> str:
-    name, position = answer.get_name(rate.symbol), answer.find_position(rate.symbol)
+    name = answer.get_name(rate.symbol)
+    position = answer.find_position(rate.symbol)
     if rate.next_ex_date is None or rate.next_amount is None:
         return (
             f"I have no date yet for {name}’s next dividend; the last went to those who owned it before "

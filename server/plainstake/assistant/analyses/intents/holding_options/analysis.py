@@ -12,7 +12,7 @@ from plainstake.analytics.holding_options import (
     calculate_options,
     classify_situation,
 )
-from plainstake.assistant.analyses.builder import MAX_SENTENCE_COUNT, AnswerBuilder
+from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first, lowercase_first, spell_count
 from plainstake.assistant.analyses.inputs.trade_size import (
     build_requested_option,
@@ -29,11 +29,16 @@ from plainstake.assistant.analyses.wording.exposure import (
 )
 from plainstake.assistant.analyses.wording.holdings import (
     STALE_PRICE_SENTENCE,
+    add_fall_cost_step,
     add_value_step,
     describe_fall_cost,
     describe_position_limit,
 )
-from plainstake.assistant.analyses.wording.market_facts import describe_analyst_outlook, describe_earnings_date
+from plainstake.assistant.analyses.wording.market_facts import (
+    add_price_target_sentence,
+    describe_earnings_date,
+    find_price_target,
+)
 from plainstake.assistant.analyses.wording.trades import (
     add_open_orders_step,
     add_sale_limits_step,
@@ -42,6 +47,7 @@ from plainstake.assistant.analyses.wording.trades import (
     describe_uncovered_trade,
 )
 from plainstake.market_data.selectors import get_next_earnings
+from plainstake.portfolio.results.overview import Position
 
 # Exposure through funds below this weight stays in the reasoning.
 NOTABLE_FUND_EXPOSURE = Decimal("0.02")
@@ -70,18 +76,20 @@ def answer_holding_options(answer: AnswerBuilder) -> None:
         answer.add_sentence(f"You’re already selling all of your {name}, so there are no shares left to keep or trim.")
         return
 
-    requested_option, sentences = _read_request(answer, subject)
+    requested_option, opening_sentences = _read_request(answer, subject)
     options = calculate_options(subject.inputs, requested_option)
     _add_option_steps(answer, subject, options, requested_option)
-    sentences += _list_background_sentences(answer, subject)
-    answer.add_sentences(*sentences[: MAX_SENTENCE_COUNT - 1], _introduce_options(answer, subject, options))
+    answer.add_sentences(*opening_sentences)
+    _add_background_sentences(answer, subject)
+    answer.add_closing_sentence(_describe_options(answer, subject, options))
     if len(options) > 1:
         answer.options = [build_answer_option(answer, subject, option) for option in options]
 
 
 def _read_request(answer: AnswerBuilder, subject: TradeSubject) -> tuple[HoldingOption | None, list[str]]:
     """Return the trade that the question asks about, if any, and the sentences that open the answer."""
-    side, quantity = find_requested_side(answer), find_requested_quantity(answer, subject.inputs)
+    side = find_requested_side(answer)
+    quantity = find_requested_quantity(answer, subject.inputs)
     if side and quantity:
         if option := build_requested_option(subject.inputs, side, quantity):
             return option, describe_trade(answer, subject, option)
@@ -91,20 +99,22 @@ def _read_request(answer: AnswerBuilder, subject: TradeSubject) -> tuple[Holding
     return None, [_describe_position(answer, subject)]
 
 
-def _list_background_sentences(answer: AnswerBuilder, subject: TradeSubject) -> list[str]:
-    """Most important first. Each adds its reasoning step, also where the answer has no room for the sentence."""
-    is_price_stale = subject.position is not None and subject.position.is_price_stale
-    sentences = [
-        STALE_PRICE_SENTENCE if is_price_stale else None,
-        _describe_gain_and_risk(answer, subject),
-        _describe_analyst_view(answer, subject),
-        _describe_near_earnings(answer, subject),
-        _describe_fund_exposure(answer, subject),
-    ]
-    return list(filter(None, sentences))
+def _add_background_sentences(answer: AnswerBuilder, subject: TradeSubject) -> None:
+    """Most important first. Each reasoning step stays, also where the answer has no room for its sentence."""
+    if subject.position:
+        if subject.position.is_price_stale:
+            answer.add_sentence(STALE_PRICE_SENTENCE)
+        answer.add_sentence(_describe_gain_and_risk(answer, subject, subject.position))
+        add_fall_cost_step(answer, subject.value)
+    if target := find_price_target(subject.symbol):
+        add_price_target_sentence(answer, target)
+    elif not answer.is_fund(subject.symbol):
+        answer.add_step("Looked for analyst targets", "I have none with a source and a date, so I left them out.")
+    _add_near_earnings_sentence(answer, subject)
+    _add_fund_exposure_sentence(answer, subject)
 
 
-def _introduce_options(answer: AnswerBuilder, subject: TradeSubject, options: list[HoldingOption]) -> str:
+def _describe_options(answer: AnswerBuilder, subject: TradeSubject, options: list[HoldingOption]) -> str:
     if len(options) == 1:
         return "Your cash doesn’t cover a share, so there’s no trade to compare."
     count = spell_count(len(options))
@@ -114,9 +124,10 @@ def _introduce_options(answer: AnswerBuilder, subject: TradeSubject, options: li
 
 
 def _describe_position(answer: AnswerBuilder, subject: TradeSubject) -> str:
-    situation, position = classify_situation(subject.inputs), subject.position
+    situation = classify_situation(subject.inputs)
+    position = subject.position
     if position is None:
-        cash = answer.format_amount(answer.portfolio.cash - subject.reserved_cash)
+        cash = answer.format_amount(subject.unreserved_cash)
         return f"You hold no {subject.name} shares{answer.account_phrase}, and you have {cash} in cash."
     is_unnamed = not answer.symbols and len(answer.portfolio.holdings) > 1
     name = f"Your largest holding, {subject.name}," if is_unnamed else subject.name
@@ -137,50 +148,40 @@ def _describe_position(answer: AnswerBuilder, subject: TradeSubject) -> str:
     return f"{name} is {weight}, {describe_position_limit(answer, subject.inputs.weight)}."
 
 
-def _describe_gain_and_risk(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
-    if subject.position is None:
-        return None
+def _describe_gain_and_risk(answer: AnswerBuilder, subject: TradeSubject, position: Position) -> str:
     gain = subject.unrealized_gain
-    fall_cost = describe_fall_cost(answer, subject.inputs.quantity * subject.inputs.unit_value, "it")
+    fall_cost = describe_fall_cost(answer, subject.value, "it")
     if not gain:
         return fall_cost
     if subject.reserved_quantity:
         change = f"{answer.describe_amount_change(gain)} on the rest"
     elif subject.inputs.quantity < 0:
-        change = f"{answer.describe_amount_change(gain, subject.position.gain_return)} so far"
+        change = f"{answer.describe_amount_change(gain, position.gain_return)} so far"
     else:
-        change = f"{answer.describe_amount_change(gain, subject.position.gain_return)} on what you paid"
+        change = f"{answer.describe_amount_change(gain, position.gain_return)} on what you paid"
     return f"You’re {change}, and {lowercase_first(fall_cost)}"
 
 
-def _describe_analyst_view(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
-    sentence = describe_analyst_outlook(answer, subject.symbol)
-    if sentence is None and not answer.is_fund(subject.symbol):
-        answer.add_step("Looked for analyst targets", "I have none with a source and a date, so I left them out.")
-    return sentence
-
-
-def _describe_near_earnings(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
+def _add_near_earnings_sentence(answer: AnswerBuilder, subject: TradeSubject) -> None:
     earnings = get_next_earnings([subject.symbol], answer.current_date).get(subject.symbol)
     if earnings is None or earnings.date - answer.current_date > NEAR_EARNINGS_WINDOW:
-        return None
+        return
     sentence = (
         f"{subject.name} reports earnings {describe_earnings_date(answer, earnings)}, which can move the price sharply."
     )
+    answer.add_sentence(sentence)
     answer.add_step("Checked the calendar", sentence)
-    return sentence
 
 
-def _describe_fund_exposure(answer: AnswerBuilder, subject: TradeSubject) -> str | None:
+def _add_fund_exposure_sentence(answer: AnswerBuilder, subject: TradeSubject) -> None:
     exposure = find_fund_exposure(answer, subject.symbol)
     if exposure is None:
-        return None
+        return
     add_look_through_step(answer, exposure)
     if subject.position is None:
-        return f"{capitalize_first(describe_fund_holding(answer, exposure))} already."
-    if exposure.weight - exposure.direct_weight < NOTABLE_FUND_EXPOSURE:
-        return None
-    return f"On top of your shares, {describe_fund_holding(answer, exposure)}."
+        answer.add_sentence(f"{capitalize_first(describe_fund_holding(answer, exposure))} already.")
+    elif exposure.weight - exposure.direct_weight >= NOTABLE_FUND_EXPOSURE:
+        answer.add_sentence(f"On top of your shares, {describe_fund_holding(answer, exposure)}.")
 
 
 def _add_option_steps(
@@ -189,15 +190,16 @@ def _add_option_steps(
     if requested_option:
         choice = "I set the trade you asked about beside keeping things as they are."
     else:
-        choice = _explain_situation(answer, classify_situation(subject.inputs))
+        choice = _describe_situation(answer, classify_situation(subject.inputs))
     answer.add_step("Chose options that fit", choice)
     for option in options[1:]:
         add_trade_step(answer, subject, option)
     add_sale_limits_step(answer, subject, options)
 
 
-def _explain_situation(answer: AnswerBuilder, situation: Situation) -> str:
-    limit, small_weight = answer.format_percent(POSITION_WEIGHT_LIMIT), answer.format_percent(SMALL_POSITION_WEIGHT)
+def _describe_situation(answer: AnswerBuilder, situation: Situation) -> str:
+    limit = answer.format_percent(POSITION_WEIGHT_LIMIT)
+    small_weight = answer.format_percent(SMALL_POSITION_WEIGHT)
     return {
         Situation.BROAD_FUND: f"No company is above {limit} of this fund, so it’s already diversified.",
         Situation.ABOVE_LIMIT: f"It’s above {limit}, so I looked for the fewest shares that bring it back to {limit}.",

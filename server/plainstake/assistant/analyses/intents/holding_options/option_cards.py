@@ -71,7 +71,7 @@ def _describe_title(answer: AnswerBuilder, subject: TradeSubject, option: Holdin
 def _describe_kept_position(answer: AnswerBuilder, subject: TradeSubject) -> str:
     gain = subject.unrealized_gain
     if subject.position is None:
-        return f"Your {answer.format_amount(answer.portfolio.cash - subject.reserved_cash)} in cash stays as it is."
+        return f"Your {answer.format_amount(subject.unreserved_cash)} in cash stays as it is."
     if not gain:
         return "Nothing is bought or sold, and the position keeps moving with the price."
     if gain < 0:
@@ -84,7 +84,7 @@ def _describe_kept_position(answer: AnswerBuilder, subject: TradeSubject) -> str
 def _describe_effect(answer: AnswerBuilder, subject: TradeSubject, option: HoldingOption) -> str:
     amount = answer.format_amount(option.cash_change, "never")
     if option.cash_change < 0:
-        remaining_cash = answer.portfolio.cash - subject.reserved_cash + option.cash_change
+        remaining_cash = subject.unreserved_cash + option.cash_change
         effect = f"Costs {amount}, which leaves {answer.format_amount(remaining_cash)} in cash."
     elif realized_gain := describe_realized_gain(answer, option):
         effect = f"Frees {amount} and {realized_gain}."

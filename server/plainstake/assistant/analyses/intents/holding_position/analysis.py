@@ -9,7 +9,11 @@ from plainstake.assistant.analyses.formatting import get_tone, join_words
 from plainstake.assistant.analyses.intents.holding_position.history import add_period_result, add_purchase_dates
 from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.exposure import describe_extra_exposure, describe_indirect_holding
+from plainstake.assistant.analyses.wording.exposure import (
+    add_extra_exposure_sentence,
+    add_indirect_holding_sentence,
+    find_fund_exposure,
+)
 from plainstake.assistant.analyses.wording.holdings import (
     STALE_PRICE_SENTENCE,
     add_gain_step,
@@ -37,7 +41,8 @@ DETAIL_PATTERNS = {
 
 
 def answer_holding_position(answer: AnswerBuilder) -> None:
-    first_symbol, period = answer.symbols[0], _get_period(answer)
+    first_symbol = answer.symbols[0]
+    period = _get_period(answer)
     answer.title = f"Your {answer.join_names(answer.symbols[:2])}"
     answer.follow_ups = [f"What do analysts think of {first_symbol}?", f"Tell me about {first_symbol}"]
     for symbol in answer.symbols:
@@ -58,38 +63,44 @@ def _get_period(answer: AnswerBuilder) -> RequestedPeriod | None:
 
 def _add_holding_sentences(answer: AnswerBuilder, holding: HoldingDetail) -> None:
     """A question about a period, or about several holdings, gets one sentence for each."""
-    position, period = holding.position, _get_period(answer)
-    detail = answer.question.find_detail(DETAIL_PATTERNS)
-    if period and detail == "gain":
-        detail = None
+    position = holding.position
+    period = _get_period(answer)
+    requested_detail = answer.question.find_detail(DETAIL_PATTERNS)
+    if period and requested_detail == "gain":
+        requested_detail = None
     add_value_step(answer, position)
     if position.value is not None and position.cost_basis is not None:
         add_gain_step(answer, position.value, position.cost_basis)
-    sentences = _list_sentences(answer, holding, detail)
+    if requested_detail == "break_even":
+        _add_break_even_step(answer, position)
+    sentences = _list_sentences(answer, holding, requested_detail)
     if len(answer.symbols) > 1:
         answer.add_sentence(sentences[0])
         return
-    if detail == "date":
+    if requested_detail == "date":
         add_purchase_dates(answer, position)
     answer.add_sentences(sentences[0], STALE_PRICE_SENTENCE if position.is_price_stale else None)
     if period is None:
-        answer.add_sentences(*sentences[1:], describe_extra_exposure(answer, position.symbol))
+        answer.add_sentences(*sentences[1:])
+        add_extra_exposure_sentence(answer, position.symbol)
     _add_card_and_links(answer, position)
 
 
-def _list_sentences(answer: AnswerBuilder, holding: HoldingDetail, detail: str | None) -> list[str]:
+def _list_sentences(answer: AnswerBuilder, holding: HoldingDetail, requested_detail: str | None) -> list[str]:
     position = holding.position
-    sentences = {"size": _describe_weight(answer, position) if detail == "weight" else _describe_size(answer, position)}
-    if detail == "cost":
+    sentences = {
+        "size": _describe_weight(answer, position) if requested_detail == "weight" else _describe_size(answer, position)
+    }
+    if requested_detail == "cost":
         sentences["cost"] = _describe_cost(answer, holding)
-    if detail == "break_even":
+    if requested_detail == "break_even":
         sentences["break_even"] = _describe_break_even(answer, holding)
-    if position.gain is not None or detail == "gain":
-        average_cost = None if detail in ("cost", "break_even") else holding.average_cost
+    if position.gain is not None or requested_detail == "gain":
+        average_cost = None if requested_detail in ("cost", "break_even") else holding.average_cost
         sentences["gain"] = _describe_gain(answer, position, average_cost)
-    if detail == "accounts" or len(holding.accounts) > 1:
+    if requested_detail == "accounts" or len(holding.accounts) > 1:
         sentences["accounts"] = _describe_accounts(answer, holding)
-    return order_sentences(sentences, detail)
+    return order_sentences(sentences, requested_detail)
 
 
 def _describe_size(answer: AnswerBuilder, position: Position) -> str:
@@ -111,7 +122,8 @@ def _describe_weight(answer: AnswerBuilder, position: Position) -> str:
 
 
 def _describe_cost(answer: AnswerBuilder, holding: HoldingDetail) -> str:
-    name, cost_basis = answer.get_name(holding.position.symbol), holding.position.cost_basis
+    name = answer.get_name(holding.position.symbol)
+    cost_basis = holding.position.cost_basis
     if cost_basis is None or holding.average_cost is None:
         return f"Your broker didn’t report what you paid for {name}, so I can’t show your cost or your gain."
     if holding.position.quantity < 0:
@@ -123,19 +135,31 @@ def _describe_cost(answer: AnswerBuilder, holding: HoldingDetail) -> str:
 
 
 def _describe_break_even(answer: AnswerBuilder, holding: HoldingDetail) -> str:
-    position = holding.position
-    if holding.average_cost is None or not position.value or position.value < 0 or (position.gain or 0) >= 0:
+    rise = _calculate_break_even_rise(holding.position)
+    if rise is None or holding.average_cost is None:
         return _describe_cost(answer, holding)
-    shortfall = -(position.gain or Decimal(0))
-    rise = answer.format_percent(shortfall / position.value)
+    return (
+        f"{answer.get_name(holding.position.symbol)} would have to rise {answer.format_percent(rise)}, to your average "
+        f"cost of {answer.format_price(holding.average_cost, holding.currency)} a share, for you to break even."
+    )
+
+
+def _add_break_even_step(answer: AnswerBuilder, position: Position) -> None:
+    rise = _calculate_break_even_rise(position)
+    if rise is None or position.gain is None or position.value is None:
+        return
     answer.add_step(
         "Found the rise that breaks even",
-        f"{answer.format_amount(shortfall)} to recover ÷ {answer.format_amount(position.value)} now = {rise}.",
+        f"{answer.format_amount(-position.gain)} to recover ÷ {answer.format_amount(position.value)} now = "
+        f"{answer.format_percent(rise)}.",
     )
-    return (
-        f"{answer.get_name(position.symbol)} would have to rise {rise}, to your average cost of "
-        f"{answer.format_price(holding.average_cost, holding.currency)} a share, for you to break even."
-    )
+
+
+def _calculate_break_even_rise(position: Position) -> Decimal | None:
+    """Return None unless position is long and at a loss."""
+    if position.value is None or position.value <= 0 or position.gain is None or position.gain >= 0:
+        return None
+    return -position.gain / position.value
 
 
 def _describe_gain(answer: AnswerBuilder, position: Position, average_cost: Decimal | None) -> str:
@@ -151,16 +175,18 @@ def _describe_gain(answer: AnswerBuilder, position: Position, average_cost: Deci
 
 def _describe_accounts(answer: AnswerBuilder, holding: HoldingDetail) -> str:
     parts = [
-        f"{answer.format_shares(item.quantity, holding.position.multiplier)} in {item.account_name}"
-        for item in holding.accounts
+        f"{answer.format_shares(part.quantity, holding.position.multiplier)} in {part.account_name}"
+        for part in holding.accounts
     ]
     return f"You hold {join_words(parts)}."
 
 
 def _add_unheld_sentence(answer: AnswerBuilder, symbol: str) -> None:
-    location = answer.account_phrase or " in your linked accounts"
-    indirect_holding = describe_indirect_holding(answer, symbol)
-    answer.add_sentence(indirect_holding or f"You don’t own any {answer.get_name(symbol)}{location}.")
+    if exposure := find_fund_exposure(answer, symbol):
+        add_indirect_holding_sentence(answer, exposure)
+    else:
+        location = answer.account_phrase or " in your linked accounts"
+        answer.add_sentence(f"You don’t own any {answer.get_name(symbol)}{location}.")
     answer.actions.append(AnswerAction(kind="open_research", label=f"Research {symbol}", symbol=symbol))
 
 

@@ -6,10 +6,14 @@ from plainstake.assistant.analyses.formatting import GAINED_OR_LOST
 from plainstake.assistant.analyses.inputs.periods import is_measurable, resolve_period
 from plainstake.assistant.analyses.question import WHY_PATTERN
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.activity_records import add_empty_records_sentences, load_activities
+from plainstake.assistant.analyses.wording.activity_records import (
+    add_activity_step,
+    add_empty_records_sentences,
+    load_activities,
+)
 from plainstake.assistant.analyses.wording.arithmetic import describe_sum
 from plainstake.assistant.analyses.wording.market_facts import add_latest_news
-from plainstake.assistant.analyses.wording.periods import describe_period, explain_unmeasurable
+from plainstake.assistant.analyses.wording.periods import describe_period, describe_unmeasurable_reason
 from plainstake.assistant.analyses.wording.premises import describe_correction
 from plainstake.portfolio.results.overview import Position
 from plainstake.portfolio.results.performance import Contribution
@@ -17,12 +21,14 @@ from plainstake.portfolio.selectors.performance import get_holding_performance
 
 
 def add_period_result(answer: AnswerBuilder, symbol: str, period: RequestedPeriod) -> None:
-    name, period_phrase = answer.get_name(symbol), describe_period(period)
+    name = answer.get_name(symbol)
+    period_phrase = describe_period(period)
     if not is_measurable(period, answer.portfolio.trading_day):
-        answer.add_sentence(f"I can’t measure {name} {period_phrase}: {explain_unmeasurable(period)}.")
+        answer.add_sentence(f"I can’t measure {name} {period_phrase}: {describe_unmeasurable_reason(period)}.")
         return
     performance = get_holding_performance(answer.snapshot, symbol, resolve_period(period, answer.portfolio.trading_day))
-    start_date, contribution = answer.format_date(performance.start_date), performance.contribution
+    start_date = answer.format_date(performance.start_date)
+    contribution = performance.contribution
     if performance.is_partial_period:
         answer.add_sentence(
             f"I can’t show your full result on {name} {period_phrase}, because your history starts on {start_date}."
@@ -41,12 +47,15 @@ def add_period_result(answer: AnswerBuilder, symbol: str, period: RequestedPerio
 
 
 def add_purchase_dates(answer: AnswerBuilder, position: Position) -> None:
-    name, period = answer.get_name(position.symbol), RequestedPeriod(Period.ALL)
+    name = answer.get_name(position.symbol)
+    period = RequestedPeriod(Period.ALL)
     purchases = load_activities(answer, period, ("buy",))
+    add_activity_step(answer, period, len(purchases))
     if not purchases:
         add_empty_records_sentences(answer, period, f"purchases of {name}")
         return
-    first_date, last_date = answer.format_date(purchases[-1].date), answer.format_date(purchases[0].date)
+    first_date = answer.format_date(purchases[-1].date)
+    last_date = answer.format_date(purchases[0].date)
     dates_phrase = f"on {first_date}" if first_date == last_date else f"first on {first_date} and last on {last_date}"
     answer.add_sentence(f"My records show that you bought {name} {dates_phrase}.")
     if sum(purchase.quantity or 0 for purchase in purchases) < position.quantity:

@@ -14,9 +14,9 @@ from plainstake.assistant.analyses.inputs.periods import (
 from plainstake.assistant.analyses.intents.performance.comparison import add_comparison, describe_money_gain
 from plainstake.assistant.analyses.intents.performance.exclusion import add_gain_without_symbols
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.holdings import describe_unrealized_gain
+from plainstake.assistant.analyses.wording.holdings import add_gain_step, describe_unrealized_gain
 from plainstake.assistant.analyses.wording.performance import add_contribution_ranking, add_performance_steps
-from plainstake.assistant.analyses.wording.periods import describe_period, explain_unmeasurable
+from plainstake.assistant.analyses.wording.periods import describe_period, describe_unmeasurable_reason
 from plainstake.assistant.analyses.wording.rankings import RANKING_PATTERNS, answer_gain_ranking
 from plainstake.portfolio.results.performance import Performance
 from plainstake.portfolio.selectors.performance import get_performance_detail
@@ -37,56 +37,59 @@ SINCE_PURCHASE_PATTERN = r"since (i|we) (first )?bought"
 
 
 def answer_performance(answer: AnswerBuilder) -> None:
-    refusal = next((text for pattern, text in DECLINED_DETAILS.items() if answer.question.has_mention(pattern)), None)
+    refusal = answer.question.find_reply(DECLINED_DETAILS)
     answer.add_sentences(refusal)
-    rank = None if refusal or answer.symbols else answer.question.find_detail(RANKING_PATTERNS)
-    if rank and (answer.request.period is None or answer.question.has_mention(SINCE_PURCHASE_PATTERN)):
-        answer_gain_ranking(answer, rank)
+    superlative = None if refusal or answer.symbols else answer.question.find_detail(RANKING_PATTERNS)
+    if superlative and (answer.request.period is None or answer.question.has_mention(SINCE_PURCHASE_PATTERN)):
+        answer_gain_ranking(answer, superlative)
         return
 
     period = answer.request.period or DEFAULT_PERIOD
     answer.title = "Your performance"
     answer.follow_ups = _list_follow_ups(period)
     if not is_measurable(period, answer.portfolio.trading_day):
-        answer.add_sentence(f"I can’t measure your return {describe_period(period)}: {explain_unmeasurable(period)}.")
+        answer.add_sentence(
+            f"I can’t measure your return {describe_period(period)}: {describe_unmeasurable_reason(period)}."
+        )
         return
-    detail = get_performance_detail(answer.snapshot, resolve_period(period, answer.portfolio.trading_day))
-    performance = detail.performance
+    period_result = get_performance_detail(answer.snapshot, resolve_period(period, answer.portfolio.trading_day))
+    performance = period_result.performance
     if performance.start_date == performance.end_date:
-        _decline_period(answer, period, performance)
+        _answer_unmeasured_period(answer, period, performance)
         return
 
+    if performance.is_partial_period and answer.request.period and period.code not in (TODAY_CODE, Period.ALL):
+        answer.add_sentence(
+            f"I can’t show your full return {describe_period(period)}, because your history starts on "
+            f"{answer.format_date(performance.start_date)}."
+        )
     period_phrase = _describe_covered_period(answer, period, performance)
     _set_chart_card(answer, performance)
-    add_performance_steps(answer, detail)
+    add_performance_steps(answer, period_result)
     # route_request keeps symbols in a performance request only where they are to be left out.
     if answer.symbols:
-        add_gain_without_symbols(answer, detail, period_phrase)
-    elif rank:
-        answer.title = "What hurt most" if rank == "worst" else "What helped most"
-        add_contribution_ranking(answer, detail, period_phrase, rank)
-        answer.add_sentence(f"Altogether {describe_money_gain(answer, detail)}.")
+        add_gain_without_symbols(answer, period_result, period_phrase)
+    elif superlative:
+        answer.title = "What hurt most" if superlative == "worst" else "What helped most"
+        add_contribution_ranking(answer, period_result, period_phrase, superlative)
+        answer.add_sentence(f"Altogether {describe_money_gain(answer, period_result)}.")
     else:
-        add_comparison(answer, detail, period_phrase)
+        add_comparison(answer, period_result, period_phrase)
 
 
 def _describe_covered_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> str:
-    """Return the phrase for the dates measured, after declining a requested period that history does not cover."""
+    """Return the phrase for the dates measured, which differ from period where the history is shorter."""
     if period.code == TODAY_CODE:
         return answer.trading_day_phrase
     if period.code != Period.ALL and not performance.is_partial_period:
         return describe_period(period)
     start_date = answer.format_date(performance.start_date)
-    if answer.request.period and period.code != Period.ALL:
-        answer.add_sentence(
-            f"I can’t show your full return {describe_period(period)}, because your history starts on {start_date}."
-        )
     if performance.end_date < answer.portfolio.trading_day:
         return f"from {start_date} to {answer.format_date(performance.end_date)}"
     return f"since {start_date}"
 
 
-def _decline_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> None:
+def _answer_unmeasured_period(answer: AnswerBuilder, period: RequestedPeriod, performance: Performance) -> None:
     start_date = answer.format_date(performance.start_date)
     answer.add_step("Checked your history", "It has no full trading day in that period.")
     if performance.history_progress is not None:
@@ -98,6 +101,7 @@ def _decline_period(answer: AnswerBuilder, period: RequestedPeriod, performance:
         period_phrase = f" {describe_period(period)}" if answer.request.period and period.code != Period.ALL else " yet"
         answer.add_sentence(f"I can’t show your return{period_phrase}, because your history starts on {start_date}.")
         if totals := sum_unrealized_gain(answer.portfolio):
+            add_gain_step(answer, totals.value, totals.cost_basis)
             answer.add_sentence(f"Since you bought them, {describe_unrealized_gain(answer, totals)}.")
     answer.follow_ups = ["What’s my total gain?", "What moved today?"]
 

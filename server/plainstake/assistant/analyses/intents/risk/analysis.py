@@ -33,16 +33,16 @@ def answer_risk(answer: AnswerBuilder) -> None:
     answer.title = "Your risk"
     answer.follow_ups = ["Which holding is the riskiest?", "What if the market falls 20%?", "Am I diversified?"]
     is_scenario = answer.request.fraction or find_supposed_price(answer) is not None
-    detail = "fall" if is_scenario else answer.question.find_detail(DETAIL_PATTERNS)
+    requested_detail = "fall" if is_scenario else answer.question.find_detail(DETAIL_PATTERNS)
     sector = answer.question.find_detail(SECTOR_PATTERNS)
-    if answer.symbols and detail == "fall":
+    if answer.symbols and requested_detail == "fall":
         _answer_symbol_change(answer, answer.symbols[0])
     elif answer.symbols:
-        answer_instrument_risks(answer, detail)
-    elif sector and detail == "fall":
+        answer_instrument_risks(answer, requested_detail)
+    elif sector and requested_detail == "fall":
         answer_sector_scenario(answer, sector)
     else:
-        answer_portfolio_risk(answer, detail)
+        answer_portfolio_risk(answer, requested_detail)
 
 
 def _answer_symbol_change(answer: AnswerBuilder, symbol: str) -> None:

@@ -5,7 +5,11 @@ from decimal import Decimal
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import PRECISE_DIGITS, capitalize_first
-from plainstake.assistant.analyses.intents.risk.instruments import answer_risk_ranking, describe_main_risk
+from plainstake.assistant.analyses.intents.risk.instruments import (
+    add_main_risk_step,
+    answer_risk_ranking,
+    describe_main_risk,
+)
 from plainstake.assistant.analyses.intents.risk.scenarios import describe_change, get_requested_change
 from plainstake.assistant.analyses.intents.risk.statistics import (
     VOLATILITY_PHRASE,
@@ -13,7 +17,7 @@ from plainstake.assistant.analyses.intents.risk.statistics import (
     describe_beta,
     describe_short_history,
 )
-from plainstake.assistant.analyses.wording.holdings import describe_fall_cost
+from plainstake.assistant.analyses.wording.holdings import add_fall_cost_sentence
 from plainstake.portfolio.results.concentration import PortfolioRisk
 from plainstake.portfolio.selectors.risk import get_portfolio_risk
 
@@ -40,7 +44,7 @@ OPENINGS = {
 }
 
 
-def answer_portfolio_risk(answer: AnswerBuilder, detail: str | None) -> None:
+def answer_portfolio_risk(answer: AnswerBuilder, requested_detail: str | None) -> None:
     if answer.portfolio.total_value <= 0:
         answer.add_sentence(f"I can’t measure risk, because I have no value above zero for {answer.scope}.")
         return
@@ -48,41 +52,46 @@ def answer_portfolio_risk(answer: AnswerBuilder, detail: str | None) -> None:
     if risk.statistics.volatility is None:
         answer.add_sentence(describe_short_history(answer, answer.scope, risk.statistics))
         if top_position := answer.portfolio.concentration.top_position:
-            answer.add_sentence(describe_fall_cost(answer, top_position.value, answer.get_name(top_position.symbol)))
+            add_fall_cost_sentence(answer, top_position.value, answer.get_name(top_position.symbol))
         return
-    if detail in ("riskiest", "steadiest"):
-        answer_risk_ranking(answer, risk, detail)
+    if requested_detail in ("riskiest", "steadiest"):
+        answer_risk_ranking(answer, risk, requested_detail)
         return
     _add_history_step(answer, risk)
     add_volatility_step(answer, "your", risk.statistics)
-    opening = next((text for pattern, text in OPENINGS.items() if answer.question.has_mention(pattern)), None)
+    _add_market_change_step(answer, risk)
+    if requested_detail == "main_risk":
+        add_main_risk_step(answer, risk)
     answer.add_sentences(
-        opening,
-        *_list_sentences(answer, risk, detail),
+        answer.question.find_reply(OPENINGS),
+        *_list_sentences(answer, risk, requested_detail),
         "These come from the past year’s moves, and a real fall could be milder or much worse.",
     )
-    if detail == "fall":
-        answer.title = f"If the market {'rises' if get_requested_change(answer) > 0 else 'falls'}"
+    if requested_detail == "fall":
+        verb = "rises" if get_requested_change(answer) > 0 else "falls"
+        answer.title = f"If the market {verb}"
     _set_statistics_card(answer, risk)
 
 
-def _list_sentences(answer: AnswerBuilder, risk: PortfolioRisk, detail: str | None) -> list[str | None]:
-    volatility, drawdown = _describe_volatility(answer, risk), _describe_drawdown(answer, risk)
-    market_fall = _describe_market_fall(answer, risk)
-    match detail:
+def _list_sentences(answer: AnswerBuilder, risk: PortfolioRisk, requested_detail: str | None) -> list[str | None]:
+    volatility = _describe_volatility(answer, risk)
+    drawdown = _describe_drawdown(answer, risk)
+    market_change = _describe_market_change(answer, risk)
+    match requested_detail:
         case "fall":
-            return [market_fall, drawdown]
+            return [market_change, drawdown]
         case "drawdown":
-            return [drawdown, market_fall]
+            return [drawdown, market_change]
         case "beta":
-            return [describe_beta(answer, capitalize_first(answer.scope), risk.statistics), market_fall]
+            return [describe_beta(answer, capitalize_first(answer.scope), risk.statistics), market_change]
         case "main_risk":
-            return [describe_main_risk(answer, risk), volatility, market_fall]
-    return [volatility, market_fall, drawdown]
+            return [describe_main_risk(answer, risk), volatility, market_change]
+    return [volatility, market_change, drawdown]
 
 
 def _describe_volatility(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
-    volatility, index_volatility = risk.statistics.volatility, risk.benchmark_statistics.volatility
+    volatility = risk.statistics.volatility
+    index_volatility = risk.benchmark_statistics.volatility
     if volatility is None or not index_volatility:
         return None
     ratio = volatility / index_volatility
@@ -98,30 +107,48 @@ def _describe_volatility(answer: AnswerBuilder, risk: PortfolioRisk) -> str | No
     )
 
 
-def _describe_market_fall(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
-    """Also covers a supposed rise, for which loss is negative."""
-    if risk.market_fall_loss is None or risk.statistics.beta is None:
+def _describe_market_change(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
+    change = get_requested_change(answer)
+    gain = _estimate_gain(risk, change)
+    if gain is None:
         return None
-    change, total_value = get_requested_change(answer), answer.portfolio.total_value
-    loss = risk.market_fall_loss * -change / Decimal(str(risk.market_fall))
-    total, beta = answer.format_amount(total_value), answer.format_number(risk.statistics.beta, BETA_FACTOR_DIGITS)
-    answer.add_step(
-        f"Estimated a market {'rise' if change > 0 else 'fall'}",
-        f"You’ve tended to move {beta} times as much as the market (your beta).",
-        f"{total} × {beta} × {answer.format_percent(change, 'never')} is about "
-        f"{answer.format_amount(loss if change < 0 else -loss)}.",
-    )
+    total_value = answer.portfolio.total_value
     supposition = f"If the S&P 500 {describe_change(answer, change)}"
-    if loss >= total_value:
-        return f"{supposition}, you could lose nearly all of your {total}."
+    if -gain >= total_value:
+        return f"{supposition}, you could lose nearly all of your {answer.format_amount(total_value)}."
+    verb = "gain" if gain > 0 else "lose"
     return (
-        f"{supposition}, you could expect to {'lose' if loss >= 0 else 'gain'} about "
-        f"{answer.format_amount(loss, 'never')}, or {answer.format_percent(loss / total_value, 'never')} of your money."
+        f"{supposition}, you could expect to {verb} about {answer.format_amount(-gain, 'never')}, or "
+        f"{answer.format_percent(-gain / total_value, 'never')} of your money."
     )
+
+
+def _add_market_change_step(answer: AnswerBuilder, risk: PortfolioRisk) -> None:
+    change = get_requested_change(answer)
+    gain = _estimate_gain(risk, change)
+    if gain is None or risk.statistics.beta is None:
+        return
+    direction = "rise" if change > 0 else "fall"
+    beta = answer.format_number(risk.statistics.beta, BETA_FACTOR_DIGITS)
+    product = gain if change > 0 else -gain
+    answer.add_step(
+        f"Estimated a market {direction}",
+        f"You’ve tended to move {beta} times as much as the market (your beta).",
+        f"{answer.format_amount(answer.portfolio.total_value)} × {beta} × {answer.format_percent(change, 'never')} is "
+        f"about {answer.format_amount(product)}.",
+    )
+
+
+def _estimate_gain(risk: PortfolioRisk, market_change: Decimal) -> Decimal | None:
+    """Scale the loss in the standard market fall to market_change. A loss is negative."""
+    if risk.market_fall_loss is None:
+        return None
+    return risk.market_fall_loss * market_change / Decimal(str(risk.market_fall))
 
 
 def _describe_drawdown(answer: AnswerBuilder, risk: PortfolioRisk) -> str | None:
-    drawdown, index_drawdown = risk.statistics.max_drawdown, risk.benchmark_statistics.max_drawdown
+    drawdown = risk.statistics.max_drawdown
+    index_drawdown = risk.benchmark_statistics.max_drawdown
     if drawdown is None or index_drawdown is None:
         return None
     return (
@@ -143,7 +170,8 @@ def _add_history_step(answer: AnswerBuilder, risk: PortfolioRisk) -> None:
 
 
 def _set_statistics_card(answer: AnswerBuilder, risk: PortfolioRisk) -> None:
-    own, index = risk.statistics, risk.benchmark_statistics
+    own = risk.statistics
+    index = risk.benchmark_statistics
     percentages = {
         "Volatility": (own.volatility, index.volatility),
         "Worst fall": (own.max_drawdown, index.max_drawdown),

@@ -51,7 +51,8 @@ def get_requested_change(answer: AnswerBuilder) -> Decimal:
 
 def describe_change(answer: AnswerBuilder, change: Decimal) -> str:
     """Return "fell 20%" or "rose 10%"."""
-    return f"{'rose' if change > 0 else 'fell'} {answer.format_percent(change, 'never')}"
+    verb = "rose" if change > 0 else "fell"
+    return f"{verb} {answer.format_percent(change, 'never')}"
 
 
 def get_exposed_value(answer: AnswerBuilder, symbol: str) -> Decimal | None:
@@ -62,8 +63,10 @@ def get_exposed_value(answer: AnswerBuilder, symbol: str) -> Decimal | None:
 
 def answer_symbol_scenario(answer: AnswerBuilder, symbol: str, value: Decimal) -> None:
     position = answer.find_position(symbol)
-    change, destination = get_requested_change(answer), ""
-    supposed_price, quote = find_supposed_price(answer), get_prices([symbol]).get(symbol)
+    change = get_requested_change(answer)
+    destination = ""
+    supposed_price = find_supposed_price(answer)
+    quote = get_prices([symbol]).get(symbol)
     if supposed_price is not None and quote:
         change = supposed_price / quote.price - 1
         supposed_price_text = answer.format_price(supposed_price, quote.currency)
@@ -98,15 +101,19 @@ def answer_sector_scenario(answer: AnswerBuilder, sector: str) -> None:
 def _add_effect_sentence(
     answer: AnswerBuilder, name: str, value: Decimal, change: Decimal, destination: str = ""
 ) -> None:
-    answer.title = f"If {name} {'rises' if change > 0 else 'falls'}"
-    gain, total_value = value * change, answer.portfolio.total_value
+    title_verb = "rises" if change > 0 else "falls"
+    answer.title = f"If {name} {title_verb}"
+    gain = value * change
+    total_value = answer.portfolio.total_value
     share = f", or {answer.format_percent(gain / total_value, 'never')} of {answer.scope}" if total_value > 0 else ""
+    result_verb = "gain" if gain > 0 else "lose"
     answer.add_sentence(
-        f"If {name} {describe_change(answer, change)}{destination}, you’d {'gain' if gain > 0 else 'lose'} about "
+        f"If {name} {describe_change(answer, change)}{destination}, you’d {result_verb} about "
         f"{answer.format_amount(gain, 'never')}{share}."
     )
     arithmetic = describe_portion(answer, abs(value), abs(change))
-    answer.add_step(f"Applied the {'rise' if change > 0 else 'fall'}", f"{arithmetic}.")
+    direction = "rise" if change > 0 else "fall"
+    answer.add_step(f"Applied the {direction}", f"{arithmetic}.")
 
 
 def _add_total_sentences(answer: AnswerBuilder, value: Decimal, direct_value: Decimal | None, change: Decimal) -> None:
@@ -117,7 +124,8 @@ def _add_total_sentences(answer: AnswerBuilder, value: Decimal, direct_value: De
         answer.add_sentence(f"You have {amount} in it.")
     else:
         answer.add_sentence(f"You have {amount} in it, counting what your funds hold.")
+    direction = "rise" if change > 0 else "fall"
     answer.add_sentence(
         f"Your total would go to {answer.format_amount(answer.portfolio.total_value + value * change)} if nothing else "
-        f"moved, though related stocks often {'rise' if change > 0 else 'fall'} together."
+        f"moved, though related stocks often {direction} together."
     )

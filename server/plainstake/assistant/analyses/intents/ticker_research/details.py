@@ -9,9 +9,7 @@ from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, Weights
 from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT, PRECISE_DIGITS, join_words, lowercase_first
 from plainstake.assistant.analyses.inputs.periods import is_measurable, resolve_date_range
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.market_facts import (
-    add_news_sentence,
-)
+from plainstake.assistant.analyses.wording.market_facts import add_news_sentence
 from plainstake.assistant.analyses.wording.periods import describe_period
 from plainstake.assistant.analyses.wording.watch_points import list_watch_points
 from plainstake.market_data.instrument_details import InstrumentDetail
@@ -41,7 +39,8 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
 
 def add_past_price(answer: AnswerBuilder, instrument: InstrumentDetail, period: RequestedPeriod) -> None:
     """Give the last close of a closed period ("on March 3"), or the close before an open one ("a year ago")."""
-    symbol, trading_day = instrument.profile.symbol, answer.portfolio.trading_day
+    symbol = instrument.profile.symbol
+    trading_day = answer.portfolio.trading_day
     closes = {}
     if is_measurable(period, trading_day):
         day = period.end_date or resolve_date_range(period, trading_day).first_date - timedelta(days=1)
@@ -83,32 +82,41 @@ def _add_watch_points(answer: AnswerBuilder, instrument: InstrumentDetail) -> No
 
 
 def _add_constituents(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
-    name, constituents = answer.get_name(instrument.profile.symbol), instrument.constituents
+    name = answer.get_name(instrument.profile.symbol)
+    constituent_list = instrument.constituents
     if not answer.is_fund(instrument.profile.symbol):
         add_description(answer, instrument)
         return
-    if constituents is None or not constituents.items:
+    if constituent_list is None or not constituent_list.items:
         answer.add_sentence(f"I have no list of what {name} holds.")
         add_description(answer, instrument)
         return
-    items = constituents.items
-    parts = [f"{item.name or item.symbol} ({answer.format_percent(item.weight)})" for item in items[:MAX_NAMED_COUNT]]
+    constituents = constituent_list.items
+    parts = [
+        f"{constituent.name or constituent.symbol} ({answer.format_percent(constituent.weight)})"
+        for constituent in constituents[:MAX_NAMED_COUNT]
+    ]
     answer.add_sentence(f"{name}’s largest holdings are {join_words(parts)}.")
-    if len(items) > MAX_NAMED_COUNT:
+    if len(constituents) > MAX_NAMED_COUNT:
         answer.add_sentence(
-            f"Its top {answer.format_number(len(items))} make up "
-            f"{answer.format_percent(sum(item.weight for item in items))} of the fund."
+            f"Its top {answer.format_number(len(constituents))} make up "
+            f"{answer.format_percent(sum(constituent.weight for constituent in constituents))} of the fund."
         )
-    answer.add_step("Read the fund’s list of holdings", f"It dates from {answer.format_date(constituents.as_of_date)}.")
+    answer.add_step(
+        "Read the fund’s list of holdings", f"It dates from {answer.format_date(constituent_list.as_of_date)}."
+    )
     rows = [
-        WeightsCardRow(item.symbol, item.symbol, item.weight, is_above_limit=False) for item in items[:MAX_BAR_COUNT]
+        WeightsCardRow(constituent.symbol, constituent.symbol, constituent.weight, is_above_limit=False)
+        for constituent in constituents[:MAX_BAR_COUNT]
     ]
     answer.card = AnswerCard(weights=WeightsCard(f"Inside {name}", None, rows))
 
 
 def add_fee(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
-    symbol, ratio = instrument.profile.symbol, instrument.profile.expense_ratio
-    name, position = answer.get_name(symbol), answer.find_position(symbol)
+    symbol = instrument.profile.symbol
+    ratio = instrument.profile.expense_ratio
+    name = answer.get_name(symbol)
+    position = answer.find_position(symbol)
     if ratio is not None:
         sentence = f"{name}’s yearly fee, or expense ratio, is {answer.format_percent(ratio, digits=PRECISE_DIGITS)}"
         if position and position.value:
@@ -121,7 +129,8 @@ def add_fee(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
 
 
 def _add_range(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
-    name, currency = answer.get_name(instrument.profile.symbol), instrument.profile.currency
+    name = answer.get_name(instrument.profile.symbol)
+    currency = instrument.profile.currency
     if instrument.year_low is None or instrument.year_high is None or instrument.quote is None:
         answer.add_sentence(f"I don’t have a year’s range of prices for {name}.")
         return
@@ -143,7 +152,8 @@ def _add_size(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
 
 
 def _add_valuation(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
-    name, ratio = answer.get_name(instrument.profile.symbol), instrument.profile.price_earnings_ratio
+    name = answer.get_name(instrument.profile.symbol)
+    ratio = instrument.profile.price_earnings_ratio
     if ratio is None:
         answer.add_sentence(f"I have no price-to-earnings ratio for {name}, which is the measure I’d use.")
         return
@@ -176,7 +186,8 @@ def _add_sector(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
 
 
 def _add_price(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
-    name, quote = answer.get_name(instrument.profile.symbol), instrument.quote
+    name = answer.get_name(instrument.profile.symbol)
+    quote = instrument.quote
     if quote is None:
         answer.add_sentence(f"I have no price for {name}.")
         return
