@@ -35,6 +35,7 @@ export const ask = {
     },
     questionSaved: 'Your question is saved.',
     question: 'You asked: {{question}}',
+    askAgain: 'Ask again',
     reasoning: 'Reasoning',
     stepCount_one: '{{count}} step',
     stepCount_other: '{{count}} steps',

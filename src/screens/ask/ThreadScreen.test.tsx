@@ -4,7 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { AccessibilityInfo } from 'react-native';
 
 import { getDraft } from '@/hooks/ask/drafts';
-import type { AnswerCard, Message } from '@/services/api/generated';
+import type { AnswerAction, AnswerCard, Message } from '@/services/api/generated';
 import { replyWithError, replyWithNetworkError, stubApi } from '@test/api';
 import {
   CONVERSATION_ID,
@@ -15,6 +15,7 @@ import {
   buildSection,
   buildTrimOption,
 } from '@test/factories/ask';
+import { buildConnection } from '@test/factories/brokers';
 import { renderScreen, setOnline } from '@test/render';
 import { getLatestSocket } from '@test/webSocket';
 
@@ -330,4 +331,50 @@ it('says when a linked conversation was deleted', async () => {
   await renderScreen('Thread', { params: { conversationId: CONVERSATION_ID } });
 
   expect(await screen.findByText('This conversation is gone')).toBeOnTheScreen();
+});
+
+describe('an action that changes a connection', () => {
+  const LABEL = 'Go to your broker';
+
+  function openAnswerWithAction(kind: AnswerAction['kind']) {
+    const trade = { symbol: null, side: null, quantity: null, account_id: null, basket_id: null };
+    const actions = [{ kind, label: LABEL, connection_id: 'connection-1', ...trade }];
+    return openConversation(buildAnswer({ sections: [buildSection(HEADLINE, { actions })] }));
+  }
+
+  it.each([
+    ['connect_broker', []],
+    ['reconnect_broker', [buildConnection({ status: 'needs_reauth' })]],
+    ['enable_trading', [buildConnection({ mode: 'read_only' })]],
+  ] as const)('%s is offered until it is done', async (kind, results) => {
+    const connectionsRequest = stubApi('GET /connections', { results });
+
+    await openAnswerWithAction(kind);
+
+    await waitFor(() => expect(connectionsRequest).toHaveBeenCalled());
+    expect(await screen.findByRole('button', { name: LABEL })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Ask again' })).not.toBeOnTheScreen();
+  });
+
+  it.each(['connect_broker', 'reconnect_broker', 'enable_trading'] as const)(
+    '%s is replaced once it is done',
+    async (kind) => {
+      stubApi('GET /connections', { results: [buildConnection({ status: 'active', mode: 'trading' })] });
+
+      await openAnswerWithAction(kind);
+
+      expect(await screen.findByRole('button', { name: 'Ask again' })).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: LABEL })).not.toBeOnTheScreen();
+    },
+  );
+
+  it('sends the same question from Ask again', async () => {
+    stubApi('GET /connections', { results: [buildConnection()] });
+    const askRequest = stubQuestionRequest();
+    await openAnswerWithAction('connect_broker');
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Ask again' }));
+
+    await waitFor(() => expect(askRequest.mock.calls[0]?.[0].body.text).toBe('Should I trim Nvidia?'));
+  });
 });

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '@/components/base/Button';
+import { useConnectionsQuery } from '@/hooks/brokers/connections';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { AnswerAction } from '@/services/api/generated';
+import type { AnswerAction, LinkedConnection } from '@/services/api/generated';
 
 function openAction(navigation: ReturnType<typeof useAppNavigation>, action: AnswerAction): void {
   // The server sets every field that the action's kind needs.
@@ -37,14 +41,45 @@ function openAction(navigation: ReturnType<typeof useAppNavigation>, action: Ans
   }
 }
 
-export function ActionButtons({ actions }: { actions: AnswerAction[] }): ReactElement[] {
+/** True once the connection is in the state that `action` leads to. */
+function isActionDone(action: AnswerAction, connections: LinkedConnection[]): boolean {
+  const connection = connections.find(({ id }) => id === action.connection_id);
+  switch (action.kind) {
+    case 'connect_broker':
+      return connections.length > 0;
+    case 'reconnect_broker':
+      return connection?.status === 'active';
+    case 'enable_trading':
+      return connection?.mode === 'trading';
+    default:
+      return false;
+  }
+}
+
+interface ActionButtonsProps {
+  actions: AnswerAction[];
+  /** Offered in place of the actions that are done, because the answer predates them. */
+  onAskAgain?: () => void;
+}
+
+export function ActionButtons({ actions, onAskAgain }: ActionButtonsProps): ReactElement {
+  const { t } = useTranslation('ask');
   const navigation = useAppNavigation();
-  return actions.map((action, index) => (
-    <Button
-      key={index}
-      variant={action.kind === 'connect_broker' ? 'primary' : 'secondary'}
-      label={action.label}
-      onPress={() => openAction(navigation, action)}
-    />
-  ));
+  const isOnline = useIsOnline();
+  const { data: connections = [] } = useConnectionsQuery();
+  const pendingActions = actions.filter((action) => !isActionDone(action, connections));
+  const hasDoneAction = pendingActions.length < actions.length;
+  return (
+    <>
+      {hasDoneAction && onAskAgain && <Button label={t('answer.askAgain')} disabled={!isOnline} onPress={onAskAgain} />}
+      {pendingActions.map((action, index) => (
+        <Button
+          key={index}
+          variant={action.kind === 'connect_broker' ? 'primary' : 'secondary'}
+          label={action.label}
+          onPress={() => openAction(navigation, action)}
+        />
+      ))}
+    </>
+  );
 }

@@ -67,13 +67,15 @@ function DisclaimerRow({ answer }: { answer: Message }): ReactElement {
 }
 
 interface AnswerProps {
+  /** Undefined for a recap. */
+  question?: Message;
   /** Undefined while the question is being sent. */
   answer?: Message;
   /** Set for the latest answer only, which offers its follow-up questions. */
   onAsk?: (question: string) => void;
 }
 
-export function Answer({ answer, onAsk }: AnswerProps): ReactElement {
+export function Answer({ question, answer, onAsk }: AnswerProps): ReactElement {
   // True from the moment the user waits for this answer, which a retry can also start.
   const [isLive, setIsLive] = useState(false);
   if (!isLive && (!answer || isUnfinished(answer))) setIsLive(true);
@@ -87,6 +89,7 @@ export function Answer({ answer, onAsk }: AnswerProps): ReactElement {
   // The text of a clarification points at its choices, so they come directly after it.
   const isClarification = answer.intent === 'clarification';
   const followUps = isComplete && onAsk && <FollowUps questions={answer.follow_ups} onAsk={onAsk} />;
+  const askAgain = isComplete && question && onAsk ? () => onAsk(question.text) : undefined;
   return (
     <View className="gap-3">
       {isUnfinished(answer) && !hasText && <ProgressLine />}
@@ -98,7 +101,7 @@ export function Answer({ answer, onAsk }: AnswerProps): ReactElement {
           {options.map((option) => (
             <OptionCard key={option.action} option={option} />
           ))}
-          <ActionButtons actions={actions} />
+          {actions.length > 0 && <ActionButtons actions={actions} onAskAgain={askAgain} />}
         </Fragment>
       ))}
       {isClarification && followUps}

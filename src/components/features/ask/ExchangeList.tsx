@@ -29,7 +29,7 @@ const ExchangeView = memo(function ExchangeView({ question, answer, onAsk }: Exc
           </Text>
         </View>
       )}
-      <Answer answer={answer} onAsk={onAsk} />
+      <Answer question={question} answer={answer} onAsk={onAsk} />
     </View>
   );
 });
