@@ -43,6 +43,21 @@ test('an order from a holding is filled once and updates that holding', async ({
   await expect(page.getByText('$1,400.00').last()).toBeVisible();
 });
 
+test('a holding updates when its order fills after the review was closed', async ({ app, page, server }) => {
+  await server.setMarket({ is_open: false });
+  const draft = await createDraft(await app.signIn({ mode: 'trading' }));
+  await app.openScreen('HoldingDetail', { symbol: 'KO' });
+  await app.openScreen('OrderReview', { batchId: draft.batch_id });
+  await confirmOnDevice(page);
+  await expect(page.getByRole('heading', { name: 'Waiting to fill' })).toBeVisible();
+  await app.tap('Done');
+
+  await server.setMarket({ is_open: true });
+  await server.runJob('reconcile_orders');
+
+  await expect(page.getByText('$1,400.00').last()).toBeVisible({ timeout: 40_000 });
+});
+
 test('a moved price needs a second confirmation', async ({ app, page, server }) => {
   const draft = await createDraft(await app.signIn({ mode: 'trading' }));
   await app.openScreen('OrderReview', { batchId: draft.batch_id });

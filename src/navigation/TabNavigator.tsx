@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { createTabIcon, useTabBarOptions } from '@/components/global/tabBar';
 import { usePushNotifications } from '@/hooks/alerts/usePushNotifications';
 import { useConnectBrokerPrompt } from '@/hooks/brokers/connectBrokerPrompt';
+import { useInvalidateAfterOrdersFinish } from '@/hooks/orders/orders';
 import { useTimeZoneSync } from '@/hooks/settings/timeZone';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { AskScreen } from '@/screens/ask/AskScreen';
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactElement {
   useConnectBrokerPrompt();
   useTimeZoneSync();
   usePushNotifications();
+  useInvalidateAfterOrdersFinish();
 
   return (
     <Tab.Navigator

@@ -2,11 +2,14 @@ import { useEffect, useRef } from 'react';
 
 import {
   type QueryClient,
+  type QueryState,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
   useInfiniteQuery,
   useMutation,
+  useMutationState,
+  useQueries,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -29,6 +32,7 @@ import { invalidateOperations } from '@/services/api/invalidation';
 
 const ACTIVE_POLL_INTERVAL_MS = 1500;
 const IDLE_POLL_INTERVAL_MS = 15_000;
+const BATCH_MUTATION_KEY = ['changeOrderBatch'];
 
 /** Orders reserve cash and shares, and count in their basket's weights. */
 function invalidateOrderDependents(queryClient: QueryClient): void {
@@ -77,6 +81,32 @@ export function useOrderBatchQuery(batchId: string): UseQueryResult<OrderBatchDe
   return query;
 }
 
+/**
+ * Polls the batches that the user has just confirmed or changed, because a fill can arrive after Order Review closes
+ * and an early fill sends no notification. It stops when TanStack Query discards the mutation, after five minutes.
+ */
+export function useInvalidateAfterOrdersFinish(): void {
+  const queryClient = useQueryClient();
+  const changedBatches = useMutationState({
+    filters: { mutationKey: BATCH_MUTATION_KEY, status: 'success' },
+    select: ({ state }) => state.data as OrderBatchDetail,
+  });
+  const batchIds = new Set(changedBatches.filter((batch) => batch.is_in_progress).map(({ id }) => id));
+  const inProgressCount = useQueries({
+    queries: [...batchIds].map((batchId) => ({
+      ...getOrderBatchOptions({ path: { batch_id: batchId } }),
+      refetchInterval: ({ state }: { state: QueryState<OrderBatchDetail> }) => getPollInterval(state.data),
+    })),
+    combine: (queries) => queries.filter(({ data }) => data?.is_in_progress).length,
+  });
+
+  const previousCountRef = useRef(inProgressCount);
+  useEffect(() => {
+    if (inProgressCount < previousCountRef.current) void queryClient.invalidateQueries();
+    previousCountRef.current = inProgressCount;
+  }, [inProgressCount, queryClient]);
+}
+
 export function useOrderBatchesQuery(stage: 'draft' | 'placed'): UseInfiniteQueryResult<OrderBatchSummary[]> {
   return useInfiniteQuery({
     ...listOrderBatchesInfiniteOptions({ query: { stage } }),
@@ -102,6 +132,7 @@ export function useBatchMutation<Input>(
 ): UseMutationResult<OrderBatchDetail, Error, Input> {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: BATCH_MUTATION_KEY,
     mutationFn,
     onSuccess: async (batch) => {
       const queryKey = getOrderBatchQueryKey({ path: { batch_id: batch.id } });
