@@ -268,6 +268,14 @@ describe('status', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('offers a new broker login for an order that was not sent without one', async () => {
+    const order = { status: 'cancelled', status_reason: 'trading_unavailable' } as const;
+
+    await renderReview(buildPlacedBatch(order, { restriction: 'connection_needs_reauth' }));
+
+    expect(await screen.findByText('Sign in again')).toBeOnTheScreen();
+  });
+
   it('does not call a batch filled when one order was rejected', async () => {
     const orders = [buildOrder(FILLED_ORDER), buildOrder({ id: 'order-2', status: 'rejected' })];
     await renderReview(buildPlacedBatch({}, { orders }));

@@ -106,6 +106,7 @@ export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isS
   const [firstOrder] = orders;
   const status = getBatchStatus(batch);
   const hasOpenOrder = orders.some(isOpenOrder);
+  const hasBlockedOrder = orders.some((order) => order.status_reason === 'trading_unavailable');
   const hasActiveSell = orders.some((order) => order.side === 'sell' && (isOpenOrder(order) || hasFill(order)));
   if (status === 'draft' || !firstOrder) return null;
 
@@ -116,13 +117,15 @@ export function BatchProgress({ batch, isStale }: { batch: OrderBatchDetail; isS
         <>
           <OfflineBanner message={t('progress.offline')} />
           {isStale && <Banner tone="warning" message={t('progress.stale')} />}
-          <RestrictionBanner
-            restriction={batch.restriction}
-            connectionId={batch.connection_id}
-            brokerName={batch.broker_name}
-          />
           {status !== 'unknown' && <MarketClosedBanner batch={batch} />}
         </>
+      )}
+      {(hasOpenOrder || hasBlockedOrder) && batch.account_id !== null && (
+        <RestrictionBanner
+          restriction={batch.restriction}
+          connectionId={batch.connection_id}
+          brokerName={batch.broker_name}
+        />
       )}
       {orders.length === 1 ? <OrderDetails order={firstOrder} batch={batch} /> : <OrderList batch={batch} />}
       {batch.has_second_step && hasActiveSell && <SecondStepNotice isWaiting={batch.is_in_progress} />}
