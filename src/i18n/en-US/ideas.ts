@@ -193,7 +193,7 @@ export const ideas = {
     noHoldings: 'This basket has no shares. Invest an amount, or count shares you already own.',
     noTradesTitle: 'Nothing to trade',
     noTrades: 'This basket is as close to its targets as trades can bring it.',
-    noWholeShares: 'This basket is as close to its targets as whole shares can bring it.',
+    noWholeShares: 'Your broker trades whole shares, and each holding is less than one share from its target.',
     noCash: 'The holdings below target need more cash than this account has.',
   },
   amount: {

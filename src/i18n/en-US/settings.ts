@@ -37,7 +37,7 @@ export const settings = {
   removal: {
     title: 'Remove {{broker}}?',
     message:
-      'We’ll end our access and delete its holdings and history from Plainstake. Nothing changes at your broker.',
+      'We’ll end our access and delete its holdings and history from Plainstake. Your past orders and answers stay. Nothing changes at your broker.',
     loadFailed: 'We couldn’t check what this affects.',
     affects: 'This affects',
     goal: 'This goal will stop counting these accounts',

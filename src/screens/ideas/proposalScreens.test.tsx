@@ -61,7 +61,7 @@ describe('Rebalance', () => {
   it('says when whole shares leave nothing to trade', async () => {
     const account = buildTradingAccount({ supports_fractional_shares: false });
     await renderRebalance({ state: 'no_trades', trades: [], account });
-    expect(await screen.findByText(/as whole shares can bring it/)).toBeOnTheScreen();
+    expect(await screen.findByText(/less than one share from its target/)).toBeOnTheScreen();
   });
 
   it('discards the second step after confirmation', async () => {
