@@ -2976,6 +2976,10 @@ components:
           type: string
           format: decimal
           nullable: true
+        trading_day:
+          type: string
+          format: date
+          nullable: true
         distance:
           type: string
           format: decimal
@@ -3007,6 +3011,7 @@ components:
       - status
       - symbol
       - threshold
+      - trading_day
     AlertTextRequest:
       type: object
       properties:

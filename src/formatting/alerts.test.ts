@@ -19,6 +19,7 @@ it.each([
   [buildAlert({ status: 'paused' }), /^Now \$187\.30$/],
   [buildAlert({ is_condition_met: true, distance: '0' }), /^Now \$187\.30 · already\sthere$/],
   [buildAlert({ kind: 'pct_move', distance: '0.023' }), /^Today \+0\.7% · 2\.3%\saway$/],
+  [buildAlert({ kind: 'pct_move', trading_day: '2027-01-08' }), /^Friday \+0\.7% · /],
   [buildAlert({ price: null, distance: null }), /^No price right now$/],
   [buildRecapAlert('WEEKDAYS 17:30'), /^Weekdays at 5:30\sPM$/],
 ])('formats the status of alert %#', (alert, expected) => {

@@ -41,8 +41,11 @@ export function formatAlertStatus(alert: AlertSummary): string {
   if (alert.price === null) return i18n.t('alerts:status.noPrice');
 
   const status =
-    alert.kind === 'pct_move' && alert.day_change !== null
-      ? i18n.t('alerts:status.dayChange', { change: formatPercent(alert.day_change, { signed: true }) })
+    alert.kind === 'pct_move' && alert.day_change !== null && alert.trading_day
+      ? i18n.t('alerts:status.dayChange', {
+          day: formatRelativeDay(alert.trading_day),
+          change: formatPercent(alert.day_change, { signed: true }),
+        })
       : i18n.t('alerts:status.price', { price: formatPrice(alert.price, alert.currency ?? DEFAULT_CURRENCY) });
   if (alert.status !== 'active' || alert.distance === null) return status;
   if (alert.is_condition_met) return i18n.t('alerts:status.met', { status });

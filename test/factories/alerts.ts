@@ -1,4 +1,5 @@
 import type { AlertDraft, AlertOverview, AlertSummary, AlertTriggerSummary } from '@/services/api/generated';
+import { TODAY } from '@test/clock';
 
 export function buildAlert(overrides: Partial<AlertSummary> = {}): AlertSummary {
   return {
@@ -12,6 +13,7 @@ export function buildAlert(overrides: Partial<AlertSummary> = {}): AlertSummary 
     schedule: null,
     price: '187.3',
     day_change: '0.007',
+    trading_day: TODAY,
     distance: '0.0924',
     is_condition_met: false,
     last_fired_at: null,

@@ -44,6 +44,7 @@ def _build_summary(alert: Alert, instrument: InstrumentSummary | None, quote: In
         schedule=alert.schedule or None,
         price=quote.price if quote else None,
         day_change=quote.day_return if quote else None,
+        trading_day=quote.trading_day if quote else None,
         distance=calculate_distance(alert.kind, threshold, quote) if threshold and quote else None,
         is_condition_met=bool(threshold and quote and is_condition_met(alert.kind, threshold, quote)),
         last_fired_at=alert.last_fired_at,

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Literal
 from uuid import UUID
@@ -55,6 +55,8 @@ class AlertSummary:
     price: Decimal | None
     # The move from the previous close, as a fraction.
     day_change: Decimal | None
+    # The day of price and day_change.
+    trading_day: date | None
     # The further move, as an unsigned fraction, that reaches threshold. Zero once the condition is met.
     distance: Decimal | None
     is_condition_met: bool

@@ -23,6 +23,12 @@ def test_new_alert_is_active_with_its_distance(api_client):
     assert (alert["status"], alert["symbol"], alert["price"], alert["distance"]) == ("active", "AAA", "155", "0.2")
 
 
+def test_alert_names_the_trading_day_of_its_price(api_client):
+    alert = api_client.post("/alerts", PRICE_BELOW_150).json()
+
+    assert alert["trading_day"] == "2026-03-03"
+
+
 def test_distance_of_percent_move_is_what_remains_after_todays_move(api_client):
     update_market(prices={"AAA": "151.9"})
 

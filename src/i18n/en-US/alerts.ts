@@ -41,7 +41,7 @@ export const alerts = {
   },
   status: {
     price: 'Now {{price}}',
-    dayChange: 'Today {{change}}',
+    dayChange: '{{day}} {{change}}',
     distance: '{{status}} · {{distance}}\u00a0away',
     met: '{{status}} · already\u00a0there',
     noPrice: 'No price right now',
@@ -124,7 +124,7 @@ export const alerts = {
     kindRequired: 'Choose the kind of alert.',
     symbolLabel: 'Stock or fund',
     symbolRequired: 'Choose a stock or fund.',
-    quoteLine: 'Now {{price}} · {{change}}\u00a0today',
+    quoteLine: 'Now {{price}} · {{change}}\u00a0{{day}}',
     changeSymbol: 'Change',
     price: 'Price',
     move: 'Move in a day, up or down',

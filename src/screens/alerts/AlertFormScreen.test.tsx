@@ -28,7 +28,10 @@ async function renderForNvidia(threshold: string) {
 
 beforeEach(() => {
   stubApi('GET /instruments', { results: [NVIDIA] });
-  stubApi('GET /instruments/NVDA', { profile: NVIDIA, quote: { price: '187.3', day_return: '0.007' } });
+  stubApi('GET /instruments/NVDA', {
+    profile: NVIDIA,
+    quote: { price: '187.3', day_return: '0.007', trading_day: '2027-01-08' },
+  });
   createHandler = stubApi('POST /alerts', buildAlert());
 });
 
@@ -40,6 +43,12 @@ it('saves a price alert for a searched company', async () => {
   fireEvent.changeText(screen.getByLabelText('Price'), '$1,250.50');
 
   expect(await saveNewAlert()).toEqual({ kind: 'price_above', symbol: 'NVDA', threshold: '1250.5' });
+});
+
+it('names the trading day of the quote’s change', async () => {
+  await renderScreen('AlertForm', { params: { symbol: 'NVDA' } });
+
+  expect(await screen.findByText('Now $187.30 · +0.7% on Friday')).toBeOnTheScreen();
 });
 
 it('saves a recap for the selected day and time', async () => {

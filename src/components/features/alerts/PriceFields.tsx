@@ -7,6 +7,7 @@ import { FieldGroup } from '@/components/base/FieldGroup';
 import { Note } from '@/components/base/Note';
 import { Section } from '@/components/base/Section';
 import { SymbolTile } from '@/components/base/SymbolTile';
+import { getTradingDayLabel } from '@/components/features/portfolio/labels';
 import { SymbolSearch } from '@/components/features/research/SymbolSearch';
 import { formatPercent, formatPrice } from '@/formatting/numbers';
 import { useInstrumentQuery } from '@/hooks/research/instruments';
@@ -23,6 +24,7 @@ function SelectedSymbolFields({ symbol, onChange }: { symbol: string; onChange: 
     t('form.quoteLine', {
       price: formatPrice(instrument.quote.price, instrument.profile.currency),
       change: formatPercent(instrument.quote.day_return, { signed: true }),
+      day: getTradingDayLabel(instrument.quote.trading_day),
     });
 
   return (
