@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.yaml',
-  output: 'src/services/api/generated',
+  // A running Metro loses the files of a directory that is deleted and created again.
+  output: { path: 'src/services/api/generated', clean: false },
   logs: { file: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
