@@ -9,6 +9,7 @@ FIRM = (
     r"|ubs|barclays|jefferies|deutsche bank|morningstar|wedbush|bernstein)(?:['’]?s)?"
 )
 OPINION = r"(?:call|target|pt|rat(?:e|ed|ing)|view|take|stance|opinion|say|said|think|like|bullish|bearish|\w+graded?)"
+# A firm up to three words before an opinion ("Goldman's new call"), or after "according to" or "from".
 FIRM_PATTERN = re.compile(
     rf"\b{FIRM}(?=(?: \S+){{0,3}} {OPINION}s?\b)|(?<=according to ){FIRM}\b|(?<=\bfrom ){FIRM}\b(?=\W*$| on )",
     re.IGNORECASE,

@@ -88,6 +88,11 @@ class FigureFormatter:
         unit = "share" if multiplier == 1 else "contract"
         return f"{text} {unit}" if text == "1" else f"{text} {unit}s"
 
+    def format_held_shares(self, quantity: Decimal, multiplier: Decimal) -> str:
+        """Return "240 shares", or "240 shares short" for a negative quantity."""
+        shares = self.format_shares(quantity, multiplier)
+        return f"{shares} short" if quantity < 0 else shares
+
     def format_count(self, count: int, noun: str, plural_noun: str | None = None) -> str:
         number = self.format_number(count)
         plural_noun = plural_noun or f"{noun}s"

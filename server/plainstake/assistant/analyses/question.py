@@ -15,6 +15,8 @@ DetailT = TypeVar("DetailT", bound=str)
 
 
 class QuestionMatcher:
+    """Patterns ignore case and match only from the start of a word, so "gain" matches "gains" but not "again"."""
+
     def __init__(self, request: AnalysisRequest) -> None:
         self._request = request
 
@@ -22,7 +24,7 @@ class QuestionMatcher:
         """Return the first key whose pattern matches the question, or else the question that it follows up."""
         for text in self._texts:
             for detail, pattern in patterns.items():
-                if re.search(pattern, text, re.IGNORECASE):
+                if _is_match(pattern, text):
                     return detail
         return None
 
@@ -31,7 +33,7 @@ class QuestionMatcher:
         return next((reply for pattern, reply in replies_by_pattern.items() if self.has_mention(pattern)), None)
 
     def has_mention(self, pattern: str) -> bool:
-        return any(re.search(pattern, text, re.IGNORECASE) for text in self._texts)
+        return any(_is_match(pattern, text) for text in self._texts)
 
     @cached_property
     def _texts(self) -> list[str]:
@@ -39,6 +41,10 @@ class QuestionMatcher:
         if self._request.symbols:
             texts = [_mask_symbols(text) for text in texts]
         return [text.replace("’", "'") for text in texts]
+
+
+def _is_match(pattern: str, text: str) -> bool:
+    return re.search(rf"(?<![a-z])(?:{pattern})", text, re.IGNORECASE) is not None
 
 
 def _mask_symbols(text: str) -> str:

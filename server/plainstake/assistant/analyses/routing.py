@@ -17,6 +17,7 @@ DEFAULT_PERIODS = {
     Intent.DAILY_MOVERS: RequestedPeriod(TODAY_CODE),
     Intent.WEEKLY_CHANGES: RequestedPeriod(Period.ONE_WEEK),
 }
+# A holding to leave out: "without Nvidia", "if I had never bought my largest position", "take Nvidia out".
 EXCLUSION_PATTERN = (
     r"\b(without|excluding|ex|except( for)?|minus|ignoring|not counting|apart from|(leave|take|strip) out"
     r"|(never|hadn'?t|didn'?t) (bought|buy|owned|own|held|hold)) (my |the )?"

@@ -6,7 +6,7 @@ import time_machine
 from plainstake.assistant.analyses.context import AnalysisContext
 from plainstake.assistant.analyses.dispatch import run_analysis
 from plainstake.assistant.analyses.requests import AnalysisRequest, Intent
-from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_scenario
+from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, INSTRUMENTS, build_scenario
 
 
 @pytest.fixture(autouse=True)
@@ -27,6 +27,17 @@ def link_accounts(load_scenario, link_broker, user):
         link_broker(user, accounts[0]["broker_id"], mode)
 
     return _link_accounts
+
+
+@pytest.fixture
+def link_instruments(load_scenario, link_broker, user):
+    """Link one account, in a market that also has the given instruments."""
+
+    def _link_instruments(instruments, account):
+        load_scenario(build_scenario([account]) | {"instruments": [*INSTRUMENTS, *instruments]})
+        link_broker(user)
+
+    return _link_instruments
 
 
 @pytest.fixture

@@ -17,6 +17,8 @@ class UnrealizedGain:
     gain: Decimal
     cost_basis: Decimal
     omitted_symbols: list[str]
+    # The proceeds of a short sale are a negative cost basis, so the sum is then not what the user paid.
+    includes_short_position: bool
 
     @property
     def value(self) -> Decimal:
@@ -24,7 +26,7 @@ class UnrealizedGain:
 
     @property
     def gain_return(self) -> Decimal | None:
-        return self.gain / self.cost_basis if self.cost_basis > 0 else None
+        return self.gain / self.cost_basis if self.cost_basis > 0 and not self.includes_short_position else None
 
 
 def sum_unrealized_gain(portfolio: Portfolio) -> UnrealizedGain | None:
@@ -36,6 +38,7 @@ def sum_unrealized_gain(portfolio: Portfolio) -> UnrealizedGain | None:
         gain=sum_known(position.gain for position in positions),
         cost_basis=sum_known(position.cost_basis for position in positions),
         omitted_symbols=[position.symbol for position in portfolio.holdings if position.gain is None],
+        includes_short_position=any(position.quantity < 0 for position in positions),
     )
 
 
@@ -45,12 +48,23 @@ def sum_known(amounts: Iterable[Decimal | None]) -> Decimal:
 
 def resolve_reference(portfolio: Portfolio, reference: HoldingReference) -> Position | None:
     if reference in (HoldingReference.LARGEST, HoldingReference.SMALLEST):
-        ranked_positions = [position for position in portfolio.holdings if position.value is not None]
+        ranked_positions = rank_by_size(portfolio)
     else:
         ranked_positions = rank_by_gain_return(portfolio)
     if not ranked_positions:
         return None
     return ranked_positions[0 if reference in (HoldingReference.LARGEST, HoldingReference.BEST) else -1]
+
+
+def find_largest_position(portfolio: Portfolio) -> Position | None:
+    return resolve_reference(portfolio, HoldingReference.LARGEST)
+
+
+def rank_by_size(portfolio: Portfolio) -> list[Position]:
+    """Largest first. Short positions are ranked only where no long position has a value."""
+    valued_positions = [position for position in portfolio.holdings if position.value is not None]
+    long_positions = [position for position in valued_positions if position.quantity > 0]
+    return long_positions or valued_positions[::-1]
 
 
 def rank_by_gain_return(portfolio: Portfolio) -> list[Position]:

@@ -8,8 +8,8 @@ from plainstake.analytics.concentration import AllocationSlice
 
 # Each pattern matches both what people type and what providers call the sector.
 SECTOR_PATTERNS = {
-    "technology": r"(?<!bio)(?<!fin)tech",
-    "health care": r"health(?!y)|pharma|biotech",
+    "technology": r"\btech(?!nical)",
+    "health care": r"(?<!portfolio )health(?!y| check| of\b)|(bio)?pharma|biotech",
     "financials": r"financials?\b|finance|\bbank(?!rupt)",
     "consumer staples": r"staples|consumer defensive",
     "consumer discretionary": r"discretionary|consumer cyclical|\bretail",

@@ -13,8 +13,10 @@ SIDE_PATTERNS: dict[TradeSide, str] = {
         r"\bsell|\btrim|\bexit|\bdump|offload|take (some |my )?(profit|off|out)|cash (out|in on)|get (out|rid)|\bcut\b"
         r"|down to|reduce|lighten|\bclose\b|liquidate|scale back|for cash"
     ),
-    "buy": r"\bbuy|\badd|\bput\b|\binvest\b|\bmore\b|double down|average down|top up|pick up|purchase|increase",
+    "buy": r"\bbuy|\badd(s|ed|ing)?\b|\bput\b|\binvest\b|(?<!tell me )\bmore\b(?! about| options| detail| info)"
+    r"|double down|average down|top up|pick up|purchase|increase",
 }
+# The 20 in "trim it to 20%".
 TARGET_WEIGHT_PATTERN = re.compile(r"\b(?:to|under|below|be|be at) (\d{1,2}(?:\.\d+)?) ?(?:%|percent)", re.IGNORECASE)
 
 

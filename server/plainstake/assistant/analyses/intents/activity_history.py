@@ -15,6 +15,7 @@ from plainstake.assistant.analyses.wording.activity_records import (
     add_coverage_limit,
     add_empty_records_sentences,
     describe_activity_period,
+    describe_ended_period,
     load_activities,
 )
 from plainstake.assistant.analyses.wording.fund_fees import (
@@ -23,6 +24,7 @@ from plainstake.assistant.analyses.wording.fund_fees import (
     answer_fund_fees,
     load_fund_fees,
 )
+from plainstake.assistant.analyses.wording.periods import describe_period
 from plainstake.portfolio.results.changes import PortfolioActivity
 
 
@@ -35,16 +37,16 @@ class ActivityTopic:
     total_template: str | None = None
 
 
-# The first match applies.
+# The first match applies. A question about both deposits and withdrawals falls through to "cash_flows".
 TOPICS = {
     "fees": ActivityTopic(
         r"\bfees?\b|commission|charge", ("fee",), "fee", "You paid {amount} in fees{scope}, in {count}"
     ),
     "taxes": ActivityTopic(
-        r"\btax|withh[eo]ld", ("tax",), "tax payment", "You had {amount} of tax withheld{scope}, in {count}"
+        r"\btax(es|ed)?\b|withh[eo]ld", ("tax",), "tax payment", "You had {amount} of tax withheld{scope}, in {count}"
     ),
     "interest": ActivityTopic(
-        r"interest", ("interest",), "interest payment", "Your interest came to {amount}{scope}, in {count}"
+        r"interest\b", ("interest",), "interest payment", "Your interest came to {amount}{scope}, in {count}"
     ),
     "dividends": ActivityTopic(
         r"dividend", ("dividend",), "dividend", "You received {amount} in dividends{scope}, in {count}"
@@ -90,6 +92,7 @@ TYPE_LABELS = {
 }
 IRREGULAR_PLURALS = {"transfer in": "transfers in", "transfer out": "transfers out"}
 EARLIEST_PATTERN = r"\bfirst\b|earliest|how long"
+# "My last trade" asks for the latest one, but "last month" names a period.
 LATEST_PATTERN = r"\bwhen\b|latest|most recent|\blast (?!\d|year|month|week|quarter)"
 MAX_NAMED_TYPE_COUNT = 4
 
@@ -112,8 +115,7 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
     if answer.question.has_mention(r"reali[sz]ed"):
         answer.add_sentence("I don’t have the realized gain on past sales; your broker’s statement shows that.")
     if activities:
-        scope_phrase = f"{subject_phrase} {describe_activity_period(answer, period)}"
-        answer.add_sentences(*_list_sentences(answer, topic, activities, scope_phrase))
+        answer.add_sentences(*_list_sentences(answer, topic, activities, subject_phrase, period))
         add_coverage_limit(answer, period)
     else:
         add_empty_records_sentences(answer, period, f"{topic.noun}s{subject_phrase}")
@@ -123,12 +125,19 @@ def answer_activity_history(answer: AnswerBuilder) -> None:
 
 
 def _list_sentences(
-    answer: AnswerBuilder, topic: ActivityTopic, activities: Sequence[PortfolioActivity], scope_phrase: str
+    answer: AnswerBuilder,
+    topic: ActivityTopic,
+    activities: Sequence[PortfolioActivity],
+    subject_phrase: str,
+    period: RequestedPeriod,
 ) -> list[str]:
-    total = _describe_total(answer, topic, activities, scope_phrase)
+    total = _describe_total(answer, topic, activities, f"{subject_phrase} {describe_activity_period(answer, period)}")
+    subject = f"{topic.noun}{subject_phrase}"
     if answer.question.has_mention(EARLIEST_PATTERN):
-        return [f"The first {topic.noun} I can see was {_describe_activity(answer, activities[-1], topic)}.", total]
-    latest = f"Your latest {topic.noun} was {_describe_activity(answer, activities[0], topic)}."
+        period_phrase = "I can see" if period.code == Period.ALL else describe_period(period)
+        return [f"The first {subject} {period_phrase} was {_describe_activity(answer, activities[-1], topic)}.", total]
+    latest_activity = _describe_activity(answer, activities[0], topic)
+    latest = f"Your latest {subject}{describe_ended_period(period)} was {latest_activity}."
     return [latest, total] if answer.question.has_mention(LATEST_PATTERN) else [total, latest]
 
 

@@ -163,7 +163,14 @@ def _list_openings(ranked_symbols: list[str], gaps: dict[str, Decimal]) -> dict[
     last_symbol = ranked_symbols[-1]
     if first_symbol == last_symbol:
         return {first_symbol: "I only have analysts’ views on"}
-    first_degree, last_degree = ("most", "least") if gaps[first_symbol] >= gaps[last_symbol] else ("least", "most")
+    is_highest_first = gaps[first_symbol] >= gaps[last_symbol]
+    if max(gaps.values()) < 0:
+        first_degree, last_degree = ("smallest", "largest") if is_highest_first else ("largest", "smallest")
+        return {
+            first_symbol: f"Every target is below its price, with the {first_degree} gap in",
+            last_symbol: f"The {last_degree} gap is in",
+        }
+    first_degree, last_degree = ("most", "least") if is_highest_first else ("least", "most")
     return {
         first_symbol: f"Analysts see the {first_degree} room to rise in",
         last_symbol: f"They see the {last_degree} in",

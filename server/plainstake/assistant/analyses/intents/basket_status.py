@@ -97,7 +97,7 @@ def _answer_baskets(answer: AnswerBuilder, baskets: Sequence[BasketSummary], req
         ListCardRow(
             label=basket.name,
             value="Unknown" if basket.basket_return is None else answer.format_percent(basket.basket_return, "always"),
-            detail=answer.format_amount(basket.value) if basket.value else "Nothing invested",
+            detail=_format_value(answer, basket),
             tone=get_tone(basket.basket_return),
         )
         for basket in baskets
@@ -214,6 +214,12 @@ def _describe_items(answer: AnswerBuilder, basket: BasketDetail) -> str:
     items = sorted(basket.items, key=lambda item: -item.target_weight)
     parts = [f"{item.symbol} ({answer.format_percent(item.target_weight)})" for item in items]
     return f"“{basket.name}” targets {answer.join_truncated(parts)}."
+
+
+def _format_value(answer: AnswerBuilder, basket: BasketSummary) -> str:
+    if basket.value is None:
+        return "A price is missing"
+    return answer.format_amount(basket.value) if basket.value else "Nothing invested"
 
 
 def _build_item_row(answer: AnswerBuilder, item: BasketItemDetail) -> ListCardRow:

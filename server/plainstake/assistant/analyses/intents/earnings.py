@@ -7,7 +7,7 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.inputs.periods import find_upcoming_window
 from plainstake.assistant.analyses.results import AnswerAction
-from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
+from plainstake.assistant.analyses.wording.holdings import describe_short_position, describe_value_and_weight
 from plainstake.assistant.analyses.wording.market_facts import add_news_sentence, describe_earnings_date
 from plainstake.market_data.interface import EarningsDate
 from plainstake.market_data.selectors import get_earnings_dates, get_news, get_next_earnings
@@ -95,7 +95,7 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
         first = due_dates[0]
     else:
         if window:
-            answer.add_sentence(f"None of your holdings reports earnings {window.phrase}.")
+            answer.add_sentence(f"None of your holdings{answer.account_phrase} reports earnings {window.phrase}.")
         answer.add_sentence(
             f"Your next report is {answer.get_name(first.symbol)}’s, {describe_earnings_date(answer, first)}."
         )
@@ -116,7 +116,10 @@ def _add_calendar_sentences(answer: AnswerBuilder, upcoming_dates: Sequence[Earn
 
 def _add_position_sentence(answer: AnswerBuilder, symbol: str) -> None:
     position = answer.find_position(symbol)
-    if position and position.value:
+    if position and position.value and position.value < 0:
+        size = describe_short_position(answer, answer.get_name(symbol), position.value, position.weight)
+        answer.add_sentence(f"Prices often jump or drop on a report, and you’re {size}.")
+    elif position and position.value:
         answer.add_sentence(
             f"Prices often jump or drop on a report, and your {answer.get_name(symbol)} shares are worth "
             f"{describe_value_and_weight(answer, position.value, position.weight)}."

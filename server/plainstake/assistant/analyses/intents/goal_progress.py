@@ -1,7 +1,7 @@
 """How far along each goal is, and what reaching it would take."""
 
 from collections.abc import Sequence
-from decimal import ROUND_DOWN, Decimal
+from decimal import ROUND_CEILING, ROUND_DOWN, Decimal
 
 from plainstake.analytics.goals import GoalStatus, calculate_required_return
 from plainstake.assistant.analyses.builder import AnswerBuilder
@@ -55,7 +55,7 @@ def _answer_without_goals(answer: AnswerBuilder) -> None:
 
 def _add_named_target_sentences(answer: AnswerBuilder, target_amount: Decimal) -> None:
     total_value = answer.portfolio.total_value
-    total = answer.format_amount(total_value)
+    total = f"{answer.format_amount(total_value)}{answer.account_phrase}"
     target = answer.format_amount(target_amount)
     gap = answer.format_amount(target_amount - total_value, "never")
     if total_value >= target_amount:
@@ -72,12 +72,12 @@ def _add_goal_sentences(answer: AnswerBuilder, goal: GoalProgress) -> None:
     answer.add_sentence(f"{_describe_progress(answer, goal)}.")
     if not goal.remaining_amount:
         return
-    remaining_amount = _format_goal_amount(answer, goal, goal.remaining_amount)
+    remaining_amount = _format_required_amount(answer, goal, goal.remaining_amount)
     target_date = answer.format_date(goal.target_date)
     if goal.status == GoalStatus.OVERDUE:
         answer.add_sentence(f"Its date, {target_date}, has passed with {remaining_amount} still to go.")
     elif goal.monthly_amount:
-        monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
+        monthly_amount = _format_required_amount(answer, goal, goal.monthly_amount)
         answer.add_sentence(
             f"To cover the other {remaining_amount} by {target_date}, you’d need to add {monthly_amount} a month."
         )
@@ -107,7 +107,7 @@ def _describe_progress(answer: AnswerBuilder, goal: GoalProgress) -> str:
 def _describe_pace(answer: AnswerBuilder, goal: GoalProgress) -> str:
     if not goal.monthly_amount:
         return ""
-    monthly_amount = _format_goal_amount(answer, goal, goal.monthly_amount)
+    monthly_amount = _format_required_amount(answer, goal, goal.monthly_amount)
     return f"; the rest would take {monthly_amount} a month until {answer.format_date(goal.target_date)}"
 
 
@@ -120,9 +120,10 @@ def _add_goal_step(answer: AnswerBuilder, goal: GoalProgress) -> None:
     account_names = join_words([account.name for account in goal.accounts])
     lines = [f"{current_amount} in {account_names} ÷ {target_amount} is {_format_progress(answer, goal.progress)}."]
     if goal.monthly_amount and goal.remaining_amount:
-        remaining_amount = _format_goal_amount(answer, goal, goal.remaining_amount)
+        remaining_amount = _format_required_amount(answer, goal, goal.remaining_amount)
         months = answer.format_count(max(goal.months_left, 1), "month")
-        lines.append(f"{remaining_amount} to go ÷ {months} = {_format_goal_amount(answer, goal, goal.monthly_amount)}.")
+        monthly_amount = _format_required_amount(answer, goal, goal.monthly_amount)
+        lines.append(f"{remaining_amount} to go ÷ {months} is {monthly_amount}, rounded up.")
     answer.add_step(f"Measured “{goal.name}”", *lines)
 
 
@@ -142,6 +143,11 @@ def _set_progress_card(answer: AnswerBuilder, goals: Sequence[GoalProgress]) -> 
 
 def _format_goal_amount(answer: AnswerBuilder, goal: GoalProgress, amount: Decimal) -> str:
     return answer.format_amount(amount, currency=goal.currency)
+
+
+def _format_required_amount(answer: AnswerBuilder, goal: GoalProgress, amount: Decimal) -> str:
+    """Round up to a whole unit, as the Goals screen does, so that paying the stated amount is enough."""
+    return _format_goal_amount(answer, goal, amount.to_integral_value(ROUND_CEILING))
 
 
 def _format_progress(answer: AnswerBuilder, progress: Decimal) -> str:

@@ -10,9 +10,12 @@ from plainstake.assistant.analyses.requests import HoldingReference
 from plainstake.assistant.analyses.wording.arithmetic import describe_sum
 from plainstake.assistant.analyses.wording.fund_fees import FUND_FEE_PATTERN, answer_fund_fees
 from plainstake.assistant.analyses.wording.holdings import (
-    add_gain_step,
+    add_total_gain_step,
     add_value_step,
+    describe_gain_baseline,
     describe_omitted_gains,
+    describe_short_position,
+    describe_unknown_gain_reason,
     describe_unrealized_gain,
     describe_value_and_weight,
     set_gains_card,
@@ -71,8 +74,9 @@ def _answer_overview(answer: AnswerBuilder) -> None:
     )
     _add_split_sentence(answer)
     if totals := sum_unrealized_gain(portfolio):
-        add_gain_step(answer, totals.value, totals.cost_basis)
-        answer.add_sentence(f"{capitalize_first(describe_unrealized_gain(answer, totals))} on what you paid.")
+        add_total_gain_step(answer, totals)
+        change = describe_unrealized_gain(answer, totals)
+        answer.add_sentence(f"{capitalize_first(change)} {describe_gain_baseline(totals)}.")
     _add_largest_sentence(answer)
     _set_holdings_card(answer)
 
@@ -115,7 +119,7 @@ def _answer_cash(answer: AnswerBuilder) -> None:
     if portfolio.holdings:
         answer.add_sentence(f"You also have {_describe_invested_value(answer)}.")
     else:
-        answer.add_sentence("You don’t hold any stocks or funds yet.")
+        answer.add_sentence(f"You don’t hold any stocks or funds{answer.account_phrase} yet.")
     if answer.question.has_mention(r"buying power"):
         answer.add_sentence("Your broker may show more buying power if it lends to you, or less if orders are open.")
 
@@ -124,15 +128,18 @@ def _answer_gain(answer: AnswerBuilder) -> None:
     answer.title = "Your overall gain"
     totals = sum_unrealized_gain(answer.portfolio)
     if totals is None:
-        answer.add_sentence("I can’t work out your gain, because your broker didn’t report what you paid.")
+        answer.add_sentence(f"I can’t work out your gain, because {describe_unknown_gain_reason(answer)}.")
         _add_split_sentence(answer)
         return
-    add_gain_step(answer, totals.value, totals.cost_basis)
+    add_total_gain_step(answer, totals)
     change = describe_unrealized_gain(answer, totals)
-    cost_basis = answer.format_amount(totals.cost_basis)
+    if totals.includes_short_position:
+        baseline = describe_gain_baseline(totals)
+    else:
+        baseline = f"on the {answer.format_amount(totals.cost_basis)} you paid for them"
     result_noun = "gain" if totals.gain >= 0 else "loss"
     answer.add_sentences(
-        f"{capitalize_first(change)} on the {cost_basis} you paid for them.",
+        f"{capitalize_first(change)} {baseline}.",
         f"That {result_noun} is unrealized, meaning on paper until you sell, and it leaves "
         "out dividends and anything you’ve already sold.",
     )
@@ -153,14 +160,18 @@ def _answer_size_extreme(answer: AnswerBuilder, reference: HoldingReference) -> 
         return
     name = answer.get_name(position.symbol)
     answer.title = f"Your {reference} holding"
-    answer.add_sentence(
-        f"Your {reference} holding is {name}, at {describe_value_and_weight(answer, position.value, position.weight)}."
-    )
+    if position.value < 0:
+        size = describe_short_position(answer, name, position.value, position.weight)
+        answer.add_sentence(f"Your {reference} position is a short one: you’re {size}.")
+    else:
+        size = describe_value_and_weight(answer, position.value, position.weight)
+        answer.add_sentence(f"Your {reference} holding is {name}, at {size}.")
     if position.gain is not None:
         change = answer.describe_amount_change(position.gain, position.gain_return)
-        answer.add_sentence(f"You’re {change} on your {answer.format_shares(position.quantity, position.multiplier)}.")
+        shares = answer.format_held_shares(position.quantity, position.multiplier)
+        answer.add_sentence(f"You’re {change} on your {shares}.")
     next_positions = [
-        position for position in answer.portfolio.holdings[1:MAX_NAMED_COUNT] if position.weight is not None
+        position for position in answer.portfolio.holdings[1:MAX_NAMED_COUNT] if (position.weight or 0) > 0
     ]
     if reference is HoldingReference.LARGEST and next_positions:
         parts = [
@@ -211,7 +222,7 @@ def _describe_invested_value(answer: AnswerBuilder) -> str:
 def _add_largest_sentence(answer: AnswerBuilder) -> None:
     concentration = answer.portfolio.concentration
     position = concentration.top_position
-    if position is None or len(answer.portfolio.holdings) == 1:
+    if position is None or position.value < 0 or len(answer.portfolio.holdings) == 1:
         return
     weight = answer.format_weight(position.weight, concentration.position_limit)
     is_concentrated = position.weight > concentration.position_limit and not position.is_fund
@@ -233,7 +244,7 @@ def _set_holdings_card(answer: AnswerBuilder) -> None:
 
 
 def _build_holding_row(answer: AnswerBuilder, position: Position) -> ListCardRow:
-    detail = answer.format_shares(position.quantity, position.multiplier)
+    detail = answer.format_held_shares(position.quantity, position.multiplier)
     if position.weight is not None:
         detail += f" · {answer.format_percent(position.weight)}"
     value = "No price" if position.value is None else answer.format_amount(position.value)

@@ -24,7 +24,12 @@ from plainstake.assistant.analyses.wording.trades import (
 from plainstake.brokers.interface import ConnectionMode
 from plainstake.brokers.selectors import LinkedAccount, list_accounts
 
-WHOLE_POSITION_PATTERN = r"\ball\b|\bclose\b|\bexit\b|\bdump|liquidate|get (me )?(out|rid)|entire|whole|offload"
+# "Close my position" sells everything, but "at the close" names a time.
+WHOLE_POSITION_PATTERN = (
+    r"\ball\b|\bexit\b|\bdump|liquidate|get (me )?(out|rid)|entire|whole|offload"
+    r"|(?<!the )(?<!market )(?<!at )(?<!before )\bclose\b"
+)
+# Limit, stop, short and option orders, and any order with a price, as in "buy at $150".
 OTHER_ORDER_TYPE_PATTERN = r"\blimit\b|\bstop\b|\bgtc\b|\bshort\b|\bcalls?\b|\bputs\b|trailing|\b(at|below|above) \$?\d"
 MAX_NEXT_STEP_SENTENCE_COUNT = 2
 TITLE_VERBS = {"buy": "Buying", "sell": "Selling", None: "Trading"}
@@ -79,10 +84,13 @@ def _answer_sized_trade(answer: AnswerBuilder, subject: TradeSubject, side: Trad
     if option is None:
         answer.add_sentence(describe_uncovered_trade(answer, subject, side, quantity))
         answer.add_sentence("I haven’t placed anything.")
+        accounts = [subject.accounts[account.account_id] for account in subject.inputs.accounts]
+        if side == "buy" and not any(account.can_trade for account in accounts):
+            _add_unavailable_trading_sentence(answer, accounts[0])
         return
     sentences = describe_trade(answer, subject, option)
-    if accounts := describe_accounts(answer, subject, option):
-        sentences.append(f"It {accounts}.")
+    if accounts_phrase := describe_accounts(answer, subject, option):
+        sentences.append(f"It {accounts_phrase}.")
     answer.add_sentences(*sentences[: MAX_SENTENCE_COUNT - MAX_NEXT_STEP_SENTENCE_COUNT])
     add_trade_step(answer, subject, option)
     add_sale_limits_step(answer, subject, [option])

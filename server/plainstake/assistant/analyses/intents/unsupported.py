@@ -12,8 +12,9 @@ TOPIC_PATTERNS = {
     "cancel_order": r"cancel|\bundo\b",
     "no_trade": r"(don'?t|do not|never) (sell|buy|trade|place)",
     "connection": r"\b(link|connect|add)\b.*\b(broker|account)",
+    # The whole message is an acknowledgement, thanks, or both.
     "thanks": r"^\W*(ok(ay)?|cool|great|nice|got it)?\W*(thanks?( you)?|thx|cheers)?\W*$",
-    "tax": r"deduct|need a will|\btax|\birs\b|\btrust\b|estate plan|legal",
+    "tax": r"deduct|need a will|\btax|\birs\b|\b(a|my|living|family) trust\b|estate plan|(il)?legal",
     "crypto": r"crypto|bitcoin|\bbtc\b|ethereum|doge|\bnft",
     "transfer": r"withdraw|wire\b|(send|move|transfer) .*(money|cash|\$)|deposit",
     "settings": r"password|e-?mail|delete my|log ?out|sign out|currency|disconnect|unlink",

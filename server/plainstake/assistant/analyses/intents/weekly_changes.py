@@ -24,7 +24,7 @@ from plainstake.portfolio.selectors.week import get_week_summary
 DETAIL_PATTERNS = {
     "both": BOTH_ENDS_PATTERN,
     "limits": r"\blimits?\b|\bcross",
-    "weights": r"weight|allocation|drift|\bmix\b",
+    "weights": r"(over|under)?weight|allocation|drift|\bmix\b",
     "activity": r"\btrade|\bbuy|bought|\bsell|\bsold|deposit|dividend|activity|transaction",
     "news": r"\bnews|headline|\bevents?\b|development",
     **RANKING_PATTERNS,

@@ -38,6 +38,11 @@ def describe_activity_period(answer: AnswerBuilder, period: RequestedPeriod) -> 
     return f"since {answer.format_date(min(_list_first_dates(answer)))}, when my records start"
 
 
+def describe_ended_period(period: RequestedPeriod) -> str:
+    """Return " in 2025", or an empty string for a period that runs to today, whose latest activity is the latest."""
+    return f" {describe_period(period)}" if period.end_date else ""
+
+
 def add_empty_records_sentences(answer: AnswerBuilder, period: RequestedPeriod, subject: str) -> None:
     """Tell an absence of activities from an absence of records. subject is a plural such as "sales of Apple"."""
     first_date = min(_list_first_dates(answer))

@@ -25,10 +25,7 @@ def describe_product(
     answer: AnswerBuilder, quantity: Decimal, price: Decimal, currency: str, multiplier: Decimal = Decimal(1)
 ) -> str:
     """Return "240 shares × $4.38 = $1,051", followed by ", or €967" where currency is not the display currency."""
-    factors = [
-        answer.format_shares(quantity, multiplier) + (" short" if quantity < 0 else ""),
-        answer.format_price(price, currency),
-    ]
+    factors = [answer.format_held_shares(quantity, multiplier), answer.format_price(price, currency)]
     if multiplier != 1:
         factors.append(answer.format_number(multiplier))
     product = quantity * multiplier * price

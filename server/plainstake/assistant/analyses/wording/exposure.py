@@ -14,17 +14,21 @@ def add_extra_exposure_sentence(answer: AnswerBuilder, symbol: str) -> None:
     if exposure is None:
         return
     add_look_through_step(answer, exposure)
-    answer.add_sentence(
-        f"You own another {answer.format_amount(get_fund_value(exposure))} of {answer.get_name(symbol)} through "
-        f"{join_fund_symbols(answer, exposure)}, which brings it to {answer.format_percent(exposure.weight)}."
-    )
+    amount = answer.format_amount(get_fund_value(exposure))
+    holding = f"{amount} of {answer.get_name(symbol)} through {join_fund_symbols(answer, exposure)}"
+    if exposure.direct_value < 0:
+        answer.add_sentence(f"You also own {holding}, which moves against your short position.")
+    else:
+        answer.add_sentence(f"You own another {holding}, which brings it to {answer.format_percent(exposure.weight)}.")
 
 
 def add_indirect_holding_sentence(answer: AnswerBuilder, exposure: CompanyExposure) -> None:
     """For a company not held directly, state what the user's funds hold of it."""
     add_look_through_step(answer, exposure)
     name = answer.get_name(exposure.symbol)
-    answer.add_sentence(f"You don’t own {name} directly, but {describe_fund_holding(answer, exposure)}.")
+    answer.add_sentence(
+        f"You don’t own {name} directly{answer.account_phrase}, but {describe_fund_holding(answer, exposure)}."
+    )
 
 
 def find_fund_exposure(answer: AnswerBuilder, symbol: str) -> CompanyExposure | None:

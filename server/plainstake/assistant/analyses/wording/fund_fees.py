@@ -9,8 +9,12 @@ from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT, PRECISE_DI
 from plainstake.assistant.analyses.inputs.holdings import sum_known
 from plainstake.assistant.analyses.wording.arithmetic import describe_portion
 from plainstake.market_data.selectors import get_profiles
+from plainstake.portfolio.results.overview import Position
 
-FUND_FEE_PATTERN = r"expense ratio|\b(fund|etf)s?\b.*\b(fees?|charg|cost)|\b(fees?|cheap\w*)\b.*\b(fund|etf)s?\b"
+# A fund and a fee in either order: "what do my ETFs cost", "fees on my funds".
+FUND_FEE_PATTERN = (
+    r"expense ratio|\b(fund|etf)s?\b.*\b(fees?|charg|cost(?! basis))|\b(fees?|cheap\w*)\b.*\b(fund|etf)s?\b"
+)
 
 
 @dataclass(frozen=True)
@@ -27,7 +31,7 @@ class FundFee:
 def answer_fund_fees(answer: AnswerBuilder) -> None:
     answer.title = "Your fund fees"
     answer.follow_ups = ["What is an expense ratio?", "What have I paid in fees?"]
-    if not _get_fund_values(answer):
+    if not _list_owned_funds(answer):
         answer.add_sentence(f"You own no funds{answer.account_phrase}, so you pay no fund fees.")
         answer.add_step("Looked for funds", "Only funds charge a yearly fee, and none of your holdings is one.")
         return
@@ -48,7 +52,7 @@ def answer_fund_fees(answer: AnswerBuilder) -> None:
 
 def load_fund_fees(answer: AnswerBuilder) -> list[FundFee]:
     """Return the funds with a known expense ratio, by annual_amount descending."""
-    values = _get_fund_values(answer)
+    values = {fund.symbol: fund.value for fund in _list_owned_funds(answer) if fund.value}
     fees = [
         FundFee(symbol, values[symbol], profile.expense_ratio)
         for symbol, profile in get_profiles(values).items()
@@ -72,17 +76,12 @@ def add_fund_fee_sentences(answer: AnswerBuilder, fees: list[FundFee]) -> None:
             lines.append(f"Your {answer.format_count(len(fees), 'fund')} together: {total_fee}.")
         answer.add_step("Applied each fund’s yearly fee", *lines)
     known_symbols = {fee.symbol for fee in fees}
-    if unknown_symbols := [symbol for symbol in _get_fund_values(answer) if symbol not in known_symbols]:
+    if unknown_symbols := [fund.symbol for fund in _list_owned_funds(answer) if fund.symbol not in known_symbols]:
         answer.add_sentence(f"I don’t have the yearly fee of {answer.join_names(unknown_symbols)}.")
 
 
-def _get_fund_values(answer: AnswerBuilder) -> dict[str, Decimal]:
-    holdings = answer.portfolio.holdings
-    return {
-        position.symbol: position.value
-        for position in holdings
-        if position.is_fund and position.value and position.value > 0
-    }
+def _list_owned_funds(answer: AnswerBuilder) -> list[Position]:
+    return [position for position in answer.portfolio.holdings if position.is_fund and position.quantity > 0]
 
 
 def _format_ratio(answer: AnswerBuilder, fee: FundFee) -> str:

@@ -26,6 +26,20 @@ def describe_value_and_weight(answer: AnswerBuilder, value: Decimal, weight: Dec
     return amount if weight is None else f"{amount}, or {answer.format_percent(weight)} of {answer.scope}"
 
 
+def describe_weight(answer: AnswerBuilder, weight: Decimal) -> str:
+    """Return "35%" or "a short position the size of 35%", to be followed by "of" and the whole."""
+    percent = answer.format_percent(weight, "never")
+    return f"a short position the size of {percent}" if weight < 0 else percent
+
+
+def describe_short_position(answer: AnswerBuilder, name: str, value: Decimal, weight: Decimal | None) -> str:
+    """Return "short $3,000 of Nvidia, the size of 35% of your portfolio"."""
+    phrase = f"short {answer.format_amount(value, 'never')} of {name}"
+    if weight is None:
+        return phrase
+    return f"{phrase}, the size of {answer.format_percent(weight, 'never')} of {answer.scope}"
+
+
 def describe_position_limit(answer: AnswerBuilder, weight: Decimal) -> str:
     """Return "above the 20% at which I flag a single holding"."""
     comparison = "above" if weight > POSITION_WEIGHT_LIMIT else "within"
@@ -52,8 +66,23 @@ def add_fall_cost_sentence(answer: AnswerBuilder, value: Decimal, name: str) -> 
 
 def describe_unrealized_gain(answer: AnswerBuilder, totals: UnrealizedGain) -> str:
     """Return "your holdings are up $1,200 (21.4%)"."""
-    subject = "the holdings whose cost I know" if totals.omitted_symbols else "your holdings"
+    subject = describe_gain_subject(totals)
     return f"{subject}{answer.account_phrase} are {answer.describe_amount_change(totals.gain, totals.gain_return)}"
+
+
+def describe_gain_subject(totals: UnrealizedGain) -> str:
+    return "the holdings whose cost I know" if totals.omitted_symbols else "your holdings"
+
+
+def describe_gain_baseline(totals: UnrealizedGain) -> str:
+    return "since you opened them" if totals.includes_short_position else "on what you paid"
+
+
+def describe_unknown_gain_reason(answer: AnswerBuilder) -> str:
+    """For a portfolio in which no position's gain is known."""
+    if any(position.cost_basis is not None for position in answer.portfolio.holdings):
+        return "I don’t have both a price and what you paid for any holding"
+    return "your broker didn’t report what you paid"
 
 
 def describe_omitted_gains(answer: AnswerBuilder, symbols: Sequence[str]) -> str | None:
@@ -64,6 +93,12 @@ def describe_gain_arithmetic(answer: AnswerBuilder, value: Decimal, cost_basis: 
     """The cost basis of a short position is negative: it is the proceeds of the sale."""
     terms = [(value, "now"), (-cost_basis, "paid" if cost_basis >= 0 else "received")]
     return f"{describe_sum(answer, terms)}. Dividends aren’t included."
+
+
+def add_total_gain_step(answer: AnswerBuilder, totals: UnrealizedGain) -> None:
+    add_gain_step(answer, totals.value, totals.cost_basis)
+    if totals.includes_short_position:
+        answer.add_step("Counted your short positions", "Their value and their cost are negative in those totals.")
 
 
 def add_gain_step(answer: AnswerBuilder, value: Decimal, cost_basis: Decimal) -> None:

@@ -28,10 +28,12 @@ def describe_benchmark_gap(answer: AnswerBuilder, performance: Performance, digi
 
 
 def find_driver(period_result: PerformanceDetail) -> Contribution | None:
-    """Return the holding that did most in the direction of the total, unless none moved."""
-    if not any(contribution.gain for contribution in period_result.contributions):
-        return None
-    return period_result.contributions[0 if period_result.gain >= 0 else -1]
+    """Return the holding that did most in the direction of the total, or else the one that did most against it."""
+    contributions = [contribution for contribution in period_result.contributions if contribution.gain]
+    supporting = [
+        contribution for contribution in contributions if (contribution.gain > 0) == (period_result.gain >= 0)
+    ]
+    return max(supporting or contributions, key=lambda contribution: abs(contribution.gain), default=None)
 
 
 def describe_drivers(answer: AnswerBuilder, period_result: PerformanceDetail) -> str | None:
@@ -39,15 +41,17 @@ def describe_drivers(answer: AnswerBuilder, period_result: PerformanceDetail) ->
     driver = find_driver(period_result)
     if driver is None:
         return None
-    opposite = period_result.contributions[-1 if period_result.gain >= 0 else 0]
+    opposite = period_result.contributions[-1 if driver.gain > 0 else 0]
     name = answer.get_name(driver.symbol)
-    contribution = _describe_contribution(answer, driver)
+    effect = _describe_contribution(answer, driver)
     if driver is opposite:
-        return f"{name} {contribution}."
+        return f"{name} {effect}."
     if opposite.gain * driver.gain >= 0:
-        return f"{name} mattered most: it {contribution}."
+        return f"{name} mattered most: it {effect}."
     opposite_phrase = f"{answer.get_name(opposite.symbol)} {_describe_gain(answer, opposite)}"
-    return f"{name} mattered most: it {contribution}, while {opposite_phrase}."
+    if abs(opposite.gain) > abs(driver.gain):
+        return f"{name} {effect}, while {opposite_phrase}."
+    return f"{name} mattered most: it {effect}, while {opposite_phrase}."
 
 
 def add_contribution_ranking(

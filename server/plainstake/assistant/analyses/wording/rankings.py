@@ -8,6 +8,7 @@ from plainstake.assistant.analyses.inputs.holdings import rank_by_gain_return
 from plainstake.assistant.analyses.wording.holdings import (
     describe_gain_arithmetic,
     describe_omitted_gains,
+    describe_unknown_gain_reason,
     set_gains_card,
 )
 from plainstake.portfolio.results.overview import Position
@@ -15,6 +16,7 @@ from plainstake.portfolio.results.overview import Position
 BOTH_ENDS_PATTERN = (
     r"(winners|gainers|best|helped|contributors) (and|&) (biggest |what )?(losers|worst|hurt|detractors)"
 )
+# Asks for every holding at a loss, unlike "which is losing the most".
 LOSS_LIST_PATTERN = r"(which|what|any) .*(losing(?! .*most)|underwater|in the red|at a loss)"
 RANKING_PATTERNS = {
     "worst": r"worst|loser|laggard|\bdrag|\bhurt|weakest|(lost|losing|cost|down)( me)? the most|biggest loss"
@@ -25,6 +27,7 @@ RANKING_PATTERNS = {
     r"|biggest gain|contribut|\bdriv(ing|es|er)|\bdrove|\bhelped"
     r"|highest (\w+ )?(gain|return)|money.?maker|worked out",
 }
+# Ranks by the amount gained, in place of the percentage.
 MONEY_PATTERN = (
     r"money|dollar|contribut|carr(y|ied)|\bdrag|\bhurt|\bdriv|\bdrove|helped|(made|lost|cost)( me)? the most"
 )
@@ -35,10 +38,12 @@ def answer_gain_ranking(answer: AnswerBuilder, superlative: str) -> None:
     answer.title = f"Your {superlative} holding"
     positions = rank_by_gain_return(answer.portfolio)
     if not answer.portfolio.holdings:
-        answer.add_sentence("You don’t hold any stocks or funds yet, so there’s nothing to rank.")
+        answer.add_sentence(
+            f"You don’t hold any stocks or funds{answer.account_phrase} yet, so there’s nothing to rank."
+        )
         return
     if not positions:
-        answer.add_sentence("I can’t rank your holdings by gain, because your broker didn’t report what you paid.")
+        answer.add_sentence(f"I can’t rank your holdings by gain, because {describe_unknown_gain_reason(answer)}.")
         answer.follow_ups = [f"Which holding did {superlative} over the past year?"]
         return
     is_loss_question = answer.question.has_mention(LOSS_LIST_PATTERN)
@@ -94,10 +99,12 @@ def _describe_second(answer: AnswerBuilder, positions: Sequence[Position]) -> st
 
 def _describe_losses(answer: AnswerBuilder, positions: Sequence[Position]) -> str:
     symbols = [position.symbol for position in positions if (position.gain or 0) < 0]
+    has_short_position = any(position.quantity < 0 for position in positions)
+    loss_phrase = "at a loss" if has_short_position else "worth less than you paid"
     if not symbols:
-        return f"None of your {answer.format_count(len(positions), 'holding')} is worth less than you paid."
+        return f"None of your {answer.format_count(len(positions), 'holding')} is {loss_phrase}."
     verb = "is" if len(symbols) == 1 else "are"
-    return f"{answer.join_names(symbols)} {verb} worth less than you paid."
+    return f"{answer.join_names(symbols)} {verb} {loss_phrase}."
 
 
 def _describe_gain(answer: AnswerBuilder, position: Position) -> str:

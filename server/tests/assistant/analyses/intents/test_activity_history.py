@@ -3,7 +3,11 @@ from datetime import date
 import pytest
 
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT
+from tests.assistant.analyses.scenarios import (
+    DEFAULT_ACCOUNT,
+    build_account,
+    build_holding,
+)
 
 ACTIVITIES = [
     {"date": "2025-12-15", "type": "deposit", "amount": 1000},
@@ -77,3 +81,23 @@ def test_broker_without_history_is_not_reported_as_having_no_trades(link_account
     assert analyze("activity_history", "my last purchase").sentences == [
         "I can’t show purchases, because your broker doesn’t share its transaction history."
     ]
+
+
+def test_latest_activity_of_an_ended_period_names_the_period(active_portfolio, analyze):
+    period = RequestedPeriod("2025", "in 2025", date(2025, 1, 1), date(2025, 12, 31))
+
+    result = analyze("activity_history", "my latest deposit", period=period)
+
+    assert result.sentences[0] == "Your latest deposit in 2025 was on December 15, 2025: $1,000."
+
+
+def test_first_activity_of_a_period_names_the_period(active_portfolio, analyze):
+    result = analyze("activity_history", "my first deposit", period=THIS_YEAR)
+
+    assert result.sentences[0] == "The first deposit so far this year was on February 10: $500."
+
+
+def test_fund_without_a_price_is_still_a_fund(link_accounts, analyze):
+    link_accounts(build_account([build_holding("ZZZ", 5) | {"asset_type": "etf"}], cash_balance=100))
+
+    assert analyze("activity_history", "my fund fees").sentences == ["I don’t have the yearly fee of ZZZ."]

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.assistant.analyses.scenarios import build_account, build_holding, build_scenario, get_step
+from tests.assistant.analyses.scenarios import (
+    build_account,
+    build_holding,
+    build_instrument,
+    build_scenario,
+    get_step,
+)
 
 
 @pytest.mark.parametrize(
@@ -58,3 +64,10 @@ def test_reasoning_weighs_the_flagged_company_when_a_fund_is_larger(link_account
     link_accounts(build_account([build_holding("FFF", 70), build_holding("CCC", 30)]))
 
     assert get_step(analyze("concentration"), "Divided each value by your total") == "Charlie: $3,000 ÷ $10,000 = 30%."
+
+
+def test_us_index_fund_is_not_counted_as_international(link_instruments, analyze):
+    fund = build_instrument("GGG", "Large Cap Index USD", asset_type="etf")
+    link_instruments([fund], build_account([build_holding("GGG", 25)]))
+
+    assert analyze("concentration", "how much is international").sentences[0].startswith("I found no international")

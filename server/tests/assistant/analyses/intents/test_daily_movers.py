@@ -133,3 +133,12 @@ def test_holdings_without_quotes_are_not_called_flat(link_accounts, analyze):
 
 def test_headline_that_is_a_question_gets_no_full_stop():
     assert quote_headline("Is Alpha too big?") == "“Is Alpha too big?”"
+
+
+def test_gain_from_income_is_not_credited_to_a_holding_that_fell(link_accounts, analyze):
+    interest = {"date": "2026-03-03", "type": "interest", "amount": 50}
+    link_accounts(build_account([build_holding("BBB", 10)], cash_balance=50, activities=[interest]))
+
+    assert analyze("daily_movers").sentences[0] == (
+        "You’re up $30 (2.94%) today, including +$50 from income, fees and exchange rates."
+    )

@@ -1,8 +1,6 @@
 import pytest
 
-from tests.assistant.analyses.scenarios import (
-    get_step,
-)
+from tests.assistant.analyses.scenarios import get_step
 
 
 @pytest.mark.parametrize(
@@ -28,3 +26,9 @@ def test_income_in_another_currency_shows_the_conversion(portfolio, analyze, use
     step = get_step(analyze("dividends"), "Applied the past year’s dividends to today’s shares")
 
     assert step == "Charlie: 3 shares × $2 = $6, or €5.52."
+
+
+def test_single_payment_is_not_called_a_yearly_schedule(portfolio, analyze):
+    assert analyze("dividends", "does it pay", "CCC").sentences[0] == (
+        "Charlie paid $2 a share over the past year, in one dividend, which is a yield of 2% of its price."
+    )

@@ -20,7 +20,7 @@ def test_goal_gives_progress_and_what_the_rest_takes(create_goal, analyze):
 
     assert analyze("goal_progress").sentences[:3] == [
         "You’re 69.4% of the way to “House”, with $10,000 of $14,400.",
-        "To cover the other $4,400 by March 3, 2028, you’d need to add $183 a month.",
+        "To cover the other $4,400 by March 3, 2028, you’d need to add $184 a month.",
         "Without adding anything, it would take a return of about 20% a year.",
     ]
 

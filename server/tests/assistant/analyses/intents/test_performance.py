@@ -3,7 +3,14 @@ from datetime import date
 import pytest
 
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding, get_step
+from tests.assistant.analyses.scenarios import (
+    DEFAULT_ACCOUNT,
+    build_account,
+    build_closes,
+    build_holding,
+    build_instrument,
+    get_step,
+)
 
 ONE_MONTH = RequestedPeriod("1M")
 
@@ -180,3 +187,25 @@ def test_ranking_without_holdings_does_not_blame_the_cost_basis(link_accounts, a
     assert analyze("performance", "my best stock").sentences == [
         "You don’t hold any stocks or funds yet, so there’s nothing to rank."
     ]
+
+
+def test_holding_outweighed_by_a_loss_is_not_said_to_matter_most(link_instruments, analyze):
+    holdings = [build_holding("AAA", 10), build_holding("GGG", 9), build_holding("BBB", 25)]
+    link_instruments([build_instrument("GGG", "Golf", previous_close=96)], build_account(holdings))
+
+    assert "Alpha added $40 as its price rose 4.2%, while Bravo cost you $50." in analyze("performance").sentences
+
+
+def test_driver_of_a_gain_from_income_is_the_largest_loss(link_accounts, analyze):
+    interest = {"date": "2026-03-03", "type": "interest", "amount": 50}
+    account = build_account([build_holding("BBB", 10), build_holding("DDD", 10)], 50, activities=[interest])
+    link_accounts(account)
+
+    assert "Bravo mattered most: it cost you $20 as its price fell 2%." in analyze("performance").sentences
+
+
+def test_same_result_as_the_index_is_not_called_worse(link_instruments, analyze):
+    tracker = {"symbol": "GGG", "closes": build_closes(100, 101)}
+    link_instruments([tracker], build_account([build_holding("GGG", 10)]))
+
+    assert analyze("performance", "would I be better off").sentences[0].startswith("You’d have been about as well off")

@@ -3,7 +3,11 @@ from decimal import Decimal
 import pytest
 
 from plainstake.assistant.analyses.results import Figure
-from tests.assistant.analyses.scenarios import DEFAULT_ACCOUNT, build_account, build_holding
+from tests.assistant.analyses.scenarios import (
+    DEFAULT_ACCOUNT,
+    build_account,
+    build_holding,
+)
 
 
 @pytest.mark.parametrize(
@@ -88,3 +92,13 @@ def test_partial_gain_is_qualified_in_the_first_sentence(link_accounts, analyze)
     link_accounts(build_account([build_holding("AAA", 10, 500), build_holding("CCC", 5)]))
 
     assert analyze("portfolio_summary", "total gain").sentences[0].startswith("The holdings whose cost I know are up")
+
+
+def test_gain_without_a_price_is_not_blamed_on_the_cost_basis(link_accounts, analyze):
+    link_accounts(build_account([build_holding("ZZZ", 5, 400)], cash_balance=100))
+
+    assert (
+        analyze("portfolio_summary", "my total gain")
+        .sentences[0]
+        .endswith("a price and what you paid for any holding.")
+    )

@@ -3,7 +3,10 @@ from decimal import Decimal
 import pytest
 
 from plainstake.assistant.analyses.results import Figure
-from tests.assistant.analyses.scenarios import build_account, build_holding
+from tests.assistant.analyses.scenarios import (
+    build_account,
+    build_holding,
+)
 
 
 def test_market_fall_equals_the_concentration_route(portfolio, analyze, api_client):
@@ -59,3 +62,9 @@ def test_risk_of_a_negative_total_is_declined_for_that_reason(link_accounts, ana
     link_accounts(build_account([build_holding("AAA", 5)], cash_balance=-900))
 
     assert analyze("risk").sentences == ["I can’t measure risk, because I have no value above zero for your portfolio."]
+
+
+def test_scenario_for_a_holding_without_a_price_is_declined(link_accounts, analyze):
+    link_accounts(build_account([build_holding("ZZZ", 5)], cash_balance=100))
+
+    assert analyze("risk", "what if it crashes", "ZZZ").sentences[0].startswith("I have no price for ZZZ")

@@ -32,3 +32,9 @@ def test_market_rise_is_not_answered_as_a_fall(analyze):
     result = analyze("risk", "what if the market goes up 10%", fraction=Decimal("0.1"))
 
     assert result.sentences[0].startswith("If the S&P 500 rose 10%, you could expect to gain")
+
+
+def test_scenario_for_two_symbols_says_which_is_left_out(analyze):
+    result = analyze("risk", "what if they crash", "AAA", "BBB")
+
+    assert result.sentences[-1] == "I work out one move at a time, so ask me about Bravo next."

@@ -3,9 +3,7 @@ from datetime import date
 import pytest
 
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from tests.assistant.analyses.scenarios import (
-    build_day,
-)
+from tests.assistant.analyses.scenarios import build_day
 
 
 @pytest.mark.parametrize(

@@ -75,3 +75,9 @@ def test_long_answer_still_says_why_no_order_is_offered(link_accounts, analyze):
     result = analyze("trade_request", "sell $1,050 of", "AAA", amount=Decimal(1050))
 
     assert "connection is read-only" in result.sentences[-1]
+
+
+def test_uncovered_purchase_also_says_that_the_connection_cannot_trade(portfolio, analyze):
+    result = analyze("trade_request", "buy", "AAA", side="buy", quantity=Decimal(500))
+
+    assert "connection is read-only" in result.sentences[-1]

@@ -9,6 +9,7 @@ from plainstake.assistant.analyses.intents.concentration.categories import (
 )
 from plainstake.assistant.analyses.intents.concentration.overlap import answer_overlap
 from plainstake.assistant.analyses.intents.concentration.positions import (
+    answer_only_short_positions,
     answer_overall,
     answer_symbols,
     answer_top_positions,
@@ -54,6 +55,8 @@ def answer_concentration(answer: AnswerBuilder) -> None:
         answer_overlap(answer)
     elif answer.symbols:
         answer_symbols(answer)
+    elif top_position.value < 0:
+        answer_only_short_positions(answer)
     elif category := answer.question.find_detail(CATEGORY_PATTERNS):
         answer_category(answer, category)
     elif sector := answer.question.find_detail(SECTOR_PATTERNS):

@@ -29,7 +29,7 @@ CATEGORIES = {
     "bond funds": Category(r"\bbonds?\b|fixed income", r"\bbonds?\b|fixed income|treasur", is_funds_only=True),
     "international funds": Category(
         r"international|foreign|overseas|abroad|outside the u\.?s",
-        r"international|world markets|foreign|emerging|developed|ex.us",
+        r"international|world markets|foreign|emerging|developed|\bex.u\.?s\b",
         is_funds_only=True,
     ),
     "gold funds": Category(r"\bgold\b", r"\bgold\b", is_funds_only=True),

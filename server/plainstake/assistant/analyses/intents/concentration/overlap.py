@@ -19,7 +19,7 @@ def answer_overlap(answer: AnswerBuilder) -> None:
         )
         answer.follow_ups.insert(0, f"What’s inside {unheld_funds[0]}?")
     if not any(position.is_fund for position in answer.portfolio.holdings):
-        answer.add_sentence("You hold no funds, so you don’t own any company twice.")
+        answer.add_sentence(f"You hold no funds{answer.account_phrase}, so there’s no overlap to check.")
         return
     look_through = get_look_through(answer.snapshot)
     if look_through.as_of is None:
@@ -51,7 +51,7 @@ def _list_overlaps(look_through: LookThrough, required_symbols: set[str]) -> lis
     """Each of required_symbols must be the company itself, or a fund that holds it."""
     overlaps = []
     for company in look_through.companies:
-        source_count = len(company.funds) + (1 if company.direct_value else 0)
+        source_count = len(company.funds) + (1 if company.direct_value > 0 else 0)
         if source_count > 1 and required_symbols <= {company.symbol, *(fund.symbol for fund in company.funds)}:
             overlaps.append(company)
     return overlaps

@@ -19,6 +19,7 @@ from plainstake.assistant.analyses.wording.holdings import (
     add_fall_cost_sentence,
     add_value_step,
     describe_position_limit,
+    describe_short_position,
     describe_value_and_weight,
 )
 from plainstake.portfolio.positions import list_position_weights
@@ -30,24 +31,37 @@ DEFAULT_TOP_COUNT = 3
 
 
 def answer_overall(answer: AnswerBuilder, top_position: PositionWeight) -> None:
+    large_short_position = _find_large_short_position(answer)
+    if large_short_position:
+        _add_short_position_sentence(answer, large_short_position)
     if companies := _list_large_companies(answer):
         _add_large_company_sentences(answer, companies)
     elif top_position.weight > POSITION_WEIGHT_LIMIT:
         _add_large_fund_sentences(answer, top_position)
-    else:
+    elif not large_short_position:
         _add_weights_step(answer, [top_position])
         answer.add_sentence(_describe_spread(answer, top_position))
     add_top_sector_sentence(answer)
-    if len(answer.portfolio.holdings) > DEFAULT_TOP_COUNT + 1:
+    if len(_list_long_positions(answer)) > DEFAULT_TOP_COUNT + 1:
         answer.add_sentence(f"{_describe_top_total(answer, DEFAULT_TOP_COUNT)}.")
     _add_limits_step(answer)
     _set_positions_card(answer)
 
 
+def answer_only_short_positions(answer: AnswerBuilder) -> None:
+    """For a portfolio in which no long position has a value."""
+    positions = sorted(list_position_weights(answer.portfolio.holdings), key=lambda position: position.value)
+    names = answer.join_names(position.symbol for position in positions)
+    answer.add_sentence(f"Every position that I can value{answer.account_phrase} is a short one: {names}.")
+    _add_short_position_sentence(answer, positions[0])
+    add_fall_cost_sentence(answer, positions[0].value, "it")
+    answer.follow_ups = [f"What are my options for {positions[0].symbol}?", "How risky is my portfolio?"]
+
+
 def answer_top_positions(answer: AnswerBuilder) -> None:
     answer.title = "Your largest holdings"
     count = _find_top_count(answer.request.text)
-    positions = list_position_weights(answer.portfolio.holdings)[:count]
+    positions = _list_long_positions(answer)[:count]
     parts = [f"{answer.get_name(position.symbol)} ({answer.format_percent(position.weight)})" for position in positions]
     names = join_words(parts) if len(parts) <= MAX_BAR_COUNT else answer.join_truncated(parts)
     answer.add_sentence(f"{_describe_top_total(answer, count)}: {names}.")
@@ -68,8 +82,24 @@ def answer_symbols(answer: AnswerBuilder) -> None:
     _set_positions_card(answer)
 
 
+def _list_long_positions(answer: AnswerBuilder) -> list[PositionWeight]:
+    return [position for position in list_position_weights(answer.portfolio.holdings) if position.value >= 0]
+
+
+def _find_large_short_position(answer: AnswerBuilder) -> PositionWeight | None:
+    """Return the largest short position, if its size is above the limit."""
+    position = min(list_position_weights(answer.portfolio.holdings), key=lambda position: position.weight)
+    return position if -position.weight > POSITION_WEIGHT_LIMIT else None
+
+
+def _add_short_position_sentence(answer: AnswerBuilder, position: PositionWeight) -> None:
+    size = describe_short_position(answer, answer.get_name(position.symbol), position.value, position.weight)
+    answer.add_sentence(f"You’re {size}, and a short position’s possible loss has no limit.")
+    answer.add_step("Sized the short position", f"{describe_ratio(answer, -position.value)}.")
+
+
 def _list_large_companies(answer: AnswerBuilder) -> list[PositionWeight]:
-    positions = list_position_weights(answer.portfolio.holdings)
+    positions = _list_long_positions(answer)
     return [position for position in positions if position.weight > POSITION_WEIGHT_LIMIT and not position.is_fund]
 
 
@@ -122,12 +152,8 @@ def _describe_spread(answer: AnswerBuilder, top_position: PositionWeight) -> str
 def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
     name = answer.get_name(symbol)
     position = answer.find_position(symbol)
-    exposure = find_fund_exposure(answer, symbol)
     if position is None:
-        if exposure:
-            add_indirect_holding_sentence(answer, exposure)
-        else:
-            answer.add_sentence(f"You don’t own {name}, directly or in any fund whose contents I know.")
+        _add_unheld_sentence(answer, symbol)
         return
     if position.value is None or position.weight is None:
         answer.add_sentence(f"I have no price for {name}, so I can’t work out its share of {answer.scope}.")
@@ -136,7 +162,8 @@ def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
     weight = answer.format_weight(position.weight, POSITION_WEIGHT_LIMIT)
     value = answer.format_amount(position.value)
     limit = describe_position_limit(answer, position.weight)
-    if exposure and answer.question.has_mention(LOOK_THROUGH_PATTERN):
+    exposure = find_fund_exposure(answer, symbol)
+    if exposure and position.value > 0 and answer.question.has_mention(LOOK_THROUGH_PATTERN):
         total = describe_value_and_weight(answer, exposure.value, exposure.weight)
         answer.add_sentences(
             f"Counting your funds, you have {total}, in {name}.",
@@ -144,7 +171,10 @@ def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
         )
         add_look_through_step(answer, exposure)
         return
-    answer.add_sentence(f"{name} is {weight} of {answer.scope} ({value}), {limit}.")
+    if position.value < 0:
+        answer.add_sentence(f"You’re {describe_short_position(answer, name, position.value, position.weight)}.")
+    else:
+        answer.add_sentence(f"{name} is {weight} of {answer.scope} ({value}), {limit}.")
     if len(answer.symbols) == 1:
         if position.is_fund:
             answer.add_sentence("It’s a fund, so that money is spread over everything it holds.")
@@ -153,8 +183,16 @@ def _add_symbol_sentences(answer: AnswerBuilder, symbol: str) -> None:
         answer.follow_ups.insert(0, f"What are my options for {symbol}?")
 
 
+def _add_unheld_sentence(answer: AnswerBuilder, symbol: str) -> None:
+    if exposure := find_fund_exposure(answer, symbol):
+        add_indirect_holding_sentence(answer, exposure)
+        return
+    name = answer.get_name(symbol)
+    answer.add_sentence(f"You don’t own {name}{answer.account_phrase}, directly or in any fund whose contents I know.")
+
+
 def _describe_top_total(answer: AnswerBuilder, count: int) -> str:
-    weights = [position.weight for position in list_position_weights(answer.portfolio.holdings)[:count]]
+    weights = [position.weight for position in _list_long_positions(answer)[:count]]
     subject = "largest holding makes" if len(weights) == 1 else f"{spell_count(len(weights))} largest holdings make"
     return f"Your {subject} up {answer.format_percent(sum(weights))} of the total"
 
@@ -181,11 +219,13 @@ def _add_limits_step(answer: AnswerBuilder) -> None:
         name = answer.get_name(warning.name) if warning.kind == "position" else warning.name
         weight = answer.format_weight(warning.weight, warning.limit)
         parts.append(f"{name} ({weight}, but a fund)" if warning.is_fund else f"{name} ({weight})")
+    has_short_position = any(position.quantity < 0 for position in answer.portfolio.holdings)
     answer.add_step(
         "Checked the limits",
         f"I flag a holding above {answer.format_percent(POSITION_WEIGHT_LIMIT)} and a sector above "
         f"{answer.format_percent(SECTOR_WEIGHT_LIMIT)}, as rules of thumb.",
         f"Above them: {join_words(parts)}." if parts else "Nothing is above them.",
+        "Short positions aren’t checked against them." if has_short_position else None,
     )
 
 
@@ -193,7 +233,8 @@ def _set_positions_card(answer: AnswerBuilder, count: int = MAX_BAR_COUNT) -> No
     row_count = min(max(count, MAX_BAR_COUNT), MAX_LIST_ROW_COUNT)
     rows = [
         WeightsCardRow(position.symbol, position.symbol, position.weight, position.weight > POSITION_WEIGHT_LIMIT)
-        for index, position in enumerate(list_position_weights(answer.portfolio.holdings))
+        for index, position in enumerate(_list_long_positions(answer))
         if index < row_count or position.symbol in answer.symbols
     ]
-    answer.card = AnswerCard(weights=WeightsCard("Largest holdings", POSITION_WEIGHT_LIMIT, rows))
+    if rows:
+        answer.card = AnswerCard(weights=WeightsCard("Largest holdings", POSITION_WEIGHT_LIMIT, rows))

@@ -9,7 +9,7 @@ from plainstake.assistant.analyses.cards import AnswerCard, WeightsCard, Weights
 from plainstake.assistant.analyses.formatting import MAX_NAMED_COUNT, capitalize_first, join_words
 from plainstake.assistant.analyses.inputs.sectors import SECTOR_PATTERNS, is_in_sector, sum_sector
 from plainstake.assistant.analyses.wording.arithmetic import describe_ratio
-from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
+from plainstake.assistant.analyses.wording.holdings import describe_short_position, describe_value_and_weight
 from plainstake.portfolio.selectors.concentration import get_look_through
 
 LOOK_THROUGH_PATTERN = r"indirect|through|includ|counting|\b(true|real|total) exposure|combined"
@@ -25,7 +25,10 @@ def answer_sector(answer: AnswerBuilder, sector: str) -> None:
     stocks = [position for position in answer.portfolio.holdings if not position.is_fund]
     names = answer.join_names(position.symbol for position in stocks if is_in_sector(position.sector, sector))
     fund_value = total_value - value
-    if fund_value > value:
+    if value < 0:
+        size = describe_short_position(answer, f"{sector} stocks", value, weight)
+        answer.add_sentence(f"On balance you’re {size}.")
+    elif fund_value > value:
         extent = "mostly" if value else "all of it"
         answer.add_sentence(
             f"You have at least {describe_value_and_weight(answer, total_value, total_weight)}, in {sector}, "
@@ -46,7 +49,7 @@ def answer_sector(answer: AnswerBuilder, sector: str) -> None:
                 f"Counting the companies inside your funds, it comes to at least {answer.format_percent(total_weight)}."
             )
     else:
-        answer.add_sentence(f"I found nothing in {sector} among your holdings.")
+        answer.add_sentence(f"I found nothing in {sector} among your holdings{answer.account_phrase}.")
     if weight > SECTOR_WEIGHT_LIMIT:
         answer.add_sentence(
             "Companies in one sector tend to fall together, so owning several is less protection than it looks."
@@ -67,9 +70,9 @@ def answer_sectors(answer: AnswerBuilder) -> None:
     needs_fund_contents = direct_slices[0].kind == "funds" or answer.question.has_mention(LOOK_THROUGH_PATTERN)
     is_look_through = needs_fund_contents and look_through.as_of is not None
     slices = look_through.slices if is_look_through else direct_slices
-    sectors = [allocation for allocation in slices if allocation.sector]
+    sectors = [allocation for allocation in slices if allocation.sector and allocation.value > 0]
     if not sectors:
-        answer.add_sentence("I don’t know the sector of any of your holdings, so I can’t split them that way.")
+        answer.add_sentence("I found no money in any sector that I know, so I can’t split your holdings that way.")
         return
     parts = [
         f"{_get_slice_label(sector).lower()} ({answer.format_percent(sector.weight)})"
@@ -103,7 +106,9 @@ def answer_missing_sectors(answer: AnswerBuilder) -> None:
     fund_sectors = [sector for sector in missing_sectors if sum_sector(look_through.slices, sector)[0]]
     unseen_sectors = [sector for sector in missing_sectors if sector not in fund_sectors]
     if unseen_sectors:
-        answer.add_sentence(f"I see nothing in {join_words(unseen_sectors)} among your holdings.")
+        answer.add_sentence(
+            f"I see nothing in {join_words(unseen_sectors)} among your holdings{answer.account_phrase}."
+        )
     else:
         answer.add_sentence(f"You have money in all {answer.format_number(len(SECTOR_PATTERNS))} sectors.")
     if fund_sectors:

@@ -24,6 +24,7 @@ from plainstake.portfolio.selectors.movers import get_daily_movers
 DETAIL_PATTERNS = {
     "market": r"whole market|just me|(is|did|how'?s|how is|how did) the ((stock )?market|s&p)",
     "news": r"\bnews|headline",
+    # "Am I up or down?", but not "what is up or down?".
     "total": r"^(?!.*\b(which|what)\b).*up or down",
     "both": r"(winners|gainers|best|\bup) (and|&|or) (what'?s )?(losers|worst|down)",
     "losers": (
@@ -55,6 +56,7 @@ def answer_daily_movers(answer: AnswerBuilder) -> None:
     top_mover = next((mover for mover in movers if mover.amount * daily.day_change > 0), movers[0])
     requested_detail = answer.question.find_detail(DETAIL_PATTERNS) or "total"
     if requested_detail == "market":
+        top_mover = movers[0]
         _add_market_sentences(answer, daily, top_mover)
     elif requested_detail == "news":
         _add_news_sentences(answer, daily, movers)
@@ -65,8 +67,9 @@ def answer_daily_movers(answer: AnswerBuilder) -> None:
         _add_side_sentences(answer, daily, side_movers)
     else:
         if requested_detail in SIDE_VERBS:
+            verb = SIDE_VERBS[requested_detail]
             answer.add_sentence(
-                f"None of your holdings {SIDE_VERBS[requested_detail]} money {answer.trading_day_phrase}."
+                f"None of your holdings{answer.account_phrase} {verb} money {answer.trading_day_phrase}."
             )
         _add_total_sentences(answer, daily, movers, top_mover)
     _add_steps(answer, daily, movers, top_mover)
@@ -86,13 +89,19 @@ def _answer_without_movers(answer: AnswerBuilder, daily: DailyMovers) -> None:
 
 
 def _add_total_sentences(answer: AnswerBuilder, daily: DailyMovers, movers: Sequence[Mover], top_mover: Mover) -> None:
-    origin_phrase = f"{_describe_share(movers, top_mover)} {answer.get_name(top_mover.symbol)}"
+    name = answer.get_name(top_mover.symbol)
+    total = _describe_total(answer, daily)
+    move = _describe_move(answer, top_mover)
     index_clause = ""
     if daily.benchmark_return is not None:
         index_clause = f", while the S&P 500 {answer.describe_return(daily.benchmark_return, digits=PRECISE_DIGITS)}"
-    answer.add_sentences(
-        f"{_describe_total(answer, daily)}, {origin_phrase}.", f"It {_describe_move(answer, top_mover)}{index_clause}."
-    )
+    if share := _describe_share(daily, movers, top_mover):
+        answer.add_sentences(f"{total}, {share} {name}.", f"It {move}{index_clause}.")
+    else:
+        other_amount = answer.format_amount(daily.other_amount, "always")
+        answer.add_sentences(
+            f"{total}, including {other_amount} from income, fees and exchange rates.", f"{name} {move}{index_clause}."
+        )
     add_event_sentences(answer, top_mover)
     if opposite := next((mover for mover in movers if mover.amount * top_mover.amount < 0), None):
         answer.add_sentence(
@@ -169,11 +178,17 @@ def _describe_total(answer: AnswerBuilder, daily: DailyMovers) -> str:
     return f"{subject} {describe_correction(answer, daily.day_change)}{change} {answer.trading_day_phrase}"
 
 
-def _describe_share(movers: Sequence[Mover], top_mover: Mover) -> str:
-    if len(movers) == 1:
+def _describe_share(daily: DailyMovers, movers: Sequence[Mover], top_mover: Mover) -> str | None:
+    """Return None where daily.other_amount, and not top_mover, explains the direction of the day's change."""
+    is_against_change = top_mover.amount * daily.day_change <= 0
+    is_outweighed = daily.other_amount / top_mover.amount > 1
+    if daily.other_amount and (is_against_change or is_outweighed):
+        return None
+    amounts = [*(mover.amount for mover in movers), daily.other_amount]
+    share = top_mover.amount / sum(amount for amount in amounts if amount * top_mover.amount > 0)
+    if len(movers) == 1 and share == 1:
         return "all from"
-    same_side_amount = sum(mover.amount for mover in movers if mover.amount * top_mover.amount > 0)
-    return "mostly from" if top_mover.amount / same_side_amount > MAJORITY_SHARE else "led by"
+    return "mostly from" if share > MAJORITY_SHARE else "led by"
 
 
 def _describe_move(answer: AnswerBuilder, mover: Mover) -> str:

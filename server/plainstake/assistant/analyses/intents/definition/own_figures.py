@@ -6,7 +6,11 @@ from plainstake.analytics.periods import Period
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import PRECISE_DIGITS
 from plainstake.assistant.analyses.inputs.holdings import estimate_annual_incomes, sum_known, sum_unrealized_gain
-from plainstake.assistant.analyses.wording.holdings import describe_value_and_weight
+from plainstake.assistant.analyses.wording.holdings import (
+    describe_gain_baseline,
+    describe_gain_subject,
+    describe_value_and_weight,
+)
 from plainstake.assistant.analyses.wording.market_facts import build_analyst_source, describe_target, find_price_target
 from plainstake.market_data.dividends import get_dividend_rates
 from plainstake.market_data.interface import AssetType
@@ -35,22 +39,23 @@ def _add_funds(answer: AnswerBuilder) -> None:
     _add_owned_names(answer, [position for position in answer.portfolio.holdings if position.is_fund], "fund")
 
 
-def _add_owned_names(answer: AnswerBuilder, positions: list[Position], noun: str) -> None:
-    if positions:
+def _add_owned_names(answer: AnswerBuilder, candidates: list[Position], noun: str) -> None:
+    if positions := [position for position in candidates if position.quantity > 0]:
         value = answer.format_amount(sum_known(position.value for position in positions))
         names = answer.join_names(position.symbol for position in positions)
         answer.add_sentence(f"You own {answer.format_count(len(positions), noun)}, worth {value}: {names}.")
 
 
 def _add_largest_position(answer: AnswerBuilder) -> None:
-    if position := answer.portfolio.concentration.top_position:
+    position = answer.portfolio.concentration.top_position
+    if position and position.value > 0:
         size = describe_value_and_weight(answer, position.value, position.weight)
         answer.add_sentence(f"Your largest holding is {answer.get_name(position.symbol)}, at {size}.")
 
 
 def _add_largest_sector(answer: AnswerBuilder) -> None:
     top_sector = answer.portfolio.concentration.top_sector
-    if top_sector and top_sector.sector:
+    if top_sector and top_sector.sector and top_sector.value > 0:
         size = describe_value_and_weight(answer, top_sector.value, top_sector.weight)
         answer.add_sentence(f"Your largest is {top_sector.sector.lower()}, at {size}.")
 
@@ -66,7 +71,8 @@ def _add_benchmark(answer: AnswerBuilder) -> None:
 
 
 def _add_cost_basis(answer: AnswerBuilder) -> None:
-    if totals := sum_unrealized_gain(answer.portfolio):
+    totals = sum_unrealized_gain(answer.portfolio)
+    if totals and not totals.includes_short_position:
         cost_basis = answer.format_amount(totals.cost_basis)
         value = answer.format_amount(totals.value)
         answer.add_sentence(f"Yours is {cost_basis}, for holdings now worth {value}.")
@@ -75,7 +81,8 @@ def _add_cost_basis(answer: AnswerBuilder) -> None:
 def _add_unrealized_gain(answer: AnswerBuilder) -> None:
     if totals := sum_unrealized_gain(answer.portfolio):
         change = answer.describe_amount_change(totals.gain)
-        answer.add_sentence(f"On paper, your holdings are {change} on what you paid.")
+        subject = describe_gain_subject(totals)
+        answer.add_sentence(f"On paper, {subject} are {change} {describe_gain_baseline(totals)}.")
 
 
 def _add_dividends(answer: AnswerBuilder) -> None:

@@ -17,6 +17,7 @@ DETAIL_PATTERNS = {
     ),
     "yield": r"(highest|best|top|most).*yield",
     "top_payer": r"pa(ys?|ying) (me )?(the )?(most|best)|(biggest|largest|top|best) (dividend|payer)|most (div|income)",
+    # "How much is that a month?", but not "which pay monthly?".
     "monthly": r"^(?!which).*(per month|monthly|a month|each month)",
     "portfolio_yield": r"\byield",
     "payers": r"\b(which|do any)\b|^do my",
@@ -42,7 +43,9 @@ def answer_dividends(answer: AnswerBuilder) -> None:
         for symbol in answer.symbols:
             add_symbol_sentences(answer, symbol, rates.get(symbol), incomes.get(symbol), requested_detail)
     elif not incomes:
-        answer.add_sentence("None of the holdings you own now paid a dividend in the past twelve months.")
+        answer.add_sentence(
+            f"None of the holdings you own now{answer.account_phrase} paid a dividend in the past twelve months."
+        )
     else:
         if requested_detail == "next":
             add_upcoming_sentences(answer, [rates[symbol] for symbol in incomes])

@@ -11,7 +11,8 @@ from plainstake.assistant.analyses.intents.dividends.upcoming import describe_ne
 from plainstake.assistant.analyses.wording.arithmetic import describe_product
 from plainstake.market_data.dividends import DividendRate
 
-FREQUENCY_PHRASES = {1: "once a year", 2: "twice a year", 4: "every three months", 12: "every month"}
+# Fewer payments in a year can mean that a quarterly dividend started or stopped in it.
+FREQUENCY_PHRASES = {4: "every three months", 12: "every month"}
 UNAVAILABLE_MEASURE_PATTERN = r"payout ratio|growth|\bsafe|sustain"
 MONTHS_PER_YEAR = 12
 
@@ -101,19 +102,20 @@ def _describe_detail(
             payers = f"{answer.format_number(len(incomes))} {verb}"
             return f"Of your {holdings}, {payers} dividends: {answer.join_names(incomes)}."
         case "non_payers":
-            if names := answer.join_names(symbol for symbol in answer.relevant_symbols if symbol not in incomes):
+            if names := answer.join_names(symbol for symbol in answer.relevant_symbols if symbol not in rates):
                 return f"{names} paid no dividend in the past twelve months."
             return "Every one of your holdings pays a dividend."
     return None
 
 
 def _describe_rate(answer: AnswerBuilder, rate: DividendRate) -> str:
-    frequency = FREQUENCY_PHRASES.get(rate.payment_count, f"{answer.format_number(rate.payment_count)} times a year")
-    return (
-        f"{answer.get_name(rate.symbol)} pays a dividend {frequency}, "
-        f"{answer.format_price(rate.annual_amount, rate.currency)} a share over the past year, which is a yield of "
-        f"{_format_yield(answer, rate)} of its price."
-    )
+    name = answer.get_name(rate.symbol)
+    amount = f"{answer.format_price(rate.annual_amount, rate.currency)} a share"
+    if frequency := FREQUENCY_PHRASES.get(rate.payment_count):
+        payments = f"pays a dividend {frequency}, {amount} over the past year"
+    else:
+        payments = f"paid {amount} over the past year, in {answer.format_count(rate.payment_count, 'dividend')}"
+    return f"{name} {payments}, which is a yield of {_format_yield(answer, rate)} of its price."
 
 
 def _describe_top_payer(answer: AnswerBuilder, incomes: Mapping[str, Decimal]) -> str:

@@ -7,11 +7,13 @@ from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.inputs.holdings import sum_known
 from plainstake.assistant.analyses.inputs.periods import DEFAULT_PERIOD
+from plainstake.assistant.analyses.requests import RequestedPeriod
 from plainstake.assistant.analyses.wording.activity_records import (
     add_activity_step,
     add_coverage_limit,
     add_empty_records_sentences,
     describe_activity_period,
+    describe_ended_period,
     load_activities,
 )
 from plainstake.portfolio.results.changes import PortfolioActivity
@@ -29,7 +31,7 @@ def add_received_sentences(answer: AnswerBuilder) -> None:
         add_empty_records_sentences(answer, period, f"dividends paid to you{payer_phrase}{answer.account_phrase}")
         return
     if answer.question.has_mention(LATEST_PAYMENT_PATTERN):
-        answer.add_sentence(_describe_latest_payment(answer, payments[0]))
+        answer.add_sentence(_describe_latest_payment(answer, payments[0], period))
     total = answer.format_amount(sum_known(payment.amount for payment in payments))
     answer.add_sentence(
         f"You received {total} in dividends{payer_phrase}{answer.account_phrase} "
@@ -39,10 +41,11 @@ def add_received_sentences(answer: AnswerBuilder) -> None:
     _set_payers_card(answer, payments)
 
 
-def _describe_latest_payment(answer: AnswerBuilder, payment: PortfolioActivity) -> str:
+def _describe_latest_payment(answer: AnswerBuilder, payment: PortfolioActivity, period: RequestedPeriod) -> str:
     amount = answer.format_price(payment.amount or Decimal(0), answer.currency)
     payer_phrase = f" from {answer.get_name(payment.symbol)}" if payment.symbol else ""
-    return f"Your latest dividend was {amount}{payer_phrase}, on {answer.format_date(payment.date)}."
+    subject = f"Your latest dividend{answer.account_phrase}{describe_ended_period(period)}"
+    return f"{subject} was {amount}{payer_phrase}, on {answer.format_date(payment.date)}."
 
 
 def _set_payers_card(answer: AnswerBuilder, payments: list[PortfolioActivity]) -> None:

@@ -14,6 +14,7 @@ from plainstake.analytics.holding_options import (
 )
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import capitalize_first, lowercase_first, spell_count
+from plainstake.assistant.analyses.inputs.holdings import find_largest_position
 from plainstake.assistant.analyses.inputs.trade_size import (
     build_requested_option,
     find_requested_quantity,
@@ -56,7 +57,7 @@ NEAR_EARNINGS_WINDOW = timedelta(days=14)
 
 def answer_holding_options(answer: AnswerBuilder) -> None:
     """A question that names no holding is about the largest."""
-    symbol, *other_symbols = answer.symbols or [answer.portfolio.holdings[0].symbol]
+    symbol, *other_symbols = answer.symbols or [_find_default_symbol(answer)]
     name = answer.get_name(symbol)
     answer.title = f"Trimming {name}" if answer.question.has_mention(r"\btrim") else f"Options for {name}"
     answer.follow_ups = [f"What are my options for {other_symbol}?" for other_symbol in other_symbols]
@@ -84,6 +85,11 @@ def answer_holding_options(answer: AnswerBuilder) -> None:
     answer.add_closing_sentence(_describe_options(answer, subject, options))
     if len(options) > 1:
         answer.options = [build_answer_option(answer, subject, option) for option in options]
+
+
+def _find_default_symbol(answer: AnswerBuilder) -> str:
+    position = find_largest_position(answer.portfolio) or answer.portfolio.holdings[0]
+    return position.symbol
 
 
 def _read_request(answer: AnswerBuilder, subject: TradeSubject) -> tuple[HoldingOption | None, list[str]]:
@@ -181,7 +187,8 @@ def _add_fund_exposure_sentence(answer: AnswerBuilder, subject: TradeSubject) ->
     if subject.position is None:
         answer.add_sentence(f"{capitalize_first(describe_fund_holding(answer, exposure))} already.")
     elif exposure.weight - exposure.direct_weight >= NOTABLE_FUND_EXPOSURE:
-        answer.add_sentence(f"On top of your shares, {describe_fund_holding(answer, exposure)}.")
+        opening = "Against your short position" if subject.position.quantity < 0 else "On top of your shares"
+        answer.add_sentence(f"{opening}, {describe_fund_holding(answer, exposure)}.")
 
 
 def _add_option_steps(

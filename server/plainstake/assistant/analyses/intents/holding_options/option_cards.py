@@ -59,6 +59,8 @@ def _describe_title(answer: AnswerBuilder, subject: TradeSubject, option: Holdin
             return "Keep the short position"
         case Situation.SHORT, "exit":
             return "Close the short position"
+        case Situation.SHORT, "add" if option.weight_after <= 0:
+            return f"Buy back {quantity}"
         case _, "keep" if subject.reserved_quantity:
             return f"Keep the other {quantity}"
         case _, "keep":
@@ -110,11 +112,13 @@ def _get_keep_arguments(subject: TradeSubject) -> tuple[str, str]:
 
 
 def _get_add_arguments(subject: TradeSubject, option: HoldingOption) -> tuple[str, str]:
+    if subject.inputs.quantity < 0 and option.weight_after <= 0:
+        return "It cuts a risk that has no limit.", "You gain less if the price falls later."
     if subject.inputs.is_broad_fund:
         return "It invests cash in a fund that’s already diversified.", "That cash would then fall with the market."
     if subject.position is None:
         argument_for = "You share in any rise."
-    elif _is_at_loss(subject):
+    elif _is_at_loss(subject) and subject.inputs.quantity > 0:
         argument_for = "It lowers your average cost, and a recovery would earn you more."
     else:
         argument_for = "You gain more from any rise."

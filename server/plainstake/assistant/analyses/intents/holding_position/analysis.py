@@ -34,9 +34,9 @@ DETAIL_PATTERNS = {
     "gain": (
         r"gain|profit|\bloss|\blost\b|\bmade\b|mak(e|ing) money|\bup\b(?! my)|\bdown\b|underwater|return|p[&/]l"
         r"|in the hole"
-        r"|doing|going|\b(green|red)\b|perform"
+        r"|doing|going|\b(green|red)\b|(out|under)?perform"
     ),
-    "weight": r"percent|portion|weight|share of|fraction|%",
+    "weight": r"percent|(pro)?portion|(over|under)?weight|share of|fraction|%",
 }
 
 
@@ -106,7 +106,8 @@ def _list_sentences(answer: AnswerBuilder, holding: HoldingDetail, requested_det
 def _describe_size(answer: AnswerBuilder, position: Position) -> str:
     shares = f"{answer.format_shares(position.quantity, position.multiplier)} of {answer.get_name(position.symbol)}"
     if position.value is None:
-        return f"You own {shares}{answer.account_phrase}, but I have no price to value that with."
+        verb = "You’re short" if position.quantity < 0 else "You own"
+        return f"{verb} {shares}{answer.account_phrase}, but I have no price to value that with."
     if position.quantity < 0:
         return f"You’re short {shares}, which would cost {answer.format_amount(position.value, 'never')} to buy back."
     return f"You own {shares}, worth {describe_value_and_weight(answer, position.value, position.weight)}."
@@ -167,7 +168,9 @@ def _describe_gain(answer: AnswerBuilder, position: Position, average_cost: Deci
     if position.gain is None:
         reason = "I have no price for it" if position.value is None else "your broker didn’t report what you paid"
         return f"I can’t work out your gain on {name}, because {reason}."
-    sentence = f"You’re {answer.describe_amount_change(position.gain, position.gain_return)} on {name}"
+    sentence = (
+        f"You’re {answer.describe_amount_change(position.gain, position.gain_return)} on {name}{answer.account_phrase}"
+    )
     if average_cost is None or position.quantity < 0:
         return f"{sentence}."
     return f"{sentence} since you bought at an average of {answer.format_price(average_cost, answer.currency)} a share."
@@ -175,7 +178,7 @@ def _describe_gain(answer: AnswerBuilder, position: Position, average_cost: Deci
 
 def _describe_accounts(answer: AnswerBuilder, holding: HoldingDetail) -> str:
     parts = [
-        f"{answer.format_shares(part.quantity, holding.position.multiplier)} in {part.account_name}"
+        f"{answer.format_held_shares(part.quantity, holding.position.multiplier)} in {part.account_name}"
         for part in holding.accounts
     ]
     return f"You hold {join_words(parts)}."
@@ -194,11 +197,12 @@ def _add_card_and_links(answer: AnswerBuilder, position: Position) -> None:
     symbol = position.symbol
     answer.follow_ups.insert(0, f"What are my options for {symbol}?")
     answer.actions.append(AnswerAction(kind="open_holding", label=f"Open {symbol}", symbol=symbol))
+    value_label, cost_label = ("Cost to buy back", "You received") if position.quantity < 0 else ("Value", "You paid")
     rows = [
-        ListCardRow(label, "Unknown" if amount is None else answer.format_amount(amount))
-        for label, amount in (("Value", position.value), ("You paid", position.cost_basis))
+        ListCardRow(label, "Unknown" if amount is None else answer.format_amount(amount, "never"))
+        for label, amount in ((value_label, position.value), (cost_label, position.cost_basis))
     ]
     for label, amount in (("Gain", position.gain), (answer.trading_day_label, position.day_change)):
         if amount is not None:
             rows.append(ListCardRow(label, answer.format_amount(amount, "always"), tone=get_tone(amount)))
-    answer.set_list_card(f"{symbol} · {answer.format_shares(position.quantity, position.multiplier)}", rows)
+    answer.set_list_card(f"{symbol} · {answer.format_held_shares(position.quantity, position.multiplier)}", rows)

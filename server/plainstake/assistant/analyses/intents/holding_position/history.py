@@ -67,7 +67,7 @@ def _describe_result(answer: AnswerBuilder, contribution: Contribution, period_p
     result = (
         f"{describe_correction(answer, contribution.gain)}{verb} {answer.format_amount(contribution.gain, 'never')}"
     )
-    sentence = f"You {result} on {answer.get_name(contribution.symbol)} {period_phrase}"
+    sentence = f"You {result} on {answer.get_name(contribution.symbol)}{answer.account_phrase} {period_phrase}"
     if contribution.income > 0:
         return f"{sentence}, {conjunction} {answer.format_amount(contribution.income)} in dividends."
     return f"{sentence}."

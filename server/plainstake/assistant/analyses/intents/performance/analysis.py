@@ -14,7 +14,7 @@ from plainstake.assistant.analyses.inputs.periods import (
 from plainstake.assistant.analyses.intents.performance.comparison import add_comparison, describe_money_gain
 from plainstake.assistant.analyses.intents.performance.exclusion import add_gain_without_symbols
 from plainstake.assistant.analyses.requests import RequestedPeriod
-from plainstake.assistant.analyses.wording.holdings import add_gain_step, describe_unrealized_gain
+from plainstake.assistant.analyses.wording.holdings import add_total_gain_step, describe_unrealized_gain
 from plainstake.assistant.analyses.wording.performance import add_contribution_ranking, add_performance_steps
 from plainstake.assistant.analyses.wording.periods import describe_period, describe_unmeasurable_reason
 from plainstake.assistant.analyses.wording.rankings import RANKING_PATTERNS, answer_gain_ranking
@@ -101,8 +101,9 @@ def _answer_unmeasured_period(answer: AnswerBuilder, period: RequestedPeriod, pe
         period_phrase = f" {describe_period(period)}" if answer.request.period and period.code != Period.ALL else " yet"
         answer.add_sentence(f"I can’t show your return{period_phrase}, because your history starts on {start_date}.")
         if totals := sum_unrealized_gain(answer.portfolio):
-            add_gain_step(answer, totals.value, totals.cost_basis)
-            answer.add_sentence(f"Since you bought them, {describe_unrealized_gain(answer, totals)}.")
+            add_total_gain_step(answer, totals)
+            verb = "opened" if totals.includes_short_position else "bought"
+            answer.add_sentence(f"Since you {verb} them, {describe_unrealized_gain(answer, totals)}.")
     answer.follow_ups = ["What’s my total gain?", "What moved today?"]
 
 

@@ -7,16 +7,20 @@ from plainstake.analytics.currencies import BASE_CURRENCY
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.formatting import GAINED_OR_LOST, IS_UP_OR_DOWN, capitalize_first
 from plainstake.assistant.analyses.question import WHY_PATTERN
+from plainstake.assistant.analyses.wording.holdings import describe_weight
 from plainstake.assistant.analyses.wording.performance import describe_benchmark_gap, describe_drivers, is_level
 from plainstake.assistant.analyses.wording.premises import contradicts_premise, describe_correction
 from plainstake.portfolio.results.performance import Contribution, Performance, PerformanceDetail
 
 DETAIL_PATTERNS = {
+    # "What was it worth in March?", but not "what was my total return?".
     "past_value": r"\b(was|were)\b.*\b(worth|value|balance|total)\b(?! return| gain)|how much did i have\b",
+    # "How did the market do?", with no mention of the user after it.
     "index_return": (
         r"^\W*(how|what)('?s| is| was| did| has)( much (is|did|has))? the (s&p|(stock )?market|index)"
         r"(?!.*\b(i|me|my|mine)\b)"
     ),
+    # "Would I be better off in the index?"
     "index_value": r"better off|\bif i('d| had| just)|would (i|it|my \w+) (have|be)|instead|just (bought|buying)",
     "comparison": (
         r"beat|\bbehind|\bahead|\blag|trail(?!ing \w+ (day|month|year))|(out|under)perform|\bvs\b|versus|compar|against"
@@ -26,6 +30,8 @@ DETAIL_PATTERNS = {
 }
 # From this weight up, cash is named as a reason for a gap to the index.
 NOTABLE_CASH_WEIGHT = Decimal("0.1")
+# A smaller difference or net flow can come from rounding.
+MIN_NOTABLE_AMOUNT = 1
 
 
 def add_comparison(answer: AnswerBuilder, period_result: PerformanceDetail, period_phrase: str) -> None:
@@ -91,7 +97,7 @@ def _add_gap_sentences(answer: AnswerBuilder, period_result: PerformanceDetail, 
 
 def _add_index_value_sentences(answer: AnswerBuilder, period_result: PerformanceDetail, period_phrase: str) -> None:
     own_move, index_move = _describe_moves(answer, period_result)
-    verdict = "better" if period_result.benchmark_value > period_result.closing_value else "worse"
+    verdict = _describe_index_verdict(period_result)
     answer.add_sentences(
         f"You’d have been {verdict} off in the index {period_phrase}: {_describe_index_value(answer, period_result)}.",
         f"{capitalize_first(answer.scope)} {own_move} while the index {index_move}.",
@@ -136,19 +142,29 @@ def _describe_money(answer: AnswerBuilder, period_result: PerformanceDetail) -> 
     if not period_result.contributions and not period_result.gain:
         return "Your money was in cash, which doesn’t move with the market."
     sentence = f"In money, {describe_money_gain(answer, period_result)}"
-    if abs(period_result.net_flow) >= 1:
+    if abs(period_result.net_flow) >= MIN_NOTABLE_AMOUNT:
         amount = answer.format_amount(period_result.net_flow, "never")
         flow_verb = "put in" if period_result.net_flow > 0 else "took out"
         sentence += f", not counting the {amount} you {flow_verb}"
     return f"{sentence}."
 
 
+def _describe_index_verdict(period_result: PerformanceDetail) -> str:
+    difference = period_result.benchmark_value - period_result.closing_value
+    if abs(difference) < MIN_NOTABLE_AMOUNT:
+        return "about as well"
+    return "better" if difference > 0 else "worse"
+
+
 def _describe_index_value(answer: AnswerBuilder, period_result: PerformanceDetail) -> str:
     difference = period_result.benchmark_value - period_result.closing_value
+    index_value = answer.format_amount(period_result.benchmark_value)
+    index_phrase = f"the same money in the S&P 500 would have come to {index_value}"
+    if abs(difference) < MIN_NOTABLE_AMOUNT:
+        return f"{index_phrase}, as yours did"
     comparative = "more" if difference > 0 else "less"
     phrase = (
-        f"the same money in the S&P 500 would have come to {answer.format_amount(period_result.benchmark_value)}, "
-        f"which is {answer.format_amount(difference, 'never')} {comparative} than your "
+        f"{index_phrase}, which is {answer.format_amount(difference, 'never')} {comparative} than your "
         f"{answer.format_amount(period_result.closing_value)}"
     )
     contradicts_returns = (
@@ -181,7 +197,7 @@ def _add_gap_holding_sentence(answer: AnswerBuilder, period_result: PerformanceD
         "For each holding, I multiplied its starting value by how far its price beat or trailed the index.",
     )
     effect = "lifted you" if period_result.performance.excess_return > 0 else "held you back"
-    weight = answer.format_percent(holding.opening_value / period_result.opening_value)
+    weight = describe_weight(answer, holding.opening_value / period_result.opening_value)
     answer.add_sentence(
         f"{answer.get_name(holding.symbol)} {effect} most: it was {weight} of your money at the start, and its price "
         f"{answer.describe_return(holding.price_return)}."

@@ -11,8 +11,9 @@ from plainstake.assistant.analyses.intents.risk.scenarios import (
     get_exposed_value,
 )
 
-FALL_PATTERN = (
-    r"what if|\bif .*(fall|fell|drop|crash|tank|lose|down|burst|zero|bust|doubl|ris[ei]|rose)|crash|recession"
+# A supposed change in either direction, or a named crisis.
+SCENARIO_PATTERN = (
+    r"what if|\bif .*(fall|fell|drop|crash|tank|lose|down|burst|zero|bust|doubl|tripl|ris[ei]|rose)|crash|recession"
     r"|correction|bear market|meltdown|downturn|stress|simulate|worst.case|sell.?off|lose everything|could i lose"
     r"|2008|bad year|stand to lose"
 )
@@ -24,7 +25,7 @@ DETAIL_PATTERNS = {
         r"|adds? the most|(which|what) .*(holding|stock)"
     ),
     "drawdown": r"from the top|been down|drawdown|peak|(biggest|worst|deepest|largest) (drop|fall|decline|loss)",
-    "fall": FALL_PATTERN,
+    "scenario": SCENARIO_PATTERN,
     "beta": r"\bbeta\b|sensitiv",
 }
 
@@ -33,23 +34,30 @@ def answer_risk(answer: AnswerBuilder) -> None:
     answer.title = "Your risk"
     answer.follow_ups = ["Which holding is the riskiest?", "What if the market falls 20%?", "Am I diversified?"]
     is_scenario = answer.request.fraction or find_supposed_price(answer) is not None
-    requested_detail = "fall" if is_scenario else answer.question.find_detail(DETAIL_PATTERNS)
+    requested_detail = "scenario" if is_scenario else answer.question.find_detail(DETAIL_PATTERNS)
     sector = answer.question.find_detail(SECTOR_PATTERNS)
-    if answer.symbols and requested_detail == "fall":
+    if answer.symbols and requested_detail == "scenario":
         _answer_symbol_change(answer, answer.symbols[0])
+        if other_names := answer.join_names(answer.symbols[1:]):
+            answer.add_closing_sentence(f"I work out one move at a time, so ask me about {other_names} next.")
     elif answer.symbols:
         answer_instrument_risks(answer, requested_detail)
-    elif sector and requested_detail == "fall":
+    elif sector and requested_detail == "scenario":
         answer_sector_scenario(answer, sector)
     else:
         answer_portfolio_risk(answer, requested_detail)
 
 
 def _answer_symbol_change(answer: AnswerBuilder, symbol: str) -> None:
-    if value := get_exposed_value(answer, symbol):
+    name = answer.get_name(symbol)
+    position = answer.find_position(symbol)
+    if position and position.value is None:
+        answer.add_sentence(f"I have no price for {name}, so I can’t work out what a move in it would do.")
+    elif value := get_exposed_value(answer, symbol):
         answer_symbol_scenario(answer, symbol, value)
-        return
-    answer.add_sentence(
-        f"A move in {answer.get_name(symbol)} wouldn’t affect you directly, because I see none among your holdings."
-    )
-    answer_instrument_risks(answer, None)
+    else:
+        answer.add_sentence(
+            f"A move in {name} wouldn’t affect you directly, because I see none among your "
+            f"holdings{answer.account_phrase}."
+        )
+        answer_instrument_risks(answer, None)

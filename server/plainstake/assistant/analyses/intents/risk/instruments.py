@@ -9,7 +9,7 @@ from plainstake.assistant.analyses.intents.risk.statistics import (
     describe_beta,
     describe_short_history,
 )
-from plainstake.assistant.analyses.wording.holdings import add_fall_cost_sentence
+from plainstake.assistant.analyses.wording.holdings import add_fall_cost_sentence, describe_weight
 from plainstake.portfolio.results.concentration import PortfolioRisk, PositionRisk
 from plainstake.portfolio.selectors.risk import get_symbol_risks
 
@@ -49,14 +49,14 @@ def answer_risk_ranking(answer: AnswerBuilder, risk: PortfolioRisk, superlative:
         f"{name} is your {adjective} holding: {VOLATILITY_PHRASE} is "
         f"{answer.format_percent(_get_volatility(first))}, against "
         f"{answer.format_percent(risk.benchmark_statistics.volatility or 0)} for the S&P 500.",
-        f"It’s {answer.format_percent(first.weight)} of {answer.scope}, and its worst fall in the past year was "
+        f"It’s {describe_weight(answer, first.weight)} of {answer.scope}, and its worst fall in the past year was "
         f"{answer.format_percent(first.statistics.max_drawdown or 0, 'never')}.",
     )
     main_risk = _find_main_risk(risk)
     if superlative == "riskiest" and main_risk is not first:
         answer.add_sentence(
             f"{answer.get_name(main_risk.symbol)} moves your total more, because it’s "
-            f"{answer.format_percent(main_risk.weight)} of it."
+            f"{describe_weight(answer, main_risk.weight)} of it."
         )
     answer.set_list_card("Volatility", (_build_row(answer, position) for position in positions))
     answer.follow_ups.insert(0, f"What if {first.symbol} falls 30%?")
@@ -66,7 +66,7 @@ def describe_main_risk(answer: AnswerBuilder, risk: PortfolioRisk) -> str:
     position = _find_main_risk(risk)
     name = answer.get_name(position.symbol)
     return (
-        f"{name} adds the most risk: it’s {answer.format_percent(position.weight)} of {answer.scope}, and it fell as "
+        f"{name} adds the most risk: it’s {describe_weight(answer, position.weight)} of {answer.scope}, and it fell as "
         f"much as {answer.format_percent(position.statistics.max_drawdown or 0, 'never')} in the past year."
     )
 

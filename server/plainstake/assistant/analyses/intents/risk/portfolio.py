@@ -5,6 +5,7 @@ from decimal import Decimal
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.cards import ListCardRow
 from plainstake.assistant.analyses.formatting import PRECISE_DIGITS, capitalize_first
+from plainstake.assistant.analyses.inputs.holdings import find_largest_position
 from plainstake.assistant.analyses.intents.risk.instruments import (
     add_main_risk_step,
     answer_risk_ranking,
@@ -26,13 +27,11 @@ MIN_SIMILAR_RATIO = 0.9
 MAX_SIMILAR_RATIO = 1.1
 # With more digits than usual, so that the product in the reasoning can be checked.
 BETA_FACTOR_DIGITS = 3
+TOTAL_LOSS_PATTERN = r"lose (everything|it all|all)"
 # Openings for the questions that the statistics answer only in part.
 OPENINGS = {
     r"sharpe|sortino|risk.adjusted|value at risk|\bvar\b": (
         "I don’t calculate that measure, but I can show how much you swing and how far you could fall."
-    ),
-    r"lose (everything|it all|all)": (
-        "Losing everything would take all that you own going to zero, so the likelier danger is a deep fall."
     ),
     r"money safe|\bam i safe": "Your money stays at your broker, but invested money can lose value.",
     r"recession|interest rate|inflation|tariff": (
@@ -51,7 +50,7 @@ def answer_portfolio_risk(answer: AnswerBuilder, requested_detail: str | None) -
     risk = get_portfolio_risk(answer.snapshot)
     if risk.statistics.volatility is None:
         answer.add_sentence(describe_short_history(answer, answer.scope, risk.statistics))
-        if top_position := answer.portfolio.concentration.top_position:
+        if (top_position := find_largest_position(answer.portfolio)) and top_position.value:
             add_fall_cost_sentence(answer, top_position.value, answer.get_name(top_position.symbol))
         return
     if requested_detail in ("riskiest", "steadiest"):
@@ -63,14 +62,26 @@ def answer_portfolio_risk(answer: AnswerBuilder, requested_detail: str | None) -
     if requested_detail == "main_risk":
         add_main_risk_step(answer, risk)
     answer.add_sentences(
-        answer.question.find_reply(OPENINGS),
+        _describe_opening(answer),
         *_list_sentences(answer, risk, requested_detail),
         "These come from the past year’s moves, and a real fall could be milder or much worse.",
     )
-    if requested_detail == "fall":
+    if requested_detail == "scenario":
         verb = "rises" if get_requested_change(answer) > 0 else "falls"
         answer.title = f"If the market {verb}"
     _set_statistics_card(answer, risk)
+
+
+def _describe_opening(answer: AnswerBuilder) -> str | None:
+    if not answer.question.has_mention(TOTAL_LOSS_PATTERN):
+        return answer.question.find_reply(OPENINGS)
+    if _is_leveraged(answer):
+        return "With borrowed money or a short position, you can lose everything, or even end up owing your broker."
+    return "Losing everything would take all that you own going to zero, so the likelier danger is a deep fall."
+
+
+def _is_leveraged(answer: AnswerBuilder) -> bool:
+    return answer.portfolio.cash < 0 or any(position.quantity < 0 for position in answer.portfolio.holdings)
 
 
 def _list_sentences(answer: AnswerBuilder, risk: PortfolioRisk, requested_detail: str | None) -> list[str | None]:
@@ -78,7 +89,7 @@ def _list_sentences(answer: AnswerBuilder, risk: PortfolioRisk, requested_detail
     drawdown = _describe_drawdown(answer, risk)
     market_change = _describe_market_change(answer, risk)
     match requested_detail:
-        case "fall":
+        case "scenario":
             return [market_change, drawdown]
         case "drawdown":
             return [drawdown, market_change]
@@ -115,7 +126,9 @@ def _describe_market_change(answer: AnswerBuilder, risk: PortfolioRisk) -> str |
     total_value = answer.portfolio.total_value
     supposition = f"If the S&P 500 {describe_change(answer, change)}"
     if -gain >= total_value:
-        return f"{supposition}, you could lose nearly all of your {answer.format_amount(total_value)}."
+        total = answer.format_amount(total_value)
+        extent = f"all of your {total}, or more" if _is_leveraged(answer) else f"nearly all of your {total}"
+        return f"{supposition}, you could lose {extent}."
     verb = "gain" if gain > 0 else "lose"
     return (
         f"{supposition}, you could expect to {verb} about {answer.format_amount(-gain, 'never')}, or "

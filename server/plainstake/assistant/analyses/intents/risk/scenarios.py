@@ -5,24 +5,33 @@ from decimal import Decimal
 
 from plainstake.assistant.analyses.builder import AnswerBuilder
 from plainstake.assistant.analyses.inputs.sectors import sum_sector
+from plainstake.assistant.analyses.question import SYMBOL_MASK
 from plainstake.assistant.analyses.wording.arithmetic import describe_portion
 from plainstake.assistant.analyses.wording.holdings import EXAMPLE_FALL
 from plainstake.market_data.selectors import get_prices
 from plainstake.portfolio.selectors.concentration import get_company_exposure, get_look_through
 
 CORRECTION_FALL = Decimal("0.1")
+RISE_PATTERN = (
+    r"\b(ris(es?|ing)|rose|(go|goes|going|went|is|was|were) up|up \d+|gain(s|ed)?"
+    r"|(jump|climb|rall|doubl|tripl|soar|surg|recover|rebound)\w*)\b"
+)
+# The first match applies.
 DIRECTION_PATTERNS = {
+    # The supposition outranks a word elsewhere in the question: "what do I lose if it rises?".
+    "supposed_rise": rf"\bif ({SYMBOL_MASK}|it|stocks|the (stock )?market|the s&p( 500)?) {RISE_PATTERN}",
     # A rise in interest rates or inflation is a question about a fall in prices.
     "fall": (
         r"\b(fall|fell|drop|crash|tank|down|los[et]|plung|hal[fv]|zero|bur?st|bankrupt|recession|correction|bear|worst"
         r"|rates?\b|inflation|tariff|risk|volatil)"
     ),
-    "rise": (
-        r"\b(ris(es?|ing)|rose|(go|goes|going|went|is|was|were) up|up \d+|gain(s|ed)?"
-        r"|(jump|climb|rall|doubl|soar|surg|recover|rebound)\w*)\b"
-    ),
+    "rise": RISE_PATTERN,
 }
+NAMED_RISE_PATTERNS = {"doubles": r"doubl", "triples": r"tripl"}
+NAMED_RISES = {"doubles": Decimal(1), "triples": Decimal(2)}
+# A number that is no percentage, share count or amount in thousands.
 PRICE_PATTERN = r"[$€£]?(?P<price>\d[\d,]*(?:\.\d+)?)(?![\d,.]*\s?(?:%|percent|shares|k\b))"
+# A conditional word anywhere, and a price after "to", "at", "hits" or "reaches".
 SUPPOSED_PRICE_PATTERN = re.compile(
     rf"(?=.*\b(?:if|would|suppose|worth)\b).*\b(?:to|at|hits?|reach(?:es|ed)?) {PRICE_PATTERN}", re.IGNORECASE
 )
@@ -39,9 +48,9 @@ def find_supposed_price(answer: AnswerBuilder) -> Decimal | None:
 def get_requested_change(answer: AnswerBuilder) -> Decimal:
     """Return the supposed change as a fraction of the price. It is negative for a fall, which is the default."""
     fraction = answer.request.fraction
-    if answer.question.find_detail(DIRECTION_PATTERNS) == "rise":
-        default_rise = Decimal(1) if answer.question.has_mention(r"\bdoubl") else EXAMPLE_FALL
-        return fraction or default_rise
+    if answer.question.find_detail(DIRECTION_PATTERNS) in ("supposed_rise", "rise"):
+        named_rise = answer.question.find_detail(NAMED_RISE_PATTERNS)
+        return fraction or (NAMED_RISES[named_rise] if named_rise else EXAMPLE_FALL)
     if fraction:
         return -min(fraction, Decimal(1))
     if answer.symbols and answer.question.has_mention(r"\bzero\b|bankrupt|\bbust\b|worthless"):
@@ -118,12 +127,8 @@ def _add_effect_sentence(
 
 def _add_total_sentences(answer: AnswerBuilder, value: Decimal, direct_value: Decimal | None, change: Decimal) -> None:
     amount = answer.format_amount(value, "never")
-    if value < 0:
-        answer.add_sentence(f"You’re short {amount} of it.")
-    elif value == direct_value:
-        answer.add_sentence(f"You have {amount} in it.")
-    else:
-        answer.add_sentence(f"You have {amount} in it, counting what your funds hold.")
+    exposure = f"You’re short {amount} of it" if value < 0 else f"You have {amount} in it"
+    answer.add_sentence(f"{exposure}." if value == direct_value else f"{exposure}, counting what your funds hold.")
     direction = "rise" if change > 0 else "fall"
     answer.add_sentence(
         f"Your total would go to {answer.format_amount(answer.portfolio.total_value + value * change)} if nothing else "

@@ -32,13 +32,13 @@ DETAIL_PATTERNS = {
         r"|made (up )?of"
     ),
     "fee": r"expense|\bfees?\b",
-    "range": r"52|\b(high|low)s?\b",
+    "range": r"\b52|\b(high|low)s?\b",
     "size": r"market cap|how (big|large)|(big|large|small) company|\bsize\b",
-    "valuation": r"\bp/?e\b|valuation|valued|expensive|cheap|multiple",
+    "valuation": r"\bp/?e\b|valuation|(over|under)?valued|(in)?expensive|cheap|multiple",
     "financials": r"revenue|margin|\bdebt|\bsales\b|cash flow|\bceo\b|competitor|employees|founded|profitab",
     "sector": r"sector|industry|(etf|fund|stock) or (a |an )?(etf|fund|stock)",
-    "performance": r"\bbeat|s&p|\bdone\b|\bdoing\b|perform|return|track record|chart|history",
-    "price": r"\bprice|trading at|\bclose at\b|\bquote|how much (is|does)|\bcosts?\b",
+    "performance": r"\bbeat|s&p|\bdone\b|\bdoing\b|(out|under)?perform|return|track record|chart|history",
+    "price": r"\bprice|trading at|\bclose at\b|\bquote|how much (is|does)(?!.*\b(up|down)\b)|\bcosts?\b",
 }
 PAST_TENSE_PATTERN = r"\b(was|did|ago)\b"
 FUND_FOLLOW_UPS = ("What’s inside {}?", "What does {} pay in dividends?", "How risky is {}?")

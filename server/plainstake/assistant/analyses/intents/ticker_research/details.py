@@ -18,6 +18,10 @@ from plainstake.market_data.selectors import get_daily_closes
 MAX_STORY_COUNT = 3
 MAX_WATCH_POINT_COUNT = 4
 MAX_MARKET_CLOSURE = timedelta(days=7)
+# The space after a full stop, unless that ends an abbreviation in capitals such as "U.S.".
+SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[a-z)]\.) (?=[A-Z])")
+# Providers write descriptions as full sentences, or as a verb phrase such as "Designs chips."
+LEADING_VERB_PATTERN = re.compile(r"(?!This|Its)[A-Z][a-z]+s(?=,? )")
 
 
 def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
@@ -25,10 +29,9 @@ def add_description(answer: AnswerBuilder, instrument: InstrumentDetail) -> None
     if not profile.description:
         _add_sector(answer, instrument)
         return
-    first_sentence = re.split(r"(?<=[a-z)]\.) (?=[A-Z])", profile.description)[0]
+    first_sentence = SENTENCE_BOUNDARY_PATTERN.split(profile.description)[0]
     name = profile.short_name if profile.short_name == profile.symbol else f"{profile.short_name} ({profile.symbol})"
-    # Providers write descriptions as full sentences or as a verb phrase such as "Designs chips."
-    verb = re.match(r"(?!This|Its)[A-Z][a-z]+s(?=,? )", first_sentence)
+    verb = LEADING_VERB_PATTERN.match(first_sentence)
     if verb and verb[0] not in f"{profile.name} {profile.short_name}".split():
         answer.add_sentence(f"{name} {lowercase_first(first_sentence)}")
     else:
@@ -119,7 +122,7 @@ def add_fee(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
     position = answer.find_position(symbol)
     if ratio is not None:
         sentence = f"{name}’s yearly fee, or expense ratio, is {answer.format_percent(ratio, digits=PRECISE_DIGITS)}"
-        if position and position.value:
+        if position and position.value and position.value > 0:
             sentence += f", about {answer.format_amount(position.value * ratio)} on your shares"
         answer.add_sentence(f"{sentence}.")
     elif answer.is_fund(symbol):
@@ -196,7 +199,8 @@ def _add_price(answer: AnswerBuilder, instrument: InstrumentDetail) -> None:
         answer.add_sentence(f"{name}’s last price was {price}, on {answer.format_date(quote.trading_day)}.")
     else:
         move = answer.describe_return(quote.day_return, digits=PRECISE_DIGITS)
-        answer.add_sentence(f"{name} {move} {answer.trading_day_phrase}, to {price} a share.")
+        preposition = "to" if quote.day_return else "at"
+        answer.add_sentence(f"{name} {move} {answer.trading_day_phrase}, {preposition} {price} a share.")
 
 
 DETAIL_WRITERS: dict[str, Callable[[AnswerBuilder, InstrumentDetail], None]] = {
