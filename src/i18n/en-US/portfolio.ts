@@ -211,6 +211,7 @@ export const portfolio = {
     gain: 'Gain',
     loss: 'Loss',
     gainReturn: '{{change}} on what you paid.',
+    convertedPrice: 'The latest price comes to {{price}} a share.',
     noCostBasis: 'Your broker didn’t report what you paid, so the gain is unknown.',
     noMarketData: 'We have no market data for this holding, so there is no chart.',
     offline: 'More details will load when you’re back online.',
@@ -244,7 +245,7 @@ export const portfolio = {
         'How strongly something has followed the market. At 1.5, it tended to move 1.5% when the S&P 500 moved 1%. It describes the past year, and can change.',
     },
     drawdown: {
-      label: 'Largest fall',
+      label: 'Worst fall',
       explanation:
         'The deepest drop from a high point to a later low, also called the maximum drawdown. It shows what today’s holdings would have put you through. A future fall can be deeper.',
     },

@@ -37,6 +37,20 @@ describe('HoldingDetailScreen', () => {
     expect(await screen.findByText(expected)).toBeVisible();
   });
 
+  it('converts the price to the currency of the average cost', async () => {
+    const position = buildPosition({ price: '35', price_currency: 'USD', quantity: '10', value: '322' });
+    await renderHolding(buildHoldingDetail({ currency: 'EUR', position }));
+
+    expect(await screen.findByText('The latest price comes to €32.20 a share.')).toBeVisible();
+  });
+
+  it('does not repeat a price that needs no conversion', async () => {
+    await renderHolding();
+    await screen.findByText('Your position');
+
+    expect(screen.queryByText(/The latest price comes to/)).toBeNull();
+  });
+
   it('gives the time of its figures while offline', async () => {
     await renderHolding();
     await screen.findByText('Your position');

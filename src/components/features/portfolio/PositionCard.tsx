@@ -10,7 +10,7 @@ import { formatCurrency, formatPercent, formatPrice, formatShares, getDirection 
 
 import { RateNote } from './RateNote';
 import { Term } from './Term';
-import type { HoldingSummary } from './holdingSummary';
+import { type HoldingSummary, calculatePerShare } from './holdingSummary';
 import { formatWeight, isContract } from './labels';
 
 const MIN_ROUNDED_VALUE = 10_000;
@@ -21,6 +21,8 @@ export function PositionCard({ holding }: { holding: HoldingSummary }): ReactEle
   const whole = Math.abs(Number(position.value)) >= MIN_ROUNDED_VALUE;
   const gainText = formatCurrency(position.gain, currency, { whole, signed: true });
   const direction = getDirection(gainText);
+  // The quote is in its own currency, so it cannot be compared with a converted average cost.
+  const convertedPrice = position.price_currency === currency ? null : calculatePerShare(position.value, position);
   const stats: Stat[] = [
     { label: t('holding.value'), value: formatCurrency(position.value, currency, { whole }) },
     { label: t(isContract(position) ? 'holding.contracts' : 'holding.shares'), value: formatShares(position.quantity) },
@@ -41,6 +43,9 @@ export function PositionCard({ holding }: { holding: HoldingSummary }): ReactEle
         )}
         <Term name="costBasis" />
       </View>
+      {convertedPrice !== null && (
+        <Text variant="secondary">{t('holding.convertedPrice', { price: formatPrice(convertedPrice, currency) })}</Text>
+      )}
       <RateNote amounts={holding} />
     </Card>
   );

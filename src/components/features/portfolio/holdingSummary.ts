@@ -3,9 +3,10 @@ import type { HoldingDetail, Portfolio, Position } from '@/services/api/generate
 /** The part of a holding's detail that the portfolio also determines. */
 export type HoldingSummary = Omit<HoldingDetail, 'accounts' | 'can_trade' | 'has_market_data'>;
 
-function calculateAverageCost({ cost_basis, quantity, multiplier }: Position): string | null {
+/** Divides `amount` by the number of shares that the position stands for. */
+export function calculatePerShare(amount: string | null, { quantity, multiplier }: Position): string | null {
   const unitCount = Number(quantity) * Number(multiplier);
-  return cost_basis === null || unitCount === 0 ? null : String(Number(cost_basis) / unitCount);
+  return amount === null || unitCount === 0 ? null : String(Number(amount) / unitCount);
 }
 
 /** Returns undefined if `portfolio` does not hold `symbol`. */
@@ -18,7 +19,7 @@ export function findHoldingSummary(portfolio: Portfolio, symbol: string): Holdin
     fx_rate_date,
     trading_day,
     position,
-    average_cost: calculateAverageCost(position),
+    average_cost: calculatePerShare(position.cost_basis, position),
     is_above_limit: Number(position.weight) > Number(concentration.position_limit),
   };
 }
