@@ -48,8 +48,7 @@ def answer_weekly_changes(answer: AnswerBuilder) -> None:
         _answer_without_history(answer, week)
         return
 
-    start_date = answer.format_date(performance.start_date)
-    period_phrase = f"since {start_date}" if performance.is_partial_period else "this week"
+    period_phrase = _describe_covered_period(answer, week)
     total = _describe_total(answer, week, period_phrase)
     drivers = describe_drivers(answer, week.detail)
     add_performance_steps(answer, week.detail)
@@ -96,6 +95,14 @@ def _answer_without_history(answer: AnswerBuilder, week: WeekSummary) -> None:
         _describe_earnings(answer, week.changes),
     )
     answer.add_step("Checked your history", "It has no full trading day yet, so I used the latest day’s change.")
+
+
+def _describe_covered_period(answer: AnswerBuilder, week: WeekSummary) -> str:
+    """The summary covers seven days up to today, so a question about "last week" is told the start date."""
+    performance = week.detail.performance
+    if performance.is_partial_period or answer.question.has_mention(r"(last|previous) week"):
+        return f"since {answer.format_date(performance.start_date)}"
+    return "this week"
 
 
 def _describe_total(answer: AnswerBuilder, week: WeekSummary, period_phrase: str) -> str:

@@ -38,3 +38,9 @@ def test_scenario_for_two_symbols_says_which_is_left_out(analyze):
     result = analyze("risk", "what if they crash", "AAA", "BBB")
 
     assert result.sentences[-1] == "I work out one move at a time, so ask me about Bravo next."
+
+
+def test_index_level_is_declined_by_name(portfolio, analyze):
+    result = analyze("risk", "what if the market goes to 4,000")
+
+    assert result.sentences[0].startswith("I can’t work from an index level")

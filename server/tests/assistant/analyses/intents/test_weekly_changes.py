@@ -5,6 +5,12 @@ def test_week_starts_with_the_gain_beside_the_index(portfolio, analyze):
     assert analyze("weekly_changes").sentences[0] == "You’re up $120 (1.2%) this week, while the S&P 500 rose 1%."
 
 
+def test_question_about_last_week_is_told_the_start_date(portfolio, analyze):
+    result = analyze("weekly_changes", "how did I do last week")
+
+    assert result.sentences[0].startswith("You’re up $120 (1.2%) since February 24,")
+
+
 def test_week_lists_deposits(link_accounts, analyze):
     link_accounts(DEFAULT_ACCOUNT | {"activities": [{"date": "2026-03-02", "type": "deposit", "amount": 500}]})
 

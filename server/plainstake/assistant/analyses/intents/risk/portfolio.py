@@ -33,6 +33,10 @@ OPENINGS = {
     r"sharpe|sortino|risk.adjusted|value at risk|\bvar\b": (
         "I don’t calculate that measure, but I can show how much you swing and how far you could fall."
     ),
+    # An index level, as in "if the market goes to 4,000".
+    r"(market|s&p|index)\b.* (to|at|hits?|reach\w*) \d,?\d{3}": (
+        "I can’t work from an index level, only from a move in percent, so here’s an example."
+    ),
     r"money safe|\bam i safe": "Your money stays at your broker, but invested money can lose value.",
     r"recession|interest rate|inflation|tariff": (
         "I can’t model the economy, but I can estimate what a fall in the market would do."
