@@ -4180,6 +4180,10 @@ components:
           type: string
           format: decimal
           nullable: true
+        budget:
+          type: string
+          format: decimal
+          nullable: true
         estimated_cost:
           type: string
           format: decimal
@@ -4195,6 +4199,7 @@ components:
           format: date-time
       required:
       - available_cash
+      - budget
       - cash_afterwards
       - estimated_cost
       - estimated_proceeds

@@ -47,6 +47,7 @@ export function buildDraftBatch(overrides: Partial<OrderBatchDetail> = {}): Orde
     next_open_at: null,
     draft_totals: {
       available_cash: '2000',
+      budget: null,
       estimated_cost: '500',
       estimated_proceeds: '0',
       cash_afterwards: '1500',

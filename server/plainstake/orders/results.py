@@ -58,9 +58,13 @@ class OrderBatchSummary:
 
 @dataclass(frozen=True)
 class DraftTotals:
-    """available_cash and cash_afterwards are null once the connection is removed."""
+    """available_cash and cash_afterwards are null once the connection is removed.
+
+    budget is the amount that the user chose to trade, and null for a rebalance or an order by quantity.
+    """
 
     available_cash: Decimal | None
+    budget: Decimal | None
     estimated_cost: Decimal
     estimated_proceeds: Decimal
     cash_afterwards: Decimal | None

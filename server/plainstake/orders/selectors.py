@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -97,7 +98,7 @@ def describe_batch(batch: OrderBatch) -> OrderBatchDetail:
         has_second_step=batch.has_second_step,
         is_market_open=market_status.is_open,
         next_open_at=market_status.next_open_at,
-        draft_totals=_calculate_draft_totals(drafts, account) if drafts else None,
+        draft_totals=_calculate_draft_totals(drafts, account, batch.budget) if drafts else None,
         replaced_orders=_describe_revision(batch, batch.revision - 1),
     )
 
@@ -134,13 +135,14 @@ def _describe_revision(batch: OrderBatch, revision: int) -> list[OrderDetail]:
     return [describe_order(order) for order in batch.orders.all() if order.revision == revision]
 
 
-def _calculate_draft_totals(drafts: Sequence[Order], account: Account | None) -> DraftTotals:
+def _calculate_draft_totals(drafts: Sequence[Order], account: Account | None, budget: Decimal | None) -> DraftTotals:
     trades = [draft.trade for draft in drafts]
     cost = calculate_total_value(trades, Side.BUY)
     proceeds = calculate_total_value(trades, Side.SELL)
     available_cash = load_trading_state(account).limits.available_cash if account else None
     return DraftTotals(
         available_cash=available_cash,
+        budget=budget,
         estimated_cost=cost,
         estimated_proceeds=proceeds,
         cash_afterwards=None if available_cash is None else available_cash - cost + proceeds,

@@ -27,6 +27,10 @@ def test_review_shows_cost_and_cash(trader):
     assert (totals["available_cash"], totals["estimated_cost"], totals["cash_afterwards"]) == ("2000", "500", "1500")
 
 
+def test_review_shows_the_amount_that_was_chosen(trader):
+    assert trader.draft_order(amount="250")["draft_totals"]["budget"] == "250"
+
+
 def test_sell_shows_its_estimated_realized_gain(trader):
     assert trader.get_order(trader.draft_order("sell", quantity="5"))["estimated_realized_gain"] == "200"
 

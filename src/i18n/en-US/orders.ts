@@ -100,6 +100,7 @@ export const orders = {
     unknownGain: 'Gain or loss unknown',
     previousDraft: 'Was {{shares}} at {{price}}',
     priceNote: 'Prices are estimates from {{time}}. Nothing goes to your broker until you confirm.',
+    unspentNote: 'The shares that fit come to {{cost}} of the {{budget}} you chose. The rest stays as cash.',
     taxNote: 'Selling realizes the gain or loss on your average cost. In this account, gains may be taxed.',
     secondStepNote:
       'Your cash doesn’t cover every buy yet. Once the sales fill, we’ll prepare the rest for you to review.',

@@ -41,6 +41,14 @@ describe('drafts', () => {
     expect(screen.getByText('€2,000.00')).toBeOnTheScreen();
   });
 
+  it('says how much of the chosen amount stays as cash', async () => {
+    const batch = buildDraftBatch();
+
+    await renderReview({ ...batch, draft_totals: batch.draft_totals && { ...batch.draft_totals, budget: '580' } });
+
+    expect(screen.getByText(/come to \$500.00 of the \$580.00 you chose/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['200', 'Estimated gain $200.00'],
     ['-50', 'Estimated loss $50.00'],

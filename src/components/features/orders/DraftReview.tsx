@@ -20,6 +20,19 @@ import { RestrictionBanner } from './RestrictionBanner';
 import { formatAccountLine, formatBatchTitle, listDrafts } from './orderText';
 
 const REPLACEMENT_REASONS = ['price_moved', 'insufficient_cash', 'insufficient_shares'] as const;
+// In units of the account's currency. A smaller remainder is only rounding.
+const MIN_UNSPENT_AMOUNT = 1;
+
+function UnspentNote({ totals, currency }: { totals: DraftTotals; currency: string }): ReactElement | null {
+  const { t } = useTranslation('orders');
+  const { budget, estimated_cost: cost } = totals;
+  if (budget === null || Number(budget) - Number(cost) < MIN_UNSPENT_AMOUNT) return null;
+  return (
+    <Note icon="cash">
+      {t('review.unspentNote', { cost: formatCurrency(cost, currency), budget: formatCurrency(budget, currency) })}
+    </Note>
+  );
+}
 
 export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals: DraftTotals }): ReactElement {
   const { t } = useTranslation('orders');
@@ -73,6 +86,7 @@ export function DraftReview({ batch, totals }: { batch: OrderBatchDetail; totals
         <ValueRow isTotal label={t('review.cashAfterwards')} value={formatCurrency(totals.cash_afterwards, currency)} />
       </Section>
 
+      {hasBuys && <UnspentNote totals={totals} currency={currency} />}
       {batch.has_second_step && <Note icon="debug-step-over">{t('review.secondStepNote')}</Note>}
       <Note>{t('review.priceNote', { time: formatAsOf(totals.priced_at) })}</Note>
       {hasSells && batch.is_taxable && <Note icon="receipt-text">{t('review.taxNote')}</Note>}
