@@ -9,6 +9,7 @@ EXPANSIONS = {
     "bout": "about",
     "btwn": "between",
     "cud": "could",
+    "de-risk": "derisk",
     "diff": "difference",
     "hbu": "how about",
     "how'd": "how did",
@@ -20,6 +21,7 @@ EXPANSIONS = {
     "shld": "should",
     "shud": "should",
     "tmrw": "tomorrow",
+    "txn": "transaction",
     "u": "you",
     "ur": "your",
     "wat": "what",
@@ -33,7 +35,7 @@ EXPANSIONS = {
     "yday": "yesterday",
 }
 # A word in upper case can be a symbol ("U", "WB"), and what follows a number is its unit ("5 y").
-WORD_PATTERN = re.compile(r"(?<!\S)(?<!\d )(?![A-Z]+\b)[\w'%]+(?=[\s,?!]|$)")
+WORD_PATTERN = re.compile(r"(?<!\S)(?<!\d )(?![A-Z]+\b)[\w'%-]+(?=[\s,?!]|$)")
 
 
 def expand_abbreviations(text: str) -> str:

@@ -15,6 +15,7 @@ MAX_PAIR_DISTANCE = 4
 REFERENCE_DATE = date(2030, 12, 31)
 # "Sell NVDA?" asks for options, and "sell NVDA" for an order.
 TENTATIVE_COMMAND_PATTERN = re.compile(r"(?:.*, |TICKER )?(?:sell|buy|trim|dump|add|exit)\b[^,]*\?", re.IGNORECASE)
+POSSESSIVE_PATTERN = re.compile(r"\b(?!(?:what|how|when|where|who|why|it|that|there|let)'s)(\w+)'s\b")
 WORD_CLASSES_TEXT = (Path(__file__).parent / "word_classes.toml").read_text(encoding="utf-8")
 CLASSES_BY_WORD = {
     word: f"#{name}" for name, words in tomllib.loads(WORD_CLASSES_TEXT).items() for word in words.split()
@@ -22,8 +23,9 @@ CLASSES_BY_WORD = {
 
 
 def split_words(text: str) -> list[str]:
-    """Return lower-case words without apostrophes. Every number becomes "0"."""
-    text = BENCHMARK_PATTERN.sub("benchmark", text.lower()).replace("'", "")
+    """Return lower-case words without possessive endings or apostrophes. Every number becomes "0"."""
+    text = BENCHMARK_PATTERN.sub("benchmark", text.lower())
+    text = POSSESSIVE_PATTERN.sub(r"\1", text).replace("'", "")
     return re.findall(r"p/[el]\b|[\w&]+|[%$]", re.sub(r"\d[\d,.]*", "0", text))
 
 
@@ -69,12 +71,6 @@ def list_mention_kinds(text: str) -> list[str]:
 
 def list_word_pairs(text: str) -> list[tuple[str, str]]:
     return list(pairwise(["<start>", *split_words(text)]))
-
-
-def list_symbol_contexts(text: str) -> list[tuple[str, str]]:
-    """Return the word before and the word after each symbol."""
-    words = ["<start>", *split_words(text), "<end>"]
-    return [(words[index - 1], words[index + 1]) for index, word in enumerate(words) if word in ("ticker", "tickers")]
 
 
 def _list_bigrams(words: list[str]) -> list[str]:

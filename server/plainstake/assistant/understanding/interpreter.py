@@ -10,10 +10,11 @@ from plainstake.assistant.understanding.accounts import list_account_ids
 from plainstake.assistant.understanding.classifier import IntentClassifier
 from plainstake.assistant.understanding.follow_ups import Antecedent
 from plainstake.assistant.understanding.mentions import Mentions, find_mentions
-from plainstake.assistant.understanding.requests import GENERAL_INTENTS, build_request
+from plainstake.assistant.understanding.requests import GENERAL_INTENTS, TIMELESS_INTENTS, build_request
 from plainstake.assistant.understanding.splitting import (
     MAX_QUESTION_COUNT,
     TOPIC_SEPARATOR_PATTERN,
+    split_periods,
     split_questions,
     split_topics,
 )
@@ -49,7 +50,7 @@ class Interpreter:
     def interpret_message(self, text: str, antecedent: Antecedent | None) -> list[Interpretation]:
         """Return one interpretation for each thing that text asks."""
         text = expand_abbreviations(text)
-        questions = split_questions(text)
+        questions = [question for clause in split_questions(text) for question in self._split_by_period(clause)]
         requests = self._interpret_separately(questions, antecedent) if len(questions) > 1 else []
         requests = requests or self._interpret_topics(text)
         if requests:
@@ -70,6 +71,14 @@ class Interpreter:
         if needs_account and mentions.has_unresolved_account:
             return clarification.ask_for_account(mentions, self.vocabulary)
         return interpretation
+
+    def _split_by_period(self, text: str) -> list[str]:
+        """Return one question per listed period, unless the intent takes none: "buy 5 shares today and tomorrow"."""
+        questions = split_periods(text, self.vocabulary.today)
+        if len(questions) == 1:
+            return questions
+        prediction = self.classifier.predict_intent(find_mentions(questions[0], self.vocabulary).masked_text)
+        return [text] if prediction.intent in TIMELESS_INTENTS else questions
 
     def _repeat_for_each_account(self, request: Interpretation) -> list[Interpretation]:
         """Return one request per account for "is my Roth doing better than my joint account"."""

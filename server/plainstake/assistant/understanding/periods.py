@@ -74,6 +74,15 @@ def find_period(text: str, today: date) -> PeriodMatch | None:
     return None
 
 
+def list_periods(text: str, today: date) -> list[PeriodMatch]:
+    """Return every period that text names, in the order of the text."""
+    matches = []
+    while match := find_period(text, today):
+        matches.append(match)
+        text = text[: match.start] + " " * (match.end - match.start) + text[match.end :]
+    return sorted(matches, key=lambda match: match.start)
+
+
 def _parse_undated(match: re.Match[str], today: date) -> RequestedPeriod:
     return RequestedPeriod(UNDATED_CODE, f"over {match[0]}" if match[0][0].isdigit() else match[0])
 
@@ -260,12 +269,14 @@ PARSERS_BY_PATTERN: dict[str, PeriodParser | str] = {
     r"(?<!a )(?<!per )(?<!every )(?<!each )(?<!52 )(?<!52-)(?:we+k|wk)|wtd|(?:few|several) days": "1W",
     r"(?:(?:(?P<since>since)|on|last)(?: last)? |(?<=moved )|(?<=happened )|(?<=do )|(?<=was ))"
     rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)})": _parse_weekday,
-    r"all[ -]time(?! high| low)|lifetime|in total|altogether|overall"
+    r"all[ -]time(?! high| low)|lifetime"
     rf"|(?:since|from) (?:inception|day (?:one|1)|{BEGINNING}"
     r"|(?:i|we) (?:first )?(?:started|began|opened|bought|joined|linked|made|created|got)|opening)": "ALL",
     r"today'?s?|tday|this (?:morning|afternoon)|(?:for|on) the day|intraday|overnight"
-    r"|since (?:yesterday|the open)": "1D",
+    r"|since (?:yesterday|lunch|the (?:open|(?:opening )?bell))": "1D",
     r"yesterday": _parse_yesterday,
+    # In "today overall" these words mean the whole portfolio.
+    r"in total|altogether|overall": "ALL",
     # "May" and "SEP" (an account type) are months only in the phrases above.
     rf"(?!may|sep\b)(?P<date>{MONTH}(?: {DAY})?(?: {YEAR})?)": _parse_single_date,
     r"(?:(?:since|over|during|in) (?:the |last |this )?|last )(?:spring|summer|fall|autumn|winter|holidays|pandemic"

@@ -1,8 +1,11 @@
 """Splits a message that may ask several things."""
 
 import re
+from datetime import date
+from itertools import pairwise
 
 from plainstake.assistant.understanding.mentions import SYMBOL_PLACEHOLDER
+from plainstake.assistant.understanding.periods import list_periods
 
 MAX_QUESTION_COUNT = 3
 MIN_QUESTION_WORD_COUNT = 3
@@ -24,6 +27,14 @@ VERB_PATTERN = re.compile(rf"\b(?:{AUXILIARY}|(?:what|how|when)'?s\b)", re.IGNOR
 CONTINUATION_PATTERN = re.compile(
     r"\b(?:me|know|see|say|mean|or|out|than|of|on|about|by|at|to|for|in|with)$", re.IGNORECASE
 )
+PERIOD_CONJUNCTION = r"(?:and|&|vs\.?|versus|compared (?:to|with))"
+# The text between two periods of a list. A period's match can leave out its leading words, such as "over the past".
+PERIOD_SEPARATOR_PATTERN = re.compile(
+    rf"(?:,? (?P<conjunction>{PERIOD_CONJUNCTION})|,)(?: (?:also|for|over|in|on|the|this|last|past|so far))* ",
+    re.IGNORECASE,
+)
+# In "I bought it last week and today it fell" the second period starts a clause.
+CLAUSE_SUBJECT_PATTERN = re.compile(r" (?:i|im|it|its|they|we|my|the|everything)\b", re.IGNORECASE)
 
 
 def split_questions(text: str) -> list[str]:
@@ -38,6 +49,22 @@ def split_questions(text: str) -> list[str]:
             questions.append(clause)
             start = boundary.end()
     return [*questions, text[start:]]
+
+
+def split_periods(question: str, today: date) -> list[str]:
+    """Turn "what moved today and this week" into "what moved today" and the follow-up "and this week"."""
+    matches = list_periods(question, today)
+    if not 1 < len({match.period for match in matches}) <= MAX_QUESTION_COUNT:
+        return [question]
+    separators = [
+        PERIOD_SEPARATOR_PATTERN.fullmatch(question, previous.end, match.start) for previous, match in pairwise(matches)
+    ]
+    ending = question[matches[-1].end :]
+    is_list = all(separators) and any(separator and separator["conjunction"] for separator in separators)
+    if not is_list or CLAUSE_SUBJECT_PATTERN.match(ending):
+        return [question]
+    follow_ups = [f"and {question[match.start : match.end]}" for match in matches[1:]]
+    return [question[: matches[0].end] + ending, *follow_ups]
 
 
 def split_topics(masked_text: str) -> list[str]:

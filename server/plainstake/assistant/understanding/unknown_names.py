@@ -6,7 +6,7 @@ from plainstake.assistant.analyses.requests import Intent
 from plainstake.assistant.analyses.results import AnalysisResult
 from plainstake.assistant.understanding.clarification import SYMBOL_QUESTIONS, ask_for_instrument
 from plainstake.assistant.understanding.classifier import IntentClassifier
-from plainstake.assistant.understanding.features import list_symbol_contexts, list_word_pairs
+from plainstake.assistant.understanding.features import list_word_pairs
 from plainstake.assistant.understanding.follow_ups import MIN_OFF_TOPIC_SCORE
 from plainstake.assistant.understanding.mentions import SYMBOL_PLACEHOLDER, Mentions
 from plainstake.assistant.understanding.requests import SUBJECT_REQUIRING_INTENTS, TRADE_INTENTS
@@ -14,12 +14,11 @@ from plainstake.market_data.search import search_instruments
 
 SUGGESTION_COUNT = 2
 MAX_NAME_LENGTH = 40
+MIN_SYMBOL_PROBABILITY = 0.7
 CASHTAG_PATTERN = re.compile(r"\$[A-Za-z]{1,5}\b")
 PROPER_NAME_PATTERN = re.compile(r"(?<=[\w,] )[A-Z][A-Za-z]+(?: [A-Z][A-Za-z]+){0,2}\b|^[A-Z]{3,5}\b")
-# A lower-case word is taken for a company only in these, and only where the examples have a symbol.
+# A lower-case word is taken for a company only in these, and only in a context that is typical of a symbol.
 COMPANY_INTENTS = SUBJECT_REQUIRING_INTENTS | {Intent.EARNINGS, Intent.DIVIDENDS, Intent.DAILY_MOVERS, Intent.RISK}
-# After "a" or "my" and at the start of a question almost any word fits, so there one of these must follow it.
-COMPANY_NOUNS = frozenset({"stock", "shares", "earnings", "dividend", "price"})
 # Names of listed companies that are also ordinary words, which the examples can contain in their ordinary meaning.
 AMBIGUOUS_NAMES_TEXT = (
     "affirm apples ball block box carnival chewy compass corning delta discover gap lemonade match progressive root "
@@ -64,7 +63,8 @@ def _is_general_question(text: str, name: str, classifier: IntentClassifier) -> 
     """True for "what is contango" and "who won the oscars", and False for "should I buy chipotle"."""
     prediction = classifier.predict_intent(text)
     if prediction.intent == Intent.DEFINITION:
-        return prediction.score > 0
+        is_possessive = f"{name}'s".lower() in text.lower()
+        return prediction.score > 0 and not is_possessive
     if prediction.intent != Intent.UNSUPPORTED or prediction.score < MIN_OFF_TOPIC_SCORE:
         return False
     return classifier.predict_intent(_mask_name(text, name)).intent not in {*TRADE_INTENTS, Intent.ANALYST_VIEW}
@@ -82,13 +82,7 @@ def _list_unusual_words(text: str, classifier: IntentClassifier) -> list[str]:
 
 
 def _is_in_symbol_context(text: str, word: str, classifier: IntentClassifier) -> bool:
-    masked_text = _mask_name(text, word)
-    known_contexts = classifier.symbol_contexts.intersection(list_symbol_contexts(masked_text))
-    if any(before not in ("a", "my", "<start>") or after in COMPANY_NOUNS for before, after in known_contexts):
-        return True
-    # "Should I sell my peloton" needs a company, and "why is my nestegg down" does not.
-    is_possessed = any(before == "my" for before, _ in known_contexts)
-    return is_possessed and classifier.predict_intent(masked_text).intent in SUBJECT_REQUIRING_INTENTS
+    return classifier.symbol_context_model.predict_symbol_probability(text, word) >= MIN_SYMBOL_PROBABILITY
 
 
 def _mask_name(text: str, name: str) -> str:

@@ -6,6 +6,7 @@ from plainstake.assistant.analyses.requests import Intent
 from plainstake.assistant.built_in import get_classifier
 from plainstake.assistant.understanding.clarification import PORTFOLIO_QUESTIONS, SYMBOL_QUESTIONS
 from plainstake.assistant.understanding.classifier import load_examples
+from plainstake.assistant.understanding.features import split_words
 
 
 def test_every_intent_has_at_least_200_examples():
@@ -29,3 +30,7 @@ def test_question_offered_in_a_clarification_is_understood(expected_intent, ques
     prediction = get_classifier().predict_intent(question.format(symbol="TICKER"))
 
     assert (prediction.intent, prediction.is_confident) == (expected_intent, True)
+
+
+def test_possessive_ending_is_not_part_of_a_word():
+    assert split_words("what's TICKER's yield") == ["whats", "ticker", "yield"]

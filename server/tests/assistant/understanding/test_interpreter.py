@@ -262,3 +262,49 @@ def test_small_margin_offers_the_likeliest_questions(monkeypatch):
 
     assert (result.intent, len(result.follow_ups)) == ("clarification", 3)
     assert result.follow_ups[0] == "When does AAPL report earnings?"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("what moved today and this week", [("daily_movers", "1D"), ("weekly_changes", "1W")]),
+        ("today and this week", [("daily_movers", "1D"), ("weekly_changes", "1W")]),
+        ("my return this year vs the past 3 months", [("performance", "YTD"), ("performance", "3M")]),
+        ("ytd and 1y returns", [("performance", "YTD"), ("performance", "1Y")]),
+        (
+            "how did i do today, this week and this year",
+            [("daily_movers", "1D"), ("weekly_changes", "1W"), ("performance", "YTD")],
+        ),
+    ],
+)
+def test_question_that_lists_periods_gets_one_request_for_each(text, expected):
+    assert [(request.intent, request.period.code) for request in interpret_conversation(text)] == expected
+
+
+def test_each_listed_period_keeps_the_symbol_and_the_account():
+    requests = interpret_conversation("how much did i make on apple in my roth this month and this year")
+
+    assert [(request.symbols, request.account_id) for request in requests] == [(("AAPL",), ROTH_ACCOUNT.id)] * 2
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "how did i do between march and may",
+        "i bought apple last week and today it dropped, why",
+        "buy 5 shares of apple today and tomorrow",
+    ],
+)
+def test_two_dates_that_are_not_a_list_of_periods_get_one_request(text):
+    assert len(interpret_conversation(text)) == 1
+
+
+@pytest.mark.parametrize("text", ["why is zorbex tanking", "what is zorbex's rating", "avg cost of my zorbex"])
+def test_unknown_company_is_recognized_by_its_context(text):
+    [result] = interpret_conversation(text)
+
+    assert result.sentences[0].startswith("I couldn’t find a company or fund called “zorbex”.")
+
+
+def test_unknown_ordinary_word_is_not_taken_for_a_company():
+    assert list_intents_and_symbols(interpret_conversation("why the precipitous drop today")) == [("daily_movers",)]

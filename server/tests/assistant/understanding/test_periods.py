@@ -32,6 +32,8 @@ PERIOD_WORDS = [
         ("how am I doing today", "1D"),
         ("y is it down 2day", "1D"),
         ("what changed since yesterday", "1D"),
+        ("down 3% since the bell", "1D"),
+        ("how much am i up today in total", "1D"),
         ("7 day rate of return", "1W"),
         ("how was this week", "1W"),
         ("over the last month", "1M"),
@@ -45,6 +47,7 @@ PERIOD_WORDS = [
         ("trailing twelve months", "1Y"),
         ("all time", "ALL"),
         ("since I started", "ALL"),
+        ("how am i doing overall", "ALL"),
     ],
 )
 def test_standard_period_gets_its_code(text, expected_code):
