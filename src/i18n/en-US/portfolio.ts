@@ -165,6 +165,7 @@ export const portfolio = {
     fell: '{{name}} fell {{change}}',
     weightChange: 'Weight {{from}} → {{to}}',
     weightUnchanged: 'Weight stayed at {{weight}}',
+    currentWeight: 'Weight now {{weight}}',
     changes: {
       limit_crossed: '{{name}} went above {{limit}}',
       position_opened: 'New position in {{name}}',

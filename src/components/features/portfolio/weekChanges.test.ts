@@ -16,7 +16,7 @@ describe('a week change', () => {
   it.each([
     [{ opening_weight: '0.34', closing_weight: '0.35' }, 'Weight 34.0% → 35.0%'],
     [{ opening_weight: '0.3501', closing_weight: '0.35' }, 'Weight stayed at 35.0%'],
-    [{ opening_weight: '0.354', closing_weight: '0.35', price_return: 0.042 }, '35.0% of the total'],
+    [{ opening_weight: '0.354', closing_weight: '0.35', price_return: 0.042 }, 'Weight now 35.0%'],
     [{ opening_weight: '0.354', closing_weight: '0.35', price_return: -0.042 }, 'Weight 35.4% → 35.0%'],
     [{ date: '2020-03-06', account_name: 'Roth IRA' }, 'Mar 6, 2020 · Roth IRA'],
   ])('formats the subtitle of %j', (overrides, expected) => {

@@ -82,6 +82,6 @@ export function getChangeSubtitle(change: WeekChange): string {
   if (from === to) return i18n.t('portfolio:week.weightUnchanged', { weight: to });
   // A deposit or a trade can lower the weight of a holding that rose, which would read as a mistake.
   const opposesPriceMove = (Number(closing_weight) - Number(opening_weight)) * (price_return ?? 0) < 0;
-  if (opposesPriceMove) return i18n.t('portfolio:holdings.weightOfTotal', { weight: to });
+  if (opposesPriceMove) return i18n.t('portfolio:week.currentWeight', { weight: to });
   return i18n.t('portfolio:week.weightChange', { from, to });
 }
