@@ -50,6 +50,14 @@ test('trading consent', async ({ app, page, capture }) => {
   await capture('enable-trading');
 });
 
+test('review of a purchase by amount', async ({ app, page, capture }) => {
+  const api = await app.signIn({ mode: 'trading' });
+  const draft = await createDraft(api, { symbol: 'NVDA', quantity: undefined, amount: '500' });
+  await app.openScreen('OrderReview', { batchId: draft.batch_id });
+  await expect(page.getByText(/The rest stays as cash/)).toBeVisible();
+  await capture('review-unspent');
+});
+
 test('review of a rebalance', async ({ app, page, server, capture }) => {
   const api = await app.signIn({ mode: 'trading' });
   await app.openScreen('OrderReview', { batchId: await createRebalance(api) });
